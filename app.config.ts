@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#0B4654';
+const APP_ID = 'com.deskbell.app';
+
+const config: ExpoConfig = {
+  name: 'Deskbell',
+  slug: 'deskbell',
+  scheme: 'deskbell',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon-monochrome.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-audio',
+      {
+        microphonePermission:
+          'Deskbell uses the microphone for your business calls and to record greetings.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;
