@@ -1,0 +1,14 @@
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry: () => void;
+  retrying?: boolean;
+}
+
+export function ErrorState({ title = 'We couldn’t load this', message = 'Check your connection and try again.', onRetry, retrying }: ErrorStateProps) {
+  return (
+    <EmptyState icon="cloud-alert-outline" tone="error" title={title} message={message} action={{ label: 'Retry', icon: 'refresh', onPress: onRetry, loading: retrying }} />
+  );
+}

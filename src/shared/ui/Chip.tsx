@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { playSelectionHaptic } from '@/src/shared/lib/haptics';
+import { createStyleHook, opacity, radius, sizes, spacing } from '@/src/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  disabled?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+}
+
+export function Chip({ label, onPress, selected = false, icon, disabled, role = 'radio' }: ChipProps) {
+  const styles = useStyles();
+  const color = selected ? 'onPrimary' : 'textSecondary';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+      style={[styles.touchTarget, disabled && styles.disabled]}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="detail" weight="bold" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Scrolls from screen edge to screen edge, so its parent must be padded by the page gutter. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.chip,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 14,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  disabled: { opacity: opacity.disabled },
+  label: { flexShrink: 1 },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+}));

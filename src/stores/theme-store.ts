@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+interface ThemeState {
+  preference: ThemePreference;
+  setPreference: (preference: ThemePreference) => void;
+}
+
+export const useThemeStore = create<ThemeState>()(
+  persist(
+    (set) => ({
+      preference: 'system',
+      setPreference: (preference) => set({ preference }),
+    }),
+    { name: 'deskbell.theme', storage: createJSONStorage(() => AsyncStorage) },
+  ),
+);

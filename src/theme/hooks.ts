@@ -1,0 +1,29 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { useThemeStore } from '@/src/stores/theme-store';
+
+import { colorSchemes, type Colors, type ColorSchemeName } from './colors';
+
+export function useColorSchemeName(): ColorSchemeName {
+  const preference = useThemeStore((state) => state.preference);
+  const systemScheme = useColorScheme();
+  if (preference !== 'system') return preference;
+  return systemScheme === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return colorSchemes[useColorSchemeName()];
+}
+
+/** Builds one StyleSheet per colour scheme and returns a hook that selects the current one. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(buildStyles(colorSchemes.light)),
+    dark: StyleSheet.create(buildStyles(colorSchemes.dark)),
+  };
+  return function useStyles() {
+    return styleSheets[useColorSchemeName()];
+  };
+}
