@@ -1,0 +1,142 @@
+import { spawnSync } from 'node:child_process';
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
+
+import { type Environment, runCommand } from './commands';
+import { SERVER_DIRECTORY } from './paths';
+
+/** One isolated instance of the server: API, workers and beat, with their own storage. */
+export interface Stack {
+  apiUrl: string;
+  databaseUrl: string;
+  redisNamespace: string;
+  /** Holds uploaded media and beat's schedule file. */
+  dataDirectory: string;
+}
+
+export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/deskbell_dev';
+const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379/0';
+
+const PYTHON_PATH = '.venv/bin/python';
+const CELERY_QUEUES = ['calls', 'default'];
+const RELOAD_OPTIONS = '--reload --reload-dir config --reload-dir deskbell --reload-dir dev';
+const STARTUP_TIMEOUT_MS = 120_000;
+const POLL_INTERVAL_MS = 250;
+const SHUTDOWN_TIMEOUT_MS = 5_000;
+
+function getServerEnvironment(stack: Stack): Environment {
+  return {
+    DJANGO_SETTINGS_MODULE: 'dev.settings',
+    PYTHONUNBUFFERED: '1',
+    DATABASE_URL: stack.databaseUrl,
+    REDIS_URL,
+    REDIS_NAMESPACE: stack.redisNamespace,
+    PUBLIC_URL: stack.apiUrl,
+    MEDIA_ROOT: path.join(stack.dataDirectory, 'media'),
+  };
+}
+
+function assertServerPackagesAreInstalled(): void {
+  const { status } = spawnSync(PYTHON_PATH, ['-c', 'import django, corsheaders'], {
+    cwd: SERVER_DIRECTORY,
+  });
+  if (status !== 0) {
+    throw new Error('The server\'s packages are missing: run "poetry -C server install".');
+  }
+}
+
+/** Creates and migrates the database and loads the demo data. `reset` deletes earlier data first. */
+export async function prepareStack(stack: Stack, { reset }: { reset: boolean }): Promise<void> {
+  assertServerPackagesAreInstalled();
+  if (reset) await rm(stack.dataDirectory, { recursive: true, force: true });
+  await mkdir(stack.dataDirectory, { recursive: true });
+
+  const options = { cwd: SERVER_DIRECTORY, env: getServerEnvironment(stack) };
+  await runCommand(
+    PYTHON_PATH,
+    ['-m', 'dev.prepare_storage', ...(reset ? ['--reset'] : [])],
+    options,
+  );
+  await runCommand(PYTHON_PATH, ['manage.py', 'migrate', '--verbosity', '0'], options);
+  await runCommand(PYTHON_PATH, ['manage.py', 'load_demo_data'], options);
+}
+
+/** Returns the stack's long-running processes. `reload` restarts the API when its source changes. */
+export function getServerProcesses(
+  stack: Stack,
+  { reload }: { reload: boolean },
+): ConcurrentlyCommandInput[] {
+  const { hostname, port } = new URL(stack.apiUrl);
+  const celery = 'celery --app config.celery --quiet';
+  const schedulePath = path.relative(
+    SERVER_DIRECTORY,
+    path.join(stack.dataDirectory, 'beat-schedule'),
+  );
+  const modules = [
+    {
+      name: 'api',
+      args:
+        `uvicorn config.asgi:application --host ${hostname} --port ${port} --log-level warning ` +
+        `--timeout-graceful-shutdown 2 ${reload ? RELOAD_OPTIONS : ''}`,
+    },
+    ...CELERY_QUEUES.map((queue) => ({
+      name: `worker:${queue}`,
+      args:
+        `${celery} worker --queues ${queue} --hostname ${queue}@%h --concurrency 2 ` +
+        '--without-gossip --without-mingle --without-heartbeat',
+    })),
+    { name: 'beat', args: `${celery} beat --schedule ${schedulePath}` },
+  ];
+  return modules.map(({ name, args }) => ({
+    name,
+    command: `exec ${PYTHON_PATH} -m ${args}`,
+    cwd: SERVER_DIRECTORY,
+    env: getServerEnvironment(stack),
+  }));
+}
+
+async function waitForUrl(url: string): Promise<void> {
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const response = await fetch(url).catch(() => null);
+    if (response?.ok) return;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`${url} did not answer 200 within ${STARTUP_TIMEOUT_MS} ms.`);
+}
+
+interface RunOptions {
+  healthUrls: string[];
+  /** Called once every URL in `healthUrls` answers 200. */
+  onReady: () => Promise<void>;
+}
+
+/** Runs `processes` until a signal arrives or one of them exits, then stops them all and exits. */
+export async function runProcesses(
+  processes: ConcurrentlyCommandInput[],
+  { healthUrls, onReady }: RunOptions,
+): Promise<void> {
+  const { commands, result } = concurrently(processes, {
+    prefix: 'name',
+    prefixColors: ['auto'],
+    padPrefix: true,
+    killOthersOn: ['success', 'failure'],
+    killTimeout: SHUTDOWN_TIMEOUT_MS,
+  });
+  result.then(
+    () => process.exit(),
+    () => process.exit(1),
+  );
+
+  try {
+    await Promise.all(healthUrls.map(waitForUrl));
+    await onReady();
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exitCode = 1;
+    commands.forEach((command) => command.kill());
+  }
+}
