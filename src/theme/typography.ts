@@ -12,7 +12,12 @@ export type FontWeight = keyof typeof fontFamilies;
 export const typography = {
   timer: { fontFamily: fontFamilies.extraBold, fontSize: 44, lineHeight: 52 },
   keypad: { fontFamily: fontFamilies.semiBold, fontSize: 30, lineHeight: 34 },
-  display: { fontFamily: fontFamilies.extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
+  display: {
+    fontFamily: fontFamilies.extraBold,
+    fontSize: 30,
+    lineHeight: 36,
+    letterSpacing: -0.6,
+  },
   title: { fontFamily: fontFamilies.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
   lead: { fontFamily: fontFamilies.medium, fontSize: 18, lineHeight: 27 },

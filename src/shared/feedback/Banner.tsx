@@ -22,15 +22,32 @@ interface BannerProps {
   action?: Action;
 }
 
-export function Banner({ variant = 'card', tone = 'warning', icon, title, message, action }: BannerProps) {
+export function Banner({
+  variant = 'card',
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  action,
+}: BannerProps) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
   const isBar = variant === 'bar';
   const actionButton = action && (
-    <Button {...action} variant="text" size="small" color={foreground} style={isBar ? styles.barAction : styles.cardAction} />
+    <Button
+      {...action}
+      variant="text"
+      size="small"
+      color={foreground}
+      style={isBar ? styles.barAction : styles.cardAction}
+    />
   );
   return (
-    <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={[styles[variant], { backgroundColor: colors[background] }]}>
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles[variant], { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
       <View style={styles.texts}>
         {!!title && (
@@ -47,7 +64,13 @@ export function Banner({ variant = 'card', tone = 'warning', icon, title, messag
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
   texts: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
   barAction: { marginEnd: -spacing.sm, marginVertical: -spacing.xs },

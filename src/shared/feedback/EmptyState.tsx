@@ -19,7 +19,15 @@ interface EmptyStateProps {
   secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({ icon, badgeIcon, tone = 'primary', title, message, action, secondaryAction }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  badgeIcon,
+  tone = 'primary',
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps) {
   const styles = useStyles();
   const colors = useColors();
   const { foreground, background } = tones[tone];
@@ -66,6 +74,13 @@ const useStyles = createStyleHook((colors) => ({
     marginBottom: spacing.lg,
     borderRadius: radius.round,
   },
-  badge: { position: 'absolute', end: -2, bottom: 2, padding: spacing.xs, borderRadius: radius.round, backgroundColor: colors.background },
+  badge: {
+    position: 'absolute',
+    end: -2,
+    bottom: 2,
+    padding: spacing.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.background,
+  },
   actions: { width: '100%', maxWidth: 320, gap: spacing.sm, marginTop: spacing.lg },
 }));

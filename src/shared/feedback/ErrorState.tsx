@@ -7,8 +7,19 @@ interface ErrorStateProps {
   retrying?: boolean;
 }
 
-export function ErrorState({ title = 'We couldn’t load this', message = 'Check your connection and try again.', onRetry, retrying }: ErrorStateProps) {
+export function ErrorState({
+  title = 'We couldn’t load this',
+  message = 'Check your connection and try again.',
+  onRetry,
+  retrying,
+}: ErrorStateProps) {
   return (
-    <EmptyState icon="cloud-alert-outline" tone="error" title={title} message={message} action={{ label: 'Retry', icon: 'refresh', onPress: onRetry, loading: retrying }} />
+    <EmptyState
+      icon="cloud-alert-outline"
+      tone="error"
+      title={title}
+      message={message}
+      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry, loading: retrying }}
+    />
   );
 }

@@ -20,7 +20,14 @@ export function StatusStrip({ icon, label, tone = 'inverse', onPress }: StatusSt
   const content = (
     <>
       <Icon name={icon} size={16} color={foreground} />
-      <Text variant="detail" weight="bold" color={foreground} tabular numberOfLines={1} style={styles.label}>
+      <Text
+        variant="detail"
+        weight="bold"
+        color={foreground}
+        tabular
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </>
@@ -40,7 +47,14 @@ export function StatusStrip({ icon, label, tone = 'inverse', onPress }: StatusSt
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 6 },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 6,
+  },
   pressable: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1 },
 });

@@ -25,20 +25,33 @@ export function Avatar({ name, id, icon = 'account', size = sizes.avatar, presen
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       {initials ? (
-        <Text weight="bold" allowFontScaling={false} style={{ color, fontSize: size * 0.36, lineHeight: size * 0.5 }}>
+        <Text
+          weight="bold"
+          allowFontScaling={false}
+          style={{ color, fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
           {initials}
         </Text>
       ) : (
         <Icon name={icon} size={size / 2} style={{ color }} />
       )}
-      {presence && <View style={[styles.dot, styles[presence], { width: dotSize, height: dotSize }]} />}
+      {presence && (
+        <View style={[styles.dot, styles[presence], { width: dotSize, height: dotSize }]} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-  dot: { position: 'absolute', end: -1, bottom: -1, borderRadius: radius.round, borderWidth: 2, borderColor: colors.surface },
+  dot: {
+    position: 'absolute',
+    end: -1,
+    bottom: -1,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
   online: { backgroundColor: colors.online },
   offline: { backgroundColor: colors.outline },
 }));

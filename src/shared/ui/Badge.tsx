@@ -1,6 +1,14 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyleHook, maxFontScale, radius, spacing, tones, useColors, type Tone } from '@/src/theme';
+import {
+  createStyleHook,
+  maxFontScale,
+  radius,
+  spacing,
+  tones,
+  useColors,
+  type Tone,
+} from '@/src/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,7 +35,14 @@ export function Badge({ label, tone = 'primary', icon, size = 'regular', dot, st
     <View style={[styles.badge, styles[size], { backgroundColor: colors[background] }, style]}>
       {dot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
       {icon && <Icon name={icon} size={isLarge ? 16 : 13} color={foreground} />}
-      <Text variant={isLarge ? 'detail' : 'micro'} weight="bold" color={foreground} numberOfLines={1} maxFontSizeMultiplier={maxFontScale.compact} style={styles.label}>
+      <Text
+        variant={isLarge ? 'detail' : 'micro'}
+        weight="bold"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale.compact}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -48,7 +63,12 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
 }
 
 const useStyles = createStyleHook((colors) => ({
-  badge: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', borderRadius: radius.round },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: radius.round,
+  },
   regular: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: 3 },
   large: { gap: 6, paddingHorizontal: 14, paddingVertical: spacing.sm },
   dot: { width: 8, height: 8, borderRadius: radius.round },

@@ -36,7 +36,18 @@ export interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', size = 'regular', icon, color, loading = false, disabled = false, 'aria-label': ariaLabel, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  color,
+  loading = false,
+  disabled = false,
+  'aria-label': ariaLabel,
+  style,
+}: ButtonProps) {
   const colors = useColors();
   const { foreground, background } = VARIANT_COLORS[variant];
   const labelColor = color ?? foreground;
@@ -58,7 +69,13 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
     >
       {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!loading && icon && <Icon name={icon} size={isSmall ? 16 : 20} color={labelColor} />}
-      <Text variant={isSmall ? 'detail' : 'rowTitle'} weight="bold" color={labelColor} align="center" style={styles.label}>
+      <Text
+        variant={isSmall ? 'detail' : 'rowTitle'}
+        weight="bold"
+        color={labelColor}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -75,7 +92,11 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.lg, gap: spacing.sm },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, gap: spacing.xs },
-  text: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  text: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+  },
   disabled: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
 });

@@ -17,7 +17,14 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
 }
 
-export function Chip({ label, onPress, selected = false, icon, disabled, role = 'radio' }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  disabled,
+  role = 'radio',
+}: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'onPrimary' : 'textSecondary';
   return (
@@ -46,7 +53,13 @@ export function Chip({ label, onPress, selected = false, icon, disabled, role = 
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
       {children}
     </ScrollView>
   );

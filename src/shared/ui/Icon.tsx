@@ -15,5 +15,13 @@ interface IconProps {
 /** Hidden from screen readers: the enclosing control carries the label. */
 export function Icon({ name, size = sizes.icon, color = 'text', style }: IconProps) {
   const colors = useColors();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
 }

@@ -17,7 +17,16 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, onLongPress, variant = 'plain', color, disabled, style }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  onLongPress,
+  variant = 'plain',
+  color,
+  disabled,
+  style,
+}: IconButtonProps) {
   const styles = useStyles();
   const isFilled = variant === 'filled';
   return (
@@ -27,7 +36,12 @@ export function IconButton({ icon, label, onPress, onLongPress, variant = 'plain
       feedback={isFilled ? 'scale' : 'tint'}
       onPress={() => onPress()}
       onLongPress={onLongPress}
-      style={[styles.button, variant !== 'plain' && styles[variant], disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        variant !== 'plain' && styles[variant],
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       <Icon name={icon} size={24} color={color ?? (isFilled ? 'onPrimary' : 'text')} />
     </Touchable>

@@ -14,7 +14,13 @@ interface IconTileProps {
   round?: boolean;
 }
 
-export function IconTile({ icon, text, tone = 'primary', size = sizes.iconTile, round }: IconTileProps) {
+export function IconTile({
+  icon,
+  text,
+  tone = 'primary',
+  size = sizes.iconTile,
+  round,
+}: IconTileProps) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
   const shape = { width: size, height: size, borderRadius: size / (round ? 2 : 3) };

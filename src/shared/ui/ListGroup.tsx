@@ -41,7 +41,11 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   // Every ListRow draws a 1 dp separator along its top edge.
   clipFirstSeparator: { marginTop: -1 },
 }));

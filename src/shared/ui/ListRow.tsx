@@ -1,13 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook, opacity, sizes, spacing, type ColorName, type FontWeight } from '@/src/theme';
+import {
+  createStyleHook,
+  opacity,
+  sizes,
+  spacing,
+  type ColorName,
+  type FontWeight,
+} from '@/src/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'testID'
+> {
   title: string;
   titleColor?: ColorName;
   titleWeight?: FontWeight;
@@ -28,7 +38,22 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
 }
 
 /** A row of a ListGroup or ListGroupItem. */
-export function ListRow({ title, titleColor, titleWeight, titleAccessory, subtitle, numberOfLines = 2, leading, value, trailing, chevron, onPress, onLongPress, disabled, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  titleColor,
+  titleWeight,
+  titleAccessory,
+  subtitle,
+  numberOfLines = 2,
+  leading,
+  value,
+  trailing,
+  chevron,
+  onPress,
+  onLongPress,
+  disabled,
+  ...props
+}: ListRowProps) {
   const styles = useStyles();
   const content = (
     <>
@@ -36,7 +61,13 @@ export function ListRow({ title, titleColor, titleWeight, titleAccessory, subtit
       <View style={styles.content}>
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <Text variant="rowTitle" color={titleColor} weight={titleWeight} numberOfLines={numberOfLines} style={styles.title}>
+            <Text
+              variant="rowTitle"
+              color={titleColor}
+              weight={titleWeight}
+              numberOfLines={numberOfLines}
+              style={styles.title}
+            >
               {title}
             </Text>
             {titleAccessory}
@@ -50,7 +81,13 @@ export function ListRow({ title, titleColor, titleWeight, titleAccessory, subtit
           )}
         </View>
         {!!value && (
-          <Text variant="detail" color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            align="right"
+            numberOfLines={2}
+            style={styles.value}
+          >
             {value}
           </Text>
         )}
@@ -68,7 +105,14 @@ export function ListRow({ title, titleColor, titleWeight, titleAccessory, subtit
     );
   }
   return (
-    <Touchable {...props} feedback="tint" disabled={disabled} onPress={() => onPress()} onLongPress={onLongPress} style={[styles.row, disabled && styles.disabled]}>
+    <Touchable
+      {...props}
+      feedback="tint"
+      disabled={disabled}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={[styles.row, disabled && styles.disabled]}
+    >
       {content}
     </Touchable>
   );

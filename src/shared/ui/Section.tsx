@@ -5,7 +5,13 @@ import { spacing } from '@/src/theme';
 
 import { Text } from './Text';
 
-export function SectionLabel({ children, style }: { children: string; style?: StyleProp<TextStyle> }) {
+export function SectionLabel({
+  children,
+  style,
+}: {
+  children: string;
+  style?: StyleProp<TextStyle>;
+}) {
   return (
     <Text role="heading" variant="sectionLabel" color="textSecondary" style={[styles.label, style]}>
       {children}

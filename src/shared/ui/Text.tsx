@@ -1,6 +1,18 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { fontFamilies, maxFontScale, typography, useColors, type ColorName, type FontWeight, type TextVariant } from '@/src/theme';
+import {
+  fontFamilies,
+  maxFontScale,
+  typography,
+  useColors,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '@/src/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,7 +24,15 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', weight, align, tabular, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  style,
+  ...props
+}: TextProps) {
   const colors = useColors();
   const isHeadline = typography[variant].fontSize >= typography.title.fontSize;
   return (

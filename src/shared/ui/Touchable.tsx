@@ -11,7 +11,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** The base of every control: a Pressable with press feedback and the button role by default. */
 export function Touchable({ feedback = 'scale', style, ...props }: TouchableProps) {
   const styles = useStyles();
-  return <Pressable role="button" {...props} style={({ pressed }) => [style, pressed && styles[feedback]]} />;
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [style, pressed && styles[feedback]]}
+    />
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -13,6 +13,9 @@ export function getInitials(name: string): string {
 }
 
 export function getAvatarColors(id: string): (typeof avatarColors)[number] {
-  const hash = [...id].reduce((value, character) => (value * 31 + character.charCodeAt(0)) >>> 0, 0);
+  const hash = [...id].reduce(
+    (value, character) => (value * 31 + character.charCodeAt(0)) >>> 0,
+    0,
+  );
   return avatarColors[hash % avatarColors.length] ?? avatarColors[0];
 }

@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, type Action } from '@/src/shared/ui/Button';
+import { Icon } from '@/src/shared/ui/Icon';
+import { Text } from '@/src/shared/ui/Text';
+import { createStyleHook, motion, radius, shadows, sizes, spacing } from '@/src/theme';
+
+const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const;
+
+export interface ToastOptions {
+  tone?: keyof typeof TONE_ICONS;
+  action?: Action;
+}
+
+interface ToastProps extends ToastOptions {
+  message: string;
+  onDismiss: () => void;
+}
+
+/** Sits at the top, clear of the keyboard and footers. Without an action it lets touches through. */
+export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isError = tone === 'error';
+  const color = isError ? 'onError' : 'onInverseSurface';
+  return (
+    <Animated.View
+      entering={FadeIn.duration(motion.normal)}
+      style={[styles.container, { top: insets.top + spacing.sm }]}
+    >
+      <View
+        role={isError ? 'alert' : 'status'}
+        style={[
+          styles.toast,
+          isError && styles.error,
+          action ? styles.interactive : styles.passThrough,
+        ]}
+      >
+        <Icon name={TONE_ICONS[tone]} size={20} color={color} />
+        <Text color={color} weight="semiBold" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            variant="text"
+            size="small"
+            color={isError ? 'onError' : 'accent'}
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  container: {
+    position: 'absolute',
+    start: spacing.md,
+    end: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+  error: { backgroundColor: colors.error },
+  interactive: { paddingEnd: spacing.sm },
+  passThrough: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook, sizes, spacing } from '@/src/theme';
+
+import { StackHeader, type StackHeaderProps } from './StackHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+/** Keeps a focused field's hint or error visible above the keyboard. */
+const FOCUSED_FIELD_CLEARANCE = 56;
+
+export interface ScreenProps extends StackHeaderProps {
+  /** A TabHeader, in place of the stack header. The tab bar then covers the bottom safe area. */
+  header?: ReactNode;
+  /** True gives a padded, scrolling body. False gives an unpadded body, for a list or a fixed layout. */
+  scroll?: boolean;
+  /** Pull to refresh for the scrolling body. A list uses `useRefreshControl`. */
+  onRefresh?: () => Promise<unknown>;
+  /** Stays at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Handles the keyboard and safe areas, so that its children never do. */
+export function Screen({
+  header,
+  scroll = true,
+  onRefresh,
+  footer,
+  floatingButton,
+  contentStyle,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = header ? 0 : insets.bottom;
+
+  const headerElement = header ?? <StackHeader {...headerProps} />;
+  const footerElement = footer && (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+    >
+      {footer}
+    </View>
+  );
+  const bodyStyle = [styles.body, !footer && { marginBottom: bottomInset }];
+
+  if (!scroll) {
+    return (
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.screen}
+      >
+        {headerElement}
+        <View style={[bodyStyle, contentStyle]}>
+          {children}
+          {floatingButton}
+        </View>
+        {footerElement}
+      </KeyboardAvoidingView>
+    );
+  }
+  return (
+    <View style={styles.screen}>
+      {headerElement}
+      <View style={bodyStyle}>
+        <KeyboardAwareScrollView
+          bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight - bottomInset : 0)}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            styles.content,
+            !!floatingButton && styles.floatingButtonClearance,
+            contentStyle,
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+        {floatingButton}
+      </View>
+      {footerElement && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>{footerElement}</KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xxl,
+  },
+  floatingButtonClearance: { paddingBottom: sizes.floatingButtonClearance },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
