@@ -1,0 +1,151 @@
+"""Production settings. Secrets and service implementations have no default."""
+
+from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
+
+import django_stubs_ext
+import environ
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
+
+django_stubs_ext.monkeypatch()
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+DEBUG = False
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
+
+INSTALLED_APPS = [
+    "django.contrib.contenttypes",
+    "django.contrib.auth",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "drf_standardized_errors",
+    "deskbell.core",
+    "deskbell.accounts",
+    "deskbell.businesses",
+    "deskbell.billing",
+    "deskbell.phone_numbers",
+    "deskbell.receptionist",
+    "deskbell.telephony",
+    "deskbell.calls",
+    "deskbell.notifications",
+    "deskbell.realtime",
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
+]
+ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+
+DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 2,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=20),
+}
+
+REDIS_URL: str = env.str("REDIS_URL")
+REDIS_NAMESPACE: str = env.str("REDIS_NAMESPACE", default="deskbell")
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "KEY_PREFIX": f"{REDIS_NAMESPACE}:cache",
+    }
+}
+CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
+    "default": {
+        # The list-based default layer drops messages in a burst and expires its groups.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {
+            # Without a retry, the first publish after a Redis restart is lost.
+            "hosts": [{"address": REDIS_URL, "retry": Retry(NoBackoff(), retries=1)}],
+            "prefix": f"{REDIS_NAMESPACE}:channels",
+        },
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_NAMESPACE}:celery:"}
+CELERY_TASK_DEFAULT_QUEUE = "default"
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_DB_REUSE_MAX = 10_000
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": seconds, "options": {"expires": seconds}}
+    for task, seconds in {
+        "deskbell.telephony.tasks.sweep_provider_events": 2,
+        "deskbell.calls.tasks.sweep_calls": 2,
+        "deskbell.calls.tasks.reconcile_legs": 30,
+    }.items()
+}
+
+MEDIA_ROOT: str = env.str("MEDIA_ROOT")
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 5
+DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL")
+
+# Import paths of the classes that implement the outside services.
+TELEPHONY_PROVIDER: str = env.str("TELEPHONY_PROVIDER")
+BILLING_SERVICE: str = env.str("BILLING_SERVICE")
+PUSH_SENDER = "deskbell.notifications.expo.ExpoPushSender"
+
+TELEPHONY_TIMEOUT_SECONDS: float = 10
+OUTBOUND_REGIONS: list[str] = env.list("OUTBOUND_REGIONS", default=["US", "CA"])
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [
+        "deskbell.accounts.authentication.DeviceTokenAuthentication"
+    ],
+    "DEFAULT_PERMISSION_CLASSES": ["deskbell.businesses.permissions.IsMember"],
+    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
+    "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True},
+    # With None, any client could defeat throttling by sending X-Forwarded-For.
+    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+DRF_STANDARDIZED_ERRORS = {
+    "EXCEPTION_FORMATTER_CLASS": "deskbell.core.errors.CamelCaseExceptionFormatter"
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Deskbell API",
+    "VERSION": "0.1.0",
+    "SERVE_URLCONF": "config.urls",
+    "SCHEMA_PATH_PREFIX": "/",
+    "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    # Enums stay inline, so equally named fields of different models cannot collide.
+    "POSTPROCESSING_HOOKS": [
+        "deskbell.realtime.schema.add_socket_events",
+        "deskbell.core.schema.add_error_responses",
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+    ],
+}
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+}

@@ -1,0 +1,11 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("deskbell.core.urls")),
+    path("", include("deskbell.accounts.urls")),
+    path("", include("deskbell.businesses.urls")),
+    path("", include("deskbell.phone_numbers.urls")),
+    path("", include("deskbell.calls.urls")),
+]
+
+handler404 = "deskbell.core.views.respond_not_found"

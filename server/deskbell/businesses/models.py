@@ -1,0 +1,62 @@
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from deskbell.accounts.models import User
+from deskbell.core.models import BaseModel
+
+NAME_MAX_LENGTH = 60
+
+
+class Business(BaseModel):
+    name = models.CharField(max_length=NAME_MAX_LENGTH)
+    time_zone = models.CharField(max_length=64)
+
+
+class Member(BaseModel):
+    """A person in a business. Until `user` is set, the row is an invitation to `email`."""
+
+    class Role(models.TextChoices):
+        OWNER = "owner"
+        EMPLOYEE = "employee"
+
+    class Status(models.TextChoices):
+        ONLINE = "online"
+        OFFLINE = "offline"
+
+    class StatusSource(models.TextChoices):
+        MANUAL = "manual"
+        SCHEDULE = "schedule"
+
+    class InviteState(models.TextChoices):
+        PENDING = "pending"
+        ACCEPTED = "accepted"
+
+    business = models.ForeignKey(Business, models.CASCADE, related_name="members")
+    user = models.OneToOneField(User, models.PROTECT, null=True, related_name="member")
+    role = models.CharField(max_length=16, choices=Role)
+    display_name = models.CharField(max_length=NAME_MAX_LENGTH)
+    email = models.EmailField(db_index=True)
+    extension = models.CharField(max_length=4)
+    status = models.CharField(max_length=16, choices=Status, default=Status.OFFLINE)
+    status_source = models.CharField(
+        max_length=16, choices=StatusSource, default=StatusSource.MANUAL
+    )
+    calls_seen_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["business", "extension"], name="member_extension_key"),
+            models.UniqueConstraint(fields=["business", "email"], name="member_email_key"),
+            models.UniqueConstraint(
+                fields=["business"], condition=Q(role="owner"), name="member_one_owner"
+            ),
+        ]
+
+    @property
+    def is_owner(self) -> bool:
+        return self.role == self.Role.OWNER
+
+    @property
+    def invite_state(self) -> InviteState:
+        return self.InviteState.PENDING if self.user_id is None else self.InviteState.ACCEPTED

@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Exists, OuterRef, QuerySet
+
+from deskbell.businesses.models import Member
+from deskbell.calls.models import Leg
+from deskbell.phone_numbers.models import PhoneNumber
+
+
+def list_members(business_id: UUID) -> QuerySet[Member]:
+    """Return the team with the `number_ids` and `is_on_call` that MemberSerializer reads."""
+    assigned_numbers = PhoneNumber.objects.filter(assigned_members=OuterRef("pk"))
+    return (
+        Member.objects.filter(business_id=business_id)
+        .annotate(
+            number_ids=ArraySubquery(assigned_numbers.order_by("created_at").values("id")),
+            is_on_call=Exists(Leg.objects.filter(member=OuterRef("pk"), state__in=Leg.BUSY_STATES)),
+        )
+        .order_by("created_at")
+    )

@@ -1,0 +1,195 @@
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.db import models
+from django.db.models import Q
+
+from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
+from deskbell.core.models import BaseModel
+from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.receptionist.models import Menu, RingGroup
+
+
+class Call(BaseModel):
+    """One row of the call log. Its row lock guards its routing state, legs and steps."""
+
+    class Direction(models.TextChoices):
+        IN = "in"
+        OUT = "out"
+
+    class State(models.TextChoices):
+        RINGING = "ringing"
+        ACTIVE = "active"
+        ENDED = "ended"
+        MISSED = "missed"
+        VOICEMAIL = "voicemail"
+
+    UNANSWERED_STATES = (State.MISSED, State.VOICEMAIL)
+
+    business = models.ForeignKey(Business, models.CASCADE, related_name="calls", db_index=False)
+    number = models.ForeignKey(PhoneNumber, models.RESTRICT, related_name="calls", db_index=False)
+    direction = models.CharField(max_length=3, choices=Direction)
+    remote = models.TextField(
+        blank=True,
+        help_text="E.164, another caller ID as the carrier gave it, or empty when it is withheld.",
+    )
+    state = models.CharField(max_length=16, choices=State, default=State.RINGING)
+    member = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="calls")
+    # The members that the call was routed to or who took part. They see it on any number.
+    participant_ids = ArrayField(models.UUIDField(), default=list)
+    pressed_digits = models.CharField(
+        max_length=4, blank=True, help_text="The last menu key or extension that was accepted."
+    )
+    route_name = models.CharField(
+        max_length=NAME_MAX_LENGTH,
+        blank=True,
+        help_text="The name of what `pressedDigits` chose, or else of the first group or member.",
+    )
+    answered_at = models.DateTimeField(null=True)
+    ended_at = models.DateTimeField(null=True)
+    version = models.PositiveIntegerField(
+        default=0, help_text="Rises with each change. Clients ignore a lower one."
+    )
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["business", "-created_at", "-id"], name="call_log"),
+            models.Index(fields=["number", "-created_at", "-id"], name="call_log_by_number"),
+            models.Index(fields=["business", "state", "-created_at"], name="call_log_by_state"),
+            models.Index(
+                fields=["business", "ended_at"],
+                condition=Q(state__in=["missed", "voicemail"]),
+                name="call_unanswered",
+            ),
+            GinIndex(fields=["participant_ids"], name="call_participants"),
+        ]
+
+    @property
+    def duration_sec(self) -> int:
+        if self.answered_at is None or self.ended_at is None:
+            return 0
+        return max(0, round((self.ended_at - self.answered_at).total_seconds()))
+
+
+class RoutingState(models.Model):
+    """Where an unfinished call stands. The row is deleted when nothing is left to do."""
+
+    class Phase(models.TextChoices):
+        MENU = "menu"
+        RINGING = "ringing"
+        CONNECTING = "connecting"
+        DIALING = "dialing"
+        CONNECTED = "connected"
+        VOICEMAIL_PROMPT = "voicemail_prompt"
+        VOICEMAIL_RECORDING = "voicemail_recording"
+        VOICEMAIL_SAVING = "voicemail_saving"
+
+    call = models.OneToOneField(Call, models.CASCADE, primary_key=True, related_name="routing")
+    phase = models.CharField(max_length=32, choices=Phase)
+    deadline_at = models.DateTimeField(null=True, db_index=True)
+    hop_count = models.PositiveSmallIntegerField(default=0)
+    menu = models.ForeignKey(Menu, models.SET_NULL, null=True, related_name="+")
+    group = models.ForeignKey(RingGroup, models.SET_NULL, null=True, related_name="+")
+    digits = models.CharField(max_length=4, blank=True)
+    has_replayed_greeting = models.BooleanField(default=False)
+    dtmf_sequence = models.PositiveIntegerField(default=0)
+    playback_id = models.UUIDField(null=True)
+    recording_id = models.UUIDField(null=True)
+
+
+class Leg(BaseModel):
+    """One party's part in a call: a member's, or the remote party's when `member` is null.
+
+    A member's leg rings through the socket and push, and reaches the provider only once the
+    member has claimed the call.
+    """
+
+    class State(models.TextChoices):
+        RINGING = "ringing"
+        CONNECTING = "connecting"
+        CONNECTED = "connected"
+        ENDED = "ended"
+
+    class EndReason(models.TextChoices):
+        HUNG_UP = "hung_up"
+        CALL_ENDED = "call_ended"
+        DECLINED = "declined"
+        ANSWERED_ELSEWHERE = "answered_elsewhere"
+        NO_ANSWER = "no_answer"
+        FAILED = "failed"
+
+    BUSY_STATES = (State.CONNECTING, State.CONNECTED)
+
+    call = models.ForeignKey(Call, models.CASCADE, related_name="legs")
+    member = models.ForeignKey(Member, models.CASCADE, null=True, related_name="legs")
+    state = models.CharField(max_length=16, choices=State)
+    end_reason = models.CharField(max_length=32, choices=EndReason, null=True)  # noqa: DJ001
+    device_id = models.UUIDField(null=True, help_text="The device that took or placed the call.")
+
+    class Meta:
+        ordering = ["created_at"]
+        indexes = [models.Index(fields=["member"], condition=~Q(state="ended"), name="leg_live")]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["member"],
+                condition=Q(state__in=["connecting", "connected"]),
+                name="leg_one_call_per_member",
+            )
+        ]
+
+
+class CallStep(models.Model):
+    """One line of how a call went. `names` keeps the names as they were at the time."""
+
+    class Kind(models.TextChoices):
+        CALLED = "called"
+        HEARD_MENU = "heard_menu"
+        PRESSED_KEY = "pressed_key"
+        DIALED_EXTENSION = "dialed_extension"
+        UNKNOWN_ENTRY = "unknown_entry"
+        NO_ENTRY = "no_entry"
+        UNAVAILABLE = "unavailable"
+        RANG = "rang"
+        DECLINED = "declined"
+        NO_ANSWER = "no_answer"
+        PLACED = "placed"
+        ANSWERED = "answered"
+        FAILED = "failed"
+        SENT_TO_VOICEMAIL = "sent_to_voicemail"
+        LEFT_VOICEMAIL = "left_voicemail"
+        HUNG_UP = "hung_up"
+
+    call = models.ForeignKey(Call, models.CASCADE, related_name="steps")
+    kind = models.CharField(max_length=32, choices=Kind)
+    names = ArrayField(
+        models.TextField(),
+        default=list,
+        help_text="The number label, menu, group or members concerned. Empty for the remote party.",
+    )
+    digits = models.CharField(max_length=4, blank=True)
+    occurred_at = models.DateTimeField()
+
+    class Meta:
+        ordering = ["id"]
+
+
+class Voicemail(BaseModel):
+    call = models.OneToOneField(Call, models.CASCADE, related_name="voicemail")
+    audio = models.FileField(upload_to="voicemails")
+    duration_sec = models.PositiveSmallIntegerField()
+    heard_at = models.DateTimeField(null=True)
+
+    @property
+    def is_heard(self) -> bool:
+        return self.heard_at is not None
+
+
+class QueuedCommand(models.Model):
+    """A provider command, stored with the change that caused it and deleted once it is sent."""
+
+    call = models.ForeignKey(Call, models.CASCADE, related_name="queued_commands")
+    payload = models.JSONField()
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    retry_at = models.DateTimeField()
+
+    class Meta:
+        ordering = ["id"]

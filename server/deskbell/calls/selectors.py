@@ -1,0 +1,62 @@
+from uuid import UUID
+
+from django.db import models
+from django.db.models import Q, QuerySet
+
+from deskbell.businesses.models import Member
+from deskbell.calls.models import Call, Leg
+
+MAX_UNSEEN_COUNT = 100
+
+
+class CallFilter(models.TextChoices):
+    ALL = "all"
+    MISSED = "missed"
+    VOICEMAIL = "voicemail"
+
+
+FILTER_CONDITIONS = {
+    CallFilter.ALL: Q(),
+    CallFilter.MISSED: Q(state__in=Call.UNANSWERED_STATES),
+    CallFilter.VOICEMAIL: Q(state=Call.State.VOICEMAIL),
+}
+
+
+def list_visible_calls(member: Member) -> QuerySet[Call]:
+    """Return the calls that `member` may see. `list_viewer_ids` is the same rule, by call."""
+    calls = Call.objects.filter(business_id=member.business_id).select_related(
+        "number", "member", "voicemail"
+    )
+    if member.is_owner:
+        return calls
+    # Literal ids, unlike a subquery, let the planner choose an index by their selectivity.
+    number_ids = list(member.assigned_numbers.values_list("id", flat=True))
+    return calls.filter(Q(number_id__in=number_ids) | Q(participant_ids__contains=[member.id]))
+
+
+def list_viewer_ids(call: Call) -> set[UUID]:
+    """Return the ids of the members who may see `call`."""
+    members = Member.objects.filter(
+        Q(role=Member.Role.OWNER) | Q(assigned_numbers=call.number_id), business_id=call.business_id
+    )
+    return {*members.values_list("id", flat=True), *call.participant_ids}
+
+
+def filter_calls(
+    calls: QuerySet[Call], *, call_filter: CallFilter, number_id: UUID | None
+) -> QuerySet[Call]:
+    calls = calls.filter(FILTER_CONDITIONS[call_filter])
+    return calls if number_id is None else calls.filter(number_id=number_id)
+
+
+def count_unseen_calls(member: Member) -> int:
+    unseen_calls = list_visible_calls(member).filter(
+        state__in=Call.UNANSWERED_STATES, ended_at__gt=member.calls_seen_at
+    )
+    return unseen_calls.values("id")[:MAX_UNSEEN_COUNT].count()
+
+
+def list_live_legs(member: Member) -> QuerySet[Leg]:
+    return member.legs.exclude(state=Leg.State.ENDED).select_related(
+        "call__number", "call__member", "call__voicemail"
+    )

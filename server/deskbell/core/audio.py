@@ -1,0 +1,54 @@
+import io
+import uuid
+from dataclasses import dataclass
+from typing import IO
+
+import av
+from django.core.files.base import ContentFile
+
+SAMPLE_RATE = 24_000
+BIT_RATE = 48_000
+# Playlist formats would make FFmpeg open the files and URLs that an upload names.
+INPUT_OPTIONS = {"format_whitelist": "mov,matroska,wav,ogg,mp3,aac"}
+
+
+class UnreadableAudioError(ValueError):
+    pass
+
+
+@dataclass(frozen=True)
+class Audio:
+    file: ContentFile[bytes]
+    duration_seconds: float
+    is_truncated: bool
+
+
+def transcode_audio(source: IO[bytes], *, max_seconds: float) -> Audio:
+    """Re-encode the first `max_seconds` of `source` as mono AAC, which every client plays.
+
+    The duration is counted in decoded samples, since browser recordings declare none.
+    """
+    output = io.BytesIO()
+    duration_seconds = 0.0
+    is_truncated = False
+    try:
+        with (
+            av.open(source, "r", container_options=INPUT_OPTIONS) as input_container,
+            av.open(output, "w", format="ipod") as output_container,
+        ):
+            if not input_container.streams.audio:
+                raise UnreadableAudioError("source has no audio stream")
+            stream = output_container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
+            stream.bit_rate = BIT_RATE
+            for frame in input_container.decode(audio=0):
+                if duration_seconds >= max_seconds:
+                    is_truncated = True
+                    break
+                duration_seconds += frame.samples / frame.sample_rate
+                frame.pts = None
+                output_container.mux(stream.encode(frame))
+            output_container.mux(stream.encode(None))
+    except av.FFmpegError as error:
+        raise UnreadableAudioError(f"source cannot be decoded: {error}") from error
+    file = ContentFile(output.getvalue(), name=f"{uuid.uuid4()}.m4a")
+    return Audio(file, min(duration_seconds, max_seconds), is_truncated)

@@ -1,0 +1,56 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from django.db.models import Model, Q, QuerySet
+from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
+from rest_framework import serializers
+
+PAGE_SIZE = 30
+
+Row = TypeVar("Row", bound=Model)
+
+
+@dataclass(frozen=True)
+class Cursor:
+    """The sort key of a page's last row. DRF's cursor has no tie-breaker, only an offset."""
+
+    timestamp: datetime
+    id: UUID
+
+
+@dataclass(frozen=True)
+class Page(Generic[Row]):
+    results: Sequence[Row]
+    next_cursor: Cursor | None
+
+
+class CursorField(serializers.CharField):
+    default_error_messages = {"invalid": "This page is no longer available."}
+
+    def to_internal_value(self, data: Any) -> Cursor:  # type: ignore[override]
+        try:
+            timestamp, row_id = urlsafe_base64_decode(str(data)).decode().split(" ")
+            return Cursor(datetime.fromisoformat(timestamp), UUID(row_id))
+        except ValueError:
+            self.fail("invalid")
+
+    def to_representation(self, value: Cursor) -> str:  # type: ignore[override]
+        return urlsafe_base64_encode(f"{value.timestamp.isoformat()} {value.id}".encode())
+
+
+def get_page(queryset: QuerySet[Row], *, timestamp_field: str, cursor: Cursor | None) -> Page[Row]:
+    """Return the rows after `cursor`, newest first by (`timestamp_field`, id)."""
+    if cursor is not None:
+        # The first condition alone lets PostgreSQL start its index scan at the cursor.
+        queryset = queryset.filter(
+            Q(**{f"{timestamp_field}__lte": cursor.timestamp}),
+            Q(**{f"{timestamp_field}__lt": cursor.timestamp}) | Q(id__lt=cursor.id),
+        )
+    rows = list(queryset.order_by(f"-{timestamp_field}", "-id")[: PAGE_SIZE + 1])
+    if len(rows) <= PAGE_SIZE:
+        return Page(rows, None)
+    last_row = rows[PAGE_SIZE - 1]
+    return Page(rows[:PAGE_SIZE], Cursor(getattr(last_row, timestamp_field), last_row.pk))

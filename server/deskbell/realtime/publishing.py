@@ -1,0 +1,61 @@
+"""Sends socket events from any process. Each ASGI process relays them to its own sockets."""
+
+from collections.abc import Iterable, Mapping
+from typing import Any
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from django.db import models, transaction
+from djangorestframework_camel_case.render import CamelCaseJSONRenderer
+
+RELAY_GROUP = "socket-events"
+
+
+class Resource(models.TextChoices):
+    """A list that clients refetch on `resource.changed`."""
+
+    MEMBERS = "members"
+    NUMBERS = "numbers"
+    PORTS = "ports"
+    MENUS = "menus"
+    RING_GROUPS = "ring-groups"
+    GREETINGS = "greetings"
+    CALL_SUMMARY = "call-summary"
+
+
+def get_business_room(business_id: UUID) -> str:
+    return f"business:{business_id}"
+
+
+def get_member_room(member_id: UUID) -> str:
+    return f"member:{member_id}"
+
+
+def get_device_room(device_id: UUID) -> str:
+    return f"device:{device_id}"
+
+
+def publish_event(name: str, payload: Mapping[str, Any], *, rooms: Iterable[str]) -> None:
+    """Emit `name` to `rooms` after the commit. SocketEventsSerializer declares each payload."""
+    # socket.io would broadcast to every business when given no room.
+    if room_list := list(rooms):
+        payload_json = CamelCaseJSONRenderer().render(payload)
+        _send_on_commit({"type": "emit", "name": name, "json": payload_json, "rooms": room_list})
+
+
+def publish_resource_change(business_id: UUID, *resources: Resource) -> None:
+    """Tell the whole team to refetch `resources`. The event carries no data."""
+    for resource in resources:
+        publish_event(
+            "resource.changed", {"resource": resource}, rooms=[get_business_room(business_id)]
+        )
+
+
+def disconnect_device(device_id: UUID) -> None:
+    _send_on_commit({"type": "disconnect", "room": get_device_room(device_id)})
+
+
+def _send_on_commit(message: dict[str, Any]) -> None:
+    send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
+    transaction.on_commit(lambda: send(RELAY_GROUP, message), robust=True)

@@ -1,0 +1,72 @@
+"""Relays published events from the channel layer to this process's sockets."""
+
+import asyncio
+import json
+import logging
+from itertools import count
+from typing import Any
+
+import socketio
+from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from redis import RedisError
+
+from deskbell.realtime.publishing import RELAY_GROUP
+
+logger = logging.getLogger(__name__)
+
+HEARTBEAT_SECONDS = 1.0
+
+
+async def relay_events(server: socketio.AsyncServer) -> None:
+    """Relay until cancelled.
+
+    Sockets stay connected while Redis is down, and miss events. The relay therefore sends itself
+    numbered heartbeats, and emits `resync` when it finds that one was lost.
+    """
+    layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+    channel = await _subscribe_channel(layer)
+    heartbeat_task = asyncio.create_task(_send_heartbeats(layer, channel))
+    expected_sequence = 0
+    try:
+        while True:
+            message = await layer.receive(channel)
+            if message["type"] == "heartbeat":
+                if message["sequence"] > expected_sequence:
+                    await server.emit("resync", {})
+                expected_sequence = message["sequence"] + 1
+            else:
+                await _deliver_message(server, message)
+    finally:
+        heartbeat_task.cancel()
+
+
+async def _subscribe_channel(layer: Any) -> str:
+    while True:
+        try:
+            channel: str = await layer.new_channel()
+            await layer.group_add(RELAY_GROUP, channel)
+        except RedisError as error:
+            logger.warning("Subscribing to group=%s failed: %s", RELAY_GROUP, error)
+            await asyncio.sleep(HEARTBEAT_SECONDS)
+        else:
+            return channel
+
+
+async def _send_heartbeats(layer: Any, channel: str) -> None:
+    for sequence in count():
+        try:
+            await layer.send(channel, {"type": "heartbeat", "sequence": sequence})
+        except RedisError as error:
+            logger.warning("Sending heartbeat sequence=%d failed: %s", sequence, error)
+        await asyncio.sleep(HEARTBEAT_SECONDS)
+
+
+async def _deliver_message(server: socketio.AsyncServer, message: dict[str, Any]) -> None:
+    try:
+        if message["type"] == "emit":
+            await server.emit(message["name"], json.loads(message["json"]), to=message["rooms"])
+        else:
+            for socket_id, _ in list(server.manager.get_participants("/", message["room"])):
+                await server.disconnect(socket_id)
+    except Exception:
+        logger.exception("Delivering a message of type=%s failed", message["type"])

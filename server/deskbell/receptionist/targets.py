@@ -1,0 +1,50 @@
+"""The API's form of a routing target: `{"type": ..., "id": ...}`."""
+
+from typing import Any
+
+from django.db import models
+from rest_framework import serializers
+
+from deskbell.businesses.fields import BusinessRelatedField
+from deskbell.businesses.models import Member
+from deskbell.businesses.permissions import get_member
+from deskbell.receptionist.models import Menu, RingGroup, TargetModel
+
+
+class TargetType(models.TextChoices):
+    MEMBER = "member"
+    GROUP = "group"
+    MENU = "menu"
+    VOICEMAIL = "voicemail"
+
+
+TARGET_MODELS: dict[str, type[Member | RingGroup | Menu]] = {
+    TargetType.MEMBER: Member,
+    TargetType.GROUP: RingGroup,
+    TargetType.MENU: Menu,
+}
+
+
+class TargetSerializer(serializers.Serializer[TargetModel]):
+    # Declared with source="*": it reads its parent's row, and adds `target` to the parent's
+    # validated data.
+
+    type = serializers.ChoiceField(TargetType.choices)
+    id = serializers.UUIDField(allow_null=True)
+
+    def to_representation(self, instance: TargetModel) -> dict[str, Any]:
+        for target_type in TARGET_MODELS:
+            if target_id := getattr(instance, f"target_{target_type}_id"):
+                return {"type": str(target_type), "id": str(target_id)}
+        return {"type": str(TargetType.VOICEMAIL), "id": None}
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.get("type") == TargetType.VOICEMAIL:
+            return {"target": None}
+        business_id = get_member(self.context["request"]).business_id
+        model = TARGET_MODELS.get(attrs.get("type", ""))
+        target = model and model.objects.filter(business_id=business_id, pk=attrs.get("id")).first()
+        if target is None:
+            message = BusinessRelatedField.default_error_messages["does_not_exist"]
+            raise serializers.ValidationError(message, code="does_not_exist")
+        return {"target": target}

@@ -1,0 +1,1065 @@
+openapi: 3.0.3
+info:
+  title: Deskbell API
+  version: 0.1.0
+paths:
+  /auth/sign-out:
+    post:
+      operationId: authSignOutCreate
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls:
+    get:
+      operationId: callsList
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - all
+          - missed
+          - voicemail
+          type: string
+          x-spec-enum-id: b0acf66e49002be6
+          default: all
+          minLength: 1
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: callsCreate
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlaceCallRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}:
+    get:
+      operationId: callsRetrieve
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/answer:
+    post:
+      operationId: callsAnswerCreate
+      description: Claim a ringing call. The leg is `connecting` for the one winner,
+        and else `ended`.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/decline:
+    post:
+      operationId: callsDeclineCreate
+      description: End the requester's leg, unless one of their devices has answered
+        it.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/dtmf:
+    post:
+      operationId: callsDtmfCreate
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DtmfRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/hang-up:
+    post:
+      operationId: callsHangUpCreate
+      description: End the requester's leg.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/voicemail/heard:
+    post:
+      operationId: callsVoicemailHeardCreate
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/live:
+    get:
+      operationId: callsLiveList
+      description: List the requester's ringing and connected legs, oldest first.
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/seen:
+    post:
+      operationId: callsSeenCreate
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/summary:
+    get:
+      operationId: callsSummaryRetrieve
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /members:
+    get:
+      operationId: membersList
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /numbers:
+    get:
+      operationId: numbersList
+      tags:
+      - numbers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PhoneNumber'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /session:
+    get:
+      operationId: sessionRetrieve
+      tags:
+      - session
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /session/push-token:
+    put:
+      operationId: sessionPushTokenUpdate
+      tags:
+      - session
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /session/status:
+    put:
+      operationId: sessionStatusUpdate
+      tags:
+      - session
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StatusRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+components:
+  schemas:
+    Business:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        timeZone:
+          type: string
+          maxLength: 64
+      required:
+      - id
+      - name
+      - timeZone
+    Call:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+          description: Rises with each change. Clients ignore a lower one.
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          readOnly: true
+        state:
+          enum:
+          - ringing
+          - active
+          - ended
+          - missed
+          - voicemail
+          type: string
+          x-spec-enum-id: 06235e592eeeabbb
+          readOnly: true
+        remote:
+          type: string
+          readOnly: true
+          description: E.164, another caller ID as the carrier gave it, or empty when
+            it is withheld.
+        numberId:
+          type: string
+          format: uuid
+        numberLabel:
+          type: string
+        numberE164:
+          type: string
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who answered or placed the call.
+        memberName:
+          type: string
+          nullable: true
+        pressedDigits:
+          type: string
+          readOnly: true
+          description: The last menu key or extension that was accepted.
+        routeName:
+          type: string
+          readOnly: true
+          description: The name of what `pressedDigits` chose, or else of the first
+            group or member.
+        startedAt:
+          type: string
+          format: date-time
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        durationSec:
+          type: integer
+          readOnly: true
+        voicemail:
+          allOf:
+          - $ref: '#/components/schemas/VoicemailSummary'
+          nullable: true
+      required:
+      - answeredAt
+      - direction
+      - durationSec
+      - endedAt
+      - id
+      - memberId
+      - memberName
+      - numberE164
+      - numberId
+      - numberLabel
+      - pressedDigits
+      - remote
+      - routeName
+      - startedAt
+      - state
+      - version
+      - voicemail
+    CallDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+          description: Rises with each change. Clients ignore a lower one.
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          readOnly: true
+        state:
+          enum:
+          - ringing
+          - active
+          - ended
+          - missed
+          - voicemail
+          type: string
+          x-spec-enum-id: 06235e592eeeabbb
+          readOnly: true
+        remote:
+          type: string
+          readOnly: true
+          description: E.164, another caller ID as the carrier gave it, or empty when
+            it is withheld.
+        numberId:
+          type: string
+          format: uuid
+        numberLabel:
+          type: string
+        numberE164:
+          type: string
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who answered or placed the call.
+        memberName:
+          type: string
+          nullable: true
+        pressedDigits:
+          type: string
+          readOnly: true
+          description: The last menu key or extension that was accepted.
+        routeName:
+          type: string
+          readOnly: true
+          description: The name of what `pressedDigits` chose, or else of the first
+            group or member.
+        startedAt:
+          type: string
+          format: date-time
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        durationSec:
+          type: integer
+          readOnly: true
+        voicemail:
+          allOf:
+          - $ref: '#/components/schemas/Voicemail'
+          nullable: true
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallStep'
+      required:
+      - answeredAt
+      - direction
+      - durationSec
+      - endedAt
+      - id
+      - memberId
+      - memberName
+      - numberE164
+      - numberId
+      - numberLabel
+      - pressedDigits
+      - remote
+      - routeName
+      - startedAt
+      - state
+      - steps
+      - version
+      - voicemail
+    CallLeg:
+      type: object
+      description: The requester's own part in a call.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        state:
+          enum:
+          - ringing
+          - connecting
+          - connected
+          - ended
+          type: string
+          x-spec-enum-id: 75bc47873ddb0167
+          readOnly: true
+        endReason:
+          enum:
+          - hung_up
+          - call_ended
+          - declined
+          - answered_elsewhere
+          - no_answer
+          - failed
+          - null
+          type: string
+          x-spec-enum-id: 6343abe61ab0e3fa
+          readOnly: true
+          nullable: true
+        deviceId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+          description: The device that took or placed the call.
+        call:
+          $ref: '#/components/schemas/Call'
+      required:
+      - call
+      - deviceId
+      - endReason
+      - id
+      - state
+    CallPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    CallStep:
+      type: object
+      properties:
+        kind:
+          enum:
+          - called
+          - heard_menu
+          - pressed_key
+          - dialed_extension
+          - unknown_entry
+          - no_entry
+          - unavailable
+          - rang
+          - declined
+          - no_answer
+          - placed
+          - answered
+          - failed
+          - sent_to_voicemail
+          - left_voicemail
+          - hung_up
+          type: string
+          x-spec-enum-id: bc87054befc09f69
+          readOnly: true
+        names:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: The number label, menu, group or members concerned. Empty for
+            the remote party.
+        digits:
+          type: string
+          readOnly: true
+        occurredAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - digits
+      - kind
+      - names
+      - occurredAt
+    CallSummary:
+      type: object
+      properties:
+        unseenCount:
+          type: integer
+          description: Missed calls and voicemails since the member last saw the log,
+            up to 100.
+      required:
+      - unseenCount
+    DtmfRequest:
+      type: object
+      properties:
+        digit:
+          type: string
+          minLength: 1
+          pattern: ^[0-9*#]$
+      required:
+      - digit
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        attr:
+          type: string
+          nullable: true
+      required:
+      - attr
+      - code
+      - detail
+    ErrorResponse:
+      type: object
+      properties:
+        type:
+          enum:
+          - validation_error
+          - client_error
+          - server_error
+          type: string
+          x-spec-enum-id: a236345986c6c06b
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/Error'
+      required:
+      - errors
+      - type
+    Invitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        businessName:
+          type: string
+        displayName:
+          type: string
+        extension:
+          type: string
+      required:
+      - businessName
+      - displayName
+      - extension
+      - id
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          enum:
+          - owner
+          - employee
+          type: string
+          x-spec-enum-id: 71ac209cf13cb0d3
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        extension:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - online
+          - offline
+          type: string
+          x-spec-enum-id: 18dd9c052fc1ec43
+          readOnly: true
+        statusSource:
+          enum:
+          - manual
+          - schedule
+          type: string
+          x-spec-enum-id: 36d1165fe79b27ce
+          readOnly: true
+        inviteState:
+          enum:
+          - pending
+          - accepted
+          type: string
+          x-spec-enum-id: d1e4cb5f2273888a
+          readOnly: true
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        isOnCall:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - displayName
+      - email
+      - extension
+      - id
+      - inviteState
+      - isOnCall
+      - numberIds
+      - role
+      - status
+      - statusSource
+    PhoneNumber:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        e164:
+          type: string
+          readOnly: true
+        label:
+          type: string
+          maxLength: 60
+        state:
+          enum:
+          - pending
+          - active
+          - porting
+          - released
+          - suspended
+          type: string
+          x-spec-enum-id: d1250f4e50ffee12
+          readOnly: true
+        route:
+          $ref: '#/components/schemas/Target'
+        assignedMemberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - assignedMemberIds
+      - e164
+      - id
+      - label
+      - route
+      - state
+    PlaceCallRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so a retry places one call.
+        numberId:
+          type: string
+          format: uuid
+        to:
+          type: string
+          minLength: 1
+      required:
+      - id
+      - numberId
+      - to
+    PushTokenRequest:
+      type: object
+      properties:
+        pushToken:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 255
+      required:
+      - pushToken
+    ResourceChange:
+      type: object
+      properties:
+        resource:
+          enum:
+          - members
+          - numbers
+          - ports
+          - menus
+          - ring-groups
+          - greetings
+          - call-summary
+          type: string
+          x-spec-enum-id: 635f66d8849935b8
+      required:
+      - resource
+    Session:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        deviceId:
+          type: string
+          format: uuid
+        member:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+        business:
+          allOf:
+          - $ref: '#/components/schemas/Business'
+          nullable: true
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invitation'
+      required:
+      - business
+      - deviceId
+      - email
+      - invitations
+      - member
+      - userId
+    SocketEvents:
+      type: object
+      description: The payload of each socket.io event, by event name.
+      properties:
+        call.updated:
+          $ref: '#/components/schemas/Call'
+        leg.updated:
+          $ref: '#/components/schemas/CallLeg'
+        member.updated:
+          $ref: '#/components/schemas/Member'
+        resource.changed:
+          $ref: '#/components/schemas/ResourceChange'
+        resync:
+          type: object
+          additionalProperties: {}
+          description: Events were missed. Refetch everything.
+      required:
+      - call.updated
+      - leg.updated
+      - member.updated
+      - resource.changed
+      - resync
+    StatusRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - online
+          - offline
+          type: string
+          x-spec-enum-id: 18dd9c052fc1ec43
+      required:
+      - status
+    Target:
+      type: object
+      properties:
+        type:
+          enum:
+          - member
+          - group
+          - menu
+          - voicemail
+          type: string
+          x-spec-enum-id: a2270ce5e7e35776
+        id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - type
+    Voicemail:
+      type: object
+      properties:
+        durationSec:
+          type: integer
+        isHeard:
+          type: boolean
+        audioUrl:
+          type: string
+          format: uri
+          readOnly: true
+      required:
+      - audioUrl
+      - durationSec
+      - isHeard
+    VoicemailSummary:
+      type: object
+      properties:
+        durationSec:
+          type: integer
+        isHeard:
+          type: boolean
+      required:
+      - durationSec
+      - isHeard
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
