@@ -7,10 +7,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRefreshControl } from '@/src/shared/hooks/use-refresh-control';
 import { createStyleHook, sizes, spacing } from '@/src/theme';
 
 import { StackHeader, type StackHeaderProps } from './StackHeader';
-import { useRefreshControl } from './useRefreshControl';
 
 /** Keeps a focused field's hint or error visible above the keyboard. */
 const FOCUSED_FIELD_CLEARANCE = 56;

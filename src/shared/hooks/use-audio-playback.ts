@@ -2,7 +2,7 @@ import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-au
 import { useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 
-import { useIsScreenFocused } from './useIsScreenFocused';
+import { useIsScreenFocused } from './use-is-screen-focused';
 
 const STATUS_INTERVAL_MS = 100;
 const END_TOLERANCE_SEC = 0.1;
