@@ -19,7 +19,7 @@ interface TestLogin {
 }
 
 const host = process.env.DEV_HOST?.trim() || LOOPBACK_HOST;
-const isLoopbackOnly = host === LOOPBACK_HOST;
+const isLoopbackOnly = [LOOPBACK_HOST, 'localhost'].includes(host);
 
 function getExpoProcess(apiUrl: string, appPort: number) {
   return {

@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { STORAGE_KEYS } from '../../dev/browser/controls';
 import { E2E_API_URL, E2E_APP_URL } from '../../scripts/lib/e2e-config';
 
 interface PhoneOptions {
@@ -13,8 +14,8 @@ interface PhoneOptions {
   token?: string;
   /** The route to open. */
   path?: string;
-  /** The browser permissions to grant. Any other is denied. */
-  permissions?: string[];
+  /** Initial state of the dev entry's stand-ins, such as `{ microphonePermission: 'blocked' }`. */
+  storage?: Partial<Record<keyof typeof STORAGE_KEYS, string>>;
 }
 
 interface Fixtures {
@@ -23,8 +24,6 @@ interface Fixtures {
   openPhone: (options?: PhoneOptions) => Promise<Page>;
   openSimulator: () => Promise<Page>;
 }
-
-const TOKEN_STORAGE_KEY = 'deskbell.token';
 
 // Chromium itself logs these for an HTTP error response and for a request made while offline.
 const BROWSER_NETWORK_LOG =
@@ -57,14 +56,17 @@ export const test = base.extend<Fixtures>({
   },
 
   openPhone: async ({ openPage }, provide) => {
-    await provide(({ token, path = '/', permissions = ['microphone'] } = {}) => {
-      const localStorage = token ? [{ name: TOKEN_STORAGE_KEY, value: token }] : [];
+    await provide(({ token, path = '/', storage } = {}) => {
+      const localStorage = Object.entries({
+        ...storage,
+        ...(token && { sessionToken: token }),
+      }).map(([key, value]) => ({ name: STORAGE_KEYS[key as keyof typeof STORAGE_KEYS], value }));
       return openPage(path, {
         viewport: { width: 390, height: 844 },
         deviceScaleFactor: 2,
         hasTouch: true,
         isMobile: true,
-        permissions,
+        permissions: ['microphone'],
         storageState: { cookies: [], origins: [{ origin: E2E_APP_URL, localStorage }] },
       });
     });

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
@@ -119,7 +120,13 @@ export async function runProcesses(
   processes: ConcurrentlyCommandInput[],
   { healthUrls, onReady }: RunOptions,
 ): Promise<void> {
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
+  // After Ctrl-C, each process reports every signal that it gets, which is only noise.
+  process.once('SIGINT', () => outputStream.unpipe().resume());
+
   const { commands, result } = concurrently(processes, {
+    outputStream,
     prefix: 'name',
     prefixColors: ['auto'],
     padPrefix: true,
