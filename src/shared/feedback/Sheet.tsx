@@ -18,7 +18,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsScreenFocused } from '@/src/shared/hooks/use-is-screen-focused';
+import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, motion, radius, spacing } from '@/src/theme';

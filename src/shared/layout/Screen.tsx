@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRefreshControl } from '@/src/shared/hooks/use-refresh-control';
+import { useRefreshControl } from '@/src/shared/hooks/useRefreshControl';
 import { createStyleHook, sizes, spacing } from '@/src/theme';
 
 import { StackHeader, type StackHeaderProps } from './StackHeader';

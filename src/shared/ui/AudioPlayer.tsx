@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAudioPlayback } from '@/src/shared/hooks/use-audio-playback';
+import { useAudioPlayback } from '@/src/shared/hooks/useAudioPlayback';
 import { formatDuration } from '@/src/shared/lib/duration';
 import { maxFontScale, sizes, spacing, useColors } from '@/src/theme';
 

@@ -1,0 +1,45 @@
+import { act, renderHook, screen, userEvent, within } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+
+import type { DialogOptions } from './Dialog';
+import { DialogProvider, useConfirm } from './DialogProvider';
+import { Sheet } from './Sheet';
+
+function openDialog(options: DialogOptions, wrapper = DialogProvider) {
+  const onResult = jest.fn();
+  const { result } = renderHook(useConfirm, { wrapper });
+  act(() => void result.current(options).then(onResult));
+  return onResult;
+}
+
+test.each([
+  ['Delete', true],
+  ['Cancel', false],
+])('pressing %s resolves to %s and closes the dialog', async (name, expected) => {
+  const onResult = openDialog({ title: 'Delete this menu?', confirmLabel: 'Delete' });
+  await userEvent.press(screen.getByRole('button', { name }));
+  expect(onResult).toHaveBeenCalledWith(expected);
+  expect(screen.queryByText('Delete this menu?')).toBeNull();
+});
+
+test('a notice has one button', () => {
+  openDialog({ title: 'This menu is in use', cancelLabel: null });
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+});
+
+test('a dialog renders once, inside the open sheet', () => {
+  function SheetWrapper({ children }: { children: ReactNode }) {
+    return (
+      <DialogProvider>
+        {children}
+        <Sheet visible title="Edit key" onClose={jest.fn()}>
+          {null}
+        </Sheet>
+      </DialogProvider>
+    );
+  }
+  openDialog({ title: 'Remove this key?' }, SheetWrapper);
+  expect(within(screen.getByLabelText('Edit key')).getByText('Remove this key?')).toBe(
+    screen.getByText('Remove this key?'),
+  );
+});
