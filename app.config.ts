@@ -47,6 +47,8 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
+  // Expo's push service issues tokens per project.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
 export default config;

@@ -1,5 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { useConnectionStore } from '@/src/stores/connection-store';
+import { useSessionStore } from '@/src/stores/session-store';
+
+import { fakeServer } from './fake-server';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
@@ -19,3 +27,12 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('socket.io-client', () => require('./fake-socket'));
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  fakeServer.reset();
+  onlineManager.setOnline(true);
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+});

@@ -1,0 +1,48 @@
+import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { useIsOwner } from '@/src/shared/hooks/useSession';
+import { TabBar } from '@/src/shared/layout/TabBar';
+import { Icon, type IconName } from '@/src/shared/ui/Icon';
+
+function getTabOptions(
+  title: string,
+  icon: IconName,
+  selectedIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, size }) => (
+      <Icon
+        name={focused ? selectedIcon : icon}
+        color={focused ? 'primary' : 'textSecondary'}
+        size={size}
+      />
+    ),
+  };
+}
+
+export default function TabsLayout(): ReactElement {
+  const isOwner = useIsOwner();
+
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="calls" options={getTabOptions('Calls', 'phone-outline', 'phone')} />
+      <Tabs.Screen
+        name="messages"
+        options={getTabOptions('Messages', 'message-text-outline', 'message-text')}
+      />
+      <Tabs.Screen
+        name="contacts"
+        options={getTabOptions('Contacts', 'account-box-outline', 'account-box')}
+      />
+      <Tabs.Protected guard={isOwner}>
+        <Tabs.Screen
+          name="team"
+          options={getTabOptions('Team', 'account-group-outline', 'account-group')}
+        />
+      </Tabs.Protected>
+      <Tabs.Screen name="settings" options={getTabOptions('Settings', 'cog-outline', 'cog')} />
+    </Tabs>
+  );
+}

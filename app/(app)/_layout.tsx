@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RealtimeProvider } from '@/src/providers/RealtimeProvider';
+import { usePushRegistration } from '@/src/providers/usePushRegistration';
+import { ConnectionBar } from '@/src/shared/components/ConnectionBar';
+import { useIsOwner } from '@/src/shared/hooks/useSession';
+import { ScreenBannerProvider } from '@/src/shared/layout/ScreenBanners';
+
+// A screen opened by a link or a notification has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout(): ReactElement {
+  const isOwner = useIsOwner();
+  usePushRegistration();
+
+  return (
+    <RealtimeProvider>
+      <ScreenBannerProvider banners={<ConnectionBar />}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Protected guard={isOwner}>
+            <Stack.Screen name="(owner)" />
+          </Stack.Protected>
+        </Stack>
+      </ScreenBannerProvider>
+    </RealtimeProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './context';
+export * from './errors';
+export type * from './types';

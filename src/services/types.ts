@@ -1,0 +1,78 @@
+import type { ComponentType } from 'react';
+
+export interface TokenStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+/** `requestable`: the system prompt can be shown. `blocked`: only system settings can grant it. */
+export type PermissionStatus = 'granted' | 'requestable' | 'blocked';
+
+export interface Permission {
+  getStatus(): Promise<PermissionStatus>;
+  request(): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface PushData {
+  type: 'call.incoming' | 'call.missed' | 'call.voicemail';
+  callId: string;
+}
+
+export type Unsubscribe = () => void;
+
+export interface NotificationService {
+  permission: Permission;
+  getPushToken(): Promise<string>;
+  /** Also reports, once, the tap that launched the app. */
+  addTapListener(listener: (data: PushData) => void): Unsubscribe;
+  dismissCallNotifications(callId: string): Promise<void>;
+}
+
+export type AudioRoute = 'earpiece' | 'speaker';
+export type MediaState = 'connecting' | 'connected' | 'disconnected';
+
+/** Carries a call's media only. Ringing, dialing and hanging up go through the API. */
+export interface VoiceClient {
+  connectLeg(legId: string): Promise<void>;
+  disconnectLeg(legId: string): Promise<void>;
+  setMuted(isMuted: boolean): Promise<void>;
+  setAudioRoute(route: AudioRoute): Promise<void>;
+  addMediaStateListener(listener: (legId: string, state: MediaState) => void): Unsubscribe;
+}
+
+export interface UnverifiedReceipt {
+  sku: string;
+  receipt: string;
+}
+
+export interface BillingService {
+  /** Presents the payment sheet and resolves to a receipt, or rejects with a `BillingError`. */
+  purchaseSubscription(sku: string): Promise<string>;
+  /** Lists receipts not yet passed to `finishReceipt`, including those from earlier launches. */
+  listUnverifiedReceipts(): Promise<UnverifiedReceipt[]>;
+  finishReceipt(receipt: string): Promise<void>;
+}
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+export interface FileService {
+  appendFile(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
+}
+
+/** The platform and vendor dependencies that an entry point passes to `App`. */
+export interface Services {
+  tokenStorage: TokenStorage;
+  notifications: NotificationService;
+  microphonePermission: Permission;
+  voiceClient: VoiceClient;
+  billing: BillingService;
+  files: FileService;
+  /** Rendered below the sign-in form, for an entry point that adds a sign-in method. */
+  SignInAccessory?: ComponentType;
+}

@@ -1,0 +1,8 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { listMembers, MEMBERS_QUERY_KEY } from '@/src/api/members';
+import type { Member } from '@/src/api/types';
+
+export function useMembers(): UseQueryResult<Member[]> {
+  return useQuery({ queryKey: MEMBERS_QUERY_KEY, queryFn: listMembers });
+}

@@ -1,0 +1,61 @@
+export function buildMember(overrides = {}) {
+  return {
+    id: 'member-maya',
+    role: 'owner',
+    displayName: 'Maya Chen',
+    email: 'maya@harbor.example',
+    extension: '801',
+    status: 'online',
+    statusSource: 'manual',
+    inviteState: 'accepted',
+    numberIds: ['number-main'],
+    isOnCall: false,
+    createdAt: '2027-01-04T17:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildEmployee(overrides = {}) {
+  return buildMember({
+    id: 'member-theo',
+    role: 'employee',
+    displayName: 'Theo Brooks',
+    email: 'theo@harbor.example',
+    extension: '802',
+    ...overrides,
+  });
+}
+
+export function buildBusiness(overrides = {}) {
+  return {
+    id: 'business-harbor',
+    name: 'Harbor Plumbing',
+    timeZone: 'America/Los_Angeles',
+    ...overrides,
+  };
+}
+
+/** The owner's session, unless `member` is overridden. */
+export function buildSession(overrides = {}) {
+  return {
+    userId: 'user-maya',
+    email: 'maya@harbor.example',
+    deviceId: 'device-1',
+    member: buildMember(),
+    business: buildBusiness(),
+    invitations: [],
+    ...overrides,
+  };
+}
+
+export function buildNumber(overrides = {}) {
+  return {
+    id: 'number-main',
+    e164: '+14155550132',
+    label: 'Main line',
+    state: 'active',
+    route: { type: 'member', id: 'member-maya' },
+    assignedMemberIds: ['member-maya', 'member-theo'],
+    ...overrides,
+  };
+}

@@ -1,0 +1,48 @@
+export function createFakePermission(initialStatus = 'granted') {
+  let status = initialStatus;
+  return {
+    getStatus: jest.fn(async () => status),
+    request: jest.fn(async () => (status = status === 'blocked' ? 'blocked' : 'granted')),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
+/** Every method is a Jest mock with a successful default. */
+export function createFakeServices({ notificationStatus, microphoneStatus } = {}) {
+  let storedToken = null;
+  return {
+    tokenStorage: {
+      getToken: jest.fn(async () => storedToken),
+      setToken: jest.fn(async (token) => {
+        storedToken = token;
+      }),
+      deleteToken: jest.fn(async () => {
+        storedToken = null;
+      }),
+    },
+    notifications: {
+      permission: createFakePermission(notificationStatus),
+      getPushToken: jest.fn(async () => 'ExponentPushToken[test]'),
+      addTapListener: jest.fn(() => () => {}),
+      dismissCallNotifications: jest.fn(async () => {}),
+    },
+    microphonePermission: createFakePermission(microphoneStatus),
+    voiceClient: {
+      connectLeg: jest.fn(async () => {}),
+      disconnectLeg: jest.fn(async () => {}),
+      setMuted: jest.fn(async () => {}),
+      setAudioRoute: jest.fn(async () => {}),
+      addMediaStateListener: jest.fn(() => () => {}),
+    },
+    billing: {
+      purchaseSubscription: jest.fn(async (sku) => `${sku}:receipt:approve`),
+      listUnverifiedReceipts: jest.fn(async () => []),
+      finishReceipt: jest.fn(async () => {}),
+    },
+    files: {
+      appendFile: jest.fn(async (formData, fieldName, file) =>
+        formData.append(fieldName, file.uri),
+      ),
+    },
+  };
+}
