@@ -27,7 +27,7 @@ test('a notice has one button', () => {
   expect(screen.getAllByRole('button')).toHaveLength(1);
 });
 
-test('a dialog renders once, inside the open sheet', () => {
+test('a dialog renders once, inside the open sheet', async () => {
   function SheetWrapper({ children }: { children: ReactNode }) {
     return (
       <DialogProvider>
@@ -39,7 +39,7 @@ test('a dialog renders once, inside the open sheet', () => {
     );
   }
   openDialog({ title: 'Remove this key?' }, SheetWrapper);
-  expect(within(screen.getByLabelText('Edit key')).getByText('Remove this key?')).toBe(
+  expect(within(await screen.findByLabelText('Edit key')).getByText('Remove this key?')).toBe(
     screen.getByText('Remove this key?'),
   );
 });

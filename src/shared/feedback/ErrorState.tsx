@@ -15,7 +15,7 @@ export function ErrorState({
 }: ErrorStateProps) {
   return (
     <EmptyState
-      icon="cloud-alert-outline"
+      icon="cloud-off-outline"
       tone="error"
       title={title}
       message={message}

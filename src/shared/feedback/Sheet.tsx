@@ -105,14 +105,18 @@ function SheetModal({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
-        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={styles.frame}
         >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
           <Animated.View
             style={[
               styles.panel,
@@ -168,7 +172,7 @@ function SheetModal({
 const useStyles = createStyleHook((colors) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

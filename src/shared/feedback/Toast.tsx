@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,45 +27,39 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
   return (
     <Animated.View
       entering={FadeIn.duration(motion.normal)}
-      style={[styles.container, { top: insets.top + spacing.sm }]}
+      role={isError ? 'alert' : 'status'}
+      style={[
+        styles.toast,
+        { top: insets.top + spacing.sm },
+        isError && styles.error,
+        action ? styles.interactive : styles.passThrough,
+      ]}
     >
-      <View
-        role={isError ? 'alert' : 'status'}
-        style={[
-          styles.toast,
-          isError && styles.error,
-          action ? styles.interactive : styles.passThrough,
-        ]}
-      >
-        <Icon name={TONE_ICONS[tone]} size={20} color={color} />
-        <Text color={color} weight="semiBold" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Button
-            variant="text"
-            size="small"
-            color={isError ? 'onError' : 'accent'}
-            label={action.label}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+      <Icon name={TONE_ICONS[tone]} size={20} color={color} />
+      <Text color={color} weight="semiBold" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="text"
+          size="small"
+          color={isError ? 'onError' : 'accent'}
+          label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
     </Animated.View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: {
+  toast: {
     position: 'absolute',
     start: spacing.md,
     end: spacing.md,
-    pointerEvents: 'box-none',
-  },
-  toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Text } from '@/src/shared/ui/Text';
-import { createStyleHook, maxFontScale, radius } from '@/src/theme';
+import { createStyleHook, maxFontScale, radius, spacing } from '@/src/theme';
 
 interface StepperProps {
   /** Completes the accessible names: "ring time" gives "Increase ring time". */
@@ -60,6 +60,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginVertical: spacing.sm,
     borderRadius: radius.round,
     backgroundColor: colors.background,
   },

@@ -85,5 +85,5 @@ const useStyles = createStyleHook((colors) => ({
     marginTop: -30,
     paddingTop: 30,
   },
-  accessories: { gap: spacing.xs, marginTop: -spacing.xs, paddingBottom: spacing.xs },
+  accessories: { gap: spacing.md, paddingBottom: spacing.md },
 }));

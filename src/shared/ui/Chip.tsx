@@ -83,6 +83,11 @@ const useStyles = createStyleHook((colors) => ({
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  row: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.gutter,
+    marginVertical: (sizes.chip - sizes.touchTarget) / 2,
+  },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));

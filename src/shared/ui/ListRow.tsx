@@ -132,7 +132,12 @@ const useStyles = createStyleHook((colors) => ({
     borderTopColor: colors.border,
   },
   texts: { flex: 1, paddingVertical: spacing.md },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   title: { flexShrink: 1 },
   value: { maxWidth: '45%' },
   chevron: { marginEnd: -spacing.xs },
