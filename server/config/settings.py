@@ -92,6 +92,9 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.telephony.tasks.sweep_provider_events": 2,
         "deskbell.calls.tasks.sweep_calls": 2,
         "deskbell.calls.tasks.reconcile_legs": 30,
+        "deskbell.notifications.tasks.check_push_receipts": 15 * 60,
+        "deskbell.phone_numbers.tasks.release_expired_orders": 60,
+        "deskbell.phone_numbers.tasks.resend_unconfirmed_ports": 60,
     }.items()
 }
 
@@ -101,10 +104,23 @@ vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 5
 DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL")
 
+SIGN_IN_CODES_PER_EMAIL_PER_HOUR: int = env.int("SIGN_IN_CODES_PER_EMAIL_PER_HOUR", default=5)
+SIGN_IN_CODES_PER_IP_PER_HOUR: int = env.int("SIGN_IN_CODES_PER_IP_PER_HOUR", default=30)
+INVITATION_MAILS_PER_HOUR: int = env.int("INVITATION_MAILS_PER_HOUR", default=50)
+
 # Import paths of the classes that implement the outside services.
 TELEPHONY_PROVIDER: str = env.str("TELEPHONY_PROVIDER")
 BILLING_SERVICE: str = env.str("BILLING_SERVICE")
 PUSH_SENDER = "deskbell.notifications.expo.ExpoPushSender"
+# Required only when the Expo project has enhanced push security switched on.
+EXPO_ACCESS_TOKEN: str = env.str("EXPO_ACCESS_TOKEN", default="")
+
+# The price is in minor units, and must match that of every slot SKU in the stores.
+NUMBER_MONTHLY_PRICE: int = env.int("NUMBER_MONTHLY_PRICE", default=499)
+NUMBER_CURRENCY: str = env.str("NUMBER_CURRENCY", default="USD")
+NUMBER_SLOT_COUNT: int = env.int("NUMBER_SLOT_COUNT", default=100)
+# A Fernet key: 32 random bytes in URL-safe base64.
+PORT_PIN_KEY: str = env.str("PORT_PIN_KEY")
 
 TELEPHONY_TIMEOUT_SECONDS: float = 10
 OUTBOUND_REGIONS: list[str] = env.list("OUTBOUND_REGIONS", default=["US", "CA"])

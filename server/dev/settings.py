@@ -5,6 +5,7 @@ from pathlib import Path
 
 ENVIRONMENT_DEFAULTS = {
     "SECRET_KEY": "development-only",
+    "PORT_PIN_KEY": "development-only-development-only-000000000=",
     "PUBLIC_URL": "http://127.0.0.1:8000",
     "DATABASE_URL": "postgres://localhost/deskbell_dev",
     "REDIS_URL": "redis://localhost:6379/0",
@@ -12,6 +13,8 @@ ENVIRONMENT_DEFAULTS = {
     "MEDIA_ROOT": str(Path(__file__).resolve().parent.parent / "var" / "media"),
     "EMAIL_URL": "consolemail://",
     "DEFAULT_FROM_EMAIL": "Deskbell <hello@deskbell.example>",
+    "SIGN_IN_CODES_PER_EMAIL_PER_HOUR": "100",
+    "SIGN_IN_CODES_PER_IP_PER_HOUR": "10000",
     "TELEPHONY_PROVIDER": "dev.carrier.provider.FakeTelephonyProvider",
     "BILLING_SERVICE": "dev.store.FakeBillingService",
 }
@@ -27,6 +30,8 @@ SECURE_HSTS_SECONDS = 0
 
 INSTALLED_APPS = [*production.INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
+PUSH_SENDER = "dev.push.FakePushSender"
+EMAIL_BACKEND = "dev.mail.CodeRecordingEmailBackend"
 
 # The browser preview has another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]

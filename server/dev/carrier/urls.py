@@ -1,0 +1,8 @@
+from django.urls import path
+
+from dev.carrier import views
+
+urlpatterns = [
+    path("dev/legs/<uuid:leg_id>/connect", views.connect_leg),
+    path("dev/legs/<uuid:leg_id>/disconnect", views.disconnect_leg),
+]

@@ -1,0 +1,88 @@
+"""The state of the stand-ins. It is in PostgreSQL so that the server and the workers share it."""
+
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+from deskbell.core.models import BaseModel
+
+
+class SentPush(BaseModel):
+    push_token = models.CharField(max_length=255)
+    title = models.TextField()
+    body = models.TextField()
+    data = models.JSONField()
+    ttl_seconds = models.PositiveIntegerField(null=True)
+
+    class Meta:
+        ordering = ["created_at"]
+
+
+class CarrierLeg(BaseModel):
+    class Kind(models.TextChoices):
+        INBOUND = "inbound"
+        OUTBOUND = "outbound"
+        APP = "app"
+
+    class State(models.TextChoices):
+        RINGING = "ringing"
+        ANSWERED = "answered"
+        ENDED = "ended"
+
+    kind = models.CharField(max_length=16, choices=Kind)
+    state = models.CharField(max_length=16, choices=State, default=State.RINGING)
+    from_number = models.TextField()
+    to_number = models.TextField(null=True)  # noqa: DJ001
+    ended_at = models.DateTimeField(null=True)
+    peer_id = models.UUIDField(null=True)
+    pressed_digits = models.TextField(blank=True, help_text="The keys that the party pressed.")
+    received_digits = models.TextField(blank=True, help_text="The tones played to the party.")
+    playback_id = models.UUIDField(null=True)
+    playback_source = models.TextField(blank=True, help_text="A Prompt, a URL, or empty.")
+    started_playback_ids = ArrayField(models.UUIDField(), default=list)
+    recording_id = models.UUIDField(null=True, unique=True)
+    recording_started_at = models.DateTimeField(null=True)
+    spoken_audio = models.FileField(upload_to="carrier", blank=True)
+
+    class Meta:
+        ordering = ["created_at"]
+
+    @property
+    def is_recording(self) -> bool:
+        return self.recording_id is not None and self.state != self.State.ENDED
+
+
+class CarrierNumber(models.Model):
+    """A number that Deskbell holds."""
+
+    e164 = models.CharField(max_length=16, primary_key=True)
+
+
+class CarrierPort(BaseModel):
+    e164 = models.CharField(max_length=16)
+    carrier = models.TextField()
+    holder_name = models.TextField()
+
+
+class CarrierText(BaseModel):
+    from_number = models.TextField()
+    to_number = models.TextField()
+    body = models.TextField()
+    media_urls = ArrayField(models.TextField(), default=list)
+
+
+class CarrierFault(models.Model):
+    method = models.CharField(max_length=32, help_text="A provider method or an event type.")
+    fault = models.CharField(max_length=32)
+    phone_number = models.TextField(blank=True, help_text="Empty applies to every number.")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["method", "phone_number"], name="carrierfault_key")
+        ]
+
+
+class DeferredEvent(models.Model):
+    """An event that the `reorder` fault withholds until the next event of its leg."""
+
+    leg_id = models.UUIDField()
+    payload = models.JSONField()
