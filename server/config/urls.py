@@ -4,7 +4,9 @@ urlpatterns = [
     path("", include("deskbell.core.urls")),
     path("", include("deskbell.accounts.urls")),
     path("", include("deskbell.businesses.urls")),
+    path("", include("deskbell.billing.urls")),
     path("", include("deskbell.phone_numbers.urls")),
+    path("", include("deskbell.receptionist.urls")),
     path("", include("deskbell.calls.urls")),
 ]
 

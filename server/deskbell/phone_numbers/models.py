@@ -1,7 +1,9 @@
 from django.db import models
 from django.db.models import Q
 
+from deskbell.billing.models import Subscription
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
+from deskbell.core.models import BaseModel
 from deskbell.receptionist.models import TargetModel
 
 
@@ -20,6 +22,9 @@ class PhoneNumber(TargetModel):
     label = models.CharField(max_length=NAME_MAX_LENGTH)
     state = models.CharField(max_length=16, choices=State)
     assigned_members = models.ManyToManyField(Member, related_name="assigned_numbers")
+    subscription = models.OneToOneField(
+        Subscription, models.RESTRICT, null=True, related_name="number"
+    )
 
     class Meta(TargetModel.Meta):
         constraints = [
@@ -27,4 +32,52 @@ class PhoneNumber(TargetModel):
             models.UniqueConstraint(
                 fields=["e164"], condition=~Q(state="released"), name="phonenumber_one_holder"
             ),
+        ]
+
+
+class NumberOrder(BaseModel):
+    """Reserves `e164` for one business while the provider may hold it and no PhoneNumber exists.
+
+    A completed purchase deletes its order. After `expires_at`, the sweep clears `business` and
+    releases the number at the provider.
+    """
+
+    business = models.ForeignKey(Business, models.SET_NULL, null=True, related_name="+")
+    e164 = models.CharField(max_length=16)
+    expires_at = models.DateTimeField(db_index=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["e164"], name="numberorder_e164_key")]
+
+
+class PortRequest(BaseModel):
+    """`submitted_at` is null until the provider responds, and until then the row is not listed."""
+
+    class State(models.TextChoices):
+        SUBMITTED = "submitted"
+        IN_REVIEW = "in_review"
+        APPROVED = "approved"
+        COMPLETED = "completed"
+        REJECTED = "rejected"
+
+    OPEN_STATES = (State.SUBMITTED, State.IN_REVIEW, State.APPROVED)
+
+    business = models.ForeignKey(Business, models.CASCADE, related_name="port_requests")
+    e164 = models.CharField(max_length=16)
+    carrier = models.CharField(max_length=NAME_MAX_LENGTH)
+    account_number = models.CharField(max_length=NAME_MAX_LENGTH)
+    pin_encrypted = models.TextField()
+    holder_name = models.CharField(max_length=NAME_MAX_LENGTH)
+    state = models.CharField(max_length=16, choices=State, default=State.SUBMITTED)
+    reject_reason = models.TextField(blank=True)
+    submitted_at = models.DateTimeField(null=True, db_index=True)
+    updated_at = models.DateTimeField(auto_now=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["e164"],
+                condition=Q(state__in=["submitted", "in_review", "approved"]),
+                name="portrequest_one_open",
+            )
         ]

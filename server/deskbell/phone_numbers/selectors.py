@@ -1,10 +1,26 @@
+from uuid import UUID
+
 from django.db.models import QuerySet
 
 from deskbell.businesses.models import Member
-from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.models import PhoneNumber, PortRequest
 
 
 def list_accessible_numbers(member: Member) -> QuerySet[PhoneNumber]:
     """Return every number of the business for the owner, and the assigned ones for an employee."""
     numbers = PhoneNumber.objects.filter(business_id=member.business_id)
     return numbers if member.is_owner else numbers.filter(assigned_members=member)
+
+
+def list_held_numbers() -> QuerySet[PhoneNumber]:
+    """Return the numbers that any business holds."""
+    return PhoneNumber.objects.exclude(state=PhoneNumber.State.RELEASED)
+
+
+def list_open_ports() -> QuerySet[PortRequest]:
+    """Return the ports that any business has in progress."""
+    return PortRequest.objects.filter(state__in=PortRequest.OPEN_STATES)
+
+
+def list_submitted_ports(business_id: UUID) -> QuerySet[PortRequest]:
+    return PortRequest.objects.filter(business_id=business_id, submitted_at__isnull=False)

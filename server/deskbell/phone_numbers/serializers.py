@@ -1,12 +1,33 @@
+from typing import Any
+
 from rest_framework import serializers
 
+from deskbell.billing.serializers import PriceSerializer
 from deskbell.businesses.fields import BusinessRelatedField
-from deskbell.businesses.models import Member
-from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.businesses.models import NAME_MAX_LENGTH, Member
+from deskbell.core.fields import PhoneNumberField
+from deskbell.core.phone_numbers import is_allowed_destination
+from deskbell.phone_numbers.models import PhoneNumber, PortRequest
+from deskbell.phone_numbers.search import InvalidSearchError, SearchQuery, parse_search_query
 from deskbell.receptionist.targets import TargetSerializer
+
+INVALID_SEARCH = "Enter a 3-digit area code or a city"
+
+
+def _create_text_field(missing_message: str, **options: Any) -> serializers.CharField:
+    return serializers.CharField(
+        max_length=NAME_MAX_LENGTH,
+        error_messages={
+            "required": missing_message,
+            "blank": missing_message,
+            "max_length": "Use {max_length} characters or fewer",
+        },
+        **options,
+    )
 
 
 class PhoneNumberSerializer(serializers.ModelSerializer[PhoneNumber]):
+    label = _create_text_field("Enter a label")  # type: ignore[assignment]
     route = TargetSerializer(source="*")
     assigned_member_ids = BusinessRelatedField(
         source="assigned_members", queryset=Member.objects.all(), many=True
@@ -16,3 +37,50 @@ class PhoneNumberSerializer(serializers.ModelSerializer[PhoneNumber]):
         model = PhoneNumber
         fields = ["id", "e164", "label", "state", "route", "assigned_member_ids"]
         read_only_fields = ["e164", "state"]
+
+
+class NumberOrderSerializer(serializers.Serializer[Any]):
+    e164 = PhoneNumberField()
+
+    def validate_e164(self, e164: str) -> str:
+        if not is_allowed_destination(e164):
+            raise serializers.ValidationError("Deskbell can’t host this kind of number")
+        return e164
+
+
+class NumberSearchSerializer(serializers.Serializer[Any]):
+    query = _create_text_field(INVALID_SEARCH)
+
+    def validate_query(self, text: str) -> SearchQuery:
+        try:
+            return parse_search_query(text)
+        except InvalidSearchError as error:
+            raise serializers.ValidationError(INVALID_SEARCH) from error
+
+
+class AvailableNumberSerializer(PriceSerializer):
+    e164 = serializers.CharField()
+    locality = serializers.CharField()
+
+
+class PortSubmissionSerializer(NumberOrderSerializer):
+    carrier = _create_text_field("Enter your current carrier")
+    account_number = _create_text_field("Enter your account number")
+    pin = _create_text_field("Enter your transfer PIN", write_only=True)
+    holder_name = _create_text_field("Enter the account holder’s name")
+
+
+class PortSerializer(serializers.ModelSerializer[PortRequest]):
+    class Meta:
+        model = PortRequest
+        fields = read_only_fields = [
+            "id",
+            "e164",
+            "carrier",
+            "account_number",
+            "holder_name",
+            "state",
+            "reject_reason",
+            "created_at",
+            "updated_at",
+        ]

@@ -4,4 +4,8 @@ from deskbell.phone_numbers import views
 
 urlpatterns = [
     path("numbers", views.NumberListView.as_view()),
+    path("numbers/available", views.AvailableNumberListView.as_view()),
+    path("numbers/<uuid:number_id>", views.NumberDetailView.as_view()),
+    path("ports", views.PortListView.as_view()),
+    path("ports/<uuid:port_id>", views.PortDetailView.as_view()),
 ]

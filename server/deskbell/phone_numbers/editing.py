@@ -1,0 +1,26 @@
+from django.db import transaction
+
+from deskbell.businesses.events import publish_member
+from deskbell.businesses.locks import lock_business
+from deskbell.businesses.models import Member
+from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.realtime.publishing import Resource, publish_resource_change
+from deskbell.receptionist.key_clashes import check_key_clashes
+from deskbell.receptionist.models import Target
+
+
+@transaction.atomic
+def update_number(
+    *, number: PhoneNumber, label: str, target: Target, assigned_members: list[Member]
+) -> None:
+    lock_business(number.business_id)
+    number.label = label
+    number.target = target
+    number.save(update_fields=["label", "target_member", "target_group", "target_menu"])
+    check_key_clashes(number.business_id, field="route")
+
+    changed_members = set(number.assigned_members.all()) ^ set(assigned_members)
+    number.assigned_members.set(assigned_members)
+    for member in changed_members:
+        publish_member(member)
+    publish_resource_change(number.business_id, Resource.NUMBERS)

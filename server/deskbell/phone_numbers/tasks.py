@@ -1,0 +1,52 @@
+import logging
+from datetime import timedelta
+
+from celery import shared_task
+from django.utils import timezone
+
+from deskbell.phone_numbers.models import NumberOrder, PortRequest
+from deskbell.phone_numbers.ports import build_submission, record_provider_response
+from deskbell.phone_numbers.purchases import ORDER_LIFETIME
+from deskbell.telephony.provider import (
+    ProviderError,
+    ProviderRefusedError,
+    ProviderTimeoutError,
+    get_telephony_provider,
+)
+
+logger = logging.getLogger(__name__)
+
+PORT_RESEND_DELAY = timedelta(minutes=2)
+
+
+@shared_task
+def release_expired_orders() -> None:
+    """Give back the numbers that a timeout or a crash may have left at the provider."""
+    expired_orders = NumberOrder.objects.filter(expires_at__lte=timezone.now())
+    for order in expired_orders:
+        # The update excludes a concurrent purchase or sweep, and schedules the next attempt.
+        if not expired_orders.filter(pk=order.pk).update(
+            business=None, expires_at=timezone.now() + ORDER_LIFETIME
+        ):
+            continue
+        try:
+            get_telephony_provider().release_number(e164=order.e164)
+        except ProviderError as error:
+            logger.warning("Could not release order_id=%s: %r", order.id, error)
+        else:
+            order.delete()
+
+
+@shared_task
+def resend_unconfirmed_ports() -> None:
+    """Settle the ports whose submission had an unknown outcome and was not retried."""
+    cutoff = timezone.now() - PORT_RESEND_DELAY
+    for port in PortRequest.objects.filter(submitted_at=None, updated_at__lte=cutoff):
+        try:
+            get_telephony_provider().submit_port(submission=build_submission(port))
+        except ProviderRefusedError as error:
+            record_provider_response(port=port, reject_reason=error.reason)
+        except ProviderTimeoutError:
+            logger.warning("Resending port_id=%s timed out", port.id)
+        else:
+            record_provider_response(port=port, reject_reason=None)
