@@ -92,6 +92,7 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.telephony.tasks.sweep_provider_events": 2,
         "deskbell.calls.tasks.sweep_calls": 2,
         "deskbell.calls.tasks.reconcile_legs": 30,
+        "deskbell.receptionist.tasks.delete_unused_greetings": 60 * 60,
         "deskbell.notifications.tasks.check_push_receipts": 15 * 60,
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,
         "deskbell.phone_numbers.tasks.resend_unconfirmed_ports": 60,

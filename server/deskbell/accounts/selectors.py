@@ -5,7 +5,7 @@ from django.db.models import QuerySet
 
 from deskbell.accounts.models import DeviceToken, User
 from deskbell.businesses.models import Business, Member
-from deskbell.businesses.selectors import list_members
+from deskbell.businesses.selectors import reload_member
 
 
 @dataclass(frozen=True)
@@ -23,9 +23,8 @@ def get_session(device: DeviceToken) -> Session:
     if not hasattr(user, "member"):
         invitations = list(list_invitations(user))
         return Session(user.id, user.email, device.device_id, None, None, invitations)
-    business = user.member.business
-    member = list_members(business.id).get(pk=user.member.pk)
-    return Session(user.id, user.email, device.device_id, member, business, [])
+    member = reload_member(user.member)
+    return Session(user.id, user.email, device.device_id, member, user.member.business, [])
 
 
 def list_invitations(user: User) -> QuerySet[Member]:

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from deskbell.accounts.fields import EmailAddressField, SignInCodeField
 from deskbell.businesses.models import Member
 from deskbell.businesses.serializers import BusinessSerializer, MemberSerializer
 
@@ -24,3 +25,16 @@ class SessionSerializer(serializers.Serializer[Any]):
 
 class PushTokenSerializer(serializers.Serializer[Any]):
     push_token = serializers.CharField(max_length=255, allow_null=True)
+
+
+class SendCodeSerializer(serializers.Serializer[Any]):
+    email = EmailAddressField()
+
+
+class VerifyCodeSerializer(SendCodeSerializer):
+    code = SignInCodeField()
+
+
+class SignInSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField()
+    session = SessionSerializer()

@@ -11,12 +11,18 @@ TOKEN_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
 
 
-def issue_token(*, user: User) -> str:
-    """Sign `user` in on a new device, and return the bearer token. Only its hash is stored."""
+def create_device(*, user: User) -> tuple[DeviceToken, str]:
+    """Sign `user` in on a new device. Return it and its bearer token, which is stored as a hash."""
     token = secrets.token_urlsafe(32)
-    DeviceToken.objects.create(
+    device = DeviceToken.objects.create(
         key=_hash_token(token), user=user, expires_at=timezone.now() + TOKEN_LIFETIME
     )
+    return device, token
+
+
+def issue_token(*, user: User) -> str:
+    """Return the bearer token of a new device of `user`."""
+    _device, token = create_device(user=user)
     return token
 
 

@@ -19,3 +19,8 @@ def list_members(business_id: UUID) -> QuerySet[Member]:
         )
         .order_by("created_at")
     )
+
+
+def reload_member(member: Member) -> Member:
+    """Return the stored state of `member`, annotated for MemberSerializer."""
+    return list_members(member.business_id).get(pk=member.pk)

@@ -1,6 +1,16 @@
+from typing import Any
+
 from rest_framework import serializers
 
+from deskbell.accounts.fields import EmailAddressField
+from deskbell.businesses.fields import (
+    BusinessRelatedField,
+    ExtensionField,
+    NameField,
+    TimeZoneField,
+)
 from deskbell.businesses.models import Business, Member
+from deskbell.phone_numbers.models import PhoneNumber
 
 
 class BusinessSerializer(serializers.ModelSerializer[Business]):
@@ -33,3 +43,30 @@ class MemberSerializer(serializers.ModelSerializer[Member]):
 
 class StatusSerializer(serializers.Serializer[Member]):
     status = serializers.ChoiceField(Member.Status.choices)
+
+
+class NewBusinessSerializer(serializers.Serializer[Any]):
+    owner_name = NameField(blank_message="Enter your name")
+    name = NameField(blank_message="Enter your business name")
+    time_zone = TimeZoneField()
+
+
+class MemberInputSerializer(serializers.Serializer[Any]):
+    display_name = NameField()
+    email = EmailAddressField()
+    extension = ExtensionField(required=False)
+    number_ids = BusinessRelatedField(
+        source="numbers",
+        queryset=PhoneNumber.objects.exclude(state=PhoneNumber.State.RELEASED),
+        many=True,
+        required=False,
+    )
+
+
+class MemberChangesSerializer(MemberInputSerializer):
+    display_name = NameField(required=False)
+    email = EmailAddressField(required=False)
+
+
+class NextExtensionSerializer(serializers.Serializer[Any]):
+    extension = serializers.CharField()

@@ -1,8 +1,18 @@
 from django.urls import path
 
-from deskbell.businesses import views
+from deskbell.businesses import onboarding_views, views
 
 urlpatterns = [
+    path("businesses", onboarding_views.CreateBusinessView.as_view()),
+    path(
+        "invitations/<uuid:invitation_id>/accept", onboarding_views.AcceptInvitationView.as_view()
+    ),
+    path(
+        "invitations/<uuid:invitation_id>/decline", onboarding_views.DeclineInvitationView.as_view()
+    ),
     path("members", views.MemberListView.as_view()),
+    path("members/next-extension", views.NextExtensionView.as_view()),
+    path("members/<uuid:member_id>", views.MemberDetailView.as_view()),
+    path("members/<uuid:member_id>/invitation", views.MemberInvitationView.as_view()),
     path("session/status", views.StatusView.as_view()),
 ]

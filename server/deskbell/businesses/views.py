@@ -1,13 +1,35 @@
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from deskbell.businesses.availability import set_status
-from deskbell.businesses.permissions import IsOwnerOrReadOnly, get_member
-from deskbell.businesses.selectors import list_members
-from deskbell.businesses.serializers import MemberSerializer, StatusSerializer
+from deskbell.businesses.extensions import get_next_extension
+from deskbell.businesses.members import (
+    cancel_invitation,
+    invite_member,
+    resend_invitation,
+    update_member,
+)
+from deskbell.businesses.models import Member
+from deskbell.businesses.permissions import IsOwner, IsOwnerOrReadOnly, get_member
+from deskbell.businesses.selectors import list_members, reload_member
+from deskbell.businesses.serializers import (
+    MemberChangesSerializer,
+    MemberInputSerializer,
+    MemberSerializer,
+    NextExtensionSerializer,
+    StatusSerializer,
+)
 from deskbell.core.validation import validate_input
+
+
+def get_teammate(request: Request, member_id: UUID) -> Member:
+    return get_object_or_404(Member, business_id=get_member(request).business_id, pk=member_id)
 
 
 class MemberListView(APIView):
@@ -18,6 +40,47 @@ class MemberListView(APIView):
         members = list_members(get_member(request).business_id)
         return Response(MemberSerializer(members, many=True).data)
 
+    @extend_schema(request=MemberInputSerializer, responses={201: MemberSerializer})
+    def post(self, request: Request) -> Response:
+        body = validate_input(MemberInputSerializer, request, request.data)
+        member = invite_member(business_id=get_member(request).business_id, **body)
+        return Response(MemberSerializer(reload_member(member)).data, status.HTTP_201_CREATED)
+
+
+class NextExtensionView(APIView):
+    permission_classes = [IsOwner]
+
+    @extend_schema(responses=NextExtensionSerializer)
+    def get(self, request: Request) -> Response:
+        return Response({"extension": get_next_extension(get_member(request).business_id)})
+
+
+class MemberDetailView(APIView):
+    permission_classes = [IsOwner]
+
+    @extend_schema(request=MemberChangesSerializer, responses=MemberSerializer)
+    def patch(self, request: Request, member_id: UUID) -> Response:
+        member = get_teammate(request, member_id)
+        body = validate_input(MemberChangesSerializer, request, request.data)
+        update_member(member=member, **body)
+        return Response(MemberSerializer(reload_member(member)).data)
+
+
+class MemberInvitationView(APIView):
+    permission_classes = [IsOwner]
+
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request, member_id: UUID) -> Response:
+        """Mail the invitation again."""
+        resend_invitation(member=get_teammate(request, member_id))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, member_id: UUID) -> Response:
+        """Cancel the invitation, which deletes the pending member."""
+        cancel_invitation(member=get_teammate(request, member_id))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
 
 class StatusView(APIView):
     @extend_schema(request=StatusSerializer, responses=MemberSerializer)
@@ -25,4 +88,4 @@ class StatusView(APIView):
         body = validate_input(StatusSerializer, request, request.data)
         member = get_member(request)
         set_status(member=member, status=body["status"])
-        return Response(MemberSerializer(list_members(member.business_id).get(pk=member.pk)).data)
+        return Response(MemberSerializer(reload_member(member)).data)
