@@ -27,12 +27,18 @@ export class ApiError extends Error {
   }
 }
 
-export function createNoConnectionError(): ApiError {
-  return new ApiError(null, [{ code: 'no_connection', detail: NO_CONNECTION_MESSAGE, attr: null }]);
+export function createNoConnectionError(
+  code: 'no_connection' | 'timeout' = 'no_connection',
+): ApiError {
+  return new ApiError(null, [{ code, detail: NO_CONNECTION_MESSAGE, attr: null }]);
 }
 
-export function createApiError({ response }: AxiosError<{ errors?: ApiErrorDetail[] }>): ApiError {
-  if (!response) return createNoConnectionError();
+export function createApiError({
+  code,
+  response,
+}: AxiosError<{ errors?: ApiErrorDetail[] }>): ApiError {
+  if (!response)
+    return createNoConnectionError(code === 'ECONNABORTED' ? 'timeout' : 'no_connection');
 
   // A proxy's error page has no `errors` list.
   const [firstDetail, ...otherDetails] = response.data?.errors ?? [];

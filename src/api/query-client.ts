@@ -5,9 +5,10 @@ import { ApiError } from './errors';
 const MAX_RETRY_COUNT = 2;
 const STALE_TIME_MS = 30_000;
 
-/** A 504 has already taken the provider's whole timeout, so the user decides whether to retry. */
+/** Excludes a client timeout and a 504: the user has already waited, and decides on a retry. */
 function isTransientError(error: Error): boolean {
-  return error instanceof ApiError && [null, 502, 503].includes(error.status);
+  if (!(error instanceof ApiError)) return false;
+  return error.code === 'no_connection' || error.status === 502 || error.status === 503;
 }
 
 export function createQueryClient(): QueryClient {

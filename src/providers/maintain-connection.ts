@@ -1,4 +1,9 @@
-import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { updateCachedMember } from '@/src/api/members';
 import { SESSION_QUERY_KEY } from '@/src/api/session';
@@ -9,8 +14,10 @@ import { useConnectionStore } from '@/src/stores/connection-store';
 export function maintainConnection(socket: EventSocket, queryClient: QueryClient): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function refetchAll(): void {
-    void queryClient.invalidateQueries();
+  /** Invalidation alone would keep a first request that started before the change. */
+  async function refetchQueries(queryKey?: QueryKey): Promise<void> {
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
   }
 
   /** Disconnecting first cancels the pending backoff delay. */
@@ -20,7 +27,7 @@ export function maintainConnection(socket: EventSocket, queryClient: QueryClient
 
   socket.on('connect', () => {
     useConnectionStore.setState({ isSocketFailing: false });
-    refetchAll();
+    void refetchQueries();
   });
 
   // socket.io does not reconnect by itself after the server closes or refuses a connection.
@@ -36,11 +43,9 @@ export function maintainConnection(socket: EventSocket, queryClient: QueryClient
     retryTimer = setTimeout(reconnectNow, MAX_RECONNECTION_DELAY_MS);
   });
 
-  socket.on('resync', refetchAll);
+  socket.on('resync', () => refetchQueries());
   socket.on('member.updated', (member) => updateCachedMember(queryClient, member));
-  socket.on('resource.changed', ({ resource }) => {
-    void queryClient.invalidateQueries({ queryKey: [resource] });
-  });
+  socket.on('resource.changed', ({ resource }) => refetchQueries([resource]));
 
   const unsubscribeFocus = focusManager.subscribe((isFocused) => isFocused && reconnectNow());
   const unsubscribeOnline = onlineManager.subscribe((isOnline) => isOnline && reconnectNow());

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
+import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 import { buildMember } from '@/test/factories';
 import { buildErrorResponse, fakeServer } from '@/test/fake-server';
@@ -32,7 +33,6 @@ test('shows "No connection" only from a failed attempt until the next connection
 test.each([
   ['connect', undefined, 2],
   ['resync', {}, 2],
-  ['resource.changed', { resource: 'session' }, 2],
   ['resource.changed', { resource: 'menus' }, 1],
 ])('after %s %j the session request count is %i', async (name, payload, expectedCount) => {
   await renderApp('/contacts');
@@ -40,6 +40,21 @@ test.each([
   await emitSocketEvent(name, payload);
 
   expect(fakeServer.getRequests('GET /session')).toHaveLength(expectedCount);
+});
+
+test('resource.changed restarts a first request that is still in flight', async () => {
+  function NumbersProbe() {
+    useNumbers();
+    return null;
+  }
+  await renderApp('/contacts', {
+    routes: { '(app)/(tabs)/contacts': NumbersProbe },
+    responses: { 'GET /numbers': () => new Promise(() => {}) },
+  });
+
+  await emitSocketEvent('resource.changed', { resource: 'numbers' });
+
+  expect(fakeServer.getRequests('GET /numbers')).toHaveLength(2);
 });
 
 test("member.updated changes the signed-in member's status", async () => {
