@@ -83,6 +83,17 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_NAMESPACE}:celery:"}
 CELERY_TASK_DEFAULT_QUEUE = "default"
+# Call events and timers have their own queue, so that no backlog of other work delays a call.
+CELERY_TASK_ROUTES = {
+    task: {"queue": "calls"}
+    for task in [
+        "deskbell.calls.tasks.apply_leg_events",
+        "deskbell.calls.tasks.expire_deadline",
+        "deskbell.calls.tasks.resend_commands",
+        "deskbell.calls.tasks.sweep_calls",
+        "deskbell.telephony.tasks.sweep_provider_events",
+    ]
+}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_DB_REUSE_MAX = 10_000

@@ -44,6 +44,7 @@ class Call(BaseModel):
         blank=True,
         help_text="The name of what `pressedDigits` chose, or else of the first group or member.",
     )
+    voicemail_recording_id = models.UUIDField(null=True)
     answered_at = models.DateTimeField(null=True)
     ended_at = models.DateTimeField(null=True)
     version = models.PositiveIntegerField(
@@ -71,7 +72,7 @@ class Call(BaseModel):
 
 
 class RoutingState(models.Model):
-    """Where an unfinished call stands. The row is deleted when nothing is left to do."""
+    """Where an unfinished call stands. The row is deleted when its phase becomes FINISHED."""
 
     class Phase(models.TextChoices):
         MENU = "menu"
@@ -82,9 +83,10 @@ class RoutingState(models.Model):
         VOICEMAIL_PROMPT = "voicemail_prompt"
         VOICEMAIL_RECORDING = "voicemail_recording"
         VOICEMAIL_SAVING = "voicemail_saving"
+        FINISHED = "finished"
 
     call = models.OneToOneField(Call, models.CASCADE, primary_key=True, related_name="routing")
-    phase = models.CharField(max_length=32, choices=Phase)
+    phase = models.CharField(max_length=32, choices=Phase, default=Phase.FINISHED)
     deadline_at = models.DateTimeField(null=True, db_index=True)
     hop_count = models.PositiveSmallIntegerField(default=0)
     menu = models.ForeignKey(Menu, models.SET_NULL, null=True, related_name="+")
@@ -93,7 +95,6 @@ class RoutingState(models.Model):
     has_replayed_greeting = models.BooleanField(default=False)
     dtmf_sequence = models.PositiveIntegerField(default=0)
     playback_id = models.UUIDField(null=True)
-    recording_id = models.UUIDField(null=True)
 
 
 class Leg(BaseModel):
@@ -121,12 +122,14 @@ class Leg(BaseModel):
 
     call = models.ForeignKey(Call, models.CASCADE, related_name="legs")
     member = models.ForeignKey(Member, models.CASCADE, null=True, related_name="legs")
+    # Counts a call's legs from 0, which is the leg of the party who started the call.
+    position = models.PositiveSmallIntegerField(default=0)
     state = models.CharField(max_length=16, choices=State)
     end_reason = models.CharField(max_length=32, choices=EndReason, null=True)  # noqa: DJ001
     device_id = models.UUIDField(null=True, help_text="The device that took or placed the call.")
 
     class Meta:
-        ordering = ["created_at"]
+        ordering = ["position"]
         indexes = [models.Index(fields=["member"], condition=~Q(state="ended"), name="leg_live")]
         constraints = [
             models.UniqueConstraint(

@@ -56,7 +56,9 @@ def count_unseen_calls(member: Member) -> int:
     return unseen_calls.values("id")[:MAX_UNSEEN_COUNT].count()
 
 
+def list_legs(member: Member) -> QuerySet[Leg]:
+    return member.legs.select_related("call__number", "call__member", "call__voicemail")
+
+
 def list_live_legs(member: Member) -> QuerySet[Leg]:
-    return member.legs.exclude(state=Leg.State.ENDED).select_related(
-        "call__number", "call__member", "call__voicemail"
-    )
+    return list_legs(member).exclude(state=Leg.State.ENDED).order_by("created_at")

@@ -20,6 +20,7 @@ from deskbell.calls.serializers import (
     DtmfSerializer,
     PlaceCallSerializer,
 )
+from deskbell.calls.voicemails import mark_voicemail_heard
 from deskbell.core.pagination import get_page
 from deskbell.core.validation import validate_input
 from deskbell.phone_numbers.selectors import list_accessible_numbers
@@ -129,5 +130,5 @@ class DtmfView(APIView):
 class VoicemailHeardView(APIView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request, call_id: UUID) -> Response:
-        services.mark_voicemail_heard(call_id=_get_visible_call(request, call_id).id)
+        mark_voicemail_heard(call_id=_get_visible_call(request, call_id).id)
         return Response(status=status.HTTP_204_NO_CONTENT)

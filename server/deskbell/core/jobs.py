@@ -4,11 +4,14 @@ from django.db import transaction
 
 if TYPE_CHECKING:
     from celery import Task
+    from celery.canvas import Signature
 
 # Call events and timers have their own queue, so that no backlog of other work delays a call.
 CALLS_QUEUE = "calls"
 
 
-def enqueue_on_commit(task: "Task[..., Any]", *args: object, **options: Any) -> None:
+def enqueue_on_commit(
+    task: "Task[..., Any] | Signature[Any]", *args: object, **options: Any
+) -> None:
     """Enqueue `task` after the commit. A broker failure is logged and does not fail the caller."""
     transaction.on_commit(lambda: task.apply_async(args, **options), robust=True)

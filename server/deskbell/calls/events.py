@@ -1,0 +1,23 @@
+from deskbell.businesses.events import publish_member
+from deskbell.calls.models import Leg
+from deskbell.calls.routing.locked_call import LockedCall
+from deskbell.calls.selectors import list_viewer_ids
+from deskbell.calls.serializers import CallLegSerializer, CallSerializer
+from deskbell.realtime.publishing import get_member_room, publish_event
+
+
+def publish_call_change(locked: LockedCall) -> None:
+    """Send each member their own leg, and the log row to those who may see it."""
+    latest_legs = {leg.member: leg for leg in locked.legs if leg.member is not None}
+    for member, leg in latest_legs.items():
+        if leg.id in locked.changed_legs or leg.state != Leg.State.ENDED:
+            payload = CallLegSerializer(leg).data
+            publish_event("leg.updated", payload, rooms=[get_member_room(member.id)])
+
+    viewer_rooms = map(get_member_room, list_viewer_ids(locked.call))
+    publish_event("call.updated", CallSerializer(locked.call).data, rooms=viewer_rooms)
+
+    for leg in locked.changed_legs.values():
+        # A device takes a leg when its member's `is_on_call` changes.
+        if leg.member is not None and leg.device_id and leg.state != Leg.State.CONNECTED:
+            publish_member(leg.member)

@@ -1,0 +1,123 @@
+"""Applies the stored provider events of one leg to its call."""
+
+import logging
+from contextlib import suppress
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from deskbell.calls.models import Call, CallStep, Leg, RoutingState
+from deskbell.calls.routing.legs import end_call, handle_leg_answer, handle_leg_end
+from deskbell.calls.routing.locked_call import LockedCall
+from deskbell.calls.routing.menus import handle_digit, handle_greeting_end
+from deskbell.calls.routing.targets import record_voicemail, route_to_target
+from deskbell.calls.routing.transactions import change_call
+from deskbell.core.phone_numbers import normalize_remote_party
+from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.telephony import events
+from deskbell.telephony.models import ProviderEvent
+from deskbell.telephony.provider import ProviderError, get_telephony_provider
+
+logger = logging.getLogger(__name__)
+
+# How long an event waits for an earlier one, before that one counts as lost.
+MISSING_DIGIT_TIMEOUT = timedelta(seconds=1)
+MISSING_CALL_TIMEOUT = timedelta(minutes=1)
+
+Phase = RoutingState.Phase
+
+
+@transaction.atomic
+def apply_pending_events(leg_id: UUID) -> None:
+    pending_rows = ProviderEvent.objects.filter(leg_id=leg_id, applied_at=None)
+    rows = {row.event_id: row for row in pending_rows.select_for_update().order_by("pk")}
+    if not rows:
+        return
+    leg_events = sorted((row.parse_event() for row in rows.values()), key=_get_sort_key)
+    now = timezone.now()
+
+    call_id = Leg.objects.filter(pk=leg_id).values_list("call_id", flat=True).first()
+    if call_id is None:
+        if not isinstance(leg_events[0], events.CallIncoming):
+            pending_rows.filter(received_at__lt=now - MISSING_CALL_TIMEOUT).update(applied_at=now)
+            return
+        call_id = _create_call(leg_events[0])
+    if call_id is None:
+        transaction.on_commit(lambda: hang_up_stray_leg(leg_id))
+        pending_rows.update(applied_at=now)
+        return
+
+    with change_call(call_id) as locked:
+        for event in leg_events:
+            has_waited = rows[event.event_id].received_at < now - MISSING_DIGIT_TIMEOUT
+            if _is_after_missing_digit(locked, event) and not has_waited:
+                del rows[event.event_id]
+            else:
+                locked.occurred_at = max(event.occurred_at, locked.call.created_at)
+                _apply_event(locked, event)
+    pending_rows.filter(pk__in=rows).update(applied_at=now)
+
+
+def hang_up_stray_leg(leg_id: UUID) -> None:
+    """End a provider leg that belongs to no live call."""
+    with suppress(ProviderError):
+        get_telephony_provider().hang_up_leg(leg_id=leg_id)
+
+
+def _get_sort_key(event: events.Event) -> tuple[bool, object, bool, int]:
+    return (
+        not isinstance(event, events.CallIncoming),
+        event.occurred_at,
+        isinstance(event, events.CallEnded),
+        event.sequence if isinstance(event, events.CallDtmf) else 0,
+    )
+
+
+def _create_call(event: events.CallIncoming) -> UUID | None:
+    number = PhoneNumber.objects.filter(
+        e164=normalize_remote_party(event.to_number), state=PhoneNumber.State.ACTIVE
+    ).first()
+    if number is None:
+        logger.warning("Rejected leg_id=%s: to_number is not an active number", event.leg_id)
+        return None
+    call = Call.objects.create(
+        business_id=number.business_id,
+        number=number,
+        direction=Call.Direction.IN,
+        remote=normalize_remote_party(event.from_number),
+        created_at=event.occurred_at,
+    )
+    return call.id
+
+
+def _is_after_missing_digit(locked: LockedCall, event: events.Event) -> bool:
+    return isinstance(event, events.CallDtmf) and event.sequence > locked.routing.dtmf_sequence + 1
+
+
+def _apply_event(locked: LockedCall, event: events.Event) -> None:
+    routing = locked.routing
+    match event:
+        case events.CallIncoming() if not locked.legs:
+            locked.add_leg(Leg(id=event.leg_id, member=None, state=Leg.State.RINGING))
+            locked.add_step(CallStep.Kind.CALLED, locked.call.number.label)
+            route_to_target(locked, locked.call.number.target)
+        case events.CallAnswered():
+            handle_leg_answer(locked, locked.get_leg(event.leg_id))
+        case events.CallEnded():
+            handle_leg_end(locked, locked.get_leg(event.leg_id), Leg.EndReason.HUNG_UP)
+        case events.CallDtmf() if event.sequence > routing.dtmf_sequence:
+            routing.dtmf_sequence = event.sequence
+            if routing.phase == Phase.MENU:
+                handle_digit(locked, event.digit)
+        case events.PlaybackEnded() if event.playback_id == routing.playback_id:
+            routing.playback_id = None
+            if routing.phase == Phase.MENU:
+                handle_greeting_end(locked)
+            elif routing.phase == Phase.VOICEMAIL_PROMPT:
+                record_voicemail(locked)
+        case events.RecordingReady() if event.recording_id == locked.call.voicemail_recording_id:
+            end_call(locked)
+            if locked.call.state == Call.State.MISSED:
+                locked.set_phase(Phase.VOICEMAIL_SAVING, timeout_seconds=0)

@@ -1,0 +1,79 @@
+"""The two kinds of party in a call, driven as they are in real use."""
+
+from deskbell.calls.models import Call, Leg
+from dev.carrier import outside
+from tests.support.api import create_client
+
+CUSTOMER = "+12025550143"
+
+
+class Caller:
+    """An outside phone that has dialed `number`."""
+
+    def __init__(self, worker, number, caller_id=CUSTOMER):
+        self.worker = worker
+        self.leg_id = outside.place_call(from_number=caller_id, to_number=number.e164)
+        worker.run_jobs()
+
+    def get_call(self):
+        return Call.objects.get(legs=self.leg_id)
+
+    def get_carrier_leg(self):
+        return outside.get_leg(self.leg_id)
+
+    def list_ringing_members(self):
+        legs = self.get_call().legs.filter(member__isnull=False, state=Leg.State.RINGING)
+        return [leg.member for leg in legs]
+
+    def list_step_kinds(self):
+        return [step.kind for step in self.get_call().steps.all()]
+
+    def is_sent_to_voicemail(self):
+        return "sent_to_voicemail" in self.list_step_kinds()
+
+    def press_keys(self, digits):
+        for digit in digits:
+            outside.press_key(self.leg_id, digit)
+            self.worker.run_jobs()
+
+    def wait_for_beep(self):
+        for _ in range(300):
+            if self.get_carrier_leg().is_recording:
+                return
+            self.worker.advance_clock(0.25)
+        raise AssertionError(f"leg_id={self.leg_id} was never recorded")
+
+    def hang_up(self):
+        outside.hang_up(self.leg_id)
+        self.worker.run_jobs()
+
+
+class MemberPhone:
+    """One signed-in device of `member`."""
+
+    def __init__(self, worker, member):
+        self.worker = worker
+        self.client = create_client(member.user)
+
+    def post_request(self, path, body=None):
+        response = self.client.post(path, body)
+        self.worker.run_jobs()
+        return response
+
+    def claim_call(self, call):
+        return self.post_request(f"/calls/{call.id}/answer")
+
+    def connect_media(self, leg):
+        outside.answer_leg(leg["id"])
+        self.worker.run_jobs()
+
+    def answer_call(self, call):
+        leg = self.claim_call(call).json()
+        self.connect_media(leg)
+        return leg
+
+    def decline_call(self, call):
+        return self.post_request(f"/calls/{call.id}/decline")
+
+    def hang_up_call(self, call):
+        return self.post_request(f"/calls/{call.id}/hang-up")

@@ -1,0 +1,119 @@
+from contextlib import contextmanager
+from datetime import timedelta
+from uuid import uuid4
+
+from django.db import transaction
+from django.utils import timezone
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from deskbell.calls.models import Call, Leg, QueuedCommand, RoutingState
+from deskbell.telephony.events import CallDtmf, CallEnded, CallIncoming
+from deskbell.telephony.ingestion import ingest_event
+from dev.carrier import outside
+from dev.models import CarrierLeg
+from tests.calls.phones import CUSTOMER
+
+ACTIONS = st.one_of(
+    st.tuples(st.just("press"), st.sampled_from(["1", "1", "2", "803", "7"])),
+    st.tuples(st.sampled_from(["claim", "answer", "decline", "hang_up"]), st.integers(0, 1)),
+    st.tuples(st.just("wait"), st.sampled_from([1, 9, 25])),
+)
+
+
+@contextmanager
+def roll_back_example(worker):
+    with transaction.atomic():
+        yield
+        worker.drop_tasks()
+        transaction.set_rollback(True)
+
+
+def create_leg_events(number, digits):
+    leg_id = uuid4()
+
+    def get_fields(index):
+        occurred_at = timezone.now() + timedelta(milliseconds=index)
+        return {"event_id": str(index), "leg_id": leg_id, "occurred_at": occurred_at}
+
+    return [
+        CallIncoming(**get_fields(0), from_number=CUSTOMER, to_number=number.e164),
+        *(
+            CallDtmf(**get_fields(index), digit=digit, sequence=index)
+            for index, digit in enumerate(digits, 1)
+        ),
+        CallEnded(**get_fields(len(digits) + 1)),
+    ]
+
+
+def deliver_events(worker, events, order):
+    for index in order:
+        ingest_event(events[index])
+        worker.run_jobs()
+
+
+def create_delivery_orders(event_count):
+    """Every event at least once, some twice, in any order."""
+    indexes = list(range(event_count))
+    repeats = st.lists(st.sampled_from(indexes), max_size=3)
+    return repeats.flatmap(lambda repeated: st.permutations(indexes + repeated))
+
+
+@settings(max_examples=25)
+@given(order=create_delivery_orders(4))
+def test_extension_rings_under_any_event_order(worker, number, menu, teammate, order):
+    number.target = menu
+    number.save()
+    with roll_back_example(worker):
+        deliver_events(worker, create_leg_events(number, "803"), order)
+
+        assert Leg.objects.get(member__isnull=False, state="ringing").member == teammate
+
+
+@settings(max_examples=25)
+@given(order=create_delivery_orders(3))
+def test_hang_up_leaves_one_missed_call_under_any_event_order(worker, number, menu, order):
+    number.target = menu
+    number.save()
+    with roll_back_example(worker):
+        deliver_events(worker, create_leg_events(number, "1"), order)
+
+        assert Call.objects.get().state == "missed"
+
+
+def run_action(worker, caller, phones, action):
+    match action:
+        case ("press", digits) if caller.get_carrier_leg().state == "answered":
+            caller.press_keys(digits)
+        case ("wait", seconds):
+            worker.advance_clock(seconds)
+        case ("claim", index):
+            phones[index].claim_call(caller.get_call())
+        case ("answer", index):
+            leg = phones[index].claim_call(caller.get_call()).json()
+            if leg.get("state") == "connecting":
+                phones[index].connect_media(leg)
+        case ("decline", index):
+            phones[index].decline_call(caller.get_call())
+        case ("hang_up", index):
+            phones[index].hang_up_call(caller.get_call())
+
+
+@settings(max_examples=40)
+@given(starts_in_menu=st.booleans(), actions=st.lists(ACTIONS, max_size=7))
+def test_call_has_at_most_one_member_and_ends_with_nothing_left(
+    worker, call_target, menu, group, employee_phone, teammate_phone, starts_in_menu, actions
+):
+    with roll_back_example(worker):
+        caller = call_target(menu if starts_in_menu else group)
+        for action in actions:
+            run_action(worker, caller, [employee_phone, teammate_phone], action)
+            assert CarrierLeg.objects.filter(to_number=None, state="answered").count() <= 1
+
+        if outside.get_leg(caller.leg_id).state != "ended":
+            caller.hang_up()
+
+        assert not CarrierLeg.objects.exclude(state="ended").exists()
+        assert not Leg.objects.exclude(state="ended").exists()
+        assert not RoutingState.objects.exists()
+        assert not QueuedCommand.objects.exists()
