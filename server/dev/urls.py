@@ -11,4 +11,5 @@ urlpatterns = [
     path("dev/sign-in-codes", list_sign_in_codes),
     path("", include("config.urls")),
     path("", include("dev.carrier.urls")),
+    path("", include("dev.simulator.urls")),
 ]

@@ -1,0 +1,129 @@
+"""Writes the call log rows that routing would have written for each CallScript."""
+
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from django.utils import timezone
+
+from deskbell.businesses.models import Business, Member
+from deskbell.calls.models import Call, CallStep, Voicemail
+from deskbell.calls.routing.targets import MEMBER_RING_SECONDS
+from deskbell.receptionist.models import Menu, RingGroup, Target, get_target_name
+from dev.demo.audio import load_audio
+from dev.demo.call_scripts import CALL_SCRIPTS, CallScript
+
+OPENING_HOUR = 8
+CLOSING_HOUR = 18
+MENU_SECONDS = 6
+ANSWER_SECONDS = 5
+ABANDON_SECONDS = 14
+VOICEMAIL_PROMPT_SECONDS = 3
+# A voicemail older than this many business minutes has been heard.
+UNHEARD_MINUTES = 120
+
+Kind = CallStep.Kind
+
+
+def create_calls(business: Business) -> None:
+    local_now = timezone.now().astimezone(ZoneInfo(business.time_zone))
+    for script in CALL_SCRIPTS:
+        started_at = subtract_business_minutes(local_now, script.business_minutes_ago)
+        CallBuilder(business, script, started_at).save_call()
+
+
+def subtract_business_minutes(moment: datetime, minutes: int) -> datetime:
+    """Go back from the local time `moment`, counting only the minutes of opening hours."""
+    while minutes:
+        moment -= timedelta(minutes=1)
+        minutes -= OPENING_HOUR <= moment.hour < CLOSING_HOUR
+    return moment
+
+
+class CallBuilder:
+    def __init__(self, business: Business, script: CallScript, started_at: datetime) -> None:
+        self.script = script
+        self.members = {member.extension: member for member in business.members.all()}
+        self.current_time = started_at
+        self.call = Call.objects.create(
+            business=business,
+            number=business.phone_numbers.get(e164=script.line),
+            direction=Call.Direction.OUT if script.is_outbound else Call.Direction.IN,
+            remote=script.remote,
+            member=self.members[script.extension] if script.extension else None,
+            created_at=started_at,
+        )
+
+    def save_call(self) -> None:
+        member = self.call.member
+        if member and self.script.is_outbound:
+            self.call.participant_ids = [member.id]
+            self._add_step(Kind.PLACED, member.display_name)
+            self._add_conversation()
+        else:
+            self._add_incoming_steps()
+        self.call.ended_at = self.current_time
+        self.call.save()
+
+    def _add_incoming_steps(self) -> None:
+        self._add_step(Kind.CALLED, self.call.number.label)
+        target = self.call.number.target
+        if isinstance(target, Menu):
+            target = self._add_menu_entry(target)
+        self.call.route_name = get_target_name(target)
+        if isinstance(target, RingGroup):
+            self._add_ringing(list(target.members.order_by("extension")))
+        elif isinstance(target, Member):
+            self._add_ringing([target])
+
+        if self.call.member:
+            self._add_conversation(self.call.member.display_name)
+        elif self.script.voicemail_name:
+            self._add_voicemail(self.script.voicemail_name, target)
+        else:
+            self.call.state = Call.State.MISSED
+            self._add_step(Kind.HUNG_UP, after_seconds=ABANDON_SECONDS)
+
+    def _add_menu_entry(self, menu: Menu) -> Target:
+        digits = self.call.pressed_digits = self.script.digits
+        option = menu.options.filter(key=digits).first()
+        target = option.target if option else self.members[digits]
+        kind = Kind.PRESSED_KEY if option else Kind.DIALED_EXTENSION
+        self._add_step(Kind.HEARD_MENU, menu.name)
+        self._add_step(kind, get_target_name(target), digits=digits, after_seconds=MENU_SECONDS)
+        return target
+
+    def _add_ringing(self, members: list[Member]) -> None:
+        self.call.participant_ids = [member.id for member in members]
+        online_members = [member for member in members if member.status == Member.Status.ONLINE]
+        self._add_step(Kind.RANG, *(member.display_name for member in online_members))
+
+    def _add_conversation(self, *answering_names: str) -> None:
+        self._add_step(Kind.ANSWERED, *answering_names, after_seconds=ANSWER_SECONDS)
+        self.call.state = Call.State.ENDED
+        self.call.answered_at = self.current_time
+        self._add_step(Kind.HUNG_UP, after_seconds=self.script.talk_seconds)
+
+    def _add_voicemail(self, audio_name: str, target: Target) -> None:
+        if target is not None:
+            ring_seconds = target.ring_sec if isinstance(target, RingGroup) else MEMBER_RING_SECONDS
+            self._add_step(Kind.NO_ANSWER, after_seconds=ring_seconds)
+        audio = load_audio(audio_name)
+        duration_sec = round(audio.duration_seconds)
+        self._add_step(Kind.SENT_TO_VOICEMAIL)
+        self._add_step(Kind.HUNG_UP, after_seconds=VOICEMAIL_PROMPT_SECONDS + duration_sec)
+        self._add_step(Kind.LEFT_VOICEMAIL)
+        self.call.state = Call.State.VOICEMAIL
+        is_heard = self.script.business_minutes_ago > UNHEARD_MINUTES
+        Voicemail.objects.create(
+            call=self.call,
+            audio=audio.file,
+            duration_sec=duration_sec,
+            heard_at=self.current_time if is_heard else None,
+            created_at=self.current_time,
+        )
+
+    def _add_step(self, kind: Kind, *names: str, digits: str = "", after_seconds: int = 0) -> None:
+        self.current_time += timedelta(seconds=after_seconds)
+        self.call.steps.create(
+            kind=kind, names=list(names), digits=digits, occurred_at=self.current_time
+        )

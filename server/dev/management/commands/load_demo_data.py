@@ -1,0 +1,17 @@
+from typing import Any
+
+from django.core.management.base import BaseCommand
+from django.db import transaction
+
+from deskbell.businesses.models import Member
+from dev.demo.business import OWNER_EMAIL, create_business
+from dev.demo.calls import create_calls
+
+
+class Command(BaseCommand):
+    help = "Loads the demo business, unless it exists."
+
+    @transaction.atomic
+    def handle(self, *args: Any, **options: Any) -> None:
+        if not Member.objects.filter(email=OWNER_EMAIL).exists():
+            create_calls(create_business())

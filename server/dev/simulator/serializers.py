@@ -1,0 +1,37 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from deskbell.core.fields import PhoneNumberField
+from dev.carrier.faults import FAULTS_BY_METHOD
+
+
+class PlaceCallSerializer(serializers.Serializer[None]):
+    # Carriers pass any caller ID through, so this one is not a PhoneNumberField.
+    from_number = serializers.CharField(
+        max_length=40,
+        error_messages={
+            "blank": "Enter a caller ID",
+            "max_length": "A caller ID has at most {max_length} characters",
+        },
+    )
+    to_number = PhoneNumberField()
+
+
+class PressKeysSerializer(serializers.Serializer[None]):
+    digits = serializers.RegexField(r"^[0-9*#]+$", max_length=20)
+
+
+class SpeechSerializer(serializers.Serializer[None]):
+    audio = serializers.FileField()
+
+
+class FaultSerializer(serializers.Serializer[Any]):
+    method = serializers.ChoiceField(list(FAULTS_BY_METHOD))
+    fault = serializers.CharField(allow_null=True)
+    phone_number = serializers.CharField(allow_blank=True, default="")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["fault"] not in (None, *FAULTS_BY_METHOD[attrs["method"]]):
+            raise serializers.ValidationError({"fault": "This step can’t fail in that way."})
+        return attrs

@@ -1,0 +1,74 @@
+/** The payloads of server/dev/simulator/payloads.py. */
+
+export interface Playback {
+  id: string;
+  kind: 'greeting' | 'menu' | 'voicemail' | 'ringback';
+  url: string;
+}
+
+/** A call as its outside party experiences it. `id` is the id of that party's leg. */
+export interface OutsideCall {
+  id: string;
+  kind: 'inbound' | 'outbound';
+  state: 'ringing' | 'answered' | 'ended';
+  fromNumber: string;
+  toNumber: string;
+  businessName: string | null;
+  businessNumberLabel: string;
+  outsideNumberLabel: string;
+  playback: Playback | null;
+  isRecording: boolean;
+  pressedDigits: string;
+  receivedDigits: string;
+  menuOptions: { key: string; name: string }[];
+  ringingNames: string[];
+  connectedName: string | null;
+  isBridged: boolean;
+}
+
+export interface BusinessNumber {
+  e164: string;
+  numberLabel: string;
+  label: string;
+  businessName: string;
+}
+
+export interface Push {
+  title: string;
+  body: string;
+  recipientName: string | null;
+  sentAt: string;
+}
+
+export type FaultName =
+  | 'refuse'
+  | 'stall'
+  | 'stall_after'
+  | 'duplicate'
+  | 'reorder'
+  | 'drop'
+  | 'delay';
+
+export interface Fault {
+  method: string;
+  fault: FaultName;
+  phoneNumber: string;
+}
+
+export interface FaultOption {
+  method: string;
+  faults: FaultName[];
+}
+
+export interface Overview {
+  numbers: BusinessNumber[];
+  outboundCalls: OutsideCall[];
+  pushes: Push[];
+  faults: Fault[];
+  faultOptions: FaultOption[];
+}
+
+export interface SignInCode {
+  email: string;
+  code: string;
+}
