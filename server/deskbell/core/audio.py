@@ -39,7 +39,7 @@ def transcode_audio(source: IO[bytes], *, max_seconds: float) -> Audio:
             if not input_container.streams.audio:
                 raise UnreadableAudioError("source has no audio stream")
             stream = output_container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
-            stream.bit_rate = BIT_RATE
+            stream.cctx.bit_rate = BIT_RATE
             for frame in input_container.decode(audio=0):
                 if duration_seconds >= max_seconds:
                     is_truncated = True

@@ -1,0 +1,54 @@
+"""Deletes menus, ring groups and greetings, unless something still uses them."""
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils.text import get_text_list
+
+from deskbell.businesses.locks import lock_business
+from deskbell.core.errors import ConflictError
+from deskbell.core.phone_numbers import format_remote_party
+from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.realtime.publishing import Resource, publish_resource_change
+from deskbell.receptionist.models import Greeting, Menu, MenuOption, RingGroup
+from deskbell.receptionist.selectors import list_held_numbers
+
+
+@transaction.atomic
+def delete_target(*, target: Menu | RingGroup) -> None:
+    lock_business(target.business_id)
+    is_menu = isinstance(target, Menu)
+    routes_to_target = Q(target_menu=target.pk) if is_menu else Q(target_group=target.pk)
+    _check_unused(target.name, _list_usages(target, routes_to_target))
+    # Only released numbers match here. They keep their rows for the call history.
+    PhoneNumber.objects.filter(routes_to_target).update(target_menu=None, target_group=None)
+    target.delete()
+    publish_resource_change(target.business_id, Resource.MENUS if is_menu else Resource.RING_GROUPS)
+
+
+@transaction.atomic
+def delete_greeting(*, greeting: Greeting) -> None:
+    lock_business(greeting.business_id)
+    _check_unused(greeting.name, [menu.name for menu in greeting.menus.order_by("created_at")])
+    greeting.delete()
+    publish_resource_change(greeting.business_id, Resource.GREETINGS)
+
+
+def _list_usages(target: Menu | RingGroup, routes_to_target: Q) -> list[str]:
+    """Describe each route to `target`, except for a menu's routes to itself."""
+    numbers = list_held_numbers(target.business_id).filter(routes_to_target)
+    options = MenuOption.objects.filter(routes_to_target).exclude(menu_id=target.pk)
+    menus = Menu.objects.filter(routes_to_target).exclude(pk=target.pk)
+    groups = RingGroup.objects.filter(routes_to_target)
+    return [
+        *(f"{number.label} at {format_remote_party(number.e164)}" for number in numbers),
+        *(f"key {option.key} in {option.menu.name}" for option in options.select_related("menu")),
+        *(f"{menu.name} when no key is pressed" for menu in menus.order_by("created_at")),
+        *(f"{group.name} when nobody answers" for group in groups.order_by("created_at")),
+    ]
+
+
+def _check_unused(name: str, usages: list[str]) -> None:
+    if usages:
+        pronoun = "that" if len(usages) == 1 else "those"
+        message = f"{name} is used by {get_text_list(list(usages), 'and')}. Change {pronoun} first."
+        raise ConflictError(message, code="in_use")

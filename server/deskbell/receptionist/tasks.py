@@ -1,0 +1,16 @@
+from datetime import timedelta
+
+from celery import shared_task
+from django.utils import timezone
+
+from deskbell.receptionist.models import Greeting
+
+# The app uploads a greeting before it saves the menu that uses it.
+UNUSED_GREETING_LIFETIME = timedelta(days=1)
+
+
+@shared_task
+def delete_unused_greetings() -> None:
+    """Delete the greetings that a new recording replaced, or that no menu ever used."""
+    created_before = timezone.now() - UNUSED_GREETING_LIFETIME
+    Greeting.objects.filter(menus=None, created_at__lt=created_before).delete()
