@@ -59,3 +59,38 @@ export function buildNumber(overrides = {}) {
     ...overrides,
   };
 }
+
+/** An incoming call that is ringing. */
+export function buildCall(overrides = {}) {
+  return {
+    id: 'call-1',
+    version: 1,
+    direction: 'in',
+    state: 'ringing',
+    remote: '+12025550143',
+    numberId: 'number-main',
+    numberLabel: 'Main line',
+    numberE164: '+14155550132',
+    memberId: null,
+    memberName: null,
+    pressedDigits: '',
+    routeName: '',
+    startedAt: new Date().toISOString(),
+    answeredAt: null,
+    endedAt: null,
+    durationSec: 0,
+    voicemail: null,
+    ...overrides,
+  };
+}
+
+export function buildLeg(overrides = {}) {
+  return {
+    id: 'leg-1',
+    state: 'ringing',
+    endReason: null,
+    deviceId: null,
+    call: buildCall(),
+    ...overrides,
+  };
+}

@@ -24,6 +24,9 @@ function getDefaultResponses(session) {
     'POST /auth/sign-out': undefined,
     'GET /members': session?.member ? [session.member] : [],
     'GET /numbers': [],
+    'GET /calls': { results: [], nextCursor: null },
+    'GET /calls/live': [],
+    'GET /calls/summary': { unseenCount: 0 },
   };
 }
 

@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CallCacheUpdater } from '@/src/features/calls/components/CallCacheUpdater';
+import { LiveCallController } from '@/src/features/live-call/components/LiveCallController';
+import { ReturnToCallBar } from '@/src/features/live-call/components/ReturnToCallBar';
 import { RealtimeProvider } from '@/src/providers/RealtimeProvider';
 import { usePushRegistration } from '@/src/providers/usePushRegistration';
 import { ConnectionBar } from '@/src/shared/components/ConnectionBar';
@@ -16,14 +19,25 @@ export default function AppLayout(): ReactElement {
 
   return (
     <RealtimeProvider>
-      <ScreenBannerProvider banners={<ConnectionBar />}>
+      <ScreenBannerProvider
+        banners={
+          <>
+            <ConnectionBar />
+            <ReturnToCallBar />
+          </>
+        }
+      >
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="dialpad" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="live-call" options={{ animation: 'fade', gestureEnabled: false }} />
           <Stack.Protected guard={isOwner}>
             <Stack.Screen name="(owner)" />
           </Stack.Protected>
         </Stack>
       </ScreenBannerProvider>
+      <CallCacheUpdater />
+      <LiveCallController />
     </RealtimeProvider>
   );
 }

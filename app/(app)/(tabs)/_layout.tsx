@@ -1,6 +1,7 @@
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { useUnseenCallCount } from '@/src/features/calls/hooks/useUnseenCalls';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
 import { TabBar } from '@/src/shared/layout/TabBar';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
@@ -24,10 +25,17 @@ function getTabOptions(
 
 export default function TabsLayout(): ReactElement {
   const isOwner = useIsOwner();
+  const unseenCallCount = useUnseenCallCount();
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="calls" options={getTabOptions('Calls', 'phone-outline', 'phone')} />
+      <Tabs.Screen
+        name="calls"
+        options={{
+          ...getTabOptions('Calls', 'phone-outline', 'phone'),
+          tabBarBadge: unseenCallCount,
+        }}
+      />
       <Tabs.Screen
         name="messages"
         options={getTabOptions('Messages', 'message-text-outline', 'message-text')}

@@ -1,6 +1,1 @@
-import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
-import { Screen } from '@/src/shared/layout/Screen';
-
-export default function CallsRoute() {
-  return <Screen header={<TabScreenHeader title="Calls" />}>{null}</Screen>;
-}
+export { CallsScreen as default } from '@/src/features/calls/components/CallsScreen';

@@ -12,6 +12,7 @@ interface DialogRequest {
 }
 
 const ConfirmContext = createContext<Confirm | null>(null);
+const CancelDialogsContext = createContext<() => void>(() => {});
 const DialogElementContext = createContext<ReactNode>(null);
 
 /** Shows requested dialogs one at a time, in order. */
@@ -25,6 +26,11 @@ export function DialogProvider({ children }: { children: ReactNode }) {
     return new Promise((resolve) => setRequests((queue) => [...queue, { options, resolve }]));
   };
 
+  function cancelDialogs(): void {
+    setRequests([]);
+    requests.forEach((request) => request.resolve(false));
+  }
+
   const dialog = currentRequest && (
     <Dialog
       {...currentRequest.options}
@@ -37,7 +43,9 @@ export function DialogProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      <DialogElementContext value={dialog}>{children}</DialogElementContext>
+      <CancelDialogsContext value={cancelDialogs}>
+        <DialogElementContext value={dialog}>{children}</DialogElementContext>
+      </CancelDialogsContext>
       {!hasOpenSheet && dialog}
     </ConfirmContext>
   );
@@ -46,6 +54,11 @@ export function DialogProvider({ children }: { children: ReactNode }) {
 /** Renders the current dialog inside a sheet. */
 export function DialogOutlet() {
   return use(DialogElementContext);
+}
+
+/** Returns a function that closes every open and queued dialog as not confirmed. */
+export function useCancelDialogs(): () => void {
+  return use(CancelDialogsContext);
 }
 
 /** Returns a function that opens a dialog and resolves to whether it was confirmed. */

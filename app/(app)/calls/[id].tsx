@@ -1,0 +1,1 @@
+export { CallDetailScreen as default } from '@/src/features/calls/components/CallDetailScreen';

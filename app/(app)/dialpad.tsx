@@ -1,0 +1,1 @@
+export { DialpadScreen as default } from '@/src/features/calls/components/DialpadScreen';

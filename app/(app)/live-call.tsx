@@ -1,0 +1,1 @@
+export { LiveCallScreen as default } from '@/src/features/live-call/components/LiveCallScreen';

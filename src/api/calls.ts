@@ -1,0 +1,69 @@
+import { api } from './request';
+import type { operations } from './schema';
+import type { Schemas } from './types';
+
+export type CallDetail = Schemas['CallDetail'];
+export type CallLeg = Schemas['CallLeg'];
+export type CallPage = Schemas['CallPage'];
+export type CallStep = Schemas['CallStep'];
+export type CallFilter = NonNullable<
+  NonNullable<operations['calls_list']['parameters']['query']>['filter']
+>;
+
+export interface CallLogParams {
+  filter: CallFilter;
+  numberId?: string;
+}
+
+/** Each log's key is this prefix followed by its `CallLogParams`. */
+export const CALL_LOG_QUERY_KEY = ['calls', 'log'];
+export const CALL_SUMMARY_QUERY_KEY = ['call-summary'];
+export const LIVE_LEGS_QUERY_KEY = ['calls', 'live'];
+
+export function getCallQueryKey(callId: string): string[] {
+  return ['calls', 'detail', callId];
+}
+
+export function listCalls(params: CallLogParams, cursor: string | undefined): Promise<CallPage> {
+  return api.get('/calls', { query: { ...params, cursor } });
+}
+
+export function getCall(callId: string): Promise<CallDetail> {
+  return api.get('/calls/{callId}', { path: { callId } });
+}
+
+export function getCallSummary(): Promise<Schemas['CallSummary']> {
+  return api.get('/calls/summary');
+}
+
+export function markCallsSeen(): Promise<void> {
+  return api.post('/calls/seen');
+}
+
+export function markVoicemailHeard(callId: string): Promise<void> {
+  return api.post('/calls/{callId}/voicemail/heard', { path: { callId } });
+}
+
+export function listLiveLegs(): Promise<CallLeg[]> {
+  return api.get('/calls/live');
+}
+
+export function placeCall(body: Schemas['PlaceCallRequest']): Promise<CallLeg> {
+  return api.post('/calls', { body });
+}
+
+export function answerCall(callId: string): Promise<CallLeg> {
+  return api.post('/calls/{callId}/answer', { path: { callId } });
+}
+
+export function declineCall(callId: string): Promise<CallLeg> {
+  return api.post('/calls/{callId}/decline', { path: { callId } });
+}
+
+export function hangUpCall(callId: string): Promise<CallLeg> {
+  return api.post('/calls/{callId}/hang-up', { path: { callId } });
+}
+
+export function sendDtmf(callId: string, digit: string): Promise<void> {
+  return api.post('/calls/{callId}/dtmf', { path: { callId }, body: { digit } });
+}

@@ -1,0 +1,114 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getCall, getCallQueryKey, markVoicemailHeard, type CallDetail } from '@/src/api/calls';
+import { QueryContent } from '@/src/shared/components/QueryContent';
+import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
+import { useNow } from '@/src/shared/hooks/useNow';
+import { Screen } from '@/src/shared/layout/Screen';
+import { formatDayAndTime } from '@/src/shared/lib/date-time';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+import { describeRemoteParty } from '@/src/shared/lib/remote-party';
+import { AudioPlayer } from '@/src/shared/ui/AudioPlayer';
+import { Badge } from '@/src/shared/ui/Badge';
+import { Card } from '@/src/shared/ui/Card';
+import { FactRow } from '@/src/shared/ui/FactRow';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { Section } from '@/src/shared/ui/Section';
+import { Text } from '@/src/shared/ui/Text';
+import { spacing } from '@/src/theme';
+
+import { describeDirection, formatCallLength, getCallBadge } from '../lib/call-summary';
+import { CallActions } from './CallActions';
+import { CallTimeline } from './CallTimeline';
+
+const AVATAR_SIZE = 56;
+
+export function CallDetailScreen(): ReactElement {
+  const { id: callId } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery({ queryKey: getCallQueryKey(callId), queryFn: () => getCall(callId) });
+  const badge = query.data && getCallBadge(query.data);
+
+  return (
+    <Screen
+      title="Call"
+      headerRight={badge && <Badge {...badge} size="large" />}
+      onRefresh={query.refetch}
+    >
+      <QueryContent query={query}>
+        {(call) => (
+          <>
+            <CallHeading call={call} />
+            <CallActions call={call} />
+            <VoicemailSection call={call} />
+            <CallTimeline call={call} />
+            <CallFacts call={call} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function CallHeading({ call }: { call: CallDetail }): ReactElement {
+  const now = useNow();
+  const facts = [
+    describeDirection(call),
+    formatDayAndTime(call.startedAt, now),
+    formatCallLength(call),
+  ];
+  return (
+    <View style={styles.heading}>
+      <RemotePartyAvatar source={call} size={AVATAR_SIZE} />
+      <View style={styles.headingTexts}>
+        <Text role="heading" variant="title">
+          {describeRemoteParty(call).name}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function VoicemailSection({ call }: { call: CallDetail }): ReactElement | null {
+  // The resulting `call.updated` event refreshes this screen and the log.
+  const { mutate: markHeard } = useMutation({ mutationFn: () => markVoicemailHeard(call.id) });
+  const { voicemail } = call;
+  if (!voicemail) return null;
+
+  return (
+    <Section label={voicemail.isHeard ? 'Voicemail' : 'New voicemail'}>
+      <Card>
+        <AudioPlayer
+          audioId={call.id}
+          url={voicemail.audioUrl}
+          durationSec={voicemail.durationSec}
+          label="voicemail"
+          onPlay={voicemail.isHeard ? undefined : markHeard}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+function CallFacts({ call }: { call: CallDetail }): ReactElement {
+  const isIncoming = call.direction === 'in';
+  return (
+    <ListGroup label="Business call">
+      <FactRow label="Line" value={call.numberLabel} />
+      <FactRow label={isIncoming ? 'To' : 'From'} value={formatPhoneNumber(call.numberE164)} />
+      {!!call.memberName && (
+        <FactRow label={isIncoming ? 'Answered by' : 'Placed by'} value={call.memberName} />
+      )}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headingTexts: { flex: 1 },
+});

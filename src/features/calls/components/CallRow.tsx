@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Call } from '@/src/api/types';
+import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
+import { formatTime } from '@/src/shared/lib/date-time';
+import { describeRemoteParty } from '@/src/shared/lib/remote-party';
+import { Badge } from '@/src/shared/ui/Badge';
+import { Icon } from '@/src/shared/ui/Icon';
+import { ListRow } from '@/src/shared/ui/ListRow';
+import { Text } from '@/src/shared/ui/Text';
+import { maxFontScale, spacing } from '@/src/theme';
+
+import {
+  describeDirection,
+  getCallBadge,
+  getDirectionIcon,
+  summarizeCall,
+} from '../lib/call-summary';
+
+export function CallRow({ call }: { call: Call }): ReactElement {
+  const { name } = describeRemoteParty(call);
+  const badge = getCallBadge(call);
+  const summary = summarizeCall(call);
+  const time = formatTime(call.startedAt);
+  const isMissed = call.state === 'missed';
+  const isUnheard = call.voicemail?.isHeard === false;
+  const status = isUnheard ? 'New voicemail' : badge?.label;
+
+  return (
+    <ListRow
+      aria-label={[name, describeDirection(call), status, summary, time].filter(Boolean).join(', ')}
+      leading={<RemotePartyAvatar source={call} />}
+      title={name}
+      titleColor={isMissed ? 'error' : 'text'}
+      titleWeight={isUnheard ? 'extraBold' : undefined}
+      numberOfLines={1}
+      titleAccessory={
+        <Text
+          variant="caption"
+          color={isUnheard ? 'text' : 'textSecondary'}
+          weight={isUnheard ? 'bold' : undefined}
+          maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.time}
+        >
+          {time}
+        </Text>
+      }
+      subtitle={
+        <View style={styles.subtitle}>
+          <Icon
+            name={getDirectionIcon(call)}
+            size={14}
+            color={isMissed ? 'error' : 'textSecondary'}
+          />
+          <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.summary}>
+            {summary}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
+      }
+      onPress={() => router.navigate(`/calls/${call.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { flexShrink: 0, marginStart: 'auto' },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: spacing.xl },
+  summary: { flex: 1 },
+});

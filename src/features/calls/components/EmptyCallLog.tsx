@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import type { CallFilter } from '@/src/api/calls';
+import type { PhoneNumber } from '@/src/api/types';
+import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+
+interface EmptyCallLogProps {
+  filter: CallFilter;
+  /** The numbers that the log covers. */
+  numbers: PhoneNumber[];
+}
+
+export function EmptyCallLog({ filter, numbers }: EmptyCallLogProps): ReactElement {
+  const [firstNumber] = numbers;
+  if (!firstNumber) return <NoNumbersState />;
+
+  if (filter === 'missed') {
+    return (
+      <EmptyState
+        icon="phone-check-outline"
+        title="No missed calls"
+        message="Calls that nobody answers show up here, so you can call back."
+      />
+    );
+  }
+  if (filter === 'voicemail') {
+    return (
+      <EmptyState
+        icon="voicemail"
+        title="No voicemail"
+        message="When a caller leaves a message, you can play it here."
+      />
+    );
+  }
+  const dialedNumber =
+    numbers.length === 1 ? formatPhoneNumber(firstNumber.e164) : 'your business numbers';
+  return (
+    <EmptyState
+      icon="phone-outline"
+      badgeIcon="dialpad"
+      title="No calls yet"
+      message={`Calls to ${dialedNumber} show up here. Tap the dialpad to make your first call.`}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { CALL_LOG_QUERY_KEY, listCalls, type CallLogParams } from '@/src/api/calls';
+import type { Call } from '@/src/api/types';
+
+export function useCallLog(params: CallLogParams): UseInfiniteQueryResult<Call[]> {
+  return useInfiniteQuery({
+    queryKey: [...CALL_LOG_QUERY_KEY, params],
+    queryFn: ({ pageParam }) => listCalls(params, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (log) => log.pages.flatMap((page) => page.results),
+    // Socket events keep the pages current, and a reconnect invalidates them.
+    staleTime: Infinity,
+  });
+}

@@ -1,0 +1,53 @@
+import type { Call } from '@/src/api/types';
+import { formatDuration } from '@/src/shared/lib/duration';
+import type { IconName } from '@/src/shared/ui/Icon';
+import type { Tone } from '@/src/theme';
+
+interface CallBadge {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+  dot?: boolean;
+}
+
+function getFirstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
+export function describeDirection(call: Call): string {
+  return call.direction === 'in' ? 'Incoming' : 'Outgoing';
+}
+
+export function getDirectionIcon(call: Call): IconName {
+  if (call.state === 'missed') return 'phone-missed';
+  return call.direction === 'in' ? 'phone-incoming-outline' : 'phone-outgoing-outline';
+}
+
+export function getCallBadge(call: Call): CallBadge | null {
+  switch (call.state) {
+    case 'ringing':
+      return { label: call.direction === 'in' ? 'Ringing' : 'Calling', tone: 'success', dot: true };
+    case 'active':
+      return { label: 'In progress', tone: 'success', dot: true };
+    case 'missed':
+      return { label: 'Missed', tone: 'error' };
+    case 'voicemail':
+      return { label: 'Voicemail', tone: 'warning', icon: 'voicemail' };
+    case 'ended':
+      return call.answeredAt === null ? { label: 'No answer', tone: 'neutral' } : null;
+  }
+}
+
+/** Returns the length of the conversation or voicemail, or null if the call had neither. */
+export function formatCallLength(call: Call): string | null {
+  if (call.voicemail) return formatDuration(call.voicemail.durationSec);
+  return call.answeredAt && call.endedAt ? formatDuration(call.durationSec) : null;
+}
+
+/** Formats as "Main line · Maya · 4:12". A missed call names its route in place of a member. */
+export function summarizeCall(call: Call): string {
+  const length = formatCallLength(call);
+  const routeName = length ? null : call.routeName;
+  const handler = call.memberName ? getFirstName(call.memberName) : routeName;
+  return [call.numberLabel, handler, length].filter(Boolean).join(' · ');
+}

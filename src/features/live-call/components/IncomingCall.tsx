@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { answerCall, type CallLeg } from '@/src/api/calls';
+import { getErrorMessage } from '@/src/api/errors';
+import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useEnsureMicrophone } from '@/src/shared/hooks/useEnsureMicrophone';
+import { useSession } from '@/src/shared/hooks/useSession';
+
+import { describeBusinessNumber, describeMenuChoice } from '../lib/call-text';
+import { applyLegUpdate, closeLeg } from '../lib/live-call-store';
+import { CallButton } from './CallButton';
+import { CallDetailLine, CallLayout } from './CallLayout';
+import { ControlRow } from './Keypad';
+
+export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
+  const { call } = leg;
+  const { deviceId } = useSession();
+  const ensureMicrophone = useEnsureMicrophone();
+  const showToast = useToast();
+  const answerMutation = useMutation({
+    mutationFn: async () => {
+      if (await ensureMicrophone()) applyLegUpdate(await answerCall(call.id));
+    },
+    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+  });
+
+  const controls = (
+    <ControlRow>
+      <CallButton
+        variant="hangUp"
+        icon="phone-hangup"
+        label="Decline"
+        disabled={answerMutation.isPending}
+        onPress={() => closeLeg(leg, deviceId, 'declined')}
+      />
+      {null}
+      <CallButton
+        variant="answer"
+        icon="phone"
+        label="Answer"
+        loading={answerMutation.isPending}
+        onPress={answerMutation.mutate}
+      />
+    </ControlRow>
+  );
+
+  return (
+    <CallLayout call={call} avatar="pulsing" controls={controls}>
+      <CallDetailLine>{describeBusinessNumber(call)}</CallDetailLine>
+      {!!call.pressedDigits && (
+        <CallDetailLine>{describeMenuChoice(call.pressedDigits, call.routeName)}</CallDetailLine>
+      )}
+    </CallLayout>
+  );
+}

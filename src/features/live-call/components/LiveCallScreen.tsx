@@ -1,0 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ConnectionBar } from '@/src/shared/components/ConnectionBar';
+import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
+import { navigateBack } from '@/src/shared/layout/StackHeader';
+import { Badge } from '@/src/shared/ui/Badge';
+import { IconButton } from '@/src/shared/ui/IconButton';
+import { callColors, sizes, spacing } from '@/src/theme';
+
+import { useCurrentLeg } from '../hooks/useCurrentLeg';
+import { useLiveCallStore } from '../lib/live-call-store';
+import { ActiveCall } from './ActiveCall';
+import { EndedCall } from './EndedCall';
+import { IncomingCall } from './IncomingCall';
+
+const OUTCOME_DURATION_MS = 2500;
+/** The user who ended the call needs no time to read its outcome. */
+const OWN_OUTCOME_DURATION_MS = 700;
+
+export function LiveCallScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsScreenFocused();
+  const currentLeg = useCurrentLeg();
+  const [shownLegId, setShownLegId] = useState(currentLeg?.id);
+  if (currentLeg && currentLeg.id !== shownLegId) setShownLegId(currentLeg.id);
+  const leg = useLiveCallStore((state) => (shownLegId ? state.legs[shownLegId] : undefined));
+
+  const isOver = currentLeg === undefined;
+  const isEndedByUser = leg?.endReason === 'hung_up' || leg?.endReason === 'declined';
+
+  useEffect(() => {
+    if (!isOver || !isScreenFocused) return;
+    const durationMs = isEndedByUser ? OWN_OUTCOME_DURATION_MS : OUTCOME_DURATION_MS;
+    const timer = setTimeout(navigateBack, durationMs);
+    return () => clearTimeout(timer);
+  }, [isOver, isEndedByUser, isScreenFocused]);
+
+  return (
+    <LinearGradient
+      testID="live-call"
+      colors={callColors.gradient}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      {isScreenFocused && <StatusBar style="light" />}
+      <View style={styles.header}>
+        <IconButton
+          icon={isOver ? 'close' : 'chevron-down'}
+          label={isOver ? 'Close' : 'Minimize'}
+          color="onBrand"
+          onPress={navigateBack}
+        />
+        <View style={styles.banner}>
+          {leg && (
+            <Badge
+              size="large"
+              tone="accent"
+              icon="briefcase"
+              label={`Business call · ${leg.call.numberLabel}`}
+            />
+          )}
+        </View>
+      </View>
+      <ConnectionBar />
+      {leg && isOver && <EndedCall leg={leg} />}
+      {currentLeg &&
+        (currentLeg.state === 'ringing' ? (
+          <IncomingCall key={currentLeg.id} leg={currentLeg} />
+        ) : (
+          <ActiveCall key={currentLeg.id} leg={currentLeg} />
+        ))}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  banner: { flex: 1, alignItems: 'center', marginEnd: sizes.touchTarget },
+});
