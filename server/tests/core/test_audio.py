@@ -45,7 +45,7 @@ def test_output_has_the_duration_and_sound_of_the_input(format_name):
 def test_output_is_mono_aac():
     with av.open(transcode_bytes(RECORDINGS["wav"]).file) as container:
         (stream,) = container.streams
-        assert (stream.cctx.name, stream.layout.name) == ("aac", "mono")
+        assert (stream.cctx.name, stream.cctx.layout.name) == ("aac", "mono")
 
 
 def test_m4a_with_its_index_at_the_end_is_read():

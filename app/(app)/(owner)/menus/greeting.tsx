@@ -1,0 +1,1 @@
+export { GreetingRecorderScreen as default } from '@/src/features/receptionist/components/GreetingRecorderScreen';

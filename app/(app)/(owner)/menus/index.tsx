@@ -1,0 +1,1 @@
+export { MenusScreen as default } from '@/src/features/receptionist/components/MenusScreen';

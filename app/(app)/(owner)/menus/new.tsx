@@ -1,0 +1,1 @@
+export { MenuEditorScreen as default } from '@/src/features/receptionist/components/MenuEditorScreen';

@@ -1,0 +1,1 @@
+export { RingGroupsScreen as default } from '@/src/features/receptionist/components/RingGroupsScreen';

@@ -1,0 +1,1 @@
+export { RingGroupEditorScreen as default } from '@/src/features/receptionist/components/RingGroupEditorScreen';

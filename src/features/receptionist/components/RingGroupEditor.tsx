@@ -1,0 +1,127 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+
+import {
+  createRingGroup,
+  deleteRingGroup,
+  RING_GROUPS_QUERY_KEY,
+  updateRingGroup,
+  type RingGroup,
+  type RingGroupInput,
+} from '@/src/api/ring-groups';
+import type { Member } from '@/src/api/types';
+import { ChoiceRow } from '@/src/shared/forms/ChoiceRow';
+import { FormTextField } from '@/src/shared/forms/FormTextField';
+import { Stepper } from '@/src/shared/forms/Stepper';
+import { IconTile } from '@/src/shared/ui/IconTile';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { ListRow } from '@/src/shared/ui/ListRow';
+
+import { useEditorActions } from '../hooks/useEditorActions';
+import { useTargetDescription } from '../hooks/useTargetDescription';
+import { RING_SEC_RANGE, ringGroupSchema, toggleId } from '../lib/forms';
+import { formatMemberStatus, VOICEMAIL_TARGET } from '../lib/targets';
+import { EditorScreen } from './EditorScreen';
+import { MemberAvatar } from './MemberAvatar';
+import { RowError } from './RowError';
+import { TargetSheet } from './TargetSheet';
+
+const NEW_GROUP: RingGroupInput = {
+  name: '',
+  memberIds: [],
+  ringSec: 20,
+  noAnswerTarget: VOICEMAIL_TARGET,
+};
+
+interface RingGroupEditorProps {
+  /** Undefined while creating. */
+  group: RingGroup | undefined;
+  members: Member[];
+}
+
+export function RingGroupEditor({ group, members }: RingGroupEditorProps) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const form = useForm<RingGroupInput>({
+    resolver: yupResolver(ringGroupSchema),
+    defaultValues: group ?? NEW_GROUP,
+  });
+  const { control } = form;
+  const { errors, isDirty } = useFormState({ control });
+  const memberIds = useController({ control, name: 'memberIds' });
+  const ringSec = useController({ control, name: 'ringSec' });
+  const noAnswerTarget = useController({ control, name: 'noAnswerTarget' });
+  const { action, icon } = useTargetDescription(noAnswerTarget.field.value);
+  const actions = useEditorActions({
+    form,
+    isDirty,
+    targetType: 'group',
+    queryKey: RING_GROUPS_QUERY_KEY,
+    saveRow: (values) => (group ? updateRingGroup(group.id, values) : createRingGroup(values)),
+    deleteRow: deleteRingGroup,
+  });
+
+  return (
+    <EditorScreen noun="ring group" row={group} errors={errors} actions={actions}>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Sales"
+        autoCapitalize="sentences"
+        returnKeyType="done"
+      />
+      <ListGroup
+        label="Who rings"
+        hint="Everyone who is online rings at once. The first to answer takes the call."
+      >
+        {members.map((member) => (
+          <ChoiceRow
+            key={member.id}
+            role="checkbox"
+            title={member.displayName}
+            subtitle={formatMemberStatus(member)}
+            leading={<MemberAvatar member={member} />}
+            checked={memberIds.field.value.includes(member.id)}
+            onPress={() =>
+              memberIds.field.onChange(toggleId(memberIds.field.value, member.id, members))
+            }
+          />
+        ))}
+        <RowError message={memberIds.fieldState.error?.message} />
+      </ListGroup>
+      <ListGroup label="Ringing">
+        <ListRow
+          title="Ring for"
+          leading={<IconTile icon="timer-sand" />}
+          trailing={
+            <Stepper
+              label="ring time"
+              unit="s"
+              {...RING_SEC_RANGE}
+              value={ringSec.field.value}
+              onValueChange={ringSec.field.onChange}
+            />
+          }
+        />
+        <RowError message={ringSec.fieldState.error?.message} />
+        <ListRow
+          title="If nobody answers"
+          subtitle={action}
+          leading={<IconTile icon={icon} />}
+          chevron
+          onPress={() => setIsSheetVisible(true)}
+        />
+        <RowError message={noAnswerTarget.fieldState.error?.message} />
+      </ListGroup>
+      <TargetSheet
+        visible={isSheetVisible}
+        title="If nobody answers"
+        excludedGroupId={group?.id}
+        value={noAnswerTarget.field.value}
+        onSelect={noAnswerTarget.field.onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </EditorScreen>
+  );
+}
