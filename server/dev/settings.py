@@ -31,6 +31,7 @@ SECURE_HSTS_SECONDS = 0
 INSTALLED_APPS = [*production.INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
 PUSH_SENDER = "dev.push.FakePushSender"
+CELERY_TASK_ROUTES = {**production.CELERY_TASK_ROUTES, "dev.carrier.*": {"queue": "calls"}}
 EMAIL_BACKEND = "dev.mail.CodeRecordingEmailBackend"
 
 # The browser preview has another origin than the API.

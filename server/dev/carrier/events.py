@@ -7,7 +7,7 @@ from uuid import UUID
 from celery import shared_task
 from django.utils import timezone
 
-from deskbell.core.jobs import CALLS_QUEUE, enqueue_on_commit
+from deskbell.core.jobs import enqueue_on_commit
 from deskbell.telephony.events import EVENT_ADAPTER, Event
 from deskbell.telephony.ingestion import ingest_event
 from dev.carrier.faults import ALL_EVENTS, find_fault
@@ -45,12 +45,12 @@ def _reorder_event(event: Event) -> None:
         enqueue_on_commit(release_deferred_events, event.leg_id, countdown=DELAY_SECONDS)
 
 
-@shared_task(queue=CALLS_QUEUE)
+@shared_task
 def ingest_delayed_event(payload: dict[str, Any]) -> None:
     ingest_event(EVENT_ADAPTER.validate_python(payload))
 
 
-@shared_task(queue=CALLS_QUEUE)
+@shared_task
 def release_deferred_events(leg_id: UUID) -> None:
     for deferred_event in DeferredEvent.objects.filter(leg_id=leg_id):
         ingest_delayed_event(deferred_event.payload)

@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 from django.db.models import F, Func, Value
 
-from deskbell.core.jobs import CALLS_QUEUE, enqueue_on_commit
+from deskbell.core.jobs import enqueue_on_commit
 from deskbell.telephony.events import PlaybackEnded
 from deskbell.telephony.provider import Prompt
 from dev.carrier.audio import get_duration_seconds
@@ -37,7 +37,7 @@ def clear_playback(*, leg_id: UUID, playback_id: UUID) -> bool:
     return legs.update(playback_id=None, playback_source="") > 0
 
 
-@shared_task(queue=CALLS_QUEUE)
+@shared_task
 def finish_playback(leg_id: UUID, playback_id: UUID) -> None:
     if clear_playback(leg_id=leg_id, playback_id=playback_id):
         emit_event(PlaybackEnded, leg_id=leg_id, playback_id=playback_id)

@@ -41,13 +41,7 @@ export interface Push {
 }
 
 export type FaultName =
-  | 'refuse'
-  | 'stall'
-  | 'stall_after'
-  | 'duplicate'
-  | 'reorder'
-  | 'drop'
-  | 'delay';
+  'refuse' | 'stall' | 'stall_after' | 'duplicate' | 'reorder' | 'drop' | 'delay';
 
 export interface Fault {
   method: string;

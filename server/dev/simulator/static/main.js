@@ -1,0 +1,45 @@
+/** @import { Overview } from './types' */
+import { callApi } from './api.js';
+import { refreshCall, setUpCallScreen } from './call-screen.js';
+import { renderNumbers, setUpDialForm } from './dial-form.js';
+import { getElement } from './dom.js';
+import { renderFaults, setUpFaultForm } from './faults.js';
+import { renderPushes, renderSignInCodes } from './notifications.js';
+import { renderOutboundCalls } from './outbound-calls.js';
+
+const CALL_POLL_INTERVAL_MS = 250;
+const OVERVIEW_POLL_INTERVAL_MS = 750;
+
+/** @type {Set<() => Promise<void>>} */
+const failingRefreshes = new Set();
+
+async function refreshOverview() {
+  /** @type {Overview} */
+  const overview = await callApi('GET', '/dev/overview');
+  renderNumbers(overview.numbers);
+  renderOutboundCalls(overview.outboundCalls);
+  renderPushes(overview.pushes);
+  renderFaults(overview);
+  renderSignInCodes(await callApi('GET', '/dev/sign-in-codes'));
+}
+
+/**
+ * @param {() => Promise<void>} refresh
+ * @param {number} intervalMs
+ */
+async function pollServer(refresh, intervalMs) {
+  try {
+    await refresh();
+    failingRefreshes.delete(refresh);
+  } catch {
+    failingRefreshes.add(refresh);
+  }
+  getElement('connection-banner').hidden = failingRefreshes.size === 0;
+  setTimeout(pollServer, intervalMs, refresh, intervalMs);
+}
+
+setUpDialForm();
+setUpCallScreen();
+setUpFaultForm();
+void pollServer(refreshCall, CALL_POLL_INTERVAL_MS);
+void pollServer(refreshOverview, OVERVIEW_POLL_INTERVAL_MS);

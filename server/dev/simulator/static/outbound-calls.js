@@ -1,0 +1,48 @@
+/** @import { OutsideCall } from './types' */
+import { callApi } from './api.js';
+import { isOnCall, showCall } from './call-screen.js';
+import {
+  createButton,
+  createElement,
+  createRow,
+  createRowText,
+  getElement,
+  renderList,
+  runAction,
+} from './dom.js';
+
+/** @type {Set<string>} */
+const ignoredCallIds = new Set();
+
+/** @param {OutsideCall[]} calls */
+export function renderOutboundCalls(calls) {
+  const ringingCalls = calls.filter(
+    ({ id, state }) => state === 'ringing' && !ignoredCallIds.has(id),
+  );
+  getElement('outbound-section').hidden = ringingCalls.length === 0;
+  renderList(getElement('outbound-calls'), ringingCalls, createCallRow);
+}
+
+/** @param {OutsideCall} call */
+function createCallRow(call) {
+  const errorElement = createElement('p', { className: 'error', role: 'alert' });
+  const reject = () => callApi('POST', `/dev/calls/${call.id}/hang-up`);
+  const answer = async () => {
+    if (isOnCall()) throw new Error('Hang up your current call first.');
+    showCall(await callApi('POST', `/dev/calls/${call.id}/answer`));
+  };
+  return createRow(
+    createRowText(
+      call.businessName ?? call.businessNumberLabel,
+      `${call.businessNumberLabel} is calling ${call.outsideNumberLabel}`,
+    ),
+    errorElement,
+    createElement(
+      'div',
+      { className: 'row-actions' },
+      createButton('Ignore', 'tonal', () => ignoredCallIds.add(call.id)),
+      createButton('Reject', 'destructive', () => runAction(errorElement, reject)),
+      createButton('Answer', 'answer', () => runAction(errorElement, answer)),
+    ),
+  );
+}

@@ -1,0 +1,64 @@
+from datetime import timedelta
+from zoneinfo import ZoneInfo
+
+import pytest
+from django.core.management import call_command
+from django.utils import timezone
+
+from deskbell.businesses.models import Business
+from deskbell.calls.models import Call
+from deskbell.phone_numbers.models import PhoneNumber
+from dev.carrier import events, outside
+from dev.carrier.faults import set_fault
+from dev.demo.business import MAIN_LINE
+from dev.demo.call_scripts import CALL_SCRIPTS
+from dev.demo.calls import CLOSING_HOUR, OPENING_HOUR
+
+
+def list_steps(call):
+    return list(call.steps.values_list("kind", "names", "digits"))
+
+
+@pytest.fixture(autouse=True)
+def load_demo_data(worker):
+    call_command("load_demo_data")
+
+
+def test_second_load_changes_nothing():
+    call_command("load_demo_data")
+
+    assert (Business.objects.count(), Call.objects.count()) == (1, len(CALL_SCRIPTS))
+
+
+def test_each_number_has_a_paid_slot():
+    rows = PhoneNumber.objects.values_list("subscription__slot", "subscription__payments__state")
+
+    assert sorted(rows) == [(1, "paid"), (2, "paid")]
+
+
+def test_calls_lie_in_the_opening_hours_of_the_past_week():
+    for call in Call.objects.all():
+        local_start = call.created_at.astimezone(ZoneInfo(call.business.time_zone))
+
+        assert OPENING_HOUR <= local_start.hour < CLOSING_HOUR
+        assert timezone.now() - timedelta(days=7) < call.created_at < call.ended_at < timezone.now()
+
+
+@pytest.mark.parametrize(("digit", "state"), [("1", "missed"), ("9", "voicemail")])
+def test_demo_call_has_the_steps_of_a_routed_call(worker, digit, state):
+    demo_call = Call.objects.filter(pressed_digits=digit, state=state).latest("created_at")
+    # The frozen clock would otherwise tie this event with `call.ended`, which precedes it.
+    set_fault("recording.ready", "delay")
+
+    leg_id = outside.place_call(from_number=demo_call.remote, to_number=MAIN_LINE)
+    worker.run_jobs()
+    outside.press_key(leg_id, digit)
+    worker.advance_clock(10)
+    outside.hang_up(leg_id)
+    worker.advance_clock(events.DELAY_SECONDS)
+
+    routed_call = Call.objects.get(legs=leg_id)
+    assert routed_call.state == state
+    assert [(kind, sorted(names), digits) for kind, names, digits in list_steps(routed_call)] == [
+        (kind, sorted(names), digits) for kind, names, digits in list_steps(demo_call)
+    ]
