@@ -3,6 +3,28 @@ info:
   title: Deskbell API
   version: 0.1.0
 paths:
+  /auth/code:
+    post:
+      operationId: authCodeCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/sign-out:
     post:
       operationId: authSignOutCreate
@@ -13,6 +35,103 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/verify:
+    post:
+      operationId: authVerifyCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /billing/offer:
+    get:
+      operationId: billingOfferRetrieve
+      description: Describe the slot that the next number will occupy.
+      tags:
+      - billing
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Offer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /billing/receipts:
+    post:
+      operationId: billingReceiptsCreate
+      description: Verify a store receipt. A 402 or 409 is final; after a 504, send
+        the receipt again.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /businesses:
+    post:
+      operationId: businessesCreate
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBusinessRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
         default:
           description: Error
           content:
@@ -310,6 +429,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /greetings:
+    get:
+      operationId: greetingsList
+      tags:
+      - greetings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Greeting'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: greetingsCreate
+      tags:
+      - greetings
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/GreetingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Greeting'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /greetings/{id}:
+    delete:
+      operationId: greetingsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - greetings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /invitations/{invitationId}/accept:
+    post:
+      operationId: invitationsAcceptCreate
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /invitations/{invitationId}/decline:
+    post:
+      operationId: invitationsDeclineCreate
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /members:
     get:
       operationId: membersList
@@ -332,6 +575,232 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: membersCreate
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /members/{memberId}:
+    patch:
+      operationId: membersPartialUpdate
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberChangesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /members/{memberId}/invitation:
+    post:
+      operationId: membersInvitationCreate
+      description: Mail the invitation again.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: membersInvitationDestroy
+      description: Cancel the invitation, which deletes the pending member.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /members/next-extension:
+    get:
+      operationId: membersNextExtensionRetrieve
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NextExtension'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /menus:
+    get:
+      operationId: menusList
+      tags:
+      - menus
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Menu'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: menusCreate
+      tags:
+      - menus
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MenuInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Menu'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /menus/{id}:
+    put:
+      operationId: menusUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - menus
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MenuInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Menu'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: menusDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - menus
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /numbers:
     get:
       operationId: numbersList
@@ -348,6 +817,272 @@ paths:
                 items:
                   $ref: '#/components/schemas/PhoneNumber'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: numbersCreate
+      description: Buy a number into a free paid slot. Without one, the response is
+        a 402.
+      tags:
+      - numbers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NumberOrderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhoneNumber'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /numbers/{numberId}:
+    put:
+      operationId: numbersUpdate
+      parameters:
+      - in: path
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - numbers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneNumberRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhoneNumber'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /numbers/available:
+    get:
+      operationId: numbersAvailableList
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 60
+        required: true
+      tags:
+      - numbers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AvailableNumber'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /ports:
+    get:
+      operationId: portsList
+      tags:
+      - ports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Port'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: portsCreate
+      tags:
+      - ports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PortSubmissionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Port'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /ports/{portId}:
+    get:
+      operationId: portsRetrieve
+      parameters:
+      - in: path
+        name: portId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Port'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /ring-groups:
+    get:
+      operationId: ringGroupsList
+      tags:
+      - ring-groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RingGroup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: ringGroupsCreate
+      tags:
+      - ring-groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RingGroupInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RingGroup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /ring-groups/{id}:
+    put:
+      operationId: ringGroupsUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ring-groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RingGroupInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RingGroup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: ringGroupsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ring-groups
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -424,6 +1159,23 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AvailableNumber:
+      type: object
+      properties:
+        monthlyPrice:
+          type: integer
+          description: In minor units of `currency`.
+        currency:
+          type: string
+        e164:
+          type: string
+        locality:
+          type: string
+      required:
+      - currency
+      - e164
+      - locality
+      - monthlyPrice
     Business:
       type: object
       properties:
@@ -785,6 +1537,42 @@ components:
       required:
       - errors
       - type
+    Greeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        audioUrl:
+          type: string
+          format: uri
+          readOnly: true
+        durationSec:
+          type: integer
+          readOnly: true
+      required:
+      - audioUrl
+      - durationSec
+      - id
+      - name
+    GreetingRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        audio:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - audio
+      - name
     Invitation:
       type: object
       properties:
@@ -872,6 +1660,219 @@ components:
       - role
       - status
       - statusSource
+    MemberInputRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        extension:
+          type: string
+          minLength: 1
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - displayName
+      - email
+    Menu:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuOption'
+        timeoutSec:
+          type: integer
+          maximum: 15
+          minimum: 3
+        timeoutAction:
+          $ref: '#/components/schemas/Target'
+        allowExtensionDial:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        greeting:
+          allOf:
+          - $ref: '#/components/schemas/Greeting'
+          nullable: true
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - allowExtensionDial
+      - greeting
+      - id
+      - name
+      - numberIds
+      - options
+      - timeoutAction
+      - timeoutSec
+    MenuInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuOptionRequest'
+        timeoutSec:
+          type: integer
+          maximum: 15
+          minimum: 3
+        timeoutAction:
+          $ref: '#/components/schemas/TargetRequest'
+        allowExtensionDial:
+          type: boolean
+        greetingId:
+          type: string
+          format: uuid
+          nullable: true
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The numbers that the menu answers. One that is left out routes
+            to the owner.
+      required:
+      - allowExtensionDial
+      - greetingId
+      - name
+      - options
+      - timeoutAction
+      - timeoutSec
+    MenuOption:
+      type: object
+      properties:
+        key:
+          enum:
+          - '0'
+          - '1'
+          - '2'
+          - '3'
+          - '4'
+          - '5'
+          - '6'
+          - '7'
+          - '8'
+          - '9'
+          type: string
+          x-spec-enum-id: 5e0a8d5faea7814f
+        target:
+          $ref: '#/components/schemas/Target'
+      required:
+      - key
+      - target
+    MenuOptionRequest:
+      type: object
+      properties:
+        key:
+          enum:
+          - '0'
+          - '1'
+          - '2'
+          - '3'
+          - '4'
+          - '5'
+          - '6'
+          - '7'
+          - '8'
+          - '9'
+          type: string
+          x-spec-enum-id: 5e0a8d5faea7814f
+        target:
+          $ref: '#/components/schemas/TargetRequest'
+      required:
+      - key
+      - target
+    NewBusinessRequest:
+      type: object
+      properties:
+        ownerName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        timeZone:
+          type: string
+          minLength: 1
+      required:
+      - name
+      - ownerName
+      - timeZone
+    NextExtension:
+      type: object
+      properties:
+        extension:
+          type: string
+      required:
+      - extension
+    NumberOrderRequest:
+      type: object
+      properties:
+        e164:
+          type: string
+          minLength: 1
+      required:
+      - e164
+    Offer:
+      type: object
+      properties:
+        monthlyPrice:
+          type: integer
+          description: In minor units of `currency`.
+        currency:
+          type: string
+        sku:
+          type: string
+        isPaid:
+          type: boolean
+      required:
+      - currency
+      - isPaid
+      - monthlyPrice
+      - sku
+    PatchedMemberChangesRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        extension:
+          type: string
+          minLength: 1
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
     PhoneNumber:
       type: object
       properties:
@@ -909,6 +1910,24 @@ components:
       - label
       - route
       - state
+    PhoneNumberRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+        route:
+          $ref: '#/components/schemas/TargetRequest'
+        assignedMemberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - assignedMemberIds
+      - label
+      - route
     PlaceCallRequest:
       type: object
       properties:
@@ -926,6 +1945,86 @@ components:
       - id
       - numberId
       - to
+    Port:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        e164:
+          type: string
+          readOnly: true
+        carrier:
+          type: string
+          readOnly: true
+        accountNumber:
+          type: string
+          readOnly: true
+        holderName:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - submitted
+          - in_review
+          - approved
+          - completed
+          - rejected
+          type: string
+          x-spec-enum-id: 32465fdae4bc5229
+          readOnly: true
+          default: submitted
+        rejectReason:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - accountNumber
+      - carrier
+      - createdAt
+      - e164
+      - holderName
+      - id
+      - rejectReason
+      - state
+      - updatedAt
+    PortSubmissionRequest:
+      type: object
+      properties:
+        e164:
+          type: string
+          minLength: 1
+        carrier:
+          type: string
+          minLength: 1
+          maxLength: 60
+        accountNumber:
+          type: string
+          minLength: 1
+          maxLength: 60
+        pin:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 60
+        holderName:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - accountNumber
+      - carrier
+      - e164
+      - holderName
+      - pin
     PushTokenRequest:
       type: object
       properties:
@@ -936,6 +2035,15 @@ components:
           maxLength: 255
       required:
       - pushToken
+    ReceiptRequest:
+      type: object
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 100000
+      required:
+      - receipt
     ResourceChange:
       type: object
       properties:
@@ -952,6 +2060,65 @@ components:
           x-spec-enum-id: 635f66d8849935b8
       required:
       - resource
+    RingGroup:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        ringSec:
+          type: integer
+          maximum: 60
+          minimum: 10
+        noAnswerTarget:
+          $ref: '#/components/schemas/Target'
+        id:
+          type: string
+          format: uuid
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - id
+      - memberIds
+      - name
+      - noAnswerTarget
+      - ringSec
+    RingGroupInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        ringSec:
+          type: integer
+          maximum: 60
+          minimum: 10
+        noAnswerTarget:
+          $ref: '#/components/schemas/TargetRequest'
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - memberIds
+      - name
+      - noAnswerTarget
+      - ringSec
+    SendCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Session:
       type: object
       properties:
@@ -983,6 +2150,16 @@ components:
       - invitations
       - member
       - userId
+    SignIn:
+      type: object
+      properties:
+        token:
+          type: string
+        session:
+          $ref: '#/components/schemas/Session'
+      required:
+      - session
+      - token
     SocketEvents:
       type: object
       description: The payload of each socket.io event, by event name.
@@ -1034,6 +2211,38 @@ components:
       required:
       - id
       - type
+    TargetRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - member
+          - group
+          - menu
+          - voicemail
+          type: string
+          x-spec-enum-id: a2270ce5e7e35776
+        id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - type
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - email
     Voicemail:
       type: object
       properties:

@@ -31,8 +31,9 @@ def buy_number(*, owner: Member, e164: str) -> PhoneNumber:
         lock_business(owner.business_id)
         if number := _find_own_number(owner.business_id, e164):
             return number
-        _get_free_subscription(owner.business_id)
         _reserve_number(owner.business_id, e164)
+        # Checked second, so that nobody is asked to pay for a number that is already taken.
+        _get_free_subscription(owner.business_id)
 
     with use_provider_in_request() as provider:
         provider.buy_number(e164=e164)

@@ -3,8 +3,8 @@ from typing import Any
 from rest_framework import serializers
 
 from deskbell.billing.serializers import PriceSerializer
-from deskbell.businesses.fields import BusinessRelatedField
-from deskbell.businesses.models import NAME_MAX_LENGTH, Member
+from deskbell.businesses.fields import BusinessRelatedField, NameField
+from deskbell.businesses.models import Member
 from deskbell.core.fields import PhoneNumberField
 from deskbell.core.phone_numbers import is_allowed_destination
 from deskbell.phone_numbers.models import PhoneNumber, PortRequest
@@ -14,20 +14,8 @@ from deskbell.receptionist.targets import TargetSerializer
 INVALID_SEARCH = "Enter a 3-digit area code or a city"
 
 
-def _create_text_field(missing_message: str, **options: Any) -> serializers.CharField:
-    return serializers.CharField(
-        max_length=NAME_MAX_LENGTH,
-        error_messages={
-            "required": missing_message,
-            "blank": missing_message,
-            "max_length": "Use {max_length} characters or fewer",
-        },
-        **options,
-    )
-
-
 class PhoneNumberSerializer(serializers.ModelSerializer[PhoneNumber]):
-    label = _create_text_field("Enter a label")  # type: ignore[assignment]
+    label = NameField(blank_message="Enter a label")  # type: ignore[assignment]
     route = TargetSerializer(source="*")
     assigned_member_ids = BusinessRelatedField(
         source="assigned_members", queryset=Member.objects.all(), many=True
@@ -49,7 +37,7 @@ class NumberOrderSerializer(serializers.Serializer[Any]):
 
 
 class NumberSearchSerializer(serializers.Serializer[Any]):
-    query = _create_text_field(INVALID_SEARCH)
+    query = NameField(blank_message=INVALID_SEARCH)
 
     def validate_query(self, text: str) -> SearchQuery:
         try:
@@ -64,10 +52,10 @@ class AvailableNumberSerializer(PriceSerializer):
 
 
 class PortSubmissionSerializer(NumberOrderSerializer):
-    carrier = _create_text_field("Enter your current carrier")
-    account_number = _create_text_field("Enter your account number")
-    pin = _create_text_field("Enter your transfer PIN", write_only=True)
-    holder_name = _create_text_field("Enter the account holder’s name")
+    carrier = NameField(blank_message="Enter your current carrier")
+    account_number = NameField(blank_message="Enter your account number")
+    pin = NameField(blank_message="Enter your transfer PIN", write_only=True)
+    holder_name = NameField(blank_message="Enter the account holder’s name")
 
 
 class PortSerializer(serializers.ModelSerializer[PortRequest]):
