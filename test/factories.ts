@@ -94,3 +94,47 @@ export function buildLeg(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildMenu(overrides = {}) {
+  return {
+    id: 'menu-main',
+    name: 'Main menu',
+    greeting: null,
+    options: [],
+    timeoutSec: 5,
+    timeoutAction: { type: 'voicemail', id: null },
+    allowExtensionDial: true,
+    numberIds: [],
+    ...overrides,
+  };
+}
+
+export function buildRingGroup(overrides = {}) {
+  return {
+    id: 'group-sales',
+    name: 'Sales',
+    memberIds: ['member-maya', 'member-theo'],
+    ringSec: 20,
+    noAnswerTarget: { type: 'voicemail', id: null },
+    ...overrides,
+  };
+}
+
+export function buildOffer(overrides = {}) {
+  return { sku: 'number_slot_1', isPaid: false, monthlyPrice: 499, currency: 'USD', ...overrides };
+}
+
+export function buildPort(overrides = {}) {
+  return {
+    id: 'port-1',
+    e164: '+17075550188',
+    carrier: 'Coastline Wireless',
+    accountNumber: '48213-07',
+    holderName: 'Maya Chen',
+    state: 'submitted',
+    rejectReason: '',
+    createdAt: '2027-01-11T17:00:00Z',
+    updatedAt: '2027-01-11T17:00:00Z',
+    ...overrides,
+  };
+}

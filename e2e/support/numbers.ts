@@ -12,11 +12,15 @@ export async function payForSlot(token: string): Promise<void> {
   await callApi('POST', '/billing/receipts', { token, body });
 }
 
-export function searchNumbers(
-  token: string,
-  areaCode: string,
-): Promise<Schemas['AvailableNumber'][]> {
+function searchNumbers(token: string, areaCode: string): Promise<Schemas['AvailableNumber'][]> {
   return callApi('GET', `/numbers/available?query=${areaCode}`, { token });
+}
+
+/** Returns the first number for sale in `areaCode`. Give each test its own area code. */
+export async function findAvailableNumber(token: string, areaCode: string): Promise<string> {
+  const [number] = await searchNumbers(token, areaCode);
+  if (!number) throw new Error(`No number is left in areaCode=${areaCode}.`);
+  return number.e164;
 }
 
 /** Buys a number for the owner with `token`. It routes to that owner. */

@@ -1,5 +1,1 @@
-import { Screen } from '@/src/shared/layout/Screen';
-
-export default function NumbersRoute() {
-  return <Screen title="Numbers">{null}</Screen>;
-}
+export { NumbersScreen as default } from '@/src/features/numbers/components/NumbersScreen';

@@ -1,0 +1,1 @@
+export { NumberEditorScreen as default } from '@/src/features/numbers/components/NumberEditorScreen';

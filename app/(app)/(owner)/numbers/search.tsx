@@ -1,0 +1,1 @@
+export { NumberSearchScreen as default } from '@/src/features/numbers/components/NumberSearchScreen';

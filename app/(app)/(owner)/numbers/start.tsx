@@ -1,0 +1,1 @@
+export { NumberStartScreen as default } from '@/src/features/numbers/components/NumberStartScreen';

@@ -1,0 +1,1 @@
+export { PortStatusScreen as default } from '@/src/features/numbers/components/PortStatusScreen';

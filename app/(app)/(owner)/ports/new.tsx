@@ -1,0 +1,1 @@
+export { PortRequestScreen as default } from '@/src/features/numbers/components/PortRequestScreen';

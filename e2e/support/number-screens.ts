@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+import { formatPhoneNumber } from '../../src/shared/lib/phone-number';
+
+/** From Number Search, opens the checkout of `e164`. */
+export async function openCheckout(phone: Page, e164: string): Promise<void> {
+  await phone.getByRole('searchbox').fill(`(${e164.slice(2, 5)})`);
+  await phone.getByRole('button', { name: formatPhoneNumber(e164) }).click();
+}
+
+export async function subscribeWithCard(phone: Page, cardNumber: string): Promise<void> {
+  await phone.getByRole('button', { name: 'Subscribe for $4.99 a month' }).click();
+  await phone.getByLabel('Card number').fill(cardNumber);
+  await phone.getByLabel('Expiry').fill('12/39');
+  await phone.getByLabel('CVC').fill('123');
+  await phone.getByRole('button', { name: 'Pay', exact: true }).click();
+}
+
+export async function fillPortRequest(phone: Page, number: string): Promise<void> {
+  await phone.getByLabel('Number to port').fill(number);
+  await phone.getByLabel('Current carrier').fill('Coastline Wireless');
+  await phone.getByLabel('Account number').fill('48213-07');
+  await phone.getByLabel('Transfer PIN').fill('739184');
+  await phone.getByLabel('Account holder').fill('Maya Chen');
+}
+
+export const APPROVED_CARD = '4242 4242 4242 4242';
+export const DECLINED_CARD = '4000 0000 0000 0002';
