@@ -1,5 +1,1 @@
-import { Screen } from '@/src/shared/layout/Screen';
-
-export default function OnboardingRoute() {
-  return <Screen title="Onboarding">{null}</Screen>;
-}
+export { OnboardingScreen as default } from '@/src/features/onboarding/components/OnboardingScreen';

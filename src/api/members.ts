@@ -2,12 +2,35 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { api } from './request';
 import { SESSION_QUERY_KEY } from './session';
-import type { Member, Session } from './types';
+import type { Member, Schemas, Session } from './types';
 
 export const MEMBERS_QUERY_KEY = ['members'];
 
 export function listMembers(): Promise<Member[]> {
   return api.get('/members');
+}
+
+export function getNextExtension(): Promise<Schemas['NextExtension']> {
+  return api.get('/members/next-extension');
+}
+
+export function inviteMember(body: Schemas['MemberInputRequest']): Promise<Member> {
+  return api.post('/members', { body });
+}
+
+export function updateMember(
+  memberId: string,
+  body: Schemas['PatchedMemberChangesRequest'],
+): Promise<Member> {
+  return api.patch('/members/{memberId}', { path: { memberId }, body });
+}
+
+export function resendInvitation(memberId: string): Promise<void> {
+  return api.post('/members/{memberId}/invitation', { path: { memberId } });
+}
+
+export function cancelInvitation(memberId: string): Promise<void> {
+  return api.delete('/members/{memberId}/invitation', { path: { memberId } });
 }
 
 export function setOwnStatus(status: Member['status']): Promise<Member> {

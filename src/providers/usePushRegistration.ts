@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { setPushToken } from '@/src/api/session';
 import { useServices } from '@/src/services';
-import { useNotificationPermission } from '@/src/shared/hooks/useNotificationPermission';
+import { usePermission } from '@/src/shared/hooks/usePermission';
 
 /**
  * Keeps the server's push token for this device in step with the notification permission. The
@@ -10,7 +10,7 @@ import { useNotificationPermission } from '@/src/shared/hooks/useNotificationPer
  */
 export function usePushRegistration(): void {
   const { notifications } = useServices();
-  const { status } = useNotificationPermission();
+  const { status } = usePermission('notifications');
   const isGranted = status === 'granted';
 
   useQuery({

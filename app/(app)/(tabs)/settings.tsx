@@ -1,6 +1,1 @@
-import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
-import { Screen } from '@/src/shared/layout/Screen';
-
-export default function SettingsRoute() {
-  return <Screen header={<TabScreenHeader title="Settings" />}>{null}</Screen>;
-}
+export { SettingsScreen as default } from '@/src/features/settings/components/SettingsScreen';

@@ -1,6 +1,1 @@
-import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
-import { Screen } from '@/src/shared/layout/Screen';
-
-export default function TeamRoute() {
-  return <Screen header={<TabScreenHeader title="Team" />}>{null}</Screen>;
-}
+export { TeamScreen as default } from '@/src/features/team/components/TeamScreen';

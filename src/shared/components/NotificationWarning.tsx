@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/src/shared/feedback/Banner';
-import { useNotificationPermission } from '@/src/shared/hooks/useNotificationPermission';
+import { usePermission } from '@/src/shared/hooks/usePermission';
 
 export function NotificationWarning(): ReactElement | null {
-  const { status, enableNotifications } = useNotificationPermission();
+  const { status, enablePermission } = usePermission('notifications');
   if (status === undefined || status === 'granted') return null;
 
   return (
@@ -12,7 +12,7 @@ export function NotificationWarning(): ReactElement | null {
       variant="bar"
       icon="bell-off-outline"
       message="Notifications are off, so calls ring only while Deskbell is open."
-      action={{ label: 'Turn on', onPress: enableNotifications }}
+      action={{ label: 'Turn on', onPress: enablePermission }}
     />
   );
 }

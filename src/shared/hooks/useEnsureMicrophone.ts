@@ -1,5 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { useServices } from '@/src/services';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
+
+import { getPermissionQueryKey } from './usePermission';
 
 /**
  * Returns a function that resolves to whether the microphone may be used. It shows the system
@@ -8,9 +12,12 @@ import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 export function useEnsureMicrophone(): () => Promise<boolean> {
   const { microphonePermission } = useServices();
   const confirm = useConfirm();
+  const queryClient = useQueryClient();
 
   return async () => {
-    if ((await microphonePermission.request()) === 'granted') return true;
+    const status = await microphonePermission.request();
+    queryClient.setQueryData(getPermissionQueryKey('microphone'), status);
+    if (status === 'granted') return true;
 
     const shouldOpenSettings = await confirm({
       title: 'Allow microphone access',

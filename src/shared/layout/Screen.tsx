@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -16,7 +17,7 @@ import { StackHeader, type StackHeaderProps } from './StackHeader';
 const FOCUSED_FIELD_CLEARANCE = 56;
 
 export interface ScreenProps extends StackHeaderProps {
-  /** A TabHeader, in place of the stack header. The tab bar then covers the bottom safe area. */
+  /** Replaces the stack header, such as a TabHeader. */
   header?: ReactNode;
   /** True gives a padded, scrolling body. False gives an unpadded body, for a list or a fixed layout. */
   scroll?: boolean;
@@ -44,7 +45,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomInset = header ? 0 : insets.bottom;
+  // A tab bar covers the bottom safe area itself.
+  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
 
   const headerElement = header ?? <StackHeader {...headerProps} />;
   const footerElement = footer && (

@@ -1,0 +1,80 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ProfileCard } from '@/src/features/team/components/ProfileCard';
+import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
+import { useConfirm } from '@/src/shared/feedback/DialogProvider';
+import { SwitchRow } from '@/src/shared/forms/SwitchRow';
+import { useSignOut } from '@/src/shared/hooks/useAuthentication';
+import { useOwnStatus } from '@/src/shared/hooks/useOwnStatus';
+import { useCurrentMember, useIsOwner } from '@/src/shared/hooks/useSession';
+import { Screen } from '@/src/shared/layout/Screen';
+import { Button } from '@/src/shared/ui/Button';
+import { IconTile } from '@/src/shared/ui/IconTile';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { Text } from '@/src/shared/ui/Text';
+import { spacing } from '@/src/theme';
+
+import { AppearanceRow } from './AppearanceRow';
+import { BusinessGroup } from './BusinessGroup';
+import { OwnNumbersGroup } from './OwnNumbersGroup';
+import { PermissionsGroup } from './PermissionsGroup';
+
+export function SettingsScreen(): ReactElement {
+  const member = useCurrentMember();
+  const isOwner = useIsOwner();
+  const { isOnline, toggleStatus } = useOwnStatus();
+  const confirm = useConfirm();
+  const signOut = useSignOut();
+
+  function openProfile(): void {
+    router.push({ pathname: '/members/[id]', params: { id: member.id } });
+  }
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Sign out?',
+      message: 'Business calls will stop ringing on this phone.',
+      confirmLabel: 'Yes, sign out',
+      destructive: true,
+    });
+    if (isConfirmed) signOut.mutate();
+  }
+
+  return (
+    <Screen header={<TabScreenHeader title="Settings" />}>
+      <ProfileCard
+        member={member}
+        detail={`Ext. ${member.extension}`}
+        onPress={isOwner ? openProfile : undefined}
+      />
+      <ListGroup>
+        <SwitchRow
+          leading={<IconTile icon="phone-ring-outline" />}
+          title="Available for calls"
+          subtitle={isOnline ? 'Business calls ring your phone' : 'Business calls won’t ring you'}
+          value={isOnline}
+          onValueChange={toggleStatus}
+        />
+        <AppearanceRow />
+      </ListGroup>
+      {isOwner ? <BusinessGroup /> : <OwnNumbersGroup />}
+      <PermissionsGroup />
+      <Button
+        label="Sign out"
+        icon="logout"
+        variant="destructiveTonal"
+        loading={signOut.isPending}
+        onPress={confirmSignOut}
+        style={styles.signOut}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        Deskbell {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ signOut: { marginTop: spacing.sm } });

@@ -1,0 +1,139 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getErrorMessage } from '@/src/api/errors';
+import { cancelInvitation, updateCachedMember, updateMember } from '@/src/api/members';
+import type { Member, PhoneNumber } from '@/src/api/types';
+import { QueryContent } from '@/src/shared/components/QueryContent';
+import { useConfirm } from '@/src/shared/feedback/DialogProvider';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
+import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useMembers } from '@/src/shared/hooks/useMembers';
+import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
+import { Screen } from '@/src/shared/layout/Screen';
+import { navigateBack } from '@/src/shared/layout/StackHeader';
+import { applyServerErrors } from '@/src/shared/lib/server-errors';
+import { Button } from '@/src/shared/ui/Button';
+import { IconTile } from '@/src/shared/ui/IconTile';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { ListRow } from '@/src/shared/ui/ListRow';
+
+import { useRefreshTeam } from '../hooks/useRefreshTeam';
+import { describePresence } from '../lib/member-description';
+import { memberSchema, type MemberValues } from '../lib/member-form';
+import { MemberFields } from './MemberFields';
+import { ProfileCard } from './ProfileCard';
+import { ResendInvitationButton } from './ResendInvitationButton';
+
+export function MemberScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const members = useMembers();
+  const numbers = useNumbers();
+  const member = members.data?.find((candidate) => candidate.id === id);
+
+  if (member && numbers.data) return <MemberForm member={member} numbers={numbers.data} />;
+  return (
+    <Screen title="Team member">
+      <QueryContent<unknown> query={member ? numbers : members}>
+        {() => (
+          <EmptyState
+            icon="account-off-outline"
+            title="Not on your team"
+            message="The invitation may have been declined or cancelled."
+            action={{ label: 'Go back', onPress: navigateBack }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[] }): ReactElement {
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const refreshTeam = useRefreshTeam();
+  const { displayName, email, extension, numberIds } = member;
+  const form = useForm({
+    resolver: yupResolver(memberSchema),
+    defaultValues: { displayName, email, extension, numberIds },
+  });
+  const { isDirty, dirtyFields } = form.formState;
+  const { allowNavigation } = useUnsavedChangesGuard(isDirty);
+  const isPending = member.inviteState === 'pending';
+
+  function closeForm(message: string): void {
+    void refreshTeam();
+    showToast(message);
+    allowNavigation();
+    navigateBack();
+  }
+  const save = useMutation({
+    // Untouched `numberIds` are omitted, so an assignment made elsewhere in the meantime stays.
+    mutationFn: (values: MemberValues) =>
+      updateMember(member.id, { ...values, numberIds: dirtyFields.numberIds && values.numberIds }),
+    onSuccess: (savedMember) => {
+      updateCachedMember(queryClient, savedMember);
+      closeForm(
+        savedMember.email === email ? 'Changes saved' : `Invitation sent to ${savedMember.email}`,
+      );
+    },
+    onError: (error) => applyServerErrors(form, error),
+  });
+  const cancel = useMutation({
+    mutationFn: () => cancelInvitation(member.id),
+    onSuccess: () => closeForm('Invitation cancelled'),
+    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+  });
+
+  async function confirmCancel(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Cancel this invitation?',
+      message: `${displayName} won’t be able to join, and any calls routed to them will go to voicemail.`,
+      confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (isConfirmed) cancel.mutate();
+  }
+
+  return (
+    <Screen
+      title={isPending ? 'Invitation' : 'Team member'}
+      footer={
+        <Button
+          label="Save changes"
+          disabled={!isDirty}
+          loading={save.isPending}
+          onPress={form.handleSubmit((values) => save.mutate(values))}
+        />
+      }
+    >
+      {isPending ? (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="email-outline" tone="warning" />}
+            title="Hasn’t joined yet"
+            subtitle={email}
+            trailing={<ResendInvitationButton member={member} />}
+          />
+        </ListGroup>
+      ) : (
+        <ProfileCard member={member} detail={describePresence(member)} />
+      )}
+      <MemberFields control={form.control} numbers={numbers} member={member} />
+      {isPending && (
+        <Button
+          label="Cancel invitation"
+          variant="destructiveTonal"
+          loading={cancel.isPending}
+          onPress={confirmCancel}
+        />
+      )}
+    </Screen>
+  );
+}

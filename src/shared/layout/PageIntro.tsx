@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/src/shared/ui/Text';
+import { spacing } from '@/src/theme';
+
+/** The large heading and explanation of a screen that has no title bar. */
+export function PageIntro({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.intro}>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      <Text color="textSecondary">{children}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { gap: spacing.md, marginBottom: spacing.xs } });
