@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 
 import { App } from '@/src/App';
 import type { Services } from '@/src/services';
-import { createDeviceServices } from '@/src/services/device';
 
 import { fakeBillingService } from './billing/billing-service';
 import { PaymentSheet } from './billing/PaymentSheet';
@@ -13,8 +12,15 @@ import { browserServices } from './browser/services';
 import { DemoLogins } from './DemoLogins';
 import { createFakeVoiceClient } from './voice-client';
 
+/** Loaded on demand, because importing expo-notifications in a browser logs a warning. */
+function loadDeviceServices(): Services {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const device: typeof import('@/src/services/device') = require('@/src/services/device');
+  return device.createDeviceServices();
+}
+
 const services: Services = {
-  ...(Platform.OS === 'web' ? browserServices : createDeviceServices()),
+  ...(Platform.OS === 'web' ? browserServices : loadDeviceServices()),
   voiceClient: createFakeVoiceClient(),
   billing: fakeBillingService,
   SignInAccessory: DemoLogins,

@@ -28,12 +28,17 @@ interface Fixtures {
 // Chromium itself logs these for an HTTP error response and for a request made while offline.
 const BROWSER_NETWORK_LOG =
   /^Failed to load resource: the server responded with a status of|net::ERR_INTERNET_DISCONNECTED$/;
+// Chromium refuses to vibrate, and logs this, when a call rings before the page's first tap.
+const BROWSER_VIBRATION_LOG = /^Blocked call to navigator\.vibrate/;
 
 function collectProblems(context: BrowserContext, problems: string[]): void {
   context.on('weberror', (webError) => problems.push(`uncaught: ${webError.error().stack}`));
   context.on('console', (message) => {
     const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !BROWSER_NETWORK_LOG.test(message.text())) {
+    const isBrowserLog = [BROWSER_NETWORK_LOG, BROWSER_VIBRATION_LOG].some((pattern) =>
+      pattern.test(message.text()),
+    );
+    if (isProblem && !isBrowserLog) {
       problems.push(`console ${message.type()}: ${message.text()}`);
     }
   });
