@@ -40,11 +40,13 @@ def set_fault(
     """
     if method not in FAULTS_BY_METHOD or fault not in (None, *FAULTS_BY_METHOD[method]):
         raise ValueError(f"fault={fault!r} does not apply to method={method!r}")
-    key = {"method": method, "phone_number": phone_number or ""}
+    phone_number = phone_number or ""
     if fault is None:
-        CarrierFault.objects.filter(**key).delete()
+        CarrierFault.objects.filter(method=method, phone_number=phone_number).delete()
     else:
-        CarrierFault.objects.update_or_create(**key, defaults={"fault": fault})
+        CarrierFault.objects.update_or_create(
+            method=method, phone_number=phone_number, defaults={"fault": fault}
+        )
 
 
 def find_fault(

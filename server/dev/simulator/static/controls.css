@@ -56,6 +56,7 @@ button:disabled {
   border-radius: var(--radius-control);
   font: var(--font-row-title);
   font-weight: 700;
+  white-space: nowrap;
 }
 
 .button.small {
@@ -128,6 +129,14 @@ legend {
   color: var(--text);
   font: var(--font-row-title);
   font-weight: 500;
+}
+
+.field select {
+  padding-right: 36px;
+  appearance: none;
+  background-image: url('/simulator/static/chevron.svg');
+  background-position: right 12px center;
+  background-repeat: no-repeat;
 }
 
 .error {

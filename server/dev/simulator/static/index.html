@@ -25,92 +25,99 @@
       No connection to the server. Trying again…
     </p>
 
-    <main class="page-width columns">
+    <main class="page-width">
       <section id="outbound-section" aria-labelledby="outbound-heading" hidden>
         <h2 id="outbound-heading">A business is calling you</h2>
         <ul id="outbound-calls" class="card list"></ul>
       </section>
+      <div class="columns">
+        <section class="hint-section" aria-labelledby="hint-heading">
+          <h2 id="hint-heading">Try this</h2>
+          <ol class="card steps">
+            <li>Open the Deskbell app and sign in as Maya Chen.</li>
+            <li>Call Harbor Plumbing’s Main line from this page.</li>
+            <li>Press 1 during the greeting, then answer in the app.</li>
+          </ol>
+        </section>
 
-      <section class="hint-section" aria-labelledby="hint-heading">
-        <h2 id="hint-heading">Try this</h2>
-        <ol class="card steps">
-          <li>Open the Deskbell app and sign in as Maya Chen.</li>
-          <li>Call Harbor Plumbing’s Main line from this page.</li>
-          <li>Press 1 during the greeting, then answer in the app.</li>
-        </ol>
-      </section>
+        <section class="phone-section" aria-labelledby="phone-heading">
+          <h2 id="phone-heading">Your phone</h2>
+          <form id="dial-form" class="card stack" novalidate>
+            <fieldset>
+              <legend>Business number</legend>
+              <div id="numbers" class="number-list"><p class="empty">Loading…</p></div>
+            </fieldset>
+            <label class="field">
+              Your caller ID
+              <input id="caller-id" autocomplete="off" aria-describedby="dial-error" />
+            </label>
+            <p id="dial-error" class="error" role="alert"></p>
+            <div
+              id="caller-presets"
+              class="chips"
+              role="group"
+              aria-label="Caller ID presets"
+            ></div>
 
-      <section class="phone-section" aria-labelledby="phone-heading">
-        <h2 id="phone-heading">Your phone</h2>
-        <form id="dial-form" class="card stack" novalidate>
-          <fieldset>
-            <legend>Business number</legend>
-            <div id="numbers" class="number-list"><p class="empty">Loading…</p></div>
-          </fieldset>
-          <label class="field">
-            Your caller ID
-            <input id="caller-id" autocomplete="off" aria-describedby="dial-error" />
-          </label>
-          <div id="caller-presets" class="chips" role="group" aria-label="Caller ID presets"></div>
-          <p id="dial-error" class="error" role="alert"></p>
-          <button id="call-button" class="button answer" disabled>
-            <svg aria-hidden="true"><use href="/simulator/static/icons.svg#call" /></svg>
-            Call
-          </button>
-        </form>
+            <button id="call-button" class="button answer" disabled>
+              <svg aria-hidden="true"><use href="/simulator/static/icons.svg#call" /></svg>
+              Call
+            </button>
+          </form>
 
-        <div id="call-screen" class="call-screen" hidden>
-          <div>
-            <h3 id="call-title"></h3>
-            <p id="call-subtitle" class="detail"></p>
-          </div>
-          <p id="call-status" class="call-status" role="status"></p>
-          <div class="call-context">
-            <ul id="menu-options" class="menu-options" aria-label="Menu options"></ul>
-            <div id="voicemail-actions" class="voicemail-actions" hidden>
-              <button id="sample-button" class="button small glass">Use a sample voice</button>
-              <button id="microphone-button" class="button small glass">Use my microphone</button>
+          <div id="call-screen" class="call-screen" hidden>
+            <div>
+              <h3 id="call-title"></h3>
+              <p id="call-subtitle" class="detail"></p>
             </div>
-            <p id="call-digits" class="call-digits"></p>
-            <p id="call-error" class="call-error" role="alert"></p>
+            <p id="call-status" class="call-status" role="status"></p>
+            <div class="call-context">
+              <ul id="menu-options" class="menu-options" aria-label="Menu options"></ul>
+              <div id="voicemail-actions" class="voicemail-actions" hidden>
+                <button id="sample-button" class="button small glass">Sample voice</button>
+                <button id="microphone-button" class="button small glass">Microphone</button>
+              </div>
+              <p id="call-digits" class="call-digits"></p>
+              <p id="call-error" class="call-error" role="alert"></p>
+            </div>
+            <div id="keypad" class="keypad" role="group" aria-label="Keypad"></div>
+            <button id="hang-up-button" class="hang-up" aria-label="Hang up">
+              <svg aria-hidden="true"><use href="/simulator/static/icons.svg#hang-up" /></svg>
+            </button>
+            <button id="new-call-button" class="button glass" hidden>New call</button>
           </div>
-          <div id="keypad" class="keypad" role="group" aria-label="Keypad"></div>
-          <button id="hang-up-button" class="hang-up" aria-label="Hang up">
-            <svg aria-hidden="true"><use href="/simulator/static/icons.svg#hang-up" /></svg>
-          </button>
-          <button id="new-call-button" class="button glass" hidden>New call</button>
+        </section>
+
+        <div class="panels">
+          <section aria-labelledby="codes-heading">
+            <h2 id="codes-heading">Sign-in codes</h2>
+            <ul id="sign-in-codes" class="card list"></ul>
+          </section>
+
+          <section aria-labelledby="pushes-heading">
+            <h2 id="pushes-heading">Push notifications</h2>
+            <ul id="pushes" class="card list"></ul>
+          </section>
+
+          <section aria-labelledby="faults-heading">
+            <h2 id="faults-heading">Make the carrier fail</h2>
+            <div class="card stack">
+              <form id="fault-form" class="fault-form">
+                <label class="field"
+                  >Step
+                  <select id="fault-method"></select
+                ></label>
+                <label class="field"
+                  >Failure
+                  <select id="fault-name"></select
+                ></label>
+                <button class="button tonal">Turn on</button>
+              </form>
+              <p id="fault-error" class="error" role="alert"></p>
+              <ul id="faults" class="list fault-list" aria-label="Active failures"></ul>
+            </div>
+          </section>
         </div>
-      </section>
-
-      <div class="panels">
-        <section aria-labelledby="codes-heading">
-          <h2 id="codes-heading">Sign-in codes</h2>
-          <ul id="sign-in-codes" class="card list"></ul>
-        </section>
-
-        <section aria-labelledby="pushes-heading">
-          <h2 id="pushes-heading">Push notifications</h2>
-          <ul id="pushes" class="card list"></ul>
-        </section>
-
-        <section aria-labelledby="faults-heading">
-          <h2 id="faults-heading">Make the carrier fail</h2>
-          <div class="card stack">
-            <form id="fault-form" class="fault-form">
-              <label class="field"
-                >Step
-                <select id="fault-method"></select
-              ></label>
-              <label class="field"
-                >Failure
-                <select id="fault-name"></select
-              ></label>
-              <button class="button tonal">Turn on</button>
-            </form>
-            <p id="fault-error" class="error" role="alert"></p>
-            <ul id="faults" class="list fault-list" aria-label="Active failures"></ul>
-          </div>
-        </section>
       </div>
     </main>
   </body>

@@ -12,15 +12,27 @@ import {
 } from './dom.js';
 
 /** @type {Set<string>} */
-const ignoredCallIds = new Set();
+const dismissedCallIds = new Set();
+/** @type {OutsideCall[]} */
+let latestCalls = [];
 
 /** @param {OutsideCall[]} calls */
 export function renderOutboundCalls(calls) {
+  latestCalls = calls;
   const ringingCalls = calls.filter(
-    ({ id, state }) => state === 'ringing' && !ignoredCallIds.has(id),
+    ({ id, state }) => state === 'ringing' && !dismissedCallIds.has(id),
   );
   getElement('outbound-section').hidden = ringingCalls.length === 0;
   renderList(getElement('outbound-calls'), ringingCalls, createCallRow);
+}
+
+/**
+ * Removes the call's row without waiting for the next poll.
+ * @param {string} callId
+ */
+function dismissCall(callId) {
+  dismissedCallIds.add(callId);
+  renderOutboundCalls(latestCalls);
 }
 
 /** @param {OutsideCall} call */
@@ -30,6 +42,7 @@ function createCallRow(call) {
   const answer = async () => {
     if (isOnCall()) throw new Error('Hang up your current call first.');
     showCall(await callApi('POST', `/dev/calls/${call.id}/answer`));
+    dismissCall(call.id);
   };
   return createRow(
     createRowText(
@@ -40,7 +53,7 @@ function createCallRow(call) {
     createElement(
       'div',
       { className: 'row-actions' },
-      createButton('Ignore', 'tonal', () => ignoredCallIds.add(call.id)),
+      createButton('Ignore', 'tonal', () => dismissCall(call.id)),
       createButton('Reject', 'destructive', () => runAction(errorElement, reject)),
       createButton('Answer', 'answer', () => runAction(errorElement, answer)),
     ),

@@ -141,7 +141,7 @@ h2 {
 }
 
 #outbound-section {
-  grid-column: 1 / -1;
+  padding-top: 20px;
 }
 
 #outbound-calls {
@@ -167,20 +167,28 @@ h2 {
   color: var(--error);
 }
 
+@media (width < 800px) {
+  .columns:has(#call-screen:not([hidden])) .hint-section {
+    display: none;
+  }
+
+  .row-actions {
+    flex-basis: 100%;
+  }
+
+  .row-actions .button {
+    flex: 1;
+    padding: 0;
+  }
+}
+
 @media (width >= 800px) {
   .columns {
-    grid-auto-flow: dense;
-    grid-template-columns: 400px minmax(0, 1fr);
+    grid-template: auto 1fr / 400px minmax(0, 1fr);
     column-gap: 32px;
   }
 
   .phone-section {
-    grid-row: span 2;
-    grid-column: 1;
-  }
-
-  .hint-section,
-  .panels {
-    grid-column: 2;
+    grid-area: 1 / 1 / span 2;
   }
 }
