@@ -1,5 +1,11 @@
 function createFakePlayer() {
-  return { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(), release: jest.fn() };
+  return {
+    play: jest.fn(),
+    pause: jest.fn(),
+    seekTo: jest.fn(),
+    release: jest.fn(),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
 }
 
 const hookPlayer = createFakePlayer();

@@ -1,5 +1,5 @@
 import { api } from './request';
-import type { operations } from './schema';
+import type { paths } from './schema';
 import type { Schemas } from './types';
 
 export type CallDetail = Schemas['CallDetail'];
@@ -7,7 +7,7 @@ export type CallLeg = Schemas['CallLeg'];
 export type CallPage = Schemas['CallPage'];
 export type CallStep = Schemas['CallStep'];
 export type CallFilter = NonNullable<
-  NonNullable<operations['calls_list']['parameters']['query']>['filter']
+  NonNullable<paths['/calls']['get']['parameters']['query']>['filter']
 >;
 
 export interface CallLogParams {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/src/shared/ui/Button';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
@@ -7,6 +7,8 @@ import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, radius, spacing, tones, useColors, type Tone } from '@/src/theme';
 
 const ILLUSTRATION_SIZE = 132;
+/** On a shorter screen the illustration would push the text and actions out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -31,16 +33,19 @@ export function EmptyState({
   const styles = useStyles();
   const colors = useColors();
   const { foreground, background } = tones[tone];
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View style={styles.container}>
-      <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={60} color={foreground} />
-        {badgeIcon && (
-          <View style={styles.badge}>
-            <IconTile icon={badgeIcon} tone="accent" round />
-          </View>
-        )}
-      </View>
+      {hasIllustration && (
+        <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
+          <Icon name={icon} size={60} color={foreground} />
+          {badgeIcon && (
+            <View style={styles.badge}>
+              <IconTile icon={badgeIcon} tone="accent" round />
+            </View>
+          )}
+        </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -47,7 +47,7 @@ export function describeStep(step: CallStep, direction: Call['direction']): Step
     case 'sent_to_voicemail':
       return { icon: 'voicemail', text: 'Went to voicemail' };
     case 'left_voicemail':
-      return { icon: 'message-processing-outline', text: 'Left a voicemail' };
+      return { icon: 'message-processing-outline', text: 'Their voicemail was saved' };
     case 'hung_up':
       return { icon: 'phone-hangup', text: `${subject} hung up` };
   }

@@ -63,6 +63,12 @@ export function CallStatusLine({ children }: { children: string }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  identity: {
+    flexGrow: 0.5,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
   controls: { alignItems: 'center', paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -37,8 +37,11 @@ test('shows the business line, the caller, the number dialed and the key pressed
 
 test('loops the ringtone and the vibration', async () => {
   await renderRingingCall();
-
   const player = createAudioPlayer.mock.results[0].value;
+  const [, handleStatusUpdate] = player.addListener.mock.lastCall;
+
+  handleStatusUpdate({ isLoaded: true });
+
   expect(player.loop).toBe(true);
   expect(player.play).toHaveBeenCalled();
   expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);

@@ -10,7 +10,7 @@ const REGULAR_METRICS = {
   blockGap: spacing.xxxl,
 };
 const COMPACT_METRICS = {
-  controlSize: 56,
+  controlSize: 60,
   avatarSize: 80,
   rowGap: spacing.sm,
   blockGap: spacing.lg,

@@ -26,10 +26,16 @@ export function useRinging(leg: CallLeg | undefined): void {
     void setAudioModeAsync({ playsInSilentMode: false });
     const player = createAudioPlayer(RINGTONE);
     player.loop = true;
-    player.play();
+    // Playback starts once loaded, so that a ring that stops early leaves no pending request.
+    const loadSubscription = player.addListener('playbackStatusUpdate', ({ isLoaded }) => {
+      if (!isLoaded) return;
+      loadSubscription.remove();
+      player.play();
+    });
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     return () => {
       Vibration.cancel();
+      loadSubscription.remove();
       player.pause();
       player.release();
     };

@@ -1,0 +1,127 @@
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
+import { callApi, signInDemoMember } from '../support/api';
+import { createBusiness } from '../support/business';
+import { answerCall, getButton, tapKeys } from '../support/calls';
+import { expect, test } from '../support/fixtures';
+import { buyNumber } from '../support/numbers';
+import { createMenu, createRingGroup } from '../support/receptionist';
+import { captureScreen } from '../support/screenshots';
+import { hangUp, placeCall, pressKeys, waitForCall } from '../support/simulator';
+
+const LONG_NAME = 'Emergency repairs and after-hours bookings for the North Bay';
+const CALL_LOG_URL = /\/calls\?/;
+
+test('call log and detail', async ({ openPhone }) => {
+  const phone = await openPhone(await signInDemoMember('owner'));
+  await expect(getButton(phone, /Incoming/).first()).toBeVisible();
+  await captureScreen(phone, 'calls');
+
+  await getButton(phone, 'All numbers').click();
+  await captureScreen(phone, 'calls-number-picker');
+  await getButton(phone, 'Close').click();
+
+  await getButton(phone, /Incoming, [^,]* · [^,]* · \d+:\d\d/)
+    .first()
+    .click();
+  await expect(phone.getByText('How the call went')).toBeVisible();
+  await captureScreen(phone, 'call-detail');
+  await getButton(phone, 'Back').click();
+
+  await phone.getByRole('radio', { name: 'Voicemail' }).click();
+  await getButton(phone, /voicemail/i)
+    .first()
+    .click();
+  await expect(getButton(phone, 'Play voicemail')).toBeVisible();
+  await captureScreen(phone, 'call-detail-voicemail');
+  await getButton(phone, 'Back').click();
+
+  await phone.context().setOffline(true);
+  await captureScreen(phone, 'calls-offline');
+});
+
+test('call log without rows', async ({ openPhone }) => {
+  const owner = await createBusiness();
+  const phone = await openPhone({ ...owner, storage: { notificationPermission: 'blocked' } });
+  await expect(phone.getByText('Add your first business number')).toBeVisible();
+  await captureScreen(phone, 'calls-no-numbers');
+  await getButton(phone, 'Dialpad').click();
+  await tapKeys(phone, '911');
+  await captureScreen(phone, 'dialpad-emergency');
+  await getButton(phone, 'Close').click();
+
+  await buyNumber(owner.token);
+  await expect(phone.getByText('No calls yet')).toBeVisible();
+  await captureScreen(phone, 'calls-empty');
+
+  await phone.route(CALL_LOG_URL, () => {});
+  await phone.getByRole('radio', { name: 'Missed' }).click();
+  await captureScreen(phone, 'calls-loading');
+
+  await phone.route(CALL_LOG_URL, (route) => route.fulfill({ status: 500, json: {} }));
+  await phone.getByRole('radio', { name: 'Voicemail' }).click();
+  await expect(getButton(phone, 'Retry')).toBeVisible();
+  await captureScreen(phone, 'calls-error');
+});
+
+test('dialpad', async ({ openPhone }) => {
+  const phone = await openPhone({ ...(await signInDemoMember('owner')), path: '/dialpad' });
+  await tapKeys(phone, '41555501');
+  await captureScreen(phone, 'dialpad');
+
+  await tapKeys(phone, '1234567890');
+  await getButton(phone, 'Call').click();
+  await captureScreen(phone, 'dialpad-invalid');
+});
+
+for (const [suffix, label, groupName] of [
+  ['', 'Main line', 'Bookings'],
+  ['-long-names', LONG_NAME, LONG_NAME],
+]) {
+  test(`live call${suffix}`, async ({ openPhone }) => {
+    const { token, member } = await createBusiness();
+    const number = await buyNumber(token, '415');
+    await callApi('PUT', `/numbers/${number.id}`, { token, body: { ...number, label } });
+    const group = await createRingGroup(token, {
+      name: groupName,
+      memberIds: [member.id],
+      ringSec: 60,
+    });
+    await createMenu(token, {
+      numberIds: [number.id],
+      options: [{ key: '1', target: { type: 'group', id: group.id } }],
+    });
+    const phone = await openPhone({ token });
+
+    const call = await placeCall(number.e164);
+    await waitForCall(call.id, { state: 'answered' });
+    await pressKeys(call.id, '1');
+    await expect(getButton(phone, 'Answer')).toBeVisible();
+    await captureScreen(phone, `incoming-call${suffix}`);
+
+    await answerCall(phone);
+    await phone.getByRole('switch', { name: 'Speaker' }).click();
+    await captureScreen(phone, `in-call${suffix}`);
+
+    await getButton(phone, 'Keypad').click();
+    await tapKeys(phone, '204');
+    await captureScreen(phone, `in-call-keypad${suffix}`);
+
+    await getButton(phone, 'Minimize').click();
+    await captureScreen(phone, `calls-return-bar${suffix}`);
+
+    await getButton(phone, /Return to call/).click();
+    await phone.context().setOffline(true);
+    await captureScreen(phone, `in-call-offline${suffix}`);
+
+    await phone.context().setOffline(false);
+    await expect(phone.getByText('No connection')).toBeHidden();
+    await hangUp(call.id);
+    // The outcome closes by itself, too soon to capture every size and colour scheme.
+    await phone.getByText('Call ended').waitFor();
+    await phone.screenshot({
+      path: path.join(ROOT_DIRECTORY, `screenshots/call-ended${suffix}-light-390.png`),
+    });
+  });
+}
