@@ -14,7 +14,7 @@ import {
 import { exportDevApp } from './lib/expo';
 import { assertPortIsFree, LOOPBACK_HOST } from './lib/ports';
 import {
-  DATABASE_URL,
+  getDatabaseUrl,
   getServerProcesses,
   prepareStack,
   runProcesses,
@@ -35,11 +35,9 @@ runScript(async () => {
   await assertPortIsFree(LOOPBACK_HOST, E2E_API_PORT, 'E2E_PORT');
   await assertPortIsFree(LOOPBACK_HOST, E2E_APP_PORT, 'E2E_PORT');
 
-  const databaseUrl = new URL(DATABASE_URL);
-  databaseUrl.pathname = `/${E2E_DATABASE_NAME}`;
   const stack: Stack = {
     apiUrl: E2E_API_URL,
-    databaseUrl: databaseUrl.href,
+    databaseUrl: getDatabaseUrl(E2E_DATABASE_NAME),
     redisNamespace: E2E_REDIS_NAMESPACE,
     dataDirectory: E2E_DATA_DIRECTORY,
   };

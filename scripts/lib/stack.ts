@@ -28,6 +28,13 @@ const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 250;
 const SHUTDOWN_TIMEOUT_MS = 5_000;
 
+/** Returns the URL of the database `name` on the server of DATABASE_URL. */
+export function getDatabaseUrl(name: string): string {
+  const url = new URL(DATABASE_URL);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
 function getServerEnvironment(stack: Stack): Environment {
   return {
     DJANGO_SETTINGS_MODULE: 'dev.settings',
@@ -49,20 +56,19 @@ function assertServerPackagesAreInstalled(): void {
   }
 }
 
+export function runPython(stack: Stack, args: string[]): Promise<void> {
+  return runCommand(PYTHON_PATH, args, { cwd: SERVER_DIRECTORY, env: getServerEnvironment(stack) });
+}
+
 /** Creates and migrates the database and loads the demo data. `reset` deletes earlier data first. */
 export async function prepareStack(stack: Stack, { reset }: { reset: boolean }): Promise<void> {
   assertServerPackagesAreInstalled();
   if (reset) await rm(stack.dataDirectory, { recursive: true, force: true });
   await mkdir(stack.dataDirectory, { recursive: true });
 
-  const options = { cwd: SERVER_DIRECTORY, env: getServerEnvironment(stack) };
-  await runCommand(
-    PYTHON_PATH,
-    ['-m', 'dev.prepare_storage', ...(reset ? ['--reset'] : [])],
-    options,
-  );
-  await runCommand(PYTHON_PATH, ['manage.py', 'migrate', '--verbosity', '0'], options);
-  await runCommand(PYTHON_PATH, ['manage.py', 'load_demo_data'], options);
+  await runPython(stack, ['-m', 'dev.prepare_storage', ...(reset ? ['--reset'] : [])]);
+  await runPython(stack, ['manage.py', 'migrate', '--verbosity', '0']);
+  await runPython(stack, ['manage.py', 'load_demo_data']);
 }
 
 /** Returns the stack's long-running processes. `reload` restarts the API when its source changes. */
@@ -113,12 +119,14 @@ interface RunOptions {
   healthUrls: string[];
   /** Called once every URL in `healthUrls` answers 200. */
   onReady: () => Promise<void>;
+  /** Stops the processes once `onReady` has resolved. */
+  stopAfterReady?: boolean;
 }
 
 /** Runs `processes` until a signal arrives or one of them exits, then stops them all and exits. */
 export async function runProcesses(
   processes: ConcurrentlyCommandInput[],
-  { healthUrls, onReady }: RunOptions,
+  { healthUrls, onReady, stopAfterReady = false }: RunOptions,
 ): Promise<void> {
   const outputStream = new PassThrough();
   outputStream.pipe(process.stdout);
@@ -133,9 +141,10 @@ export async function runProcesses(
     killOthersOn: ['success', 'failure'],
     killTimeout: SHUTDOWN_TIMEOUT_MS,
   });
+  let isStopping = false;
   result.then(
     () => process.exit(),
-    () => process.exit(1),
+    () => process.exit(isStopping ? process.exitCode : 1),
   );
 
   try {
@@ -144,6 +153,10 @@ export async function runProcesses(
   } catch (error) {
     console.error((error as Error).message);
     process.exitCode = 1;
+  }
+  if (stopAfterReady || process.exitCode) {
+    outputStream.unpipe().resume();
+    isStopping = true;
     commands.forEach((command) => command.kill());
   }
 }

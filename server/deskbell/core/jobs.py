@@ -6,9 +6,6 @@ if TYPE_CHECKING:
     from celery import Task
     from celery.canvas import Signature
 
-# Call events and timers have their own queue, so that no backlog of other work delays a call.
-CALLS_QUEUE = "calls"
-
 
 def enqueue_on_commit(
     task: "Task[..., Any] | Signature[Any]", *args: object, **options: Any

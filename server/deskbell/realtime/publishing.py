@@ -1,15 +1,19 @@
 """Sends socket events from any process. Each ASGI process relays them to its own sockets."""
 
+import asyncio
 from collections.abc import Iterable, Mapping
+from functools import cache
+from threading import Thread
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.db import models, transaction
 from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 RELAY_GROUP = "socket-events"
+SEND_TIMEOUT_SECONDS = 2
 
 
 class Resource(models.TextChoices):
@@ -57,5 +61,16 @@ def disconnect_device(device_id: UUID) -> None:
 
 
 def _send_on_commit(message: dict[str, Any]) -> None:
-    send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
-    transaction.on_commit(lambda: send(RELAY_GROUP, message), robust=True)
+    def send_message() -> None:
+        coroutine = channel_layers[DEFAULT_CHANNEL_LAYER].group_send(RELAY_GROUP, message)
+        asyncio.run_coroutine_threadsafe(coroutine, _get_event_loop()).result(SEND_TIMEOUT_SECONDS)
+
+    transaction.on_commit(send_message, robust=True)
+
+
+@cache
+def _get_event_loop() -> asyncio.AbstractEventLoop:
+    """Return this process's publishing loop. `async_to_sync` would reconnect for each event."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, daemon=True).start()
+    return loop

@@ -7,7 +7,8 @@ from itertools import count
 from typing import Any
 
 import socketio
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from redis import RedisError
 
 from deskbell.realtime.publishing import RELAY_GROUP
