@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import type { Schemas } from '../src/api/types';
 
 import { callApi } from './support/api';
 import { addEmployee, createBusiness } from './support/business';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { buyNumber } from './support/numbers';
 import { createMenu, createRingGroup } from './support/receptionist';
-
-function pressButton(phone: Page, name: string | RegExp): Promise<void> {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
 
 function listMenus(token: string): Promise<Schemas['Menu'][]> {
   return callApi('GET', '/menus', { token });
@@ -104,5 +99,5 @@ test('refuses to delete a ring group that a key uses', async ({ openPhone }) => 
   await pressButton(phone, 'Delete ring group');
   await pressButton(phone, 'Delete');
 
-  await expect(phone.getByText('Sales is used by key 1 in Main menu.')).toBeVisible();
+  await expect(phone.getByText('Sales is still used by: • Key 1 in Main menu')).toBeVisible();
 });

@@ -2,16 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { addEmployee, createBusiness, inviteEmployee } from '../support/business';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { buyNumber } from '../support/numbers';
 import { createMenu, createRingGroup } from '../support/receptionist';
 import { captureScreen } from '../support/screenshots';
 
 const LONG_NAME = 'After-hours emergency repairs and weekend call-outs downtown';
-
-function pressButton(phone: Page, name: string | RegExp): Promise<void> {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
 
 async function captureAfterText(phone: Page, text: string, name: string): Promise<void> {
   await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -2,7 +2,6 @@
 
 from django.db import transaction
 from django.db.models import Q
-from django.utils.text import get_text_list
 
 from deskbell.businesses.locks import lock_business
 from deskbell.core.errors import ConflictError
@@ -40,15 +39,14 @@ def _list_usages(target: Menu | RingGroup, routes_to_target: Q) -> list[str]:
     menus = Menu.objects.filter(routes_to_target).exclude(pk=target.pk)
     groups = RingGroup.objects.filter(routes_to_target)
     return [
-        *(f"{number.label} at {format_remote_party(number.e164)}" for number in numbers),
-        *(f"key {option.key} in {option.menu.name}" for option in options.select_related("menu")),
-        *(f"{menu.name} when no key is pressed" for menu in menus.order_by("created_at")),
-        *(f"{group.name} when nobody answers" for group in groups.order_by("created_at")),
+        *(f"{number.label}, {format_remote_party(number.e164)}" for number in numbers),
+        *(f"Key {option.key} in {option.menu.name}" for option in options.select_related("menu")),
+        *(f"{menu.name}, when no key is pressed" for menu in menus.order_by("created_at")),
+        *(f"{group.name}, when nobody answers" for group in groups.order_by("created_at")),
     ]
 
 
 def _check_unused(name: str, usages: list[str]) -> None:
     if usages:
-        pronoun = "that" if len(usages) == 1 else "those"
-        message = f"{name} is used by {get_text_list(list(usages), 'and')}. Change {pronoun} first."
-        raise ConflictError(message, code="in_use")
+        lines = [f"{name} is still used by:", *(f"• {usage}" for usage in usages)]
+        raise ConflictError("\n".join(lines), code="in_use")

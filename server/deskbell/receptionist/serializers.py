@@ -6,7 +6,7 @@ from deskbell.businesses.fields import BusinessRelatedField
 from deskbell.businesses.models import NAME_MAX_LENGTH, Member
 from deskbell.core.fields import MediaUrlField
 from deskbell.phone_numbers.models import PhoneNumber
-from deskbell.receptionist.models import Greeting, Menu, MenuOption, RingGroup
+from deskbell.receptionist.models import Greeting
 from deskbell.receptionist.targets import TargetSerializer
 
 MENU_KEYS = list("0123456789")
@@ -31,7 +31,7 @@ def create_seconds_field(min_value: int, max_value: int) -> serializers.IntegerF
     )
 
 
-class GreetingSerializer(serializers.Serializer[Greeting]):
+class GreetingSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
     name = create_name_field()
     audio = serializers.FileField(
@@ -45,14 +45,14 @@ class GreetingSerializer(serializers.Serializer[Greeting]):
     duration_sec = serializers.IntegerField(read_only=True)
 
 
-class MenuOptionSerializer(serializers.Serializer[MenuOption]):
+class MenuOptionSerializer(serializers.Serializer[Any]):
     key = serializers.ChoiceField(
         MENU_KEYS, error_messages={"invalid_choice": "Choose a key from 0 to 9"}
     )
     target = TargetSerializer(source="*")
 
 
-class BaseMenuSerializer(serializers.Serializer[Menu]):
+class BaseMenuSerializer(serializers.Serializer[Any]):
     name = create_name_field()
     options = MenuOptionSerializer(many=True)
     timeout_sec = create_seconds_field(3, 15)
@@ -89,7 +89,7 @@ class MenuInputSerializer(BaseMenuSerializer):
         return options
 
 
-class BaseRingGroupSerializer(serializers.Serializer[RingGroup]):
+class BaseRingGroupSerializer(serializers.Serializer[Any]):
     name = create_name_field()
     ring_sec = create_seconds_field(10, 60)
     no_answer_target = TargetSerializer(source="*")

@@ -39,11 +39,11 @@ class TargetSerializer(serializers.Serializer[TargetModel]):
         return {"type": str(TargetType.VOICEMAIL), "id": None}
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs.get("type") == TargetType.VOICEMAIL:
+        if attrs["type"] == TargetType.VOICEMAIL:
             return {"target": None}
         business_id = get_member(self.context["request"]).business_id
-        model = TARGET_MODELS.get(attrs.get("type", ""))
-        target = model and model.objects.filter(business_id=business_id, pk=attrs.get("id")).first()
+        model = TARGET_MODELS[attrs["type"]]
+        target = model.objects.filter(business_id=business_id, pk=attrs["id"]).first()
         if target is None:
             message = BusinessRelatedField.default_error_messages["does_not_exist"]
             raise serializers.ValidationError(message, code="does_not_exist")

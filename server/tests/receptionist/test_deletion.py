@@ -17,10 +17,13 @@ def test_group_in_use_lists_every_usage(owner_client, business, group):
     response = owner_client.delete(f"/ring-groups/{group.id}")
 
     assert response.status_code == 409
-    assert get_error(response)["detail"] == (
-        "Sales is used by Main line at (415) 555-0132, key 2 in Main menu, Main menu when no key "
-        "is pressed and Repairs when nobody answers. Change those first."
-    )
+    assert get_error(response)["detail"].splitlines() == [
+        "Sales is still used by:",
+        "• Main line, (415) 555-0132",
+        "• Key 2 in Main menu",
+        "• Main menu, when no key is pressed",
+        "• Repairs, when nobody answers",
+    ]
 
 
 def test_sub_menu_in_use_names_the_key(owner_client, business, menu):
@@ -29,7 +32,7 @@ def test_sub_menu_in_use_names_the_key(owner_client, business, menu):
 
     error = get_error(owner_client.delete(f"/menus/{sub_menu.id}"))
 
-    assert error["detail"] == "Billing is used by key 3 in Main menu. Change that first."
+    assert error["detail"] == "Billing is still used by:\n• Key 3 in Main menu"
 
 
 def test_menu_that_only_routes_to_itself_is_deleted(owner_client, menu):
@@ -50,4 +53,4 @@ def test_released_number_does_not_block_deletion(owner_client, business, group):
 def test_greeting_in_use_names_the_menu(owner_client, menu):
     error = get_error(owner_client.delete(f"/greetings/{menu.greeting_id}"))
 
-    assert error["detail"] == "Welcome greeting is used by Main menu. Change that first."
+    assert error["detail"] == "Welcome greeting is still used by:\n• Main menu"

@@ -33,16 +33,18 @@ export function RecordingReview({
   } as const;
   return (
     <View style={styles.review}>
-      <Section label="Your recording">
-        <Card>
-          <AudioPlayer
-            audioId={recording.uri}
-            url={recording.uri}
-            durationSec={recording.durationSec}
-            label="recording"
-          />
-        </Card>
-      </Section>
+      <View style={styles.player}>
+        <Section label="Your recording">
+          <Card>
+            <AudioPlayer
+              audioId={recording.uri}
+              url={recording.uri}
+              durationSec={recording.durationSec}
+              label="recording"
+            />
+          </Card>
+        </Section>
+      </View>
       <FieldError message={error} />
       <View style={styles.secondaryActions}>
         <Button
@@ -59,7 +61,8 @@ export function RecordingReview({
 }
 
 const styles = StyleSheet.create({
-  review: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
+  review: { flexGrow: 1, gap: spacing.sm },
+  player: { flexGrow: 1, justifyContent: 'center' },
   secondaryActions: { flexDirection: 'row', gap: spacing.sm },
   secondaryAction: { flex: 1 },
 });

@@ -61,7 +61,7 @@ test('a deleted group leaves the list', async () => {
 });
 
 test('a refused deletion says what uses the group', async () => {
-  const message = 'Sales is used by key 1 in Main menu. Change that first.';
+  const message = 'Sales is still used by:\n• Key 1 in Main menu';
   await renderRingGroups('/ring-groups/group-sales', {
     'DELETE /ring-groups/group-sales': buildErrorResponse(409, message),
   });

@@ -92,7 +92,7 @@ export function useGreetingRecorder(): GreetingRecorder {
     );
     const durationSec = Math.min(progress.elapsedSec, MAX_GREETING_SEC);
     if (uri && durationSec >= MIN_GREETING_SEC) {
-      setRecording({ uri, durationSec });
+      setRecording({ uri, durationSec: Math.round(durationSec) });
     } else {
       setProgress(INITIAL_PROGRESS);
       setErrorMessage(uri ? 'That was too short. Try again.' : 'Recording failed. Try again.');

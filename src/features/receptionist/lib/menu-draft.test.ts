@@ -40,6 +40,14 @@ test('the script of a menu without keys asks the caller to wait', () => {
   );
 });
 
+test('the script of a sub-menu opens with its name', () => {
+  const draft = { ...createNewDraft(false, []), name: 'Billing' };
+
+  expect(buildGreetingScript(draft, { ...context, menuId: undefined })).toMatch(
+    /^You’ve reached Billing\. /,
+  );
+});
+
 test.each([
   [['801'], 'Callers can enter 801'],
   [['1000', '804', '201'], 'Callers can enter 201 to 1000'],

@@ -50,7 +50,7 @@ interface ScriptContext {
 }
 
 export function buildGreetingScript(
-  { options, allowExtensionDial, timeoutAction }: MenuDraft,
+  { name, options, allowExtensionDial, timeoutAction, numberIds }: MenuDraft,
   { businessName, directory, menuId }: ScriptContext,
 ): string {
   function describeOption({ key, target }: MenuOption): string {
@@ -59,10 +59,12 @@ export function buildGreetingScript(
     return `For ${describeTarget(target, directory).title}, press ${key}.`;
   }
 
-  const sentences = [
-    `Thanks for calling ${businessName.replace(/\.$/, '')}.`,
-    ...sortOptions(options).map(describeOption),
-  ];
+  const isSubMenu = numberIds.length === 0 && directory.menus.some(({ id }) => id !== menuId);
+  const opening =
+    isSubMenu && name.trim()
+      ? `You’ve reached ${name.trim()}`
+      : `Thanks for calling ${businessName}`;
+  const sentences = [opening.replace(/\.?$/, '.'), ...sortOptions(options).map(describeOption)];
   if (allowExtensionDial) sentences.push('If you know an extension, dial it now.');
   if (options.length === 0) {
     const suffix = timeoutAction.type === 'voicemail' ? ' to leave a message' : '';
