@@ -56,9 +56,12 @@ test('team states', async ({ openPhone }) => {
   await phone.getByText('We couldn’t load this').waitFor();
   await captureScreen(phone, 'team-error');
 
+  await phone.unrouteAll();
+  await clickButton(phone, 'Retry');
+  await phone.getByText('It’s just you so far').waitFor();
   await phone.context().setOffline(true);
   await clickButton(phone, 'Invite an employee');
-  await phone.getByText('Check your connection').last().waitFor();
+  await phone.getByText('Check your connection').waitFor();
   await captureScreen(phone, 'invite-offline');
 });
 

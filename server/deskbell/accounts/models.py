@@ -15,7 +15,7 @@ class User(BaseModel, AbstractBaseUser):
     USERNAME_FIELD = "email"
 
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
     email = models.EmailField(unique=True)
 
     objects = BaseUserManager["User"]()
@@ -25,7 +25,7 @@ class DeviceToken(Token):
     """One signed-in device. `key` is the SHA-256 digest of its bearer token."""
 
     key = models.CharField(max_length=64, primary_key=True)
-    user = models.ForeignKey(User, models.CASCADE, related_name="device_tokens")  # type: ignore[assignment]
+    user = models.ForeignKey(User, models.CASCADE, related_name="device_tokens")
     device_id = models.UUIDField(default=uuid.uuid4, unique=True)
     expires_at = models.DateTimeField()
     push_token = models.CharField(max_length=255, null=True, unique=True)  # noqa: DJ001

@@ -1,7 +1,7 @@
 import re
 from functools import cache
 from importlib import resources
-from typing import Any
+from typing import Any, cast
 
 from django.db.models import QuerySet
 from rest_framework import serializers
@@ -22,7 +22,7 @@ class BusinessRelatedField(serializers.PrimaryKeyRelatedField[Any]):
 
     def get_queryset(self) -> QuerySet[Any]:
         business_id = get_member(self.context["request"]).business_id
-        return super().get_queryset().filter(business_id=business_id)
+        return cast("QuerySet[Any]", super().get_queryset()).filter(business_id=business_id)
 
 
 class NameField(serializers.CharField):

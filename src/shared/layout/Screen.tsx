@@ -26,6 +26,8 @@ export interface ScreenProps extends StackHeaderProps {
   /** Stays at the bottom and above the keyboard. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
+  /** The height that stays visible between the focused field and the keyboard. */
+  focusedFieldClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -37,6 +39,7 @@ export function Screen({
   onRefresh,
   footer,
   floatingButton,
+  focusedFieldClearance = FOCUSED_FIELD_CLEARANCE,
   contentStyle,
   children,
   ...headerProps
@@ -80,7 +83,7 @@ export function Screen({
       {headerElement}
       <View style={bodyStyle}>
         <KeyboardAwareScrollView
-          bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight - bottomInset : 0)}
+          bottomOffset={focusedFieldClearance + (footer ? footerHeight - bottomInset : 0)}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { sendCode, verifyCode } from '@/src/api/auth';
 import { ApiError, getErrorMessage } from '@/src/api/errors';
@@ -14,6 +15,7 @@ import { formatDuration } from '@/src/shared/lib/duration';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { Button } from '@/src/shared/ui/Button';
 import { Text } from '@/src/shared/ui/Text';
+import { spacing } from '@/src/theme';
 
 import { useCooldown } from '../hooks/useCooldown';
 import { CODE_LENGTH } from '../lib/code';
@@ -69,20 +71,19 @@ function CodeForm({ email }: { email: string }): ReactElement {
         error={verify.error ? getErrorMessage(verify.error) : undefined}
       />
       {resend.error && <Banner tone="error" message={getErrorMessage(resend.error)} />}
-      <Button
-        label="Sign in"
-        disabled={code.length < CODE_LENGTH}
-        loading={verify.isPending}
-        onPress={() => verify.mutate(code)}
-      />
-      <Button
-        label={remainingSeconds > 0 ? `Resend in ${formatDuration(remainingSeconds)}` : 'Resend'}
-        variant="tonal"
-        disabled={remainingSeconds > 0}
-        loading={resend.isPending}
-        onPress={resend.mutate}
-      />
+      {code.length === CODE_LENGTH && (
+        <Button label="Sign in" loading={verify.isPending} onPress={() => verify.mutate(code)} />
+      )}
+      {remainingSeconds > 0 ? (
+        <Text color="textSecondary" align="center" tabular style={styles.cooldown}>
+          Resend in {formatDuration(remainingSeconds)}
+        </Text>
+      ) : (
+        <Button label="Resend" variant="tonal" loading={resend.isPending} onPress={resend.mutate} />
+      )}
       <Button label="Use a different email" variant="text" onPress={navigateBack} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ cooldown: { paddingVertical: spacing.lg } });

@@ -24,6 +24,8 @@ import { SignInHero } from './SignInHero';
 
 /** Below this window height, the full hero would push the form out of view. */
 const FULL_HERO_MIN_HEIGHT = 720;
+/** Keeps the field’s error and the button below it above the keyboard. */
+const SUBMIT_BUTTON_CLEARANCE = 112;
 const signInSchema = object({ email: emailSchema });
 
 export function SignInScreen(): ReactElement {
@@ -40,7 +42,7 @@ export function SignInScreen(): ReactElement {
   const isMailUnavailable = send.error instanceof ApiError && send.error.status === 503;
 
   return (
-    <Screen back="none">
+    <Screen back="none" focusedFieldClearance={SUBMIT_BUTTON_CLEARANCE}>
       <View style={styles.brand}>
         <Logo size={48} />
         <Text variant="title">Deskbell</Text>

@@ -52,6 +52,15 @@ test('a business is created in the phone’s time zone, then asked for a number'
   expect(screen).toHavePathname('/numbers/start');
 });
 
+test('skipping the number step opens Calls', async () => {
+  await fillBusinessForm();
+  await pressButton('Create business');
+
+  await pressButton('I’ll do this later');
+
+  expect(screen).toHavePathname('/calls');
+});
+
 test('a time zone is chosen by city', async () => {
   await fillBusinessForm();
   await pressButton(/Time zone/);

@@ -84,7 +84,7 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
     .map((zone) => ({
       name: zone.name,
       title: zone.alternativeName,
-      subtitle: `${zone.mainCities.slice(0, 3).join(', ')} · ${zone.countryName}`,
+      subtitle: `${zone.mainCities.slice(0, 2).join(', ')} · ${zone.countryName}`,
     }));
 }
 

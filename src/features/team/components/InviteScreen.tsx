@@ -12,11 +12,11 @@ import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuar
 import { Screen } from '@/src/shared/layout/Screen';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
-import { Button } from '@/src/shared/ui/Button';
 
 import { useRefreshTeam } from '../hooks/useRefreshTeam';
 import { memberSchema } from '../lib/member-form';
 import { MemberFields } from './MemberFields';
+import { MemberFormFooter } from './MemberFormFooter';
 
 const TITLE = 'Invite an employee';
 
@@ -75,7 +75,8 @@ function InviteForm({
     <Screen
       title={TITLE}
       footer={
-        <Button
+        <MemberFormFooter
+          control={form.control}
           label="Send invitation"
           loading={invite.isPending}
           onPress={form.handleSubmit((values) => invite.mutate(values))}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useController, useFormState, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 
 import type { Member, PhoneNumber } from '@/src/api/types';
-import { Banner } from '@/src/shared/feedback/Banner';
 import { ChoiceRow } from '@/src/shared/forms/ChoiceRow';
 import { FieldError } from '@/src/shared/forms/Field';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
@@ -20,10 +19,8 @@ interface MemberFieldsProps {
 }
 
 export function MemberFields({ control, numbers, member }: MemberFieldsProps): ReactElement {
-  const formError = useFormState({ control }).errors.root?.message;
   return (
     <>
-      {!!formError && <Banner tone="error" message={formError} />}
       <FormTextField
         control={control}
         name="displayName"

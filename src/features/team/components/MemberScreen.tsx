@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { formatDistanceToNow } from 'date-fns';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -26,6 +27,7 @@ import { useRefreshTeam } from '../hooks/useRefreshTeam';
 import { describePresence } from '../lib/member-description';
 import { memberSchema, type MemberValues } from '../lib/member-form';
 import { MemberFields } from './MemberFields';
+import { MemberFormFooter } from './MemberFormFooter';
 import { ProfileCard } from './ProfileCard';
 import { ResendInvitationButton } from './ResendInvitationButton';
 
@@ -105,7 +107,8 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
     <Screen
       title={isPending ? 'Invitation' : 'Team member'}
       footer={
-        <Button
+        <MemberFormFooter
+          control={form.control}
           label="Save changes"
           disabled={!isDirty}
           loading={save.isPending}
@@ -118,7 +121,7 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
           <ListRow
             leading={<IconTile icon="email-outline" tone="warning" />}
             title="Hasn’t joined yet"
-            subtitle={email}
+            subtitle={`Invited ${formatDistanceToNow(member.createdAt, { addSuffix: true })}`}
             trailing={<ResendInvitationButton member={member} />}
           />
         </ListGroup>

@@ -55,11 +55,13 @@ export function TeamScreen(): ReactElement {
         />
       }
       floatingButton={
-        <FloatingButton
-          icon="account-plus-outline"
-          label="Invite an employee"
-          onPress={openInviteForm}
-        />
+        members.data && (
+          <FloatingButton
+            icon="account-plus-outline"
+            label="Invite an employee"
+            onPress={openInviteForm}
+          />
+        )
       }
     >
       <FlashList

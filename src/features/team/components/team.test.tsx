@@ -78,6 +78,16 @@ test('a refused extension is explained and the form is kept', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('June Okafor');
 });
 
+test('a failed invitation is explained', async () => {
+  await renderTeam('/members/invite', {
+    'POST /members': buildErrorResponse(429, 'Try again in an hour.'),
+  });
+
+  await sendInvitation();
+
+  expect(screen.getByText('Try again in an hour.')).toBeOnTheScreen();
+});
+
 test('a number is assigned to a member', async () => {
   await renderTeam('/members/member-theo', { 'PATCH /members/member-theo': buildEmployee() });
 
