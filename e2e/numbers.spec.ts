@@ -73,15 +73,17 @@ test('an unverified receipt pays for the number after a restart', async ({ openP
 
 test('a port request shows its status and is listed in Numbers', async ({ openPhone }) => {
   const { token } = await createBusiness();
+  // A number that nobody holds or is porting, also on a reused stack.
+  const portedNumber = formatPhoneNumber(await findAvailableNumber(token, '916'));
   const phone = await openPhone({ token, path: '/numbers' });
 
   await phone.getByRole('button', { name: 'Port my number' }).click();
-  await fillPortRequest(phone, '1-707-555-0188');
+  await fillPortRequest(phone, portedNumber);
   await phone.getByRole('button', { name: 'Submit request' }).click();
 
   await expect(phone.getByLabel(/^Submitted: done/)).toBeVisible();
   await phone.getByRole('button', { name: 'Back' }).click();
-  await expect(phone.getByRole('button', { name: '(707) 555-0188' })).toContainText('Submitted');
+  await expect(phone.getByRole('button', { name: portedNumber })).toContainText('Submitted');
 });
 
 test('the owner routes a number to an employee', async ({ openPhone }) => {

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { E2E_API_URL } from '../../scripts/lib/e2e-config';
+import { formatPhoneNumber } from '../../src/shared/lib/phone-number';
 import { callApi } from '../support/api';
 import { addEmployee, createBusiness } from '../support/business';
 import { expect, test } from '../support/fixtures';
@@ -99,6 +101,19 @@ test('numbers and the editor', async ({ openPhone }) => {
   await captureWithText(phone, 'Enter a label', 'number-editor-errors');
 });
 
+test('numbers without data', async ({ openPhone }) => {
+  const { token } = await createBusiness();
+  const phone = await openPhone({ token, path: '/numbers' });
+  await phone.route(`${E2E_API_URL}/numbers`, () => {});
+  await phone.reload();
+  await expect(phone.getByRole('heading', { name: 'Numbers' })).toBeVisible();
+  await captureScreen(phone, 'numbers-loading');
+
+  await phone.route(`${E2E_API_URL}/numbers`, (route) => route.fulfill({ status: 500 }));
+  await phone.reload();
+  await captureWithText(phone, 'We couldn’t load this', 'numbers-error');
+});
+
 test('port request', async ({ openPhone }) => {
   const { token } = await createBusiness();
   const phone = await openPhone({ token, path: '/ports/new' });
@@ -106,11 +121,12 @@ test('port request', async ({ openPhone }) => {
   await pressButton(phone, 'Submit request');
   await captureWithText(phone, 'Enter a valid phone number', 'port-request-errors');
 
-  await fillPortRequest(phone, '(707) 555-0164');
-  await setFault('submit_port', 'refuse', '+17075550164');
+  const e164 = await findAvailableNumber(token, '510');
+  await fillPortRequest(phone, formatPhoneNumber(e164));
+  await setFault('submit_port', 'refuse', e164);
   await pressButton(phone, 'Submit request');
   await captureWithText(phone, 'turned this request down', 'port-request-refused');
-  await setFault('submit_port', null, '+17075550164');
+  await setFault('submit_port', null, e164);
   await pressButton(phone, 'Submit request');
   await captureWithText(phone, 'Keep your current service', 'port-status');
   await pressButton(phone, 'Back');

@@ -1,9 +1,6 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 
 import pytest
-from django.db import connection
 
 from deskbell.billing.models import Subscription
 from deskbell.phone_numbers.models import PhoneNumber, PortRequest
@@ -15,23 +12,13 @@ from tests.phone_numbers.actions import (
     send_receipt,
     submit_port,
 )
+from tests.support.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
 def send_concurrently(*requests):
-    """Run each request on its own database connection, and return the status codes."""
-    barrier = Barrier(len(requests))
-
-    def send_request(request):
-        barrier.wait()
-        try:
-            return request().status_code
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return list(executor.map(send_request, requests))
+    return [response.status_code for response in run_concurrently(*requests)]
 
 
 def test_replayed_receipt_pays_for_one_slot(owner_client):

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
+import { formatMemberStatus } from '@/src/features/receptionist/lib/targets';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
 import { ChoiceRow } from '@/src/shared/forms/ChoiceRow';
@@ -39,7 +40,7 @@ export function AssignedMembersField({
                 role="checkbox"
                 leading={<Avatar id={member.id} name={member.displayName} />}
                 title={member.displayName}
-                subtitle={member.inviteState === 'pending' ? 'Invited' : `Ext. ${member.extension}`}
+                subtitle={formatMemberStatus(member)}
                 checked={field.value.includes(member.id)}
                 onPress={() => toggleMember(member.id)}
               />

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { BillingError } from '@/src/services';
 import { buildNumber, buildOffer } from '@/test/factories';
 import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
-import { pressButton, renderApp } from '@/test/render-app';
+import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
 const SUBSCRIBE = 'Subscribe for $4.99 a month';
 const RECEIPT = 'number_slot_1:receipt:approve';
@@ -48,6 +48,17 @@ test('going back after a purchase skips Checkout', async () => {
   await act(async () => router.back());
 
   expect(screen).toHavePathname('/calls');
+});
+
+test('a double tap presents one payment sheet', async () => {
+  const billing = await renderCheckout();
+  const button = screen.getByRole('button', { name: SUBSCRIBE });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+
+  expect(billing.purchaseSubscription).toHaveBeenCalledTimes(1);
 });
 
 test('a declined receipt shows the reason and is finished', async () => {

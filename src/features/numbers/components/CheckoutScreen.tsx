@@ -1,6 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import type { Offer } from '@/src/api/billing';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
@@ -19,6 +20,10 @@ import { describePurchaseFailure } from '../lib/purchase-failure';
 import { NumberCard } from './NumberCard';
 import { OfferSummary } from './OfferSummary';
 import { PaidSlotBanner } from './PaidSlotBanner';
+
+function getPurchaseLabel(offer: Offer): string {
+  return offer.isPaid ? 'Get this number' : `Subscribe for ${formatPrice(offer)} a month`;
+}
 
 export function CheckoutScreen(): ReactElement {
   const params = useLocalSearchParams<{ e164?: string; locality?: string }>();
@@ -51,7 +56,7 @@ function Checkout({ e164, locality }: { e164: string; locality?: string }): Reac
         <Button label="Pick another number" onPress={() => router.dismissTo('/numbers/search')} />
       ) : (
         <Button
-          label={offer.isPaid ? 'Get this number' : `Subscribe for ${formatPrice(offer)} a month`}
+          label={purchase.isPending ? 'Getting your number…' : getPurchaseLabel(offer)}
           loading={purchase.isPending}
           onPress={startPurchase}
         />

@@ -14,6 +14,10 @@ import { createStyleHook, spacing } from '@/src/theme';
 
 import { NUMBER_BADGES } from '../lib/states';
 
+function summarizeNames(names: string[]): string {
+  return names.length > 3 ? `${names[0]} and ${names.length - 1} others` : names.join(', ');
+}
+
 export function NumberListItem({ number }: { number: PhoneNumber }): ReactElement {
   const styles = useStyles();
   const route = useTargetDescription(number.route);
@@ -41,7 +45,7 @@ export function NumberListItem({ number }: { number: PhoneNumber }): ReactElemen
         <Detail
           icon="account-multiple-outline"
           label="Assigned to"
-          value={number.assignedMemberIds.length > 0 ? memberNames.join(', ') : 'nobody'}
+          value={number.assignedMemberIds.length > 0 ? summarizeNames(memberNames) : 'nobody'}
         />
       </View>
     </Card>

@@ -68,7 +68,6 @@ export function PortRequestScreen(): ReactElement {
         control={form.control}
         name="e164"
         label="Number to port"
-        placeholder="(415) 555-0132"
         inputMode="tel"
         autoComplete="tel"
         {...getNextFieldProps('carrier')}
