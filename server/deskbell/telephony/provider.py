@@ -2,7 +2,7 @@
 
 from abc import ABC, abstractmethod
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import StrEnum
 from uuid import UUID
 
@@ -50,7 +50,7 @@ class PortSubmission:
     e164: str
     carrier: str
     account_number: str
-    pin: str
+    pin: str = field(repr=False)
     holder_name: str
 
 

@@ -1,32 +1,14 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 from uuid import uuid4
 
 import pytest
-from django.db import connection
 
 from deskbell.calls.models import Call
 from deskbell.calls.tasks import apply_leg_events
 from dev.carrier import outside
 from tests.calls.phones import CUSTOMER
+from tests.support.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-def run_concurrently(*functions):
-    """Run each function in its own thread and database connection, starting together."""
-    barrier = Barrier(len(functions))
-
-    def run_function(function):
-        connection.ensure_connection()
-        barrier.wait()
-        try:
-            return function()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(run_function, functions))
 
 
 @pytest.fixture
