@@ -6,6 +6,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from deskbell.calls.models import Call, CallStep, RoutingState, Voicemail
+from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.targets import MAX_VOICEMAIL_SECONDS
 from deskbell.calls.routing.transactions import change_call
 from deskbell.core.audio import Audio, UnreadableAudioError, transcode_audio
@@ -42,14 +43,14 @@ def store_voicemail(call_id: UUID) -> None:
 
     with change_call(call_id) as locked:
         locked.set_phase(RoutingState.Phase.FINISHED)
-        is_stored = locked.call.state == Call.State.VOICEMAIL
-        if audio and audio.duration_seconds >= MIN_VOICEMAIL_SECONDS and not is_stored:
-            Voicemail.objects.create(
-                call=locked.call, audio=audio.file, duration_sec=round(audio.duration_seconds)
-            )
-            locked.call.state = Call.State.VOICEMAIL
+        if audio is None or locked.call.state == Call.State.VOICEMAIL:
+            return
+        if audio.duration_seconds < MIN_VOICEMAIL_SECONDS:
+            # Otherwise a late `recording.ready` would finish the call, and push it, a second time.
+            locked.call.voicemail_recording_id = None
+        else:
             locked.occurred_at = call.ended_at
-            locked.add_step(CallStep.Kind.LEFT_VOICEMAIL)
+            _add_voicemail(locked, audio)
 
 
 def mark_voicemail_heard(*, call_id: UUID) -> None:
@@ -57,3 +58,13 @@ def mark_voicemail_heard(*, call_id: UUID) -> None:
         if hasattr(locked.call, "voicemail") and not locked.call.voicemail.is_heard:
             locked.call.voicemail.heard_at = timezone.now()
             locked.call.voicemail.save(update_fields=["heard_at"])
+
+
+def _add_voicemail(locked: LockedCall, audio: Audio) -> None:
+    Voicemail.objects.create(
+        call=locked.call, audio=audio.file, duration_sec=round(audio.duration_seconds)
+    )
+    locked.call.state = Call.State.VOICEMAIL
+    # LEFT_VOICEMAIL replaces the caller's HUNG_UP step, which is the one without names.
+    locked.call.steps.filter(kind=CallStep.Kind.HUNG_UP, names=[]).delete()
+    locked.add_step(CallStep.Kind.LEFT_VOICEMAIL)

@@ -110,8 +110,7 @@ class CallBuilder:
         audio = load_audio(audio_name)
         duration_sec = round(audio.duration_seconds)
         self._add_step(Kind.SENT_TO_VOICEMAIL)
-        self._add_step(Kind.HUNG_UP, after_seconds=VOICEMAIL_PROMPT_SECONDS + duration_sec)
-        self._add_step(Kind.LEFT_VOICEMAIL)
+        self._add_step(Kind.LEFT_VOICEMAIL, after_seconds=VOICEMAIL_PROMPT_SECONDS + duration_sec)
         self.call.state = Call.State.VOICEMAIL
         is_heard = self.script.business_minutes_ago > UNHEARD_MINUTES
         Voicemail.objects.create(
