@@ -25,7 +25,13 @@ class EmailAddressField(serializers.EmailField):
 
     def to_internal_value(self, data: Any) -> str:
         text = _remove_categories(super().to_internal_value(data), {"Cf"})
-        return text.strip().lower().removeprefix("mailto:")
+        email = text.strip().lower().removeprefix("mailto:")
+        try:
+            # EmailValidator accepts Unicode domains that a mail header cannot encode.
+            email.rpartition("@")[2].encode("idna")
+        except UnicodeError:
+            self.fail("invalid")
+        return email
 
 
 class SignInCodeField(serializers.CharField):

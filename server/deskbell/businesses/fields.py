@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from functools import cache
 from importlib import resources
 from typing import Any, cast
@@ -35,7 +36,11 @@ class NameField(serializers.CharField):
         super().__init__(max_length=NAME_MAX_LENGTH, error_messages=error_messages, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        return " ".join(super().to_internal_value(data).split())
+        name = " ".join(super().to_internal_value(data).split())
+        # Cf holds the invisible formatting characters. They stay in a name, since emoji use them.
+        if all(unicodedata.category(character) in {"Cf", "Zs"} for character in name):
+            self.fail("blank")
+        return name
 
 
 class ExtensionField(serializers.CharField):

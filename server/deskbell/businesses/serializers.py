@@ -10,7 +10,7 @@ from deskbell.businesses.fields import (
     TimeZoneField,
 )
 from deskbell.businesses.models import Business, Member
-from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import list_held_numbers
 
 
 class BusinessSerializer(serializers.ModelSerializer[Business]):
@@ -42,7 +42,9 @@ class MemberSerializer(serializers.ModelSerializer[Member]):
 
 
 class StatusSerializer(serializers.Serializer[Member]):
-    status = serializers.ChoiceField(Member.Status.choices)
+    status = serializers.ChoiceField(
+        Member.Status.choices, error_messages={"invalid_choice": "Choose online or offline"}
+    )
 
 
 class NewBusinessSerializer(serializers.Serializer[Any]):
@@ -57,7 +59,7 @@ class MemberInputSerializer(serializers.Serializer[Any]):
     extension = ExtensionField(required=False)
     number_ids = BusinessRelatedField(
         source="numbers",
-        queryset=PhoneNumber.objects.exclude(state=PhoneNumber.State.RELEASED),
+        queryset=list_held_numbers(),
         many=True,
         required=False,
     )

@@ -13,7 +13,11 @@ from deskbell.businesses.locks import lock_business
 from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
 from deskbell.phone_numbers.models import NumberOrder, PhoneNumber
-from deskbell.phone_numbers.selectors import list_held_numbers, list_open_ports
+from deskbell.phone_numbers.selectors import (
+    list_business_numbers,
+    list_held_numbers,
+    list_open_ports,
+)
 from deskbell.realtime.publishing import Resource, publish_resource_change
 from deskbell.telephony.api_errors import GatewayTimeoutError, use_provider_in_request
 
@@ -44,7 +48,7 @@ def buy_number(*, owner: Member, e164: str) -> PhoneNumber:
 
 
 def _find_own_number(business_id: UUID, e164: str) -> PhoneNumber | None:
-    return list_held_numbers().filter(business_id=business_id, e164=e164).first()
+    return list_business_numbers(business_id).filter(e164=e164).first()
 
 
 def _get_free_subscription(business_id: UUID) -> Subscription:
@@ -88,7 +92,7 @@ def _complete_order(owner: Member, e164: str) -> PhoneNumber:
 
 
 def _choose_label(business_id: UUID) -> str:
-    numbers = list_held_numbers().filter(business_id=business_id)
+    numbers = list_business_numbers(business_id)
     used_labels = list(numbers.values_list("label", flat=True))
     if not used_labels:
         return FIRST_LABEL

@@ -17,6 +17,11 @@ def list_held_numbers() -> QuerySet[PhoneNumber]:
     return PhoneNumber.objects.exclude(state=PhoneNumber.State.RELEASED)
 
 
+def list_business_numbers(business_id: UUID) -> QuerySet[PhoneNumber]:
+    """Return the numbers that `business_id` holds, oldest first."""
+    return list_held_numbers().filter(business_id=business_id).order_by("created_at")
+
+
 def list_open_ports() -> QuerySet[PortRequest]:
     """Return the ports that any business has in progress."""
     return PortRequest.objects.filter(state__in=PortRequest.OPEN_STATES)

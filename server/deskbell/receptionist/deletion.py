@@ -7,9 +7,9 @@ from deskbell.businesses.locks import lock_business
 from deskbell.core.errors import ConflictError
 from deskbell.core.phone_numbers import format_remote_party
 from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import list_business_numbers
 from deskbell.realtime.publishing import Resource, publish_resource_change
 from deskbell.receptionist.models import Greeting, Menu, MenuOption, RingGroup
-from deskbell.receptionist.selectors import list_held_numbers
 
 
 @transaction.atomic
@@ -34,7 +34,7 @@ def delete_greeting(*, greeting: Greeting) -> None:
 
 def _list_usages(target: Menu | RingGroup, routes_to_target: Q) -> list[str]:
     """Describe each route to `target`, except for a menu's routes to itself."""
-    numbers = list_held_numbers(target.business_id).filter(routes_to_target)
+    numbers = list_business_numbers(target.business_id).filter(routes_to_target)
     options = MenuOption.objects.filter(routes_to_target).exclude(menu_id=target.pk)
     menus = Menu.objects.filter(routes_to_target).exclude(pk=target.pk)
     groups = RingGroup.objects.filter(routes_to_target)

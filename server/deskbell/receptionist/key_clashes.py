@@ -5,15 +5,13 @@ from django.db.models import Exists, OuterRef
 from rest_framework.exceptions import ValidationError
 
 from deskbell.businesses.models import Member
-from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import list_held_numbers
 from deskbell.receptionist.models import MenuOption
 
 
 def get_main_menu_options(business_id: UUID) -> dict[str, MenuOption]:
     """Return, by key, the options of the menus that a number routes to directly."""
-    routing_numbers = PhoneNumber.objects.exclude(state=PhoneNumber.State.RELEASED).filter(
-        target_menu=OuterRef("menu")
-    )
+    routing_numbers = list_held_numbers().filter(target_menu=OuterRef("menu"))
     options = MenuOption.objects.filter(
         Exists(routing_numbers), menu__business_id=business_id
     ).select_related("menu")
@@ -36,13 +34,7 @@ class KeyClash:
 
 def find_key_clash(business_id: UUID) -> KeyClash | None:
     """Find an extension that starts with a key of a menu that a number routes to directly."""
-    routing_numbers = PhoneNumber.objects.exclude(state=PhoneNumber.State.RELEASED).filter(
-        target_menu=OuterRef("menu")
-    )
-    options = MenuOption.objects.filter(
-        Exists(routing_numbers), menu__business_id=business_id
-    ).select_related("menu")
-    options_by_key = {option.key: option for option in options}
+    options_by_key = get_main_menu_options(business_id)
     for member in Member.objects.filter(business_id=business_id).order_by("extension"):
         if option := options_by_key.get(member.extension[0]):
             return KeyClash(option, member)

@@ -4,21 +4,13 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef, QuerySet
 
 from deskbell.businesses.models import Member
-from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import list_business_numbers
 from deskbell.receptionist.models import Greeting, Menu, RingGroup
-
-
-def list_held_numbers(business_id: UUID) -> QuerySet[PhoneNumber]:
-    return (
-        PhoneNumber.objects.filter(business_id=business_id)
-        .exclude(state=PhoneNumber.State.RELEASED)
-        .order_by("created_at")
-    )
 
 
 def list_menus(business_id: UUID) -> QuerySet[Menu]:
     """Return the menus with the `number_ids` and relations that MenuSerializer reads."""
-    numbers = list_held_numbers(business_id).filter(target_menu=OuterRef("pk"))
+    numbers = list_business_numbers(business_id).filter(target_menu=OuterRef("pk"))
     return (
         Menu.objects.filter(business_id=business_id)
         .annotate(number_ids=ArraySubquery(numbers.values("id")))

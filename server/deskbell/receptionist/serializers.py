@@ -2,24 +2,14 @@ from typing import Any
 
 from rest_framework import serializers
 
-from deskbell.businesses.fields import BusinessRelatedField
-from deskbell.businesses.models import NAME_MAX_LENGTH, Member
+from deskbell.businesses.fields import BusinessRelatedField, NameField
+from deskbell.businesses.models import Member
 from deskbell.core.fields import MediaUrlField
-from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import list_held_numbers
 from deskbell.receptionist.models import Greeting
 from deskbell.receptionist.targets import TargetSerializer
 
 MENU_KEYS = list("0123456789")
-
-
-def create_name_field() -> serializers.CharField:
-    return serializers.CharField(
-        max_length=NAME_MAX_LENGTH,
-        error_messages={
-            **dict.fromkeys(["required", "blank", "null"], "Enter a name"),
-            "max_length": "Use {max_length} characters or fewer",
-        },
-    )
 
 
 def create_seconds_field(min_value: int, max_value: int) -> serializers.IntegerField:
@@ -33,7 +23,7 @@ def create_seconds_field(min_value: int, max_value: int) -> serializers.IntegerF
 
 class GreetingSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
-    name = create_name_field()
+    name = NameField()
     audio = serializers.FileField(
         write_only=True,
         error_messages={
@@ -53,7 +43,7 @@ class MenuOptionSerializer(serializers.Serializer[Any]):
 
 
 class BaseMenuSerializer(serializers.Serializer[Any]):
-    name = create_name_field()
+    name = NameField()
     options = MenuOptionSerializer(many=True)
     timeout_sec = create_seconds_field(3, 15)
     timeout_action = TargetSerializer(source="*")
@@ -75,7 +65,7 @@ class MenuInputSerializer(BaseMenuSerializer):
     )
     number_ids = BusinessRelatedField(
         source="numbers",
-        queryset=PhoneNumber.objects.exclude(state=PhoneNumber.State.RELEASED),
+        queryset=list_held_numbers(),
         many=True,
         required=False,
         help_text="The numbers that the menu answers. One that is left out routes to the owner.",
@@ -90,7 +80,7 @@ class MenuInputSerializer(BaseMenuSerializer):
 
 
 class BaseRingGroupSerializer(serializers.Serializer[Any]):
-    name = create_name_field()
+    name = NameField()
     ring_sec = create_seconds_field(10, 60)
     no_answer_target = TargetSerializer(source="*")
 

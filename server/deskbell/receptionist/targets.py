@@ -29,7 +29,9 @@ class TargetSerializer(serializers.Serializer[TargetModel]):
     # Declared with source="*": it reads its parent's row, and adds `target` to the parent's
     # validated data.
 
-    type = serializers.ChoiceField(TargetType.choices)
+    type = serializers.ChoiceField(
+        TargetType.choices, error_messages={"invalid_choice": "Choose where calls go"}
+    )
     id = serializers.UUIDField(allow_null=True)
 
     def to_representation(self, instance: TargetModel) -> dict[str, Any]:
