@@ -4,6 +4,7 @@ import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { formatPhoneNumber } from '../../src/shared/lib/phone-number';
 import { callApi } from '../support/api';
 import { addEmployee, createBusiness } from '../support/business';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import {
   APPROVED_CARD,
@@ -22,10 +23,6 @@ const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo de la Cruz y Fernandez'
 async function captureWithText(phone: Page, text: string, name: string): Promise<void> {
   await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(phone, name);
-}
-
-function pressButton(phone: Page, name: string): Promise<void> {
-  return phone.getByRole('button', { name }).click();
 }
 
 test('number search', async ({ openPhone }) => {
@@ -130,5 +127,6 @@ test('port request', async ({ openPhone }) => {
   await pressButton(phone, 'Submit request');
   await captureWithText(phone, 'Keep your current service', 'port-status');
   await pressButton(phone, 'Back');
-  await captureWithText(phone, 'Add number', 'numbers-port');
+  await expect(phone.getByRole('button', { name: 'Add number' })).toBeVisible();
+  await captureScreen(phone, 'numbers-port');
 });

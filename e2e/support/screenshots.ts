@@ -5,10 +5,12 @@ import type { Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
+const PHONES = [
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 ];
+/** Covers the 50 ms CSS transition through which react-native-safe-area-context reads the insets. */
+const RESIZE_DELAY_MS = 150;
 const IDLE_DURATION_MS = 200;
 const IDLE_TIMEOUT_MS = 1_500;
 
@@ -37,8 +39,12 @@ async function waitUntilIdle(page: Page): Promise<void> {
 /** Writes screenshots/<name>-{light,dark}-{390,320}.png, then restores the page's appearance. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const initialViewport = page.viewportSize();
-  for (const viewport of VIEWPORTS) {
+  const cdpSession = await page.context().newCDPSession(page);
+  for (const { viewport, insets } of PHONES) {
+    await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    // react-native-web can miss a colour scheme change that arrives in the same frame as a resize.
+    await page.waitForTimeout(RESIZE_DELAY_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitUntilIdle(page);
@@ -51,4 +57,6 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   await page.emulateMedia({ colorScheme: 'light' });
   if (initialViewport) await page.setViewportSize(initialViewport);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
+  await cdpSession.detach();
 }

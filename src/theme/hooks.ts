@@ -1,12 +1,18 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { useThemeStore } from '@/src/stores/theme-store';
 
 import { colorSchemes, type Colors, type ColorSchemeName } from './colors';
 
+/** Fixes the colour scheme of its descendants, regardless of the user's preference. */
+export const ColorSchemeOverride = createContext<ColorSchemeName | null>(null);
+
 export function useColorSchemeName(): ColorSchemeName {
+  const override = use(ColorSchemeOverride);
   const preference = useThemeStore((state) => state.preference);
   const systemScheme = useColorScheme();
+  if (override) return override;
   if (preference !== 'system') return preference;
   return systemScheme === 'dark' ? 'dark' : 'light';
 }

@@ -2,6 +2,7 @@ import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { useUnseenCallCount } from '@/src/features/calls/hooks/useUnseenCalls';
+import { useNotificationPrompt } from '@/src/features/shell/hooks/useNotificationPrompt';
 import { useOpenLandingRoute } from '@/src/features/shell/hooks/useOpenLandingRoute';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
 import { TabBar } from '@/src/shared/layout/TabBar';
@@ -26,6 +27,7 @@ function getTabOptions(
 
 export default function TabsLayout(): ReactElement {
   useOpenLandingRoute();
+  useNotificationPrompt();
   const isOwner = useIsOwner();
   const unseenCallCount = useUnseenCallCount();
 

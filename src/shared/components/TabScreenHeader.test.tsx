@@ -40,6 +40,8 @@ test('without a network the switch reverts at once and says why', async () => {
 
 test('turning notifications on removes the warning and registers the push token', async () => {
   const services = createFakeServices({ notificationStatus: 'requestable' });
+  // The user denies the first prompt.
+  services.notifications.permission.request.mockResolvedValueOnce('requestable');
   await renderApp('/contacts', { services });
 
   await pressButton('Turn on');

@@ -52,8 +52,10 @@ export function Sheet({ visible, ...props }: SheetProps) {
   if (isOpen && !isMounted) setIsMounted(true);
 
   useEffect(() => {
-    if (isOpen || !isMounted) return;
+    if (!isMounted) return;
+    // Dismisses the screen's keyboard on opening, and the sheet's own on closing.
     Keyboard.dismiss();
+    if (isOpen) return;
     const exitTimer = setTimeout(() => setIsMounted(false), motion.normal);
     return () => clearTimeout(exitTimer);
   }, [isOpen, isMounted]);
@@ -195,5 +197,10 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: spacing.sm,
   },
   block: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

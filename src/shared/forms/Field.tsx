@@ -28,7 +28,7 @@ export function Field({
   return (
     <View style={[styles.field, containerStyle]}>
       {!hideLabel && (
-        <Text variant="detail" weight="bold" color="textSecondary" style={styles.inset}>
+        <Text variant="sectionLabel" color="textSecondary" style={[styles.inset, styles.label]}>
           {label}
         </Text>
       )}
@@ -77,6 +77,8 @@ export const useFieldBoxStyles = createStyleHook((colors) => ({
 
 const useStyles = createStyleHook(() => ({
   field: { gap: 6 },
+  // With the field's gap, this matches the spacing of a SectionLabel.
+  label: { paddingTop: spacing.xs, paddingBottom: spacing.xxs },
   inset: { paddingHorizontal: spacing.xs },
   error: { flexDirection: 'row', gap: spacing.xs },
   errorIcon: { marginTop: 1 },

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
@@ -33,10 +33,7 @@ export function SelectField({
         aria-label={`${fieldProps.label}: ${text}`}
         feedback="tint"
         disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          onPress();
-        }}
+        onPress={() => onPress()}
         style={[
           boxStyles.box,
           !!fieldProps.error && boxStyles.invalid,

@@ -2,6 +2,8 @@ import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook
 
 import { ApiError, getErrorMessage } from '@/src/api/errors';
 
+import { playErrorHaptic } from './haptics';
+
 /**
  * Sets each field error of `error` on the form field with the same path. Any other error is set
  * on `formState.errors.root`, which the next submission clears.
@@ -10,6 +12,7 @@ export function applyServerErrors<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: unknown,
 ): void {
+  playErrorHaptic();
   const details =
     error instanceof ApiError ? error.details : [{ attr: null, detail: getErrorMessage(error) }];
 

@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Share, StyleSheet, View } from 'react-native';
 
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { useBusiness } from '@/src/shared/hooks/useSession';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Button } from '@/src/shared/ui/Button';
@@ -11,12 +11,8 @@ import { spacing } from '@/src/theme';
 export function NumberActions({ e164 }: { e164: string }): ReactElement {
   const business = useBusiness();
   const showToast = useToast();
+  const copyPhoneNumber = useCopyPhoneNumber();
   const formattedNumber = formatPhoneNumber(e164);
-
-  async function copyNumber(): Promise<void> {
-    await setStringAsync(formattedNumber);
-    showToast('Number copied');
-  }
 
   function shareNumber(): void {
     Share.share({ message: `Call or text ${business.name} at ${formattedNumber}` }).catch(() =>
@@ -30,7 +26,7 @@ export function NumberActions({ e164 }: { e164: string }): ReactElement {
         variant="tonal"
         icon="content-copy"
         label="Copy"
-        onPress={copyNumber}
+        onPress={() => copyPhoneNumber(e164)}
         style={styles.button}
       />
       <Button

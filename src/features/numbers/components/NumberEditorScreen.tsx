@@ -1,11 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '@/src/shared/components/QueryContent';
-import { EmptyState } from '@/src/shared/feedback/EmptyState';
+import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
-import { Screen } from '@/src/shared/layout/Screen';
-import { navigateBack } from '@/src/shared/layout/StackHeader';
 
 import { NumberForm } from './NumberForm';
 
@@ -15,17 +12,14 @@ export function NumberEditorScreen(): ReactElement {
   const number = numbersQuery.data?.find((candidate) => candidate.id === id);
   if (number) return <NumberForm number={number} />;
   return (
-    <Screen title="Edit number">
-      <QueryContent query={numbersQuery}>
-        {() => (
-          <EmptyState
-            icon="phone-off-outline"
-            title="Number not found"
-            message="It isn’t one of this business’s numbers."
-            secondaryAction={{ label: 'Go back', onPress: navigateBack }}
-          />
-        )}
-      </QueryContent>
-    </Screen>
+    <EditorPlaceholder
+      title="Edit number"
+      query={numbersQuery}
+      notFound={{
+        icon: 'phone-off-outline',
+        title: 'Number not found',
+        message: 'It isn’t one of this business’s numbers.',
+      }}
+    />
   );
 }

@@ -6,14 +6,13 @@ import { useForm } from 'react-hook-form';
 import { NUMBERS_QUERY_KEY, updateNumber } from '@/src/api/numbers';
 import type { PhoneNumber } from '@/src/api/types';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
-import { FieldError } from '@/src/shared/forms/Field';
+import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { Badge } from '@/src/shared/ui/Badge';
-import { Button } from '@/src/shared/ui/Button';
 
 import { numberSchema, type NumberValues } from '../lib/schemas';
 import { NUMBER_BADGES } from '../lib/states';
@@ -30,20 +29,15 @@ export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
     defaultValues: {
       label: number.label,
       route: number.route,
-      assignedMemberIds: [...number.assignedMemberIds].sort(),
+      assignedMemberIds: number.assignedMemberIds,
     },
   });
-  const { isDirty, errors } = form.formState;
-  const { allowNavigation } = useUnsavedChangesGuard(isDirty);
+  const { allowNavigation } = useUnsavedChangesGuard(form.formState.isDirty);
   const save = useMutation({
     mutationFn: (values: NumberValues) => updateNumber(number.id, values),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: NUMBERS_QUERY_KEY }),
     onError: (error) => applyServerErrors(form, error),
   });
-
-  // A field's own error may be scrolled out of view.
-  const errorSummary =
-    Object.keys(errors).length > 0 ? 'Not saved. Fix the errors above.' : undefined;
 
   function closeEditor(): void {
     allowNavigation();
@@ -56,14 +50,12 @@ export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
       title="Edit number"
       headerRight={<Badge dot {...NUMBER_BADGES[number.state]} />}
       footer={
-        <>
-          <FieldError message={errors.root?.message ?? errorSummary} />
-          <Button
-            label="Save number"
-            loading={save.isPending}
-            onPress={form.handleSubmit((values) => save.mutate(values, { onSuccess: closeEditor }))}
-          />
-        </>
+        <FormFooter
+          control={form.control}
+          label="Save number"
+          loading={save.isPending}
+          onPress={form.handleSubmit((values) => save.mutate(values, { onSuccess: closeEditor }))}
+        />
       }
     >
       <NumberCard heading={number.label} e164={number.e164} />

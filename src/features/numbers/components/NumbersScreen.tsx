@@ -8,7 +8,7 @@ import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { Screen } from '@/src/shared/layout/Screen';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Badge } from '@/src/shared/ui/Badge';
-import { Button } from '@/src/shared/ui/Button';
+import { FloatingButton } from '@/src/shared/ui/FloatingButton';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
@@ -34,8 +34,10 @@ export function NumbersScreen(): ReactElement {
     <Screen
       title="Numbers"
       onRefresh={() => Promise.all([numbersQuery.refetch(), portsQuery.refetch()])}
-      footer={
-        hasRows && <Button icon="plus" label="Add number" onPress={() => setIsSheetVisible(true)} />
+      floatingButton={
+        hasRows && (
+          <FloatingButton icon="plus" label="Add number" onPress={() => setIsSheetVisible(true)} />
+        )
       }
     >
       {offer.data?.isPaid && !offer.isFetching && (

@@ -13,9 +13,9 @@ import { spacing } from '@/src/theme';
 import { formatPrice } from '../lib/price';
 
 const BENEFITS = [
-  'Calls and texts for your whole team',
+  'One line for your whole team',
   'Receptionist, extensions and voicemail',
-  'Recording and spam blocking',
+  'Your personal number stays private',
 ];
 
 export function OfferSummary({ offer }: { offer: Offer }): ReactElement {

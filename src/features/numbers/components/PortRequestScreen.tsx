@@ -5,12 +5,11 @@ import { useForm, type Path } from 'react-hook-form';
 
 import { PORTS_QUERY_KEY, submitPort, type Port } from '@/src/api/ports';
 import { Banner } from '@/src/shared/feedback/Banner';
-import { FieldError } from '@/src/shared/forms/Field';
+import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
-import { Button } from '@/src/shared/ui/Button';
 
 import { useResetToNumbers } from '../hooks/useResetToNumbers';
 import { portSchema } from '../lib/schemas';
@@ -21,8 +20,7 @@ export function PortRequestScreen(): ReactElement {
   const queryClient = useQueryClient();
   const resetToNumbers = useResetToNumbers();
   const form = useForm({ resolver: yupResolver(portSchema), defaultValues: DEFAULT_VALUES });
-  const { isDirty, errors } = form.formState;
-  const { allowNavigation } = useUnsavedChangesGuard(isDirty);
+  const { allowNavigation } = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useMutation({
     mutationFn: submitPort,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: PORTS_QUERY_KEY }),
@@ -46,16 +44,14 @@ export function PortRequestScreen(): ReactElement {
     <Screen
       title="Port my number"
       footer={
-        <>
-          <FieldError message={errors.root?.message} />
-          <Button
-            label="Submit request"
-            loading={submission.isPending}
-            onPress={form.handleSubmit((values) =>
-              submission.mutate(values, { onSuccess: openStatus }),
-            )}
-          />
-        </>
+        <FormFooter
+          control={form.control}
+          label="Submit request"
+          loading={submission.isPending}
+          onPress={form.handleSubmit((values) =>
+            submission.mutate(values, { onSuccess: openStatus }),
+          )}
+        />
       }
     >
       <Banner

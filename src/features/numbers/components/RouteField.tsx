@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useController, type Control } from 'react-hook-form';
 
 import { TargetSheet } from '@/src/features/receptionist/components/TargetSheet';
 import { useTargetDescription } from '@/src/features/receptionist/hooks/useTargetDescription';
-import { FieldError } from '@/src/shared/forms/Field';
+import { RowError } from '@/src/shared/forms/RowError';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
@@ -24,13 +23,10 @@ export function RouteField({ control }: { control: Control<NumberValues> }): Rea
           title={title}
           subtitle={subtitle}
           chevron
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsSheetVisible(true);
-          }}
+          onPress={() => setIsSheetVisible(true)}
         />
+        <RowError message={fieldState.error?.message} />
       </ListGroup>
-      <FieldError message={fieldState.error?.message} />
       <TargetSheet
         visible={isSheetVisible}
         title="Send calls to"

@@ -47,7 +47,7 @@ export function NewBusinessScreen(): ReactElement {
       }
     >
       <PageIntro title="Tell us about your business">
-        Its name marks every business call, so you never mistake one for a personal call.
+        Your team sees its name in invitations, and we suggest it for your greeting.
       </PageIntro>
       <FormTextField
         control={form.control}

@@ -73,14 +73,14 @@ export function MenuEditor({ menu, initialDraft, numbers }: MenuEditorProps) {
   });
 
   return (
-    <EditorScreen noun="receptionist" row={menu} errors={errors} actions={actions}>
+    <EditorScreen noun="receptionist" row={menu} control={control} actions={actions}>
       <FormTextField
         control={control}
         name="name"
         label="Name"
         placeholder="Billing questions"
         autoCapitalize="sentences"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <GreetingCard
         greeting={recordedGreeting ?? menu?.greeting}

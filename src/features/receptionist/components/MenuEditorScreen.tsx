@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 
 import { useMenus } from '../hooks/useMenus';
 import { createDraftFromMenu, createNewDraft } from '../lib/menu-draft';
-import { EditorPlaceholder } from './EditorPlaceholder';
 import { MenuEditor } from './MenuEditor';
 
 /** Edits the menu `id`, or creates one. `resultId` is set when a TargetSheet opened the screen. */

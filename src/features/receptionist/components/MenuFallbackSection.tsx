@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
+import { RowError } from '@/src/shared/forms/RowError';
 import { Stepper } from '@/src/shared/forms/Stepper';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
 import { useMembers } from '@/src/shared/hooks/useMembers';
@@ -11,7 +12,6 @@ import { ListRow } from '@/src/shared/ui/ListRow';
 import { useTargetDescription } from '../hooks/useTargetDescription';
 import { TIMEOUT_SEC_RANGE } from '../lib/forms';
 import { formatExtensionRange, type MenuDraft } from '../lib/menu-draft';
-import { RowError } from './RowError';
 import { TargetSheet } from './TargetSheet';
 
 /** What happens when the caller presses none of the menu's keys. */

@@ -2,6 +2,7 @@ import { Fragment, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import type { MenuOption } from '@/src/api/menus';
+import { RowError } from '@/src/shared/forms/RowError';
 import { Button } from '@/src/shared/ui/Button';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
@@ -12,7 +13,6 @@ import { listFreeKeys, sortOptions, type MenuDraft, type MenuKey } from '../lib/
 import { describeTarget } from '../lib/targets';
 import { AddRow } from './AddRow';
 import { KeyPicker } from './KeyPicker';
-import { RowError } from './RowError';
 import { TargetSheet } from './TargetSheet';
 
 interface MenuKeysSectionProps {

@@ -1,14 +1,11 @@
 import type { PhoneNumber } from '@/src/api/types';
-import { ChoiceRow } from '@/src/shared/forms/ChoiceRow';
+import { Checklist } from '@/src/shared/forms/Checklist';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { IconTile } from '@/src/shared/ui/IconTile';
-import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
 import { useTargetDirectory } from '../hooks/useTargetDirectory';
-import { toggleId } from '../lib/forms';
 import { describeTarget } from '../lib/targets';
-import { RowError } from './RowError';
 
 interface MenuNumbersSectionProps {
   menuId: string | undefined;
@@ -35,26 +32,24 @@ export function MenuNumbersSection({
   }
 
   return (
-    <ListGroup label="Answers calls to">
-      {numbers.map((number) => (
-        <ChoiceRow
-          key={number.id}
-          role="checkbox"
-          title={number.label}
-          subtitle={describeNumber(number)}
-          leading={<IconTile icon="phone-outline" />}
-          checked={selectedIds.includes(number.id)}
-          onPress={() => onChange(toggleId(selectedIds, number.id, numbers))}
-        />
-      ))}
-      {numbers.length === 0 && (
+    <Checklist
+      label="Answers calls to"
+      options={numbers.map((number) => ({
+        id: number.id,
+        title: number.label,
+        subtitle: describeNumber(number),
+        leading: <IconTile icon="phone-outline" />,
+      }))}
+      emptyRow={
         <ListRow
           title="No numbers yet"
           subtitle="Save this now, and choose it when you add a number."
           leading={<IconTile icon="phone-outline" tone="neutral" />}
         />
-      )}
-      <RowError message={error} />
-    </ListGroup>
+      }
+      selectedIds={selectedIds}
+      error={error}
+      onChange={onChange}
+    />
   );
 }

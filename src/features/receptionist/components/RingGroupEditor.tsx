@@ -11,8 +11,9 @@ import {
   type RingGroupInput,
 } from '@/src/api/ring-groups';
 import type { Member } from '@/src/api/types';
-import { ChoiceRow } from '@/src/shared/forms/ChoiceRow';
+import { MemberChecklist } from '@/src/shared/components/MemberChecklist';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
+import { RowError } from '@/src/shared/forms/RowError';
 import { Stepper } from '@/src/shared/forms/Stepper';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
@@ -20,11 +21,9 @@ import { ListRow } from '@/src/shared/ui/ListRow';
 
 import { useEditorActions } from '../hooks/useEditorActions';
 import { useTargetDescription } from '../hooks/useTargetDescription';
-import { RING_SEC_RANGE, ringGroupSchema, toggleId } from '../lib/forms';
-import { formatMemberStatus, VOICEMAIL_TARGET } from '../lib/targets';
+import { RING_SEC_RANGE, ringGroupSchema } from '../lib/forms';
+import { VOICEMAIL_TARGET } from '../lib/targets';
 import { EditorScreen } from './EditorScreen';
-import { MemberAvatar } from './MemberAvatar';
-import { RowError } from './RowError';
 import { TargetSheet } from './TargetSheet';
 
 const NEW_GROUP: RingGroupInput = {
@@ -47,7 +46,7 @@ export function RingGroupEditor({ group, members }: RingGroupEditorProps) {
     defaultValues: group ?? NEW_GROUP,
   });
   const { control } = form;
-  const { errors, isDirty } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const memberIds = useController({ control, name: 'memberIds' });
   const ringSec = useController({ control, name: 'ringSec' });
   const noAnswerTarget = useController({ control, name: 'noAnswerTarget' });
@@ -62,34 +61,23 @@ export function RingGroupEditor({ group, members }: RingGroupEditorProps) {
   });
 
   return (
-    <EditorScreen noun="ring group" row={group} errors={errors} actions={actions}>
+    <EditorScreen noun="ring group" row={group} control={control} actions={actions}>
       <FormTextField
         control={control}
         name="name"
         label="Name"
         placeholder="Sales"
         autoCapitalize="sentences"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
-      <ListGroup
+      <MemberChecklist
         label="Who rings"
         hint="Everyone who is online rings at once. The first to answer takes the call."
-      >
-        {members.map((member) => (
-          <ChoiceRow
-            key={member.id}
-            role="checkbox"
-            title={member.displayName}
-            subtitle={formatMemberStatus(member)}
-            leading={<MemberAvatar member={member} />}
-            checked={memberIds.field.value.includes(member.id)}
-            onPress={() =>
-              memberIds.field.onChange(toggleId(memberIds.field.value, member.id, members))
-            }
-          />
-        ))}
-        <RowError message={memberIds.fieldState.error?.message} />
-      </ListGroup>
+        members={members}
+        selectedIds={memberIds.field.value}
+        error={memberIds.fieldState.error?.message}
+        onChange={memberIds.field.onChange}
+      />
       <ListGroup label="Ringing">
         <ListRow
           title="Ring for"

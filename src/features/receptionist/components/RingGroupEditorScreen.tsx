@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
 import { useMembers } from '@/src/shared/hooks/useMembers';
 
 import { useRingGroups } from '../hooks/useRingGroups';
-import { EditorPlaceholder } from './EditorPlaceholder';
 import { RingGroupEditor } from './RingGroupEditor';
 
 /** Edits the ring group `id`, or creates one. */

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { MemberAvatar } from '@/src/shared/components/MemberAvatar';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { Sheet, type SheetProps } from '@/src/shared/feedback/Sheet';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
@@ -14,7 +15,6 @@ import { useTargetDirectory } from '../hooks/useTargetDirectory';
 import { useCreatedTargetListener } from '../lib/screen-results';
 import { describeTarget, isSameTarget, VOICEMAIL_TARGET, type Target } from '../lib/targets';
 import { AddRow } from './AddRow';
-import { MemberAvatar } from './MemberAvatar';
 
 interface TargetSheetProps extends Omit<SheetProps, 'children' | 'scroll'> {
   value: Target | null | undefined;

@@ -58,10 +58,7 @@ export function useEditorActions<Values extends FieldValues>({
   const saving = useMutation({
     mutationFn: saveRow,
     onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-    onError: (error) => {
-      playErrorHaptic();
-      applyServerErrors(form, error);
-    },
+    onError: (error) => applyServerErrors(form, error),
   });
 
   const deletion = useMutation({

@@ -3,6 +3,7 @@ import { mixed } from 'yup';
 import type { Menu } from '@/src/api/menus';
 import type { RingGroup } from '@/src/api/ring-groups';
 import type { Member, Schemas } from '@/src/api/types';
+import { formatMemberStatus } from '@/src/shared/lib/member-status';
 import type { IconName } from '@/src/shared/ui/Icon';
 
 export type Target = Schemas['Target'];
@@ -30,13 +31,6 @@ export function isSameTarget(first: Target, second: Target | null | undefined): 
   return first.type === second?.type && first.id === second.id;
 }
 
-export function formatMemberStatus(member: Member): string {
-  const prefix = `Ext. ${member.extension}`;
-  if (member.inviteState === 'pending') return `${prefix} · Invited`;
-  if (member.isOnCall) return `${prefix} · On a call`;
-  return `${prefix} · ${member.status === 'online' ? 'Online' : 'Offline'}`;
-}
-
 export function formatOnlineCount({ memberIds }: RingGroup, members: Member[]): string {
   if (memberIds.length === 0) return 'Nobody to ring';
   const onlineMembers = members.filter(
@@ -45,7 +39,7 @@ export function formatOnlineCount({ memberIds }: RingGroup, members: Member[]): 
   return `${onlineMembers.length} of ${memberIds.length} online`;
 }
 
-export function formatKeyCount({ options }: Menu): string {
+function formatKeyCount({ options }: Menu): string {
   return options.length === 1 ? '1 key' : `${options.length || 'No'} keys`;
 }
 

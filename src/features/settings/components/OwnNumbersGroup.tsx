@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -13,11 +12,7 @@ import { ListRow } from '@/src/shared/ui/ListRow';
 
 export function OwnNumbersGroup(): ReactElement {
   const numbersQuery = useNumbers();
-  const showToast = useToast();
-
-  async function copyNumber(e164: string): Promise<void> {
-    if (await setStringAsync(formatPhoneNumber(e164))) showToast('Number copied');
-  }
+  const copyPhoneNumber = useCopyPhoneNumber();
 
   return (
     <QueryContent query={numbersQuery} skeleton={<ListSkeleton rowCount={1} />}>
@@ -31,7 +26,7 @@ export function OwnNumbersGroup(): ReactElement {
               title={label}
               subtitle={formatPhoneNumber(e164)}
               trailing={<Icon name="content-copy" size={20} color="textSecondary" />}
-              onPress={() => copyNumber(e164)}
+              onPress={() => copyPhoneNumber(e164)}
             />
           ))}
           {numbers.length === 0 && (

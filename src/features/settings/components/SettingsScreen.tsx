@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ProfileCard } from '@/src/features/team/components/ProfileCard';
+import { SetupList } from '@/src/features/team/components/SetupList';
 import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
@@ -18,7 +19,6 @@ import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
 import { AppearanceRow } from './AppearanceRow';
-import { BusinessGroup } from './BusinessGroup';
 import { OwnNumbersGroup } from './OwnNumbersGroup';
 import { PermissionsGroup } from './PermissionsGroup';
 
@@ -60,7 +60,7 @@ export function SettingsScreen(): ReactElement {
         />
         <AppearanceRow />
       </ListGroup>
-      {isOwner ? <BusinessGroup /> : <OwnNumbersGroup />}
+      {isOwner ? <SetupList label="Business" /> : <OwnNumbersGroup />}
       <PermissionsGroup />
       <Button
         label="Sign out"

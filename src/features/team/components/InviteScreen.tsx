@@ -7,6 +7,7 @@ import { getNextExtension, inviteMember } from '@/src/api/members';
 import type { PhoneNumber } from '@/src/api/types';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
@@ -16,7 +17,6 @@ import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { useRefreshTeam } from '../hooks/useRefreshTeam';
 import { memberSchema } from '../lib/member-form';
 import { MemberFields } from './MemberFields';
-import { MemberFormFooter } from './MemberFormFooter';
 
 const TITLE = 'Invite an employee';
 
@@ -75,7 +75,7 @@ function InviteForm({
     <Screen
       title={TITLE}
       footer={
-        <MemberFormFooter
+        <FormFooter
           control={form.control}
           label="Send invitation"
           loading={invite.isPending}

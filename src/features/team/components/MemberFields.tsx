@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import type { Member, PhoneNumber } from '@/src/api/types';
-import { ChoiceRow } from '@/src/shared/forms/ChoiceRow';
-import { FieldError } from '@/src/shared/forms/Field';
+import { Checklist } from '@/src/shared/forms/Checklist';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { IconTile } from '@/src/shared/ui/IconTile';
-import { ListGroup } from '@/src/shared/ui/ListGroup';
 
 import type { MemberValues } from '../lib/member-form';
 
@@ -63,28 +61,21 @@ export function MemberFields({ control, numbers, member }: MemberFieldsProps): R
 
 function NumberChoices({ control, numbers }: MemberFieldsProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'numberIds' });
-
-  function toggleNumber(toggledId: string): void {
-    const numberIds = numbers.map((number) => number.id);
-    field.onChange(numberIds.filter((id) => field.value.includes(id) !== (id === toggledId)));
-  }
+  const options = numbers.map((number) => ({
+    id: number.id,
+    title: number.label,
+    subtitle: formatPhoneNumber(number.e164),
+    leading: <IconTile icon="phone-outline" />,
+  }));
 
   return (
-    <>
-      <ListGroup label="Numbers" hint="They can call from these numbers and see their calls.">
-        {numbers.map((number) => (
-          <ChoiceRow
-            key={number.id}
-            role="checkbox"
-            leading={<IconTile icon="phone-outline" />}
-            title={number.label}
-            subtitle={formatPhoneNumber(number.e164)}
-            checked={field.value.includes(number.id)}
-            onPress={() => toggleNumber(number.id)}
-          />
-        ))}
-      </ListGroup>
-      <FieldError message={fieldState.error?.message} />
-    </>
+    <Checklist
+      label="Numbers"
+      hint="They can call from these numbers and see their calls."
+      options={options}
+      selectedIds={field.value}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
   );
 }

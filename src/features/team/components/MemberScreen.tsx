@@ -8,15 +8,16 @@ import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '@/src/api/errors';
 import { cancelInvitation, updateCachedMember, updateMember } from '@/src/api/members';
 import type { Member, PhoneNumber } from '@/src/api/types';
-import { QueryContent } from '@/src/shared/components/QueryContent';
+import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { useMembers } from '@/src/shared/hooks/useMembers';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
+import { describePresence } from '@/src/shared/lib/member-status';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { Button } from '@/src/shared/ui/Button';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -24,10 +25,8 @@ import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
 import { useRefreshTeam } from '../hooks/useRefreshTeam';
-import { describePresence } from '../lib/member-description';
 import { memberSchema, type MemberValues } from '../lib/member-form';
 import { MemberFields } from './MemberFields';
-import { MemberFormFooter } from './MemberFormFooter';
 import { ProfileCard } from './ProfileCard';
 import { ResendInvitationButton } from './ResendInvitationButton';
 
@@ -39,18 +38,15 @@ export function MemberScreen(): ReactElement {
 
   if (member && numbers.data) return <MemberForm member={member} numbers={numbers.data} />;
   return (
-    <Screen title="Team member">
-      <QueryContent<unknown> query={member ? numbers : members}>
-        {() => (
-          <EmptyState
-            icon="account-off-outline"
-            title="Not on your team"
-            message="The invitation may have been declined or cancelled."
-            action={{ label: 'Go back', onPress: navigateBack }}
-          />
-        )}
-      </QueryContent>
-    </Screen>
+    <EditorPlaceholder
+      title="Team member"
+      query={member ? numbers : members}
+      notFound={{
+        icon: 'account-off-outline',
+        title: 'Not on your team',
+        message: 'The invitation may have been declined or cancelled.',
+      }}
+    />
   );
 }
 
@@ -107,10 +103,9 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
     <Screen
       title={isPending ? 'Invitation' : 'Team member'}
       footer={
-        <MemberFormFooter
+        <FormFooter
           control={form.control}
           label="Save changes"
-          disabled={!isDirty}
           loading={save.isPending}
           onPress={form.handleSubmit((values) => save.mutate(values))}
         />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/src/shared/ui/Card';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -8,9 +8,16 @@ import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
 import { useSetupLinks } from '../hooks/useSetupLinks';
+import { SetupList } from './SetupList';
+
+/** The narrowest window, at a font scale of 1, in which three equal tiles fit their titles. */
+const MIN_WINDOW_WIDTH = 360;
 
 export function SetupTiles(): ReactElement {
   const links = useSetupLinks();
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_WINDOW_WIDTH) return <SetupList />;
+
   return (
     <View style={styles.tiles}>
       {links.map(({ title, icon, href, summary }) => (
@@ -31,11 +38,9 @@ export function SetupTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Tiles grow from their text's width, and wrap when large text needs more room.
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: '27%',
+    flex: 1,
     gap: spacing.sm,
     padding: spacing.md,
     paddingEnd: spacing.xs,

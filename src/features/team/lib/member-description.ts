@@ -1,9 +1,5 @@
 import type { Member, PhoneNumber } from '@/src/api/types';
-
-export function describePresence(member: Member): string {
-  if (member.isOnCall) return 'On a call';
-  return member.status === 'online' ? 'Online' : 'Offline';
-}
+import { describePresence } from '@/src/shared/lib/member-status';
 
 /** Returns the presence of `member` and the labels of the `numbers` that they can use. */
 export function describeMember(member: Member, numbers: PhoneNumber[]): string {

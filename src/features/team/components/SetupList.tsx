@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useSetupLinks } from '@/src/features/team/hooks/useSetupLinks';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
-export function BusinessGroup(): ReactElement {
+import { useSetupLinks } from '../hooks/useSetupLinks';
+
+export function SetupList({ label }: { label?: string }): ReactElement {
   const links = useSetupLinks();
   return (
-    <ListGroup label="Business">
+    <ListGroup label={label}>
       {links.map(({ title, icon, href, summary }) => (
         <ListRow
           key={title}

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/src/shared/forms/Field';
 import { spacing } from '@/src/theme';
+
+import { FieldError } from './Field';
 
 /** An error inside a ListGroup, under the row that it concerns. */
 export function RowError({ message }: { message?: string }) {
