@@ -3,6 +3,33 @@ info:
   title: Deskbell API
   version: 0.1.0
 paths:
+  /attachments:
+    post:
+      operationId: attachmentsCreate
+      description: Upload a photo, to be sent within a day by its id.
+      tags:
+      - attachments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadPhotoRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -422,6 +449,349 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CallSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations:
+    get:
+      operationId: conversationsList
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - all
+          - unread
+          type: string
+          x-spec-enum-id: 7df34c77d2121bb0
+          default: all
+          minLength: 1
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: conversationsCreate
+      description: Return the conversation between a business number and `to`, creating
+        it if needed.
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenConversationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}:
+    get:
+      operationId: conversationsRetrieve
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/messages:
+    post:
+      operationId: conversationsMessagesCreate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimelineEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/messages/{messageId}:
+    delete:
+      operationId: conversationsMessagesDestroy
+      description: Delete a failed text.
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/messages/{messageId}/retry:
+    post:
+      operationId: conversationsMessagesRetryCreate
+      description: Remove a failed text, and return the new one that replaces it.
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimelineEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/opt-out:
+    post:
+      operationId: conversationsOptOutCreate
+      description: Opt the customer out. Only the customer can opt back in.
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/read:
+    post:
+      operationId: conversationsReadCreate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/timeline:
+    get:
+      operationId: conversationsTimelineRetrieve
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: around
+        schema:
+          type: string
+          format: uuid
+        description: An entry to centre the page on.
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimelinePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/unread:
+    post:
+      operationId: conversationsUnreadCreate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/summary:
+    get:
+      operationId: conversationsSummaryRetrieve
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxSummary'
           description: ''
         default:
           description: Error
@@ -1159,6 +1529,55 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        state:
+          enum:
+          - pending
+          - photo
+          - file
+          - unavailable
+          type: string
+          x-spec-enum-id: 7bf8811163997778
+          readOnly: true
+        fileName:
+          type: string
+          readOnly: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+          nullable: true
+        height:
+          type: integer
+          readOnly: true
+          nullable: true
+        url:
+          type: string
+          format: uri
+          readOnly: true
+          nullable: true
+        thumbnailUrl:
+          type: string
+          format: uri
+          readOnly: true
+          nullable: true
+      required:
+      - fileName
+      - height
+      - id
+      - sizeBytes
+      - state
+      - thumbnailUrl
+      - url
+      - width
     AvailableNumber:
       type: object
       properties:
@@ -1226,6 +1645,10 @@ components:
           readOnly: true
           description: E.164, another caller ID as the carrier gave it, or empty when
             it is withheld.
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/ContactSummary'
+          nullable: true
         numberId:
           type: string
           format: uuid
@@ -1272,6 +1695,7 @@ components:
           nullable: true
       required:
       - answeredAt
+      - contact
       - direction
       - durationSec
       - endedAt
@@ -1321,6 +1745,10 @@ components:
           readOnly: true
           description: E.164, another caller ID as the carrier gave it, or empty when
             it is withheld.
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/ContactSummary'
+          nullable: true
         numberId:
           type: string
           format: uuid
@@ -1371,6 +1799,7 @@ components:
             $ref: '#/components/schemas/CallStep'
       required:
       - answeredAt
+      - contact
       - direction
       - durationSec
       - endedAt
@@ -1497,6 +1926,96 @@ components:
             up to 100.
       required:
       - unseenCount
+    ContactSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        company:
+          type: string
+      required:
+      - company
+      - id
+      - name
+    Conversation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+          description: Rises with each change. Clients ignore a lower one.
+        numberId:
+          type: string
+          format: uuid
+        remote:
+          type: string
+          readOnly: true
+          description: E.164, or a short code or sender name as it was given.
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/ContactSummary'
+          nullable: true
+        canReply:
+          type: boolean
+          readOnly: true
+          description: False for a remote party that cannot be texted.
+        isOptedOut:
+          type: boolean
+          readOnly: true
+        lastActivityAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null until a text or an unanswered call puts it in the inbox.
+        preview:
+          allOf:
+          - $ref: '#/components/schemas/Preview'
+          nullable: true
+        inboundCount:
+          type: integer
+          readOnly: true
+          description: Texts and voicemails received so far.
+        unreadCount:
+          type: integer
+          readOnly: true
+        firstUnreadAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - canReply
+      - contact
+      - firstUnreadAt
+      - id
+      - inboundCount
+      - isOptedOut
+      - lastActivityAt
+      - numberId
+      - preview
+      - remote
+      - unreadCount
+      - version
+    ConversationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     DtmfRequest:
       type: object
       properties:
@@ -1573,6 +2092,14 @@ components:
       required:
       - audio
       - name
+    InboxSummary:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+          description: Unread conversations, up to 100.
+      required:
+      - unreadCount
     Invitation:
       type: object
       properties:
@@ -1590,6 +2117,15 @@ components:
       - displayName
       - extension
       - id
+    MarkReadRequest:
+      type: object
+      properties:
+        inboundCount:
+          type: integer
+          minimum: 0
+          description: The conversation's `inboundCount` when the member looked.
+      required:
+      - inboundCount
     Member:
       type: object
       properties:
@@ -1803,6 +2339,66 @@ components:
       required:
       - key
       - target
+    Message:
+      type: object
+      properties:
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+        origin:
+          enum:
+          - customer
+          - member
+          - consent_reply
+          type: string
+          x-spec-enum-id: 93087fcf004839ac
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        state:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - failed
+          - received
+          type: string
+          x-spec-enum-id: faa560fd9d3c267e
+          readOnly: true
+        failureReason:
+          enum:
+          - landline
+          - carrier_blocked
+          - unreachable
+          - opted_out
+          - number_inactive
+          - refused
+          - unconfirmed
+          - null
+          type: string
+          x-spec-enum-id: 9124f62d561b8aed
+          readOnly: true
+          nullable: true
+        isPossibleOptOut:
+          type: boolean
+          readOnly: true
+          description: The customer seems to ask not to be texted.
+      required:
+      - attachments
+      - body
+      - direction
+      - failureReason
+      - isPossibleOptOut
+      - origin
+      - state
     NewBusinessRequest:
       type: object
       properties:
@@ -1853,6 +2449,18 @@ components:
       - isPaid
       - monthlyPrice
       - sku
+    OpenConversationRequest:
+      type: object
+      properties:
+        numberId:
+          type: string
+          format: uuid
+        to:
+          type: string
+          minLength: 1
+      required:
+      - numberId
+      - to
     PatchedMemberChangesRequest:
       type: object
       properties:
@@ -2025,6 +2633,36 @@ components:
       - e164
       - holderName
       - pin
+    Preview:
+      type: object
+      properties:
+        kind:
+          enum:
+          - text
+          - missed_call
+          - voicemail
+          type: string
+          x-spec-enum-id: cd9d3a7978c31bf8
+        text:
+          type: string
+        attachmentCount:
+          type: integer
+        isFailed:
+          type: boolean
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null when it came in.
+        durationSec:
+          type: integer
+      required:
+      - attachmentCount
+      - authorId
+      - durationSec
+      - isFailed
+      - kind
+      - text
     PushTokenRequest:
       type: object
       properties:
@@ -2055,9 +2693,10 @@ components:
           - menus
           - ring-groups
           - greetings
+          - contacts
           - call-summary
           type: string
-          x-spec-enum-id: 635f66d8849935b8
+          x-spec-enum-id: 82bc60ba1b28590e
       required:
       - resource
     RingGroup:
@@ -2119,6 +2758,24 @@ components:
           maxLength: 254
       required:
       - email
+    SendMessageRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so a retry sends one text.
+        body:
+          type: string
+        attachmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+      required:
+      - body
+      - id
     Session:
       type: object
       properties:
@@ -2166,6 +2823,8 @@ components:
       properties:
         call.updated:
           $ref: '#/components/schemas/Call'
+        conversation.updated:
+          $ref: '#/components/schemas/Conversation'
         leg.updated:
           $ref: '#/components/schemas/CallLeg'
         member.updated:
@@ -2176,12 +2835,19 @@ components:
           type: object
           additionalProperties: {}
           description: Events were missed. Refetch everything.
+        timeline.removed:
+          $ref: '#/components/schemas/TimelineRemoval'
+        timeline.updated:
+          $ref: '#/components/schemas/TimelineEntry'
       required:
       - call.updated
+      - conversation.updated
       - leg.updated
       - member.updated
       - resource.changed
       - resync
+      - timeline.removed
+      - timeline.updated
     StatusRequest:
       type: object
       properties:
@@ -2229,6 +2895,135 @@ components:
       required:
       - id
       - type
+    TimelineCall:
+      type: object
+      properties:
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          readOnly: true
+        state:
+          enum:
+          - ringing
+          - active
+          - ended
+          - missed
+          - voicemail
+          type: string
+          x-spec-enum-id: 06235e592eeeabbb
+          readOnly: true
+        isAnswered:
+          type: boolean
+          readOnly: true
+        durationSec:
+          type: integer
+          readOnly: true
+        voicemail:
+          allOf:
+          - $ref: '#/components/schemas/Voicemail'
+          nullable: true
+      required:
+      - direction
+      - durationSec
+      - isAnswered
+      - state
+      - voicemail
+    TimelineEntry:
+      type: object
+      description: '`id` is also the id of the entry''s message or call.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        conversationId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+          description: The conversation's version when this entry last changed.
+        kind:
+          enum:
+          - message
+          - call
+          - opted_out
+          - opted_in
+          type: string
+          x-spec-enum-id: b439ad6399a51ca3
+          readOnly: true
+        occurredAt:
+          type: string
+          format: date-time
+          readOnly: true
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The member behind the entry.
+        actorName:
+          type: string
+          nullable: true
+        message:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        call:
+          allOf:
+          - $ref: '#/components/schemas/TimelineCall'
+          nullable: true
+      required:
+      - actorId
+      - actorName
+      - call
+      - conversationId
+      - id
+      - kind
+      - message
+      - occurredAt
+      - version
+    TimelinePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Pass as `cursor` for older entries.
+        previousCursor:
+          type: string
+          nullable: true
+          description: Pass as `after` for newer entries.
+      required:
+      - nextCursor
+      - previousCursor
+      - results
+    TimelineRemoval:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        conversationId:
+          type: string
+          format: uuid
+      required:
+      - conversationId
+      - id
+    UploadPhotoRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+      required:
+      - photo
     VerifyCodeRequest:
       type: object
       properties:

@@ -22,7 +22,7 @@ export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/de
 const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379/0';
 
 const PYTHON_PATH = '.venv/bin/python';
-const CELERY_QUEUES = ['calls', 'default'];
+const CELERY_QUEUES = ['calls', 'texts', 'default,pushes'];
 const RELOAD_OPTIONS = '--reload --reload-dir config --reload-dir deskbell --reload-dir dev';
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 250;

@@ -33,7 +33,9 @@ INSTALLED_APPS = [
     "deskbell.phone_numbers",
     "deskbell.receptionist",
     "deskbell.telephony",
+    "deskbell.contacts",
     "deskbell.calls",
+    "deskbell.messaging",
     "deskbell.notifications",
     "deskbell.realtime",
 ]
@@ -83,16 +85,15 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_NAMESPACE}:celery:"}
 CELERY_TASK_DEFAULT_QUEUE = "default"
-# Call events and timers have their own queue, so that no backlog of other work delays a call.
+# Call events, text events and pushes each have a queue, so that no other backlog delays them.
 CELERY_TASK_ROUTES = {
-    task: {"queue": "calls"}
-    for task in [
-        "deskbell.calls.tasks.apply_leg_events",
-        "deskbell.calls.tasks.expire_deadline",
-        "deskbell.calls.tasks.resend_commands",
-        "deskbell.calls.tasks.sweep_calls",
-        "deskbell.telephony.tasks.sweep_provider_events",
-    ]
+    "deskbell.calls.tasks.apply_leg_events": {"queue": "calls"},
+    "deskbell.calls.tasks.expire_deadline": {"queue": "calls"},
+    "deskbell.calls.tasks.resend_commands": {"queue": "calls"},
+    "deskbell.calls.tasks.sweep_calls": {"queue": "calls"},
+    "deskbell.telephony.tasks.sweep_provider_events": {"queue": "calls"},
+    "deskbell.messaging.tasks.apply_sms_event": {"queue": "texts"},
+    "deskbell.notifications.tasks.deliver_push": {"queue": "pushes"},
 }
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
@@ -103,6 +104,8 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.telephony.tasks.sweep_provider_events": 2,
         "deskbell.calls.tasks.sweep_calls": 2,
         "deskbell.calls.tasks.reconcile_legs": 30,
+        "deskbell.messaging.tasks.sweep_messages": 2,
+        "deskbell.messaging.tasks.delete_unsent_uploads": 60 * 60,
         "deskbell.receptionist.tasks.delete_unused_greetings": 60 * 60,
         "deskbell.notifications.tasks.check_push_receipts": 15 * 60,
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,
@@ -135,6 +138,7 @@ NUMBER_SLOT_COUNT: int = env.int("NUMBER_SLOT_COUNT", default=100)
 PORT_PIN_KEY: str = env.str("PORT_PIN_KEY")
 
 TELEPHONY_TIMEOUT_SECONDS: float = 10
+TEXTS_PER_SECOND_PER_NUMBER: float = env.float("TEXTS_PER_SECOND_PER_NUMBER", default=1)
 OUTBOUND_REGIONS: list[str] = env.list("OUTBOUND_REGIONS", default=["US", "CA"])
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -149,6 +153,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True},
     # With None, any client could defeat throttling by sending X-Forwarded-For.
     "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    # An error can echo a lone surrogate from the request, which only escaped JSON can carry.
+    "UNICODE_JSON": False,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
 DRF_STANDARDIZED_ERRORS = {

@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("deskbell.phone_numbers.urls")),
     path("", include("deskbell.receptionist.urls")),
     path("", include("deskbell.calls.urls")),
+    path("", include("deskbell.messaging.urls")),
 ]
 
 handler404 = "deskbell.core.views.respond_not_found"

@@ -70,6 +70,24 @@ class CarrierText(BaseModel):
     media_urls = ArrayField(models.TextField(), default=list)
 
 
+class CarrierMedia(BaseModel):
+    content = models.BinaryField()
+
+
+class CarrierRecipient(models.Model):
+    """What happens to texts to `phone_number`. Without a row, they are delivered."""
+
+    class Outcome(models.TextChoices):
+        DELIVERED = "delivered"
+        NO_RECEIPT = "no_receipt"
+        LANDLINE = "landline"
+        CARRIER_BLOCKED = "carrier_blocked"
+        UNREACHABLE = "unreachable"
+
+    phone_number = models.TextField(primary_key=True)
+    outcome = models.CharField(max_length=16, choices=Outcome)
+
+
 class CarrierFault(models.Model):
     method = models.CharField(max_length=32, help_text="A provider method or an event type.")
     fault = models.CharField(max_length=32)
@@ -82,7 +100,7 @@ class CarrierFault(models.Model):
 
 
 class DeferredEvent(models.Model):
-    """An event that the `reorder` fault withholds until the next event of its leg."""
+    """An event that the `reorder` fault withholds until the next of its leg or conversation."""
 
-    leg_id = models.UUIDField()
+    stream_id = models.UUIDField()
     payload = models.JSONField()

@@ -4,12 +4,13 @@ from django.db import models
 from django.db.models import Q
 
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
+from deskbell.contacts.models import RemotePartyMixin
 from deskbell.core.models import BaseModel
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.receptionist.models import Menu, RingGroup
 
 
-class Call(BaseModel):
+class Call(BaseModel, RemotePartyMixin):
     """One row of the call log. Its row lock guards its routing state, legs and steps."""
 
     class Direction(models.TextChoices):

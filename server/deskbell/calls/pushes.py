@@ -7,7 +7,6 @@ from django.utils import timezone
 from deskbell.calls.models import Call, Leg, RoutingState
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.selectors import list_viewer_ids
-from deskbell.core.phone_numbers import format_remote_party
 from deskbell.notifications.messages import PushChannel, PushMessage
 from deskbell.notifications.services import send_push
 
@@ -44,7 +43,7 @@ def _send_call_push(
 ) -> None:
     push_type, description, channel = PUSH_KINDS[Call.State(call.state)]
     message = PushMessage(
-        title=format_remote_party(call.remote),
+        title=call.get_remote_name(),
         body=f"{description} · {call.number.label}",
         data={"type": push_type, "callId": str(call.id)},
         channel=channel,

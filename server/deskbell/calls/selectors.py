@@ -5,6 +5,7 @@ from django.db.models import Q, QuerySet
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, Leg
+from deskbell.phone_numbers.selectors import list_member_ids_with_access
 
 MAX_UNSEEN_COUNT = 100
 
@@ -36,10 +37,7 @@ def list_visible_calls(member: Member) -> QuerySet[Call]:
 
 def list_viewer_ids(call: Call) -> set[UUID]:
     """Return the ids of the members who may see `call`."""
-    members = Member.objects.filter(
-        Q(role=Member.Role.OWNER) | Q(assigned_numbers=call.number_id), business_id=call.business_id
-    )
-    return {*members.values_list("id", flat=True), *call.participant_ids}
+    return {*list_member_ids_with_access(call.number), *call.participant_ids}
 
 
 def filter_calls(

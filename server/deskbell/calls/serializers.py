@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from deskbell.calls.models import Call, CallStep, Leg, Voicemail
 from deskbell.calls.selectors import CallFilter
+from deskbell.contacts.serializers import ContactSummarySerializer
 from deskbell.core.fields import MediaUrlField, PhoneNumberField
 from deskbell.core.pagination import CursorField
 
@@ -18,6 +19,7 @@ class VoicemailSerializer(VoicemailSummarySerializer):
 
 
 class CallSerializer(serializers.ModelSerializer[Call]):
+    contact = ContactSummarySerializer(allow_null=True)
     number_id = serializers.UUIDField()
     number_label = serializers.CharField(source="number.label")
     number_e164 = serializers.CharField(source="number.e164")
@@ -34,6 +36,7 @@ class CallSerializer(serializers.ModelSerializer[Call]):
             "direction",
             "state",
             "remote",
+            "contact",
             "number_id",
             "number_label",
             "number_e164",

@@ -21,6 +21,7 @@ from deskbell.calls.serializers import (
     PlaceCallSerializer,
 )
 from deskbell.calls.voicemails import mark_voicemail_heard
+from deskbell.contacts.models import prefetch_contacts
 from deskbell.core.pagination import get_page
 from deskbell.core.validation import validate_input
 from deskbell.phone_numbers.selectors import list_accessible_numbers
@@ -42,6 +43,7 @@ class CallListView(APIView):
             number_id=query.get("number_id"),
         )
         page = get_page(calls, timestamp_field="created_at", cursor=query.get("cursor"))
+        prefetch_contacts(page.results)
         return Response(CallPageSerializer(page).data)
 
     @extend_schema(request=PlaceCallSerializer, responses={201: CallLegSerializer})

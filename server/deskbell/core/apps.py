@@ -1,7 +1,9 @@
 from django.apps import AppConfig
 from django.core import checks
+from django.db.models.signals import post_delete
 
 from deskbell.core.checks import check_service_imports
+from deskbell.core.files import delete_files_on_commit, list_file_fields
 
 
 class CoreConfig(AppConfig):
@@ -9,3 +11,6 @@ class CoreConfig(AppConfig):
 
     def ready(self) -> None:
         checks.register(check_service_imports)
+        # A signal also covers bulk deletes and cascades.
+        for model in filter(list_file_fields, self.apps.get_models()):
+            post_delete.connect(delete_files_on_commit, sender=model)

@@ -14,10 +14,20 @@ def release_connection() -> None:
 @contextmanager
 def hold_advisory_lock(key: UUID) -> Iterator[None]:
     """Serialize work on `key` across processes, without keeping a transaction open."""
-    lock_id = int.from_bytes(key.bytes[:8], signed=True)
+    lock_id = _get_lock_id(key)
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_lock(%s)", [lock_id])
         try:
             yield
         finally:
             cursor.execute("SELECT pg_advisory_unlock(%s)", [lock_id])
+
+
+def lock_until_commit(key: UUID) -> None:
+    """Serialize transactions on `key`, which need not have a row yet."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(%s)", [_get_lock_id(key)])
+
+
+def _get_lock_id(key: UUID) -> int:
+    return int.from_bytes(key.bytes[:8], signed=True)

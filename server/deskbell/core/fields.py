@@ -27,5 +27,5 @@ class PhoneNumberField(serializers.CharField):
 class MediaUrlField(serializers.ReadOnlyField):
     """Represents a stored file as a signed, short-lived URL."""
 
-    def to_representation(self, value: FieldFile) -> str:
-        return sign_media_url(value)
+    def to_representation(self, value: FieldFile) -> str | None:
+        return sign_media_url(value) if value else None

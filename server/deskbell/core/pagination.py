@@ -41,16 +41,24 @@ class CursorField(serializers.CharField):
         return urlsafe_base64_encode(f"{value.timestamp.isoformat()} {value.id}".encode())
 
 
-def get_page(queryset: QuerySet[Row], *, timestamp_field: str, cursor: Cursor | None) -> Page[Row]:
-    """Return the rows after `cursor`, newest first by (`timestamp_field`, id)."""
+def get_page(
+    queryset: QuerySet[Row],
+    *,
+    timestamp_field: str,
+    cursor: Cursor | None,
+    size: int = PAGE_SIZE,
+    is_ascending: bool = False,
+) -> Page[Row]:
+    """Return the rows after `cursor` in (`timestamp_field`, id) order, by default newest first."""
+    lookup, sign = ("gt", "") if is_ascending else ("lt", "-")
     if cursor is not None:
         # The first condition alone lets PostgreSQL start its index scan at the cursor.
         queryset = queryset.filter(
-            Q(**{f"{timestamp_field}__lte": cursor.timestamp}),
-            Q(**{f"{timestamp_field}__lt": cursor.timestamp}) | Q(id__lt=cursor.id),
+            Q((f"{timestamp_field}__{lookup}e", cursor.timestamp)),
+            Q((f"{timestamp_field}__{lookup}", cursor.timestamp)) | Q((f"id__{lookup}", cursor.id)),
         )
-    rows = list(queryset.order_by(f"-{timestamp_field}", "-id")[: PAGE_SIZE + 1])
-    if len(rows) <= PAGE_SIZE:
+    rows = list(queryset.order_by(f"{sign}{timestamp_field}", f"{sign}id")[: size + 1])
+    if len(rows) <= size:
         return Page(rows, None)
-    last_row = rows[PAGE_SIZE - 1]
-    return Page(rows[:PAGE_SIZE], Cursor(getattr(last_row, timestamp_field), last_row.pk))
+    last_row = rows[size - 1]
+    return Page(rows[:size], Cursor(getattr(last_row, timestamp_field), last_row.pk))

@@ -8,6 +8,7 @@ class PushChannel(StrEnum):
 
     INCOMING_CALLS = "incoming-calls"
     MISSED_CALLS = "missed-calls"
+    MESSAGES = "messages"
 
 
 class PushMessage(BaseModel, frozen=True):

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from deskbell.businesses.models import Member
 from deskbell.phone_numbers.models import PhoneNumber, PortRequest
@@ -29,3 +29,13 @@ def list_open_ports() -> QuerySet[PortRequest]:
 
 def list_submitted_ports(business_id: UUID) -> QuerySet[PortRequest]:
     return PortRequest.objects.filter(business_id=business_id, submitted_at__isnull=False)
+
+
+def list_member_ids_with_access(number: PhoneNumber) -> set[UUID]:
+    """Return the owner and the joined members who are assigned to `number`."""
+    members = Member.objects.filter(
+        Q(role=Member.Role.OWNER) | Q(assigned_numbers=number),
+        business_id=number.business_id,
+        user__isnull=False,
+    )
+    return set(members.values_list("id", flat=True))

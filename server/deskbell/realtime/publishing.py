@@ -25,6 +25,7 @@ class Resource(models.TextChoices):
     MENUS = "menus"
     RING_GROUPS = "ring-groups"
     GREETINGS = "greetings"
+    CONTACTS = "contacts"
     CALL_SUMMARY = "call-summary"
 
 

@@ -6,6 +6,11 @@ from rest_framework import serializers
 from deskbell.businesses.serializers import MemberSerializer
 from deskbell.calls.serializers import CallLegSerializer, CallSerializer
 from deskbell.core.schema import register_component
+from deskbell.messaging.serializers import (
+    ConversationSerializer,
+    TimelineEntrySerializer,
+    TimelineRemovalSerializer,
+)
 from deskbell.realtime.publishing import Resource
 
 
@@ -19,10 +24,13 @@ class SocketEventsSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         return {
             "call.updated": CallSerializer(),
+            "conversation.updated": ConversationSerializer(),
             "leg.updated": CallLegSerializer(),
             "member.updated": MemberSerializer(),
             "resource.changed": ResourceChangeSerializer(),
             "resync": serializers.DictField(help_text="Events were missed. Refetch everything."),
+            "timeline.removed": TimelineRemovalSerializer(),
+            "timeline.updated": TimelineEntrySerializer(),
         }
 
 

@@ -1,9 +1,15 @@
 """What a provider reports. An event may arrive early, twice, out of order or never."""
 
+import re
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
+from pydantic import AwareDatetime, BaseModel, BeforeValidator, Field, TypeAdapter
+
+# Text from the outside world. PostgreSQL can store neither NUL nor a lone surrogate.
+OutsideText = Annotated[
+    str, BeforeValidator(lambda text: re.sub("[\0\ud800-\udfff]", "\ufffd", text))
+]
 
 
 class BaseEvent(BaseModel, frozen=True):
@@ -17,7 +23,7 @@ class LegEvent(BaseEvent, frozen=True):
 
 class CallIncoming(LegEvent, frozen=True):
     type: Literal["call.incoming"] = "call.incoming"
-    from_number: str
+    from_number: OutsideText
     to_number: str
 
 
@@ -47,6 +53,38 @@ class RecordingReady(LegEvent, frozen=True):
     recording_id: UUID
 
 
-Event = CallIncoming | CallAnswered | CallEnded | CallDtmf | PlaybackEnded | RecordingReady
+class Media(BaseModel, frozen=True):
+    media_id: str
+    content_type: OutsideText
+    file_name: OutsideText = ""
+
+
+class SmsReceived(BaseEvent, frozen=True):
+    type: Literal["sms.received"] = "sms.received"
+    from_number: OutsideText
+    to_number: str
+    body: OutsideText
+    media: tuple[Media, ...] = ()
+
+
+class SmsStatus(BaseEvent, frozen=True):
+    """`message_id` is the one passed to `send_sms`. `failure_reason` applies to a failed text."""
+
+    type: Literal["sms.status"] = "sms.status"
+    message_id: UUID
+    state: Literal["sent", "delivered", "failed"]
+    failure_reason: Literal["landline", "carrier_blocked", "unreachable"] = "unreachable"
+
+
+Event = (
+    CallIncoming
+    | CallAnswered
+    | CallEnded
+    | CallDtmf
+    | PlaybackEnded
+    | RecordingReady
+    | SmsReceived
+    | SmsStatus
+)
 
 EVENT_ADAPTER: TypeAdapter[Event] = TypeAdapter(Annotated[Event, Field(discriminator="type")])

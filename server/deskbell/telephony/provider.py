@@ -15,11 +15,15 @@ class ProviderError(Exception):
 
 
 class ProviderRefusedError(ProviderError):
-    """The command was not carried out. `reason` is a sentence that users may read."""
+    """The command was not carried out. `reason` is a sentence that users may read.
 
-    def __init__(self, reason: str) -> None:
+    `is_temporary` means that the same command may succeed later, as after a rate limit.
+    """
+
+    def __init__(self, reason: str, *, is_temporary: bool = False) -> None:
         super().__init__(reason)
         self.reason = reason
+        self.is_temporary = is_temporary
 
 
 class ProviderTimeoutError(ProviderError):
@@ -88,7 +92,11 @@ class TelephonyProvider(ABC):
         body: str,
         media_urls: Sequence[str] = (),
     ) -> None:
-        """Send one text per `message_id`."""
+        """Send one text per `message_id`. `sms.status` events follow."""
+
+    @abstractmethod
+    def fetch_media(self, *, media_id: str) -> bytes:
+        """Return the content of an attachment that `sms.received` listed."""
 
     @abstractmethod
     def answer_leg(self, *, leg_id: UUID) -> None:

@@ -17,7 +17,8 @@ from dev.carrier.faults import inject_fault
 from dev.carrier.inventory import is_in_inventory, search_inventory
 from dev.carrier.legs import end_leg, filter_live_legs, require_live_leg
 from dev.carrier.playback import clear_playback, start_playback
-from dev.models import CarrierLeg, CarrierNumber, CarrierPort, CarrierText
+from dev.carrier.texts import deliver_text
+from dev.models import CarrierLeg, CarrierMedia, CarrierNumber, CarrierPort, CarrierText
 
 
 class FakeTelephonyProvider(TelephonyProvider):
@@ -59,14 +60,22 @@ class FakeTelephonyProvider(TelephonyProvider):
         media_urls: Sequence[str] = (),
     ) -> None:
         with inject_fault("send_sms", phone_numbers=[from_number, to_number]):
-            text = CarrierText(
-                id=message_id,
-                from_number=from_number,
-                to_number=to_number,
-                body=body,
-                media_urls=list(media_urls),
+            deliver_text(
+                CarrierText(
+                    id=message_id,
+                    from_number=from_number,
+                    to_number=to_number,
+                    body=body,
+                    media_urls=list(media_urls),
+                )
             )
-            CarrierText.objects.bulk_create([text], ignore_conflicts=True)
+
+    def fetch_media(self, *, media_id: str) -> bytes:
+        with inject_fault("fetch_media"):
+            media = CarrierMedia.objects.filter(id=media_id).first()
+            if media is None:
+                raise ProviderRefusedError("This attachment has expired.")
+            return bytes(media.content)
 
     def answer_leg(self, *, leg_id: UUID) -> None:
         with inject_fault("answer_leg", leg_id=leg_id):

@@ -12,13 +12,14 @@ from django.db import transaction
 from django.utils import timezone
 
 from deskbell.calls.events import publish_call_change
-from deskbell.calls.models import Call, Leg, QueuedCommand
+from deskbell.calls.models import Call, Leg, QueuedCommand, RoutingState
 from deskbell.calls.pushes import send_call_pushes
-from deskbell.calls.routing.commands import COMMAND_ADAPTER, Command
+from deskbell.calls.routing.commands import COMMAND_ADAPTER
 from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.locked_call import COMMAND_RETRY_DELAY, LockedCall
 from deskbell.core.database import hold_advisory_lock
 from deskbell.core.jobs import enqueue_on_commit
+from deskbell.messaging.call_entries import record_call
 from deskbell.telephony.provider import (
     LegEndedError,
     ProviderError,
@@ -40,6 +41,7 @@ def change_call(call_id: UUID) -> Iterator[LockedCall]:
         call = Call.objects.select_related("number", "member", "routing", "voicemail").get(
             pk=call_id
         )
+        had_voicemail = hasattr(call, "voicemail")
         locked = LockedCall(call)
         yield locked
 
@@ -51,6 +53,8 @@ def change_call(call_id: UUID) -> Iterator[LockedCall]:
             countdown = (locked.routing.deadline_at - timezone.now()).total_seconds()
             enqueue_on_commit(task, call_id, countdown=countdown)
         send_call_pushes(locked)
+        if locked.routing.phase == RoutingState.Phase.FINISHED:
+            record_call(call, has_new_voicemail=hasattr(call, "voicemail") and not had_voicemail)
         if locked.new_commands:
             transaction.on_commit(lambda: send_queued_commands(call_id), robust=True)
 
@@ -58,7 +62,6 @@ def change_call(call_id: UUID) -> Iterator[LockedCall]:
 def send_queued_commands(call_id: UUID) -> None:
     """Send the call's commands in order. After a timeout, the sweep resumes at that command."""
     queued_commands = QueuedCommand.objects.filter(call_id=call_id)
-    failed_commands: list[Command] = []
     with hold_advisory_lock(call_id):
         pending_commands = list(queued_commands)
         provider_timeout = timedelta(seconds=settings.TELEPHONY_TIMEOUT_SECONDS)
@@ -78,10 +81,10 @@ def send_queued_commands(call_id: UUID) -> None:
                 ):
                     queued_command.save(update_fields=["attempt_count"])
                     break
-                failed_commands.append(command)
+                if command.is_essential:
+                    # Ending the leg sends the remaining commands. If it has ended, the sweep does.
+                    with change_call(call_id) as locked:
+                        queued_command.delete()
+                        handle_leg_end(locked, locked.get_leg(command.leg_id), Leg.EndReason.FAILED)
+                    break
             queued_command.delete()
-
-    for command in failed_commands:
-        if command.is_essential:
-            with change_call(call_id) as locked:
-                handle_leg_end(locked, locked.get_leg(command.leg_id), Leg.EndReason.FAILED)

@@ -1,0 +1,19 @@
+from deskbell.calls.models import Call
+from deskbell.core.phone_numbers import PRIVATE_CALLER
+from deskbell.messaging.models import TimelineEntry
+from deskbell.messaging.transactions import change_conversation
+from deskbell.messaging.unread import count_inbound_item
+
+
+def record_call(call: Call, *, has_new_voicemail: bool) -> None:
+    """Add a finished `call` to its conversation's timeline, or update it there."""
+    if call.remote == PRIVATE_CALLER:
+        return
+    with change_conversation(call.number, call.remote) as locked:
+        entry = TimelineEntry.objects.filter(pk=call.id).first() or TimelineEntry(
+            id=call.id, kind=TimelineEntry.Kind.CALL, occurred_at=call.created_at
+        )
+        entry.call, entry.actor = call, call.member
+        locked.save_entry(entry)
+        if has_new_voicemail:
+            count_inbound_item(locked, occurred_at=call.created_at)

@@ -1,0 +1,99 @@
+"""Adds texts to a conversation and moves their state forward."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from celery import signature
+from django.db.models import Max
+from django.utils import timezone
+
+from deskbell.businesses.models import Member
+from deskbell.core.jobs import enqueue_on_commit
+from deskbell.core.search import normalize_search_text
+from deskbell.messaging.models import Attachment, Message, TimelineEntry
+from deskbell.messaging.transactions import LockedConversation
+
+# A delivery receipt outranks a failure: whatever else was reported, the customer has the text.
+STATE_ORDER = [
+    Message.State.QUEUED,
+    Message.State.SENT,
+    Message.State.FAILED,
+    Message.State.DELIVERED,
+]
+TIME_RESOLUTION = timedelta(microseconds=1)
+
+
+def add_message(
+    locked: LockedConversation,
+    message: Message,
+    *,
+    author: Member | None = None,
+    attachments: Sequence[Attachment] = (),
+) -> TimelineEntry:
+    message.conversation = locked.conversation
+    message.number = locked.conversation.number
+    message.search_text = normalize_search_text(message.body)
+    message.attachment_count = len(attachments)
+    message.save(force_insert=True)
+    for position, attachment in enumerate(attachments):
+        attachment.message, attachment.position = message, position
+        attachment.save()
+    entry = TimelineEntry(
+        id=message.id,
+        kind=TimelineEntry.Kind.MESSAGE,
+        occurred_at=message.created_at,
+        actor=author,
+        message=message,
+    )
+    locked.save_entry(entry)
+    return entry
+
+
+def queue_message(
+    locked: LockedConversation,
+    message: Message,
+    *,
+    author: Member | None = None,
+    attachments: Sequence[Attachment] = (),
+) -> TimelineEntry:
+    """Add an outbound `message` at the end of the timeline, and have a worker send it."""
+    message.state = Message.State.QUEUED
+    message.created_at = get_next_entry_time(locked)
+    message.next_attempt_at = timezone.now()
+    enqueue_sender(locked.conversation.number_id)
+    return add_message(locked, message, author=author, attachments=attachments)
+
+
+def get_next_entry_time(locked: LockedConversation) -> datetime:
+    """Return now, or just after the newest entry if the provider's clock is ahead of ours."""
+    newest_at = locked.conversation.entries.aggregate(newest_at=Max("occurred_at"))["newest_at"]
+    now = timezone.now()
+    return now if newest_at is None else max(now, newest_at + TIME_RESOLUTION)
+
+
+def enqueue_sender(number_id: UUID, *, countdown: float | None = None) -> None:
+    # By name, since the task's module imports this one.
+    task = signature("deskbell.messaging.tasks.send_next_message")
+    enqueue_on_commit(task, number_id, countdown=countdown)
+
+
+def advance_state(
+    locked: LockedConversation,
+    *,
+    send_key: UUID,
+    state: Message.State,
+    failure_reason: Message.FailureReason | None = None,
+) -> None:
+    """Move a text to `state`, unless it is already further on or has been deleted."""
+    message = locked.conversation.messages.select_related("entry").filter(send_key=send_key).first()
+    if message is None:
+        return
+    is_forward = STATE_ORDER.index(state) > STATE_ORDER.index(Message.State(message.state))
+    explains_failure = (
+        message.failure_reason == Message.FailureReason.UNCONFIRMED and failure_reason is not None
+    )
+    if is_forward or explains_failure:
+        message.state, message.failure_reason = state, failure_reason
+        message.save(update_fields=["state", "failure_reason"])
+        locked.save_entry(message.entry)

@@ -1,0 +1,87 @@
+"""Applies a stored `sms.received` or `sms.status` event."""
+
+import logging
+from uuid import NAMESPACE_OID, uuid5
+
+from django.db import transaction
+from django.utils import timezone
+
+from deskbell.core.phone_numbers import normalize_remote_party
+from deskbell.messaging.attachments import prepare_inbound_attachment
+from deskbell.messaging.consent import ConsentIntent, classify_consent
+from deskbell.messaging.consent_changes import HELP_REPLY, record_consent, send_consent_reply
+from deskbell.messaging.messages import TIME_RESOLUTION, add_message, advance_state
+from deskbell.messaging.models import Message
+from deskbell.messaging.pushes import send_message_push
+from deskbell.messaging.transactions import change_conversation
+from deskbell.messaging.unread import count_inbound_item
+from deskbell.phone_numbers.selectors import list_held_numbers
+from deskbell.telephony.events import SmsReceived, SmsStatus
+from deskbell.telephony.models import ProviderEvent
+
+logger = logging.getLogger(__name__)
+
+UNKNOWN_SENDER = "Unknown sender"
+
+
+@transaction.atomic
+def apply_pending_event(event_id: str) -> None:
+    pending_rows = ProviderEvent.objects.filter(pk=event_id, applied_at=None)
+    row = pending_rows.select_for_update(skip_locked=True).first()
+    if row is None:
+        return
+    match event := row.parse_event():
+        case SmsReceived():
+            _receive_message(event)
+        case SmsStatus():
+            _apply_status(event)
+    pending_rows.update(applied_at=timezone.now())
+
+
+def _receive_message(event: SmsReceived) -> None:
+    number = list_held_numbers().filter(e164=normalize_remote_party(event.to_number)).first()
+    if number is None:
+        logger.warning("Discarded event_id=%s: no business holds its to_number", event.event_id)
+        return
+    remote = normalize_remote_party(event.from_number) or UNKNOWN_SENDER
+    with change_conversation(number, remote) as locked:
+        can_reply = locked.conversation.can_reply
+        intent = classify_consent(event.body) if can_reply else ConsentIntent.NONE
+        message = Message(
+            # Derived from the event, so that texts with one timestamp always sort the same way.
+            id=uuid5(NAMESPACE_OID, event.event_id),
+            origin=Message.Origin.CUSTOMER,
+            state=Message.State.RECEIVED,
+            body=event.body,
+            is_possible_opt_out=intent == ConsentIntent.POSSIBLE_OPT_OUT,
+            created_at=event.occurred_at,
+        )
+        attachments = [prepare_inbound_attachment(media) for media in event.media]
+        add_message(locked, message, attachments=attachments)
+        count_inbound_item(locked, occurred_at=event.occurred_at)
+
+        if intent in (ConsentIntent.OPT_OUT, ConsentIntent.OPT_IN):
+            record_consent(
+                locked,
+                is_opted_out=intent == ConsentIntent.OPT_OUT,
+                occurred_at=event.occurred_at + TIME_RESOLUTION,
+            )
+        elif intent == ConsentIntent.HELP:
+            send_consent_reply(locked, HELP_REPLY)
+    send_message_push(locked, message)
+
+
+def _apply_status(event: SmsStatus) -> None:
+    messages = Message.objects.select_related("number", "conversation")
+    message = messages.filter(send_key=event.message_id).first()
+    if message is None:
+        return
+    state = Message.State(event.state)
+    is_failed = state == Message.State.FAILED
+    with change_conversation(message.number, message.conversation.remote) as locked:
+        advance_state(
+            locked,
+            send_key=event.message_id,
+            state=state,
+            failure_reason=Message.FailureReason(event.failure_reason) if is_failed else None,
+        )

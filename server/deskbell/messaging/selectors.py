@@ -1,0 +1,105 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import models
+from django.db.models import F, FilteredRelation, Q, QuerySet, prefetch_related_objects
+from django.shortcuts import get_object_or_404
+
+from deskbell.businesses.models import Member
+from deskbell.contacts.models import prefetch_contacts
+from deskbell.core.pagination import PAGE_SIZE, Cursor, Page, get_page
+from deskbell.messaging.models import Conversation, TimelineEntry
+
+MAX_BADGE_COUNT = 100
+
+
+class InboxFilter(models.TextChoices):
+    ALL = "all"
+    UNREAD = "unread"
+
+
+FILTER_CONDITIONS = {InboxFilter.ALL: Q(), InboxFilter.UNREAD: Q(unread_state__isnull=False)}
+
+
+def list_visible_conversations(member: Member) -> QuerySet[Conversation]:
+    """Return the conversations that `member` may see, with their own unread state."""
+    conversations = (
+        Conversation.objects.filter(business_id=member.business_id)
+        .alias(
+            unread_state=FilteredRelation(
+                "unread_states", condition=Q(unread_states__member=member)
+            )
+        )
+        .annotate(
+            read_count=F("unread_state__read_count"),
+            first_unread_at=F("unread_state__first_unread_at"),
+        )
+    )
+    if member.is_owner:
+        return conversations
+    # Literal ids, unlike a subquery, let the planner choose an index by their selectivity.
+    return conversations.filter(
+        number_id__in=list(member.assigned_numbers.values_list("id", flat=True))
+    )
+
+
+def list_inbox(member: Member, inbox_filter: InboxFilter) -> QuerySet[Conversation]:
+    return list_visible_conversations(member).filter(
+        FILTER_CONDITIONS[inbox_filter], last_activity_at__isnull=False
+    )
+
+
+def get_inbox_page(
+    member: Member, *, inbox_filter: InboxFilter, number_id: UUID | None, cursor: Cursor | None
+) -> Page[Conversation]:
+    conversations = list_inbox(member, inbox_filter)
+    if number_id is not None:
+        conversations = conversations.filter(number_id=number_id)
+    page = get_page(conversations, timestamp_field="last_activity_at", cursor=cursor)
+    prefetch_contacts(page.results)
+    return page
+
+
+def count_unread_conversations(member: Member) -> int:
+    return list_inbox(member, InboxFilter.UNREAD).values("id")[:MAX_BADGE_COUNT].count()
+
+
+@dataclass(frozen=True)
+class TimelinePage:
+    results: list[TimelineEntry]
+    next_cursor: Cursor | None
+    previous_cursor: Cursor | None
+
+
+def get_timeline_page(
+    conversation: Conversation,
+    *,
+    cursor: Cursor | None = None,
+    after: Cursor | None = None,
+    around: UUID | None = None,
+) -> TimelinePage:
+    """Return entries newest first: those before `cursor`, after `after`, or `around` one entry."""
+    entries = conversation.entries.select_related("actor", "message").defer("message__search_text")
+    results: list[TimelineEntry] = []
+    next_cursor = previous_cursor = None
+    page_size = PAGE_SIZE
+    if around is not None:
+        results = [get_object_or_404(entries, pk=around)]
+        cursor = after = Cursor(results[0].occurred_at, around)
+        page_size //= 2
+
+    if after is not None:
+        newer_page = get_page(
+            entries, timestamp_field="occurred_at", cursor=after, size=page_size, is_ascending=True
+        )
+        results = [*reversed(newer_page.results), *results]
+        previous_cursor = newer_page.next_cursor
+    if after is None or around is not None:
+        older_page = get_page(entries, timestamp_field="occurred_at", cursor=cursor, size=page_size)
+        results += older_page.results
+        next_cursor = older_page.next_cursor
+
+    messages = [entry.message for entry in results if entry.message]
+    prefetch_related_objects([m for m in messages if m.attachment_count], "attachments")
+    prefetch_related_objects([entry for entry in results if entry.call_id], "call__voicemail")
+    return TimelinePage(results, next_cursor, previous_cursor)

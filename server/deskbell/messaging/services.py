@@ -1,0 +1,93 @@
+"""What a member can do with texts."""
+
+from collections.abc import Sequence
+from uuid import UUID, uuid4, uuid5
+
+from rest_framework.exceptions import NotFound, ValidationError
+
+from deskbell.businesses.models import Member
+from deskbell.core.errors import ConflictError
+from deskbell.core.phone_numbers import is_allowed_destination
+from deskbell.messaging.messages import queue_message
+from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
+from deskbell.messaging.transactions import LockedConversation, change_conversation
+from deskbell.phone_numbers.models import PhoneNumber
+
+
+def open_conversation(*, number: PhoneNumber, remote: str) -> UUID:
+    """Return the id of the conversation with `remote`. A new one is not in the inbox yet."""
+    if conversation := Conversation.objects.filter(number=number, remote=remote).first():
+        return conversation.id
+    if not is_allowed_destination(remote):
+        message = "Deskbell can’t text premium-rate numbers or numbers in this region."
+        raise ValidationError({"to": message}, code="destination_not_allowed")
+    with change_conversation(number, remote) as locked:
+        return locked.conversation.id
+
+
+def send_message(
+    *,
+    message_id: UUID,
+    conversation: Conversation,
+    member: Member,
+    body: str,
+    attachment_ids: Sequence[UUID],
+) -> TimelineEntry:
+    """Queue a text, or return the one that `message_id` already queued."""
+    if not conversation.can_reply:
+        raise ConflictError("This sender can’t receive texts.", code="cannot_reply")
+    with change_conversation(conversation.number, conversation.remote) as locked:
+        if entry := TimelineEntry.objects.filter(pk=message_id).first():
+            if entry.conversation_id != conversation.id or entry.actor_id != member.id:
+                raise ConflictError("This text couldn’t be sent. Try again.", code="id_in_use")
+            return entry
+        return queue_message(
+            locked,
+            Message(id=message_id, origin=Message.Origin.MEMBER, body=body),
+            author=member,
+            attachments=_get_uploads(member, attachment_ids),
+        )
+
+
+def retry_message(*, conversation: Conversation, message_id: UUID, member: Member) -> TimelineEntry:
+    """Replace a failed text with one new text, however many members tap Retry."""
+    replacement_id = uuid5(message_id, "retry")
+    with change_conversation(conversation.number, conversation.remote) as locked:
+        if replacement := conversation.entries.filter(pk=replacement_id).first():
+            return replacement
+        failed_message = _get_failed_message(locked, message_id)
+        attachments = failed_message.list_attachments()
+        failed_message.attachments.update(message=None)
+        is_unconfirmed = failed_message.failure_reason == Message.FailureReason.UNCONFIRMED
+        message = Message(
+            id=replacement_id,
+            origin=failed_message.origin,
+            body=failed_message.body,
+            send_key=failed_message.send_key if is_unconfirmed else uuid4(),
+        )
+        locked.remove_entry(failed_message.entry)
+        author = member if message.origin == Message.Origin.MEMBER else None
+        return queue_message(locked, message, author=author, attachments=attachments)
+
+
+def delete_failed_message(*, conversation: Conversation, message_id: UUID) -> None:
+    with change_conversation(conversation.number, conversation.remote) as locked:
+        locked.remove_entry(_get_failed_message(locked, message_id).entry)
+
+
+def _get_failed_message(locked: LockedConversation, message_id: UUID) -> Message:
+    message = locked.conversation.messages.filter(pk=message_id).first()
+    if message is None:
+        raise NotFound("This text is no longer here.")
+    if message.state != Message.State.FAILED:
+        raise ConflictError("This text went through after all.", code="not_failed")
+    return message
+
+
+def _get_uploads(member: Member, attachment_ids: Sequence[UUID]) -> list[Attachment]:
+    unsent_uploads = Attachment.objects.filter(uploader=member, message=None)
+    uploads = unsent_uploads.select_for_update().in_bulk(attachment_ids)
+    if len(uploads) != len(attachment_ids):
+        message = "A photo is no longer available. Add it again."
+        raise ValidationError({"attachment_ids": message}, code="attachment_missing")
+    return [uploads[attachment_id] for attachment_id in attachment_ids]

@@ -1,0 +1,83 @@
+"""Runs a change to a conversation under a lock, then tells the members who may see it."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from functools import cached_property
+from uuid import UUID, uuid5
+
+from django.db import transaction
+
+from deskbell.core.database import lock_until_commit
+from deskbell.core.phone_numbers import (
+    InvalidPhoneNumberError,
+    is_allowed_destination,
+    normalize_phone_number,
+)
+from deskbell.messaging.consent import is_opted_out
+from deskbell.messaging.events import publish_conversation, publish_entries
+from deskbell.messaging.models import Conversation, TimelineEntry
+from deskbell.messaging.summaries import refresh_summary
+from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import list_member_ids_with_access
+
+
+class LockedConversation:
+    """A conversation under its lock, with the timeline entries that have changed."""
+
+    def __init__(self, conversation: Conversation) -> None:
+        self.conversation = conversation
+        self.changed_entries: dict[UUID, TimelineEntry] = {}
+        self.removed_entry_ids: list[UUID] = []
+
+    @cached_property
+    def member_ids(self) -> set[UUID]:
+        return list_member_ids_with_access(self.conversation.number)
+
+    def save_entry(self, entry: TimelineEntry) -> None:
+        entry.conversation = self.conversation
+        entry.version = self.conversation.version
+        entry.save(force_insert=entry._state.adding)
+        self.changed_entries[entry.id] = entry
+
+    def remove_entry(self, entry: TimelineEntry) -> None:
+        self.removed_entry_ids.append(entry.id)
+        (entry.message or entry).delete()
+
+
+@contextmanager
+def change_conversation(number: PhoneNumber, remote: str) -> Iterator[LockedConversation]:
+    """Lock the conversation of `number` and `remote`, creating it if there is none.
+
+    The lock covers `remote` on all of the business's numbers, since consent spans them. Take it
+    after a call's lock, never before. Changes of one conversation must not nest.
+    """
+    with transaction.atomic():
+        lock_until_commit(uuid5(number.business_id, remote))
+        conversation = Conversation.objects.filter(number=number, remote=remote).first()
+        conversation = conversation or _create_conversation(number, remote)
+        conversation.number = number
+        conversation.version += 1
+        locked = LockedConversation(conversation)
+        yield locked
+
+        if locked.changed_entries or locked.removed_entry_ids:
+            refresh_summary(conversation)
+        conversation.save()
+        publish_entries(
+            conversation,
+            changed_entries=locked.changed_entries.values(),
+            removed_ids=locked.removed_entry_ids,
+            member_ids=locked.member_ids,
+        )
+        publish_conversation(conversation, member_ids=locked.member_ids)
+
+
+def _create_conversation(number: PhoneNumber, remote: str) -> Conversation:
+    conversation = Conversation(
+        business_id=number.business_id, number=number, remote=remote, can_reply=False
+    )
+    with suppress(InvalidPhoneNumberError):
+        conversation.can_reply = is_allowed_destination(normalize_phone_number(remote))
+    conversation.is_opted_out = is_opted_out(conversation)
+    conversation.save(force_insert=True)
+    return conversation
