@@ -1,32 +1,22 @@
-from contextlib import contextmanager
 from datetime import timedelta
 from uuid import uuid4
 
-from django.db import transaction
 from django.utils import timezone
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from deskbell.calls.models import Call, Leg, QueuedCommand, RoutingState
 from deskbell.telephony.events import CallDtmf, CallEnded, CallIncoming
-from deskbell.telephony.ingestion import ingest_event
 from dev.carrier import outside
 from dev.models import CarrierLeg
 from tests.calls.phones import CUSTOMER
+from tests.support.properties import create_delivery_orders, deliver_events, roll_back_example
 
 ACTIONS = st.one_of(
     st.tuples(st.just("press"), st.sampled_from(["1", "1", "2", "803", "7"])),
     st.tuples(st.sampled_from(["claim", "answer", "decline", "hang_up"]), st.integers(0, 1)),
     st.tuples(st.just("wait"), st.sampled_from([1, 9, 25])),
 )
-
-
-@contextmanager
-def roll_back_example(worker):
-    with transaction.atomic():
-        yield
-        worker.drop_tasks()
-        transaction.set_rollback(True)
 
 
 def create_leg_events(number, digits):
@@ -44,19 +34,6 @@ def create_leg_events(number, digits):
         ),
         CallEnded(**get_fields(len(digits) + 1)),
     ]
-
-
-def deliver_events(worker, events, order):
-    for index in order:
-        ingest_event(events[index])
-        worker.run_jobs()
-
-
-def create_delivery_orders(event_count):
-    """Every event at least once, some twice, in any order."""
-    indexes = list(range(event_count))
-    repeats = st.lists(st.sampled_from(indexes), max_size=3)
-    return repeats.flatmap(lambda repeated: st.permutations(indexes + repeated))
 
 
 @settings(max_examples=25)

@@ -1,0 +1,67 @@
+"""The two sides of a conversation, driven as they are in real use."""
+
+from uuid import uuid4
+
+from dev.carrier.texts import send_customer_text
+from dev.models import CarrierText
+from tests.calls.phones import CUSTOMER
+from tests.support.api import create_client
+
+# Enough for every queued text of a test to leave at the default rate.
+SEND_SECONDS = 5
+
+
+class Customer:
+    """An outside phone that texts `number`."""
+
+    def __init__(self, worker, number, remote=CUSTOMER):
+        self.worker = worker
+        self.number = number
+        self.remote = remote
+
+    def send_text(self, body):
+        self.worker.advance_clock(1)
+        send_customer_text(from_number=self.remote, to_number=self.number.e164, body=body)
+        self.worker.run_jobs()
+
+    def list_received_bodies(self):
+        self.worker.advance_clock(SEND_SECONDS)
+        texts = CarrierText.objects.filter(from_number=self.number.e164, to_number=self.remote)
+        return [text.body for text in texts.order_by("created_at")]
+
+
+class Messenger:
+    """One signed-in device of `member`, with the conversation between `number` and `remote`."""
+
+    def __init__(self, worker, member, number, remote=CUSTOMER):
+        self.worker = worker
+        self.client = create_client(member.user)
+        conversation = self.client.post("/conversations", {"numberId": number.id, "to": remote})
+        self.path = f"/conversations/{conversation.json()['id']}"
+
+    def post_request(self, path, body=None):
+        response = self.client.post(self.path + path, body)
+        self.worker.run_jobs()
+        return response
+
+    def queue_text(self, body, **fields):
+        """Post a text without letting a worker run."""
+        return self.client.post(f"{self.path}/messages", {"id": uuid4(), "body": body, **fields})
+
+    def send_text(self, body, **fields):
+        response = self.queue_text(body, **fields)
+        self.worker.advance_clock(SEND_SECONDS)
+        return response
+
+    def get_conversation(self):
+        return self.client.get(self.path).json()
+
+    def list_entries(self):
+        """Return the newest page, oldest entry first."""
+        return self.client.get(f"{self.path}/timeline").json()["results"][::-1]
+
+    def list_messages(self):
+        return [entry["message"] for entry in self.list_entries() if entry["message"]]
+
+    def list_inbox(self, **query):
+        return self.client.get("/conversations", query).json()["results"]
