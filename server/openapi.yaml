@@ -779,6 +779,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /conversations/search:
+    get:
+      operationId: conversationsSearchRetrieve
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /conversations/summary:
     get:
       operationId: conversationsSummaryRetrieve
@@ -2399,6 +2436,30 @@ components:
       - isPossibleOptOut
       - origin
       - state
+    MessageMatch:
+      type: object
+      properties:
+        entryId:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The member who sent the text.
+        body:
+          type: string
+        conversation:
+          $ref: '#/components/schemas/Conversation'
+      required:
+      - actorId
+      - body
+      - conversation
+      - entryId
+      - occurredAt
     NewBusinessRequest:
       type: object
       properties:
@@ -2748,6 +2809,28 @@ components:
       - name
       - noAnswerTarget
       - ringSec
+    SearchPage:
+      type: object
+      properties:
+        conversations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+          description: The newest 20 whose contact or remote party matches. Empty
+            after the first page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageMatch'
+          description: Texts that contain every word of `query`, newest first. Empty
+            for fewer than 3 characters.
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - conversations
+      - nextCursor
+      - results
     SendCodeRequest:
       type: object
       properties:

@@ -1,12 +1,13 @@
 from django.urls import path
 
-from deskbell.messaging import views
+from deskbell.messaging import search_views, views
 
 CONVERSATION = "conversations/<uuid:conversation_id>"
 
 urlpatterns = [
     path("attachments", views.AttachmentListView.as_view()),
     path("conversations", views.ConversationListView.as_view()),
+    path("conversations/search", search_views.SearchView.as_view()),
     path("conversations/summary", views.InboxSummaryView.as_view()),
     path(CONVERSATION, views.ConversationDetailView.as_view()),
     path(f"{CONVERSATION}/timeline", views.TimelineView.as_view()),

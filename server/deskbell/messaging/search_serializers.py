@@ -1,0 +1,42 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from deskbell.core.pagination import CursorField
+from deskbell.messaging.search import MAX_CONVERSATION_COUNT, MIN_TEXT_QUERY_LENGTH
+from deskbell.messaging.serializers import ConversationSerializer
+
+MAX_QUERY_LENGTH = 200
+
+
+class SearchQuerySerializer(serializers.Serializer[Any]):
+    query = serializers.CharField(
+        allow_blank=True,
+        default="",
+        max_length=MAX_QUERY_LENGTH,
+        error_messages={"max_length": "Search for up to {max_length} characters."},
+    )
+    number_id = serializers.UUIDField(required=False)
+    cursor = CursorField(required=False)
+
+
+class MessageMatchSerializer(serializers.Serializer[Any]):
+    entry_id = serializers.UUIDField(source="id")
+    occurred_at = serializers.DateTimeField(source="created_at")
+    actor_id = serializers.UUIDField(allow_null=True, help_text="The member who sent the text.")
+    body = serializers.CharField()
+    conversation = ConversationSerializer()
+
+
+class SearchPageSerializer(serializers.Serializer[Any]):
+    conversations = ConversationSerializer(
+        many=True,
+        help_text=f"The newest {MAX_CONVERSATION_COUNT} whose contact or remote party matches. "
+        "Empty after the first page.",
+    )
+    results = MessageMatchSerializer(
+        many=True,
+        help_text="Texts that contain every word of `query`, newest first. "
+        f"Empty for fewer than {MIN_TEXT_QUERY_LENGTH} characters.",
+    )
+    next_cursor = CursorField(allow_null=True)
