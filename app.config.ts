@@ -15,6 +15,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    // Required by the share sheet's Save Image action.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Deskbell saves a photo from a text when you ask it to.',
+    },
   },
   android: {
     package: APP_ID,
@@ -38,6 +42,13 @@ const config: ExpoConfig = {
         microphonePermission:
           'Deskbell uses the microphone for your business calls and to record greetings.',
         enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Deskbell uses the camera to take photos that you text to customers.',
+        photosPermission: 'Deskbell uses the photos you choose to text them to customers.',
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],

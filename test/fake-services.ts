@@ -43,6 +43,14 @@ export function createFakeServices({ notificationStatus, microphoneStatus } = {}
       appendFile: jest.fn(async (formData, fieldName, file) =>
         formData.append(fieldName, file.uri),
       ),
+      shareFile: jest.fn(async () => {}),
+    },
+    cameraPermission: createFakePermission(),
+    photoStorage: {
+      savePhoto: jest.fn(async (userId, uri) => `${userId}/${uri.split('/').at(-1)}`),
+      getPhotoUri: jest.fn((path) => `file:///photos/${path}`),
+      deletePhoto: jest.fn(),
+      deleteUserPhotos: jest.fn(),
     },
   };
 }

@@ -5,6 +5,8 @@ export const STORAGE_KEYS = {
   notificationPermission: 'deskbell.notification-permission',
   /** "granted" (the default), "requestable" or "blocked". */
   microphonePermission: 'deskbell.microphone-permission',
+  /** "granted" (the default), "requestable" or "blocked". */
+  cameraPermission: 'deskbell.camera-permission',
   pushToken: 'deskbell.push-token',
   /** Any value hides the demo logins on the sign-in screen. */
   hideDemoLogins: 'deskbell.hide-demo-logins',

@@ -9,6 +9,7 @@ import type {
 } from '@/src/services';
 
 import { NOTIFICATION_TAP_EVENT, STORAGE_KEYS } from './controls';
+import { browserPhotoStorage } from './photo-storage';
 
 const tokenStorage: TokenStorage = {
   getToken: async () => localStorage.getItem(STORAGE_KEYS.sessionToken),
@@ -60,6 +61,11 @@ const files: FileService = {
     const response = await fetch(uri);
     formData.append(fieldName, await response.blob(), name);
   },
+  // A download stands in for the share sheet.
+  async shareFile(url, fileName) {
+    const href = URL.createObjectURL(await (await fetch(url)).blob());
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  },
 };
 
 export const browserServices: Omit<Services, 'voiceClient' | 'billing'> = {
@@ -67,4 +73,6 @@ export const browserServices: Omit<Services, 'voiceClient' | 'billing'> = {
   notifications,
   microphonePermission: createPermission(STORAGE_KEYS.microphonePermission),
   files,
+  cameraPermission: createPermission(STORAGE_KEYS.cameraPermission),
+  photoStorage: browserPhotoStorage,
 };

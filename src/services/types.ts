@@ -63,6 +63,17 @@ export interface LocalFile {
 
 export interface FileService {
   appendFile(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
+  /** Downloads `url` and presents the system's share sheet for it. */
+  shareFile(url: string, fileName: string): Promise<void>;
+}
+
+/** Keeps the photos of drafts and unsent texts across restarts. */
+export interface PhotoStorage {
+  /** Resolves to a relative path, since an app update changes the absolute one on iOS. */
+  savePhoto(userId: string, temporaryUri: string): Promise<string>;
+  getPhotoUri(path: string): string;
+  deletePhoto(path: string): void;
+  deleteUserPhotos(userId: string): void;
 }
 
 /** The platform and vendor dependencies that an entry point passes to `App`. */
@@ -73,6 +84,8 @@ export interface Services {
   voiceClient: VoiceClient;
   billing: BillingService;
   files: FileService;
+  cameraPermission: Permission;
+  photoStorage: PhotoStorage;
   /** Rendered below the sign-in form, for an entry point that adds a sign-in method. */
   SignInAccessory?: ComponentType;
 }

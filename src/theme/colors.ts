@@ -8,6 +8,7 @@ const fixedColors = {
   online: '#1BA96C',
   switchThumb: '#FFFFFF',
   scrim: 'rgba(4, 16, 20, 0.6)',
+  photoBackdrop: '#000000',
 };
 
 const lightColors = {

@@ -1,17 +1,13 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
-import type { FileService, Services } from '../types';
+import type { Services } from '../types';
+import { fileService } from './files';
 import { createNotificationService } from './notifications';
 import { createPermission } from './permission';
+import { filePhotoStorage } from './photo-storage';
 import { secureTokenStorage } from './token-storage';
 import { unavailableBillingService, unavailableVoiceClient } from './unavailable';
-
-const fileService: FileService = {
-  async appendFile(formData, fieldName, file) {
-    // React Native's FormData streams a `{uri, name, type}` part from disk; the DOM types omit it.
-    formData.append(fieldName, file as unknown as Blob);
-  },
-};
 
 export function createDeviceServices(): Services {
   return {
@@ -24,5 +20,7 @@ export function createDeviceServices(): Services {
     voiceClient: unavailableVoiceClient,
     billing: unavailableBillingService,
     files: fileService,
+    cameraPermission: createPermission(getCameraPermissionsAsync, requestCameraPermissionsAsync),
+    photoStorage: filePhotoStorage,
   };
 }
