@@ -1,0 +1,117 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { applyRowToPages, patchQueries, restartQuery, type PagedList } from './paged-cache';
+import { api } from './request';
+import type { paths } from './schema';
+import type { Schemas } from './types';
+
+export type Conversation = Schemas['Conversation'];
+export type InboxFilter = NonNullable<
+  NonNullable<paths['/conversations']['get']['parameters']['query']>['filter']
+>;
+export type SearchPage =
+  paths['/conversations/search']['get']['responses'][200]['content']['application/json'];
+export type MessageHit = SearchPage['results'][number];
+
+export interface InboxParams {
+  filter: InboxFilter;
+  numberId?: string;
+}
+
+export interface SearchParams {
+  query: string;
+  numberId?: string;
+}
+
+export const CONVERSATIONS_QUERY_KEY = ['conversations'];
+/** Each inbox's key is this prefix followed by its `InboxParams`. */
+export const INBOX_QUERY_KEY = ['conversations', 'inbox'];
+export const INBOX_SUMMARY_QUERY_KEY = ['conversations', 'summary'];
+export const CONVERSATION_SEARCH_QUERY_KEY = ['conversations', 'search'];
+
+export function getConversationQueryKey(conversationId: string): string[] {
+  return ['conversations', 'detail', conversationId];
+}
+
+export function listConversations(
+  params: InboxParams,
+  cursor: string | undefined,
+): Promise<Schemas['ConversationPage']> {
+  return api.get('/conversations', { query: { ...params, cursor } });
+}
+
+export function searchConversations(
+  params: SearchParams,
+  cursor: string | undefined,
+): Promise<SearchPage> {
+  return api.get('/conversations/search', { query: { ...params, cursor } });
+}
+
+export function getInboxSummary(): Promise<Schemas['InboxSummary']> {
+  return api.get('/conversations/summary');
+}
+
+export function getConversation(conversationId: string): Promise<Conversation> {
+  return api.get('/conversations/{conversationId}', { path: { conversationId } });
+}
+
+export function getOrCreateConversation(
+  body: Schemas['OpenConversationRequest'],
+): Promise<Conversation> {
+  return api.post('/conversations', { body });
+}
+
+/** Marks the first `inboundCount` items read, so that one received since then stays unread. */
+export function markConversationRead(
+  conversationId: string,
+  inboundCount: number,
+): Promise<Conversation> {
+  return api.post('/conversations/{conversationId}/read', {
+    path: { conversationId },
+    body: { inboundCount },
+  });
+}
+
+export function markConversationUnread(conversationId: string): Promise<Conversation> {
+  return api.post('/conversations/{conversationId}/unread', { path: { conversationId } });
+}
+
+export function optOutConversation(conversationId: string): Promise<Conversation> {
+  return api.post('/conversations/{conversationId}/opt-out', { path: { conversationId } });
+}
+
+const FILTER_PREDICATES: Record<InboxFilter, (conversation: Conversation) => boolean> = {
+  all: () => true,
+  unread: (conversation) => conversation.unreadCount > 0,
+};
+
+function isInInbox(conversation: Conversation, { filter, numberId }: InboxParams): boolean {
+  return (
+    conversation.lastActivityAt !== null &&
+    (numberId === undefined || numberId === conversation.numberId) &&
+    FILTER_PREDICATES[filter](conversation)
+  );
+}
+
+/** Applies a response or socket event to the cached detail, inboxes and badge. */
+export function updateCachedConversation(
+  queryClient: QueryClient,
+  conversation: Conversation,
+): void {
+  // The detail also holds the version of a row that a filter has removed from its inbox.
+  const detailKey = getConversationQueryKey(conversation.id);
+  const cachedConversation = queryClient.getQueryData<Conversation>(detailKey);
+  if (cachedConversation && cachedConversation.version > conversation.version) return;
+
+  queryClient.setQueryData(detailKey, conversation);
+  patchQueries<Conversation>(queryClient, detailKey, (detail) =>
+    detail.version > conversation.version ? detail : conversation,
+  );
+  patchQueries<PagedList<Conversation>>(queryClient, INBOX_QUERY_KEY, (inbox, queryKey) =>
+    applyRowToPages(inbox, conversation, {
+      isListed: isInInbox(conversation, queryKey.at(-1) as InboxParams),
+      getTimestamp: (row) => row.lastActivityAt,
+    }),
+  );
+  void restartQuery(queryClient, INBOX_SUMMARY_QUERY_KEY);
+}

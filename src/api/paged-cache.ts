@@ -1,0 +1,74 @@
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
+
+interface VersionedRow {
+  id: string;
+  version: number;
+}
+
+export type PagedList<Row> = InfiniteData<{ results: Row[]; nextCursor: string | null }>;
+
+interface RowPlacement<Row> {
+  /** Whether the row passes the list's filters. */
+  isListed: boolean;
+  /** The timestamp that the server sorts by: newest first, then by descending id. */
+  getTimestamp: (row: Row) => string | null;
+}
+
+export function flattenPages<Row>(list: PagedList<Row>): Row[] {
+  return list.pages.flatMap((page) => page.results);
+}
+
+/** Inserts, moves or removes `row`. One older than the loaded pages arrives with its page. */
+export function applyRowToPages<Row extends VersionedRow>(
+  list: PagedList<Row>,
+  row: Row,
+  { isListed, getTimestamp }: RowPlacement<Row>,
+): PagedList<Row> {
+  const cachedRow = flattenPages(list).find(({ id }) => id === row.id);
+  if (cachedRow && cachedRow.version > row.version) return list;
+
+  const getTime = (other: Row): number => new Date(getTimestamp(other) ?? 0).getTime();
+  const compareRows = (first: Row, second: Row): number =>
+    getTime(second) - getTime(first) || second.id.localeCompare(first.id);
+  const pageIndex = list.pages.findIndex(
+    (page) =>
+      page.nextCursor === null || page.results.some((other) => compareRows(row, other) <= 0),
+  );
+  const pages = list.pages.map((page, index) => {
+    const results = page.results.filter(({ id }) => id !== row.id);
+    if (isListed && index === pageIndex) results.push(row);
+    return { ...page, results: results.sort(compareRows) };
+  });
+  return { ...list, pages };
+}
+
+/** Applies `patch` to each cached query under `queryKey`, and again after a fetch in flight. */
+export function patchQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  patch: (data: Data, queryKey: QueryKey) => Data,
+): void {
+  function patchQuery(query: Query): void {
+    const { isInvalidated } = query.state;
+    queryClient.setQueryData<Data>(query.queryKey, (data) => data && patch(data, query.queryKey));
+    // `setQueryData` clears the flag, but a query that missed events still needs its refetch.
+    if (isInvalidated) query.invalidate();
+  }
+
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    patchQuery(query);
+    // A response in flight may predate the event, and will replace the patched data.
+    if (query.state.fetchStatus !== 'idle') {
+      query.promise?.then(
+        () => patchQuery(query),
+        () => {},
+      );
+    }
+  }
+}
+
+/** Invalidation alone does not restart a first fetch, whose response may predate the event. */
+export async function restartQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}

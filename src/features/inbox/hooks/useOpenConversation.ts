@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+
+import { getErrorMessage } from '@/src/api/errors';
+import { useCallingNumbers } from '@/src/features/calls/hooks/useCallingNumbers';
+import { useToast } from '@/src/shared/feedback/ToastProvider';
+
+import { useGetOrCreateConversation } from './useGetOrCreateConversation';
+
+interface ConversationTarget {
+  to: string;
+  numberId?: string;
+}
+
+/** Without `numberId`, a member who has several business numbers chooses one on New message. */
+export function useOpenConversation(): (target: ConversationTarget) => void {
+  const showToast = useToast();
+  const { numbers } = useCallingNumbers();
+  const { mutate } = useGetOrCreateConversation();
+  const onlyNumberId = numbers?.length === 1 ? numbers[0]?.id : undefined;
+
+  return ({ to, numberId = onlyNumberId }) => {
+    if (!numberId) return router.navigate({ pathname: '/conversations/new', params: { to } });
+    mutate(
+      { numberId, to },
+      {
+        onSuccess: ({ id }) => router.navigate(`/conversations/${id}`),
+        onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      },
+    );
+  };
+}
