@@ -146,7 +146,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "deskbell.accounts.authentication.DeviceTokenAuthentication"
     ],
     "DEFAULT_PERMISSION_CLASSES": ["deskbell.businesses.permissions.IsMember"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["deskbell.core.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",

@@ -1,9 +1,10 @@
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from drf_standardized_errors.formatter import ExceptionFormatter
 from drf_standardized_errors.types import Error
 from rest_framework import status
 from rest_framework.exceptions import APIException
 from rest_framework.settings import api_settings
+
+from deskbell.core.renderers import camelize_name
 
 
 class ConflictError(APIException):
@@ -20,5 +21,5 @@ class CamelCaseExceptionFormatter(ExceptionFormatter):
         errors = super().get_errors()
         for error in errors:
             field_path = (error.attr or "").removesuffix(api_settings.NON_FIELD_ERRORS_KEY)
-            error.attr = camelize_re.sub(underscore_to_camel, field_path.rstrip(".")) or None
+            error.attr = camelize_name(field_path.rstrip(".")) or None
         return errors

@@ -1,8 +1,10 @@
 from datetime import datetime
 from uuid import uuid4
 
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
+from django.db.models.functions import Upper
 
 from deskbell.businesses.models import Business, Member
 from deskbell.calls.models import Call
@@ -43,6 +45,12 @@ class Conversation(BaseModel, RemotePartyMixin):
             models.Index(fields=["business", "remote"], name="conversation_by_remote"),
             models.Index(fields=["business", "-last_activity_at", "-id"], name="inbox"),
             models.Index(fields=["number", "-last_activity_at", "-id"], name="inbox_by_number"),
+            # `icontains` compares in upper case.
+            GinIndex(
+                OpClass(Upper("remote"), "gin_trgm_ops"),
+                fastupdate=False,
+                name="conversation_search",
+            ),
         ]
 
     @property
@@ -119,6 +127,16 @@ class Message(BaseModel):
                 condition=Q(state="queued"),
                 name="message_conversation_queue",
             ),
+            # A search reads the trigram index for a rare word. For a common one, it reads the
+            # newest texts until its page is full.
+            GinIndex(
+                fields=["search_text"],
+                opclasses=["gin_trgm_ops"],
+                fastupdate=False,
+                name="message_search",
+            ),
+            models.Index(fields=["-created_at", "-id"], name="message_by_time"),
+            models.Index(fields=["number", "-created_at", "-id"], name="message_by_number"),
         ]
 
     @property

@@ -10,7 +10,8 @@ from uuid import UUID
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import models, transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
+
+from deskbell.core.renderers import CamelCaseJSONRenderer
 
 RELAY_GROUP = "socket-events"
 SEND_TIMEOUT_SECONDS = 2
