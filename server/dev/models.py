@@ -63,17 +63,6 @@ class CarrierPort(BaseModel):
     holder_name = models.TextField()
 
 
-class CarrierText(BaseModel):
-    from_number = models.TextField()
-    to_number = models.TextField()
-    body = models.TextField()
-    media_urls = ArrayField(models.TextField(), default=list)
-
-
-class CarrierMedia(BaseModel):
-    content = models.BinaryField()
-
-
 class CarrierRecipient(models.Model):
     """What happens to texts to `phone_number`. Without a row, they are delivered."""
 
@@ -86,6 +75,40 @@ class CarrierRecipient(models.Model):
 
     phone_number = models.TextField(primary_key=True)
     outcome = models.CharField(max_length=16, choices=Outcome)
+
+
+class CarrierText(BaseModel):
+    """A text that a business sent."""
+
+    from_number = models.TextField()
+    to_number = models.TextField()
+    body = models.TextField()
+    media_urls = ArrayField(models.TextField(), default=list)
+    outcome = models.CharField(
+        max_length=16, choices=CarrierRecipient.Outcome, default=CarrierRecipient.Outcome.DELIVERED
+    )
+
+
+class CarrierMedia(BaseModel):
+    content = models.BinaryField()
+
+
+class CustomerText(BaseModel):
+    """The simulator's copy of a text that it sent to a business."""
+
+    from_number = models.TextField()
+    to_number = models.TextField()
+    body = models.TextField()
+
+
+class CustomerFile(BaseModel):
+    text = models.ForeignKey(CustomerText, models.CASCADE, related_name="files")
+    file_name = models.TextField()
+    content_type = models.TextField()
+    content = models.BinaryField()
+
+    class Meta:
+        ordering = ["created_at"]
 
 
 class CarrierFault(models.Model):

@@ -15,6 +15,7 @@ ENVIRONMENT_DEFAULTS = {
     "DEFAULT_FROM_EMAIL": "Deskbell <hello@deskbell.example>",
     "SIGN_IN_CODES_PER_EMAIL_PER_HOUR": "100",
     "SIGN_IN_CODES_PER_IP_PER_HOUR": "10000",
+    "TEXTS_PER_SECOND_PER_NUMBER": "10",
     "TELEPHONY_PROVIDER": "dev.carrier.provider.FakeTelephonyProvider",
     "BILLING_SERVICE": "dev.store.FakeBillingService",
 }

@@ -18,7 +18,7 @@ from deskbell.telephony.provider import (
 from dev.models import CarrierFault, CarrierLeg
 
 # "stall" times out with no effect; "stall_after" carries the command out and then times out.
-CommandFault = Literal["refuse", "stall", "stall_after"]
+CommandFault = Literal["refuse", "refuse_temporarily", "stall", "stall_after"]
 EventFault = Literal["duplicate", "reorder", "drop", "delay"]
 
 ALL_EVENTS = "events"
@@ -69,8 +69,8 @@ def inject_fault(
 ) -> Iterator[None]:
     """Run the body of the provider's `method`, or fail as its fault prescribes."""
     fault = find_fault([method], phone_numbers=phone_numbers, leg_id=leg_id)
-    if fault == "refuse":
-        raise ProviderRefusedError(REFUSAL_REASON)
+    if fault in ("refuse", "refuse_temporarily"):
+        raise ProviderRefusedError(REFUSAL_REASON, is_temporary=fault == "refuse_temporarily")
     if fault != "stall":
         yield
     if fault is not None:

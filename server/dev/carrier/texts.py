@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from django.db import IntegrityError, transaction
+
 from deskbell.telephony.events import Media, SmsReceived, SmsStatus
 from dev.carrier.events import emit_event
 from dev.models import CarrierMedia, CarrierRecipient, CarrierText
@@ -23,13 +25,20 @@ def set_outcome(phone_number: str, outcome: Outcome) -> None:
     )
 
 
+def get_outcome(phone_number: str) -> Outcome:
+    recipient = CarrierRecipient.objects.filter(phone_number=phone_number).first()
+    return Outcome(recipient.outcome) if recipient else Outcome.DELIVERED
+
+
 def deliver_text(text: CarrierText) -> None:
     """Take a business's `text` once per id, and report its outcome."""
-    if CarrierText.objects.filter(id=text.id).exists():
+    outcome = get_outcome(text.to_number)
+    text.outcome = outcome
+    try:
+        with transaction.atomic():
+            text.save(force_insert=True)
+    except IntegrityError:
         return
-    text.save()
-    recipient = CarrierRecipient.objects.filter(phone_number=text.to_number).first()
-    outcome = recipient.outcome if recipient else Outcome.DELIVERED
     phone_numbers = [text.from_number, text.to_number]
     if outcome == Outcome.DELIVERED:
         emit_event(SmsStatus, phone_numbers, message_id=text.id, state="delivered")
@@ -37,6 +46,13 @@ def deliver_text(text: CarrierText) -> None:
         emit_event(
             SmsStatus, phone_numbers, message_id=text.id, state="failed", failure_reason=outcome
         )
+
+
+def list_received_texts(*, from_number: str, to_number: str) -> list[CarrierText]:
+    """Return the business's texts that reached the customer `to_number`, oldest first."""
+    texts = CarrierText.objects.filter(from_number=from_number, to_number=to_number)
+    arrived_texts = texts.filter(outcome__in=[Outcome.DELIVERED, Outcome.NO_RECEIPT])
+    return list(arrived_texts.order_by("created_at"))
 
 
 def send_customer_text(

@@ -17,14 +17,16 @@ from dev.models import CarrierNumber
 OWNER_EMAIL = "maya@harbor.example"
 MAIN_LINE = "+14155550132"
 REPAIRS_LINE = "+14155550177"
+# Extensions.
+MAYA, THEO, JUNE, SAM = "801", "802", "803", "804"
 
 
 def create_business() -> Business:
     business = Business.objects.create(name="Harbor Plumbing", time_zone="America/Los_Angeles")
-    maya = _create_member(business, "Maya Chen", "801", role=Member.Role.OWNER)
-    theo = _create_member(business, "Theo Brandt", "802")
-    june = _create_member(business, "June Okafor", "803")
-    sam = _create_member(business, "Sam Lindqvist", "804", status=Member.Status.OFFLINE)
+    maya = _create_member(business, "Maya Chen", MAYA, role=Member.Role.OWNER)
+    theo = _create_member(business, "Theo Brandt", THEO)
+    june = _create_member(business, "June Okafor", JUNE)
+    sam = _create_member(business, "Sam Lindqvist", SAM, status=Member.Status.OFFLINE)
     rosa = Member.objects.create(
         business=business,
         role=Member.Role.EMPLOYEE,

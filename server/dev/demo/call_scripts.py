@@ -3,14 +3,20 @@
 from dataclasses import dataclass
 
 from deskbell.core.phone_numbers import PRIVATE_CALLER
-from dev.demo.business import MAIN_LINE, REPAIRS_LINE
-
-MAYA, THEO, JUNE = "801", "802", "803"
-DANA = "+14155550118"
-OMAR = "+15105550164"
-LAKESIDE_CAFE = "+14155550151"
-PRIYA = "+16285550109"
-GUS = "+14155550186"
+from dev.demo.business import JUNE, MAIN_LINE, MAYA, REPAIRS_LINE, THEO
+from dev.demo.contacts import (
+    ANA,
+    BEN,
+    DANA,
+    ELENA,
+    GUS,
+    LAKESIDE_CAFE,
+    MARCUS,
+    NEW_CUSTOMER,
+    OMAR,
+    PRIYA,
+    RUTH,
+)
 
 
 @dataclass(frozen=True)
@@ -30,7 +36,7 @@ class CallScript:
 
 CALL_SCRIPTS = [
     CallScript(12, DANA, MAIN_LINE, "1", MAYA, 252),
-    CallScript(39, "+16285550147", MAIN_LINE, "1"),
+    CallScript(39, NEW_CUSTOMER, MAIN_LINE, "1"),
     CallScript(63, OMAR, REPAIRS_LINE, voicemail_name="quote"),
     CallScript(94, LAKESIDE_CAFE, MAIN_LINE, "", THEO, 115, is_outbound=True),
     CallScript(171, PRIVATE_CALLER, MAIN_LINE, "2", JUNE, 74),
@@ -39,18 +45,18 @@ CALL_SCRIPTS = [
     CallScript(497, GUS, REPAIRS_LINE),
     CallScript(655, DANA, MAIN_LINE, "", MAYA, 188, is_outbound=True),
     CallScript(702, DANA, MAIN_LINE, "9", voicemail_name="water-heater"),
-    CallScript(866, "+15105550122", REPAIRS_LINE, "", THEO, 317),
-    CallScript(1041, "+14155550195", MAIN_LINE, "1", JUNE, 163),
+    CallScript(866, MARCUS, REPAIRS_LINE, "", THEO, 317),
+    CallScript(1041, ANA, MAIN_LINE, "1", JUNE, 163),
     CallScript(1279, LAKESIDE_CAFE, MAIN_LINE, "", JUNE, 206, is_outbound=True),
     CallScript(1334, LAKESIDE_CAFE, MAIN_LINE, "2", voicemail_name="invoice"),
     CallScript(1518, OMAR, REPAIRS_LINE, "", MAYA, 529),
     CallScript(1763, PRIVATE_CALLER, MAIN_LINE, "1"),
-    CallScript(1907, "+14085550171", MAIN_LINE, "1", JUNE, 98),
+    CallScript(1907, ELENA, MAIN_LINE, "1", JUNE, 98),
     CallScript(2152, PRIYA, REPAIRS_LINE, "", THEO, 141, is_outbound=True),
-    CallScript(2386, "+19165550138", MAIN_LINE, MAYA, MAYA, 612),
+    CallScript(2386, BEN, MAIN_LINE, MAYA, MAYA, 612),
     CallScript(2611, PRIYA, REPAIRS_LINE, "", THEO, 275),
-    CallScript(2849, "+14155550103", MAIN_LINE, "1", MAYA, 134),
-    CallScript(3075, "+14155550103", MAIN_LINE, "1"),
+    CallScript(2849, RUTH, MAIN_LINE, "1", MAYA, 134),
+    CallScript(3075, RUTH, MAIN_LINE, "1"),
     CallScript(3402, GUS, MAIN_LINE, "2", JUNE, 87),
     CallScript(3728, OMAR, MAIN_LINE, "1", JUNE, 221),
 ]

@@ -1,19 +1,16 @@
 """Writes the call log rows that routing would have written for each CallScript."""
 
 from datetime import datetime, timedelta
-from zoneinfo import ZoneInfo
-
-from django.utils import timezone
 
 from deskbell.businesses.models import Business, Member
 from deskbell.calls.models import Call, CallStep, Voicemail
 from deskbell.calls.routing.targets import MEMBER_RING_SECONDS
+from deskbell.messaging.call_entries import record_call
+from deskbell.messaging.models import UnreadState
 from deskbell.receptionist.models import Menu, RingGroup, Target, get_target_name
 from dev.demo.audio import load_audio
-from dev.demo.call_scripts import CALL_SCRIPTS, CallScript
+from dev.demo.call_scripts import CallScript
 
-OPENING_HOUR = 8
-CLOSING_HOUR = 18
 MENU_SECONDS = 6
 ANSWER_SECONDS = 5
 ABANDON_SECONDS = 14
@@ -22,21 +19,6 @@ VOICEMAIL_PROMPT_SECONDS = 3
 UNHEARD_MINUTES = 120
 
 Kind = CallStep.Kind
-
-
-def create_calls(business: Business) -> None:
-    local_now = timezone.now().astimezone(ZoneInfo(business.time_zone))
-    for script in CALL_SCRIPTS:
-        started_at = subtract_business_minutes(local_now, script.business_minutes_ago)
-        CallBuilder(business, script, started_at).save_call()
-
-
-def subtract_business_minutes(moment: datetime, minutes: int) -> datetime:
-    """Go back from the local time `moment`, counting only the minutes of opening hours."""
-    while minutes:
-        moment -= timedelta(minutes=1)
-        minutes -= OPENING_HOUR <= moment.hour < CLOSING_HOUR
-    return moment
 
 
 class CallBuilder:
@@ -63,6 +45,13 @@ class CallBuilder:
             self._add_incoming_steps()
         self.call.ended_at = self.current_time
         self.call.save()
+        self._add_timeline_entry()
+
+    def _add_timeline_entry(self) -> None:
+        voicemail = getattr(self.call, "voicemail", None)
+        record_call(self.call, has_new_voicemail=voicemail is not None)
+        if voicemail and voicemail.heard_at:
+            UnreadState.objects.filter(conversation__entries=self.call.id).delete()
 
     def _add_incoming_steps(self) -> None:
         self._add_step(Kind.CALLED, self.call.number.label)

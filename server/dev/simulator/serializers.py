@@ -4,6 +4,9 @@ from rest_framework import serializers
 
 from deskbell.core.fields import PhoneNumberField
 from dev.carrier.faults import FAULTS_BY_METHOD
+from dev.carrier.texts import Outcome
+
+MAX_FILE_COUNT = 10
 
 
 class PlaceCallSerializer(serializers.Serializer[None]):
@@ -35,3 +38,36 @@ class FaultSerializer(serializers.Serializer[Any]):
         if attrs["fault"] not in (None, *FAULTS_BY_METHOD[attrs["method"]]):
             raise serializers.ValidationError({"fault": "This step can’t fail in that way."})
         return attrs
+
+
+class SenderSerializer(serializers.Serializer[None]):
+    # A sender is a phone number, a short code or a name, so this is not a PhoneNumberField.
+    sender = serializers.CharField(
+        max_length=40,
+        error_messages={
+            "blank": "Enter a number, a short code or a name",
+            "max_length": "A sender has at most {max_length} characters",
+        },
+    )
+
+
+class OutcomeSerializer(SenderSerializer):
+    outcome = serializers.ChoiceField(Outcome.choices)
+
+
+class ThreadSerializer(SenderSerializer):
+    business_number = PhoneNumberField()
+
+
+class SendTextSerializer(ThreadSerializer):
+    body = serializers.CharField(allow_blank=True, trim_whitespace=False, default="")
+    files = serializers.ListField(
+        child=serializers.FileField(allow_empty_file=True),
+        default=list,
+        max_length=MAX_FILE_COUNT,
+        error_messages={"max_length": "Attach at most {max_length} files"},
+    )
+
+
+class FillThreadSerializer(ThreadSerializer):
+    count = serializers.IntegerField(min_value=1, max_value=1000)

@@ -7,11 +7,14 @@ from django.utils import timezone
 
 from deskbell.businesses.models import Business
 from deskbell.calls.models import Call
+from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry, UnreadState
 from deskbell.phone_numbers.models import PhoneNumber
 from dev.carrier import events, outside
+from dev.demo import contacts
 from dev.demo.business import MAIN_LINE
 from dev.demo.call_scripts import CALL_SCRIPTS
-from dev.demo.calls import CLOSING_HOUR, OPENING_HOUR
+from dev.demo.history import CLOSING_HOUR, OPENING_HOUR
+from dev.models import SentPush
 
 
 def list_steps(call):
@@ -58,4 +61,37 @@ def test_demo_call_has_the_steps_of_a_routed_call(worker, digit, state):
     assert routed_call.state == state
     assert [(kind, sorted(names), digits) for kind, names, digits in list_steps(routed_call)] == [
         (kind, sorted(names), digits) for kind, names, digits in list_steps(demo_call)
+    ]
+
+
+def test_nothing_is_left_to_send_fetch_or_push():
+    assert not Message.objects.filter(state="queued").exists()
+    assert list(Attachment.objects.values_list("state", flat=True)) == ["photo"]
+    assert not SentPush.objects.exists()
+
+
+def test_each_call_with_a_caller_id_is_in_a_timeline():
+    entries = TimelineEntry.objects.filter(kind="call")
+
+    assert {entry.call for entry in entries} == set(Call.objects.exclude(remote=""))
+
+
+def test_owner_has_three_unread_conversations():
+    states = UnreadState.objects.filter(member__role="owner")
+
+    assert {
+        state.conversation.remote: state.conversation.inbound_count - state.read_count
+        for state in states
+    } == {contacts.DANA: 2, contacts.NEW_CUSTOMER: 1, contacts.OMAR: 1}
+
+
+def test_opt_out_is_followed_by_its_line_and_one_confirmation():
+    conversation = Conversation.objects.get(is_opted_out=True)
+
+    entries = conversation.entries.order_by("occurred_at").values_list("kind", "message__origin")
+
+    assert list(entries)[-3:] == [
+        ("message", "customer"),
+        ("opted_out", None),
+        ("message", "consent_reply"),
     ]

@@ -5,7 +5,7 @@ import pytest
 
 from deskbell.telephony import ingestion
 from deskbell.telephony.provider import TelephonyProvider
-from dev.carrier import outside
+from dev.carrier import outside, texts
 from dev.carrier.provider import FakeTelephonyProvider
 
 
@@ -14,9 +14,11 @@ class Implementation:
     provider: TelephonyProvider
     # Controls and observes the far end, with the functions of `dev.carrier.outside`.
     far_end: ModuleType
+    # The same for texts, with the functions of `dev.carrier.texts`.
+    text_far_end: ModuleType
 
 
-@pytest.fixture(params=[Implementation(FakeTelephonyProvider(), outside)], ids=["fake"])
+@pytest.fixture(params=[Implementation(FakeTelephonyProvider(), outside, texts)], ids=["fake"])
 def implementation(request, worker, monkeypatch):
     """Each provider that must pass the contract. Its events are stored, but not routed."""
     monkeypatch.setattr(ingestion, "enqueue_event", lambda _stored_event: None)
@@ -31,3 +33,8 @@ def provider(implementation):
 @pytest.fixture
 def far_end(implementation):
     return implementation.far_end
+
+
+@pytest.fixture
+def text_far_end(implementation):
+    return implementation.text_far_end

@@ -5,7 +5,8 @@ from django.db import transaction
 
 from deskbell.businesses.models import Member
 from dev.demo.business import OWNER_EMAIL, create_business
-from dev.demo.calls import create_calls
+from dev.demo.contacts import create_contacts
+from dev.demo.history import create_history
 
 
 class Command(BaseCommand):
@@ -14,4 +15,6 @@ class Command(BaseCommand):
     @transaction.atomic
     def handle(self, *args: Any, **options: Any) -> None:
         if not Member.objects.filter(email=OWNER_EMAIL).exists():
-            create_calls(create_business())
+            business = create_business()
+            create_contacts(business)
+            create_history(business)

@@ -12,6 +12,7 @@ import {
 /** @type {Record<FaultName, string>} */
 const FAULT_LABELS = {
   refuse: 'Refuse',
+  refuse_temporarily: 'Refuse for now',
   stall: 'Time out',
   stall_after: 'Do it, then time out',
   duplicate: 'Send twice',

@@ -41,7 +41,7 @@ export interface Push {
 }
 
 export type FaultName =
-  'refuse' | 'stall' | 'stall_after' | 'duplicate' | 'reorder' | 'drop' | 'delay';
+  'refuse' | 'refuse_temporarily' | 'stall' | 'stall_after' | 'duplicate' | 'reorder' | 'drop' | 'delay';
 
 export interface Fault {
   method: string;
@@ -65,4 +65,28 @@ export interface Overview {
 export interface SignInCode {
   email: string;
   code: string;
+}
+
+export type DeliveryOutcome =
+  'delivered' | 'no_receipt' | 'landline' | 'carrier_blocked' | 'unreachable';
+
+export interface ThreadFile {
+  url: string;
+  name: string;
+  isImage: boolean;
+}
+
+export interface ThreadText {
+  id: string;
+  /** From the sender's side: the business's texts are "received". */
+  direction: 'sent' | 'received';
+  body: string;
+  files: ThreadFile[];
+  sentAt: string;
+}
+
+export interface Thread {
+  senderLabel: string;
+  outcome: DeliveryOutcome;
+  texts: ThreadText[];
 }

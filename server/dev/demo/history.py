@@ -1,0 +1,35 @@
+"""Plays the demo business's calls and texts in the order in which they happened."""
+
+from datetime import datetime, timedelta
+from operator import attrgetter
+from zoneinfo import ZoneInfo
+
+from django.utils import timezone
+
+from deskbell.businesses.models import Business
+from dev.demo.call_scripts import CALL_SCRIPTS, CallScript
+from dev.demo.calls import CallBuilder
+from dev.demo.text_scripts import TEXT_SCRIPTS, TextScript
+from dev.demo.texts import create_text
+
+OPENING_HOUR = 8
+CLOSING_HOUR = 18
+
+
+def create_history(business: Business) -> None:
+    local_now = timezone.now().astimezone(ZoneInfo(business.time_zone))
+    scripts: list[CallScript | TextScript] = [*CALL_SCRIPTS, *TEXT_SCRIPTS]
+    for script in sorted(scripts, key=attrgetter("business_minutes_ago"), reverse=True):
+        occurred_at = subtract_business_minutes(local_now, script.business_minutes_ago)
+        if isinstance(script, CallScript):
+            CallBuilder(business, script, occurred_at).save_call()
+        else:
+            create_text(business, script, occurred_at)
+
+
+def subtract_business_minutes(moment: datetime, minutes: int) -> datetime:
+    """Go back from the local time `moment`, counting only the minutes of opening hours."""
+    while minutes:
+        moment -= timedelta(minutes=1)
+        minutes -= OPENING_HOUR <= moment.hour < CLOSING_HOUR
+    return moment
