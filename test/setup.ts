@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
+import { closeUserStorage } from '@/src/data/user-storage';
 import { useConnectionStore } from '@/src/stores/connection-store';
 import { useSessionStore } from '@/src/stores/session-store';
 
@@ -31,6 +32,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('socket.io-client', () => require('./fake-socket'));
 
 beforeEach(async () => {
+  closeUserStorage();
   await AsyncStorage.clear();
   fakeServer.reset();
   onlineManager.setOnline(true);

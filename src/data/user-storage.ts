@@ -64,6 +64,7 @@ export function createUserStore<State extends object>(
 
 /** Loads the items of `userId` into every store, unless `signal` aborts first. */
 export async function openUserStorage(userId: string, signal?: AbortSignal): Promise<void> {
+  if (openStorage?.userId === userId) return;
   const items = new Map(await AsyncStorage.multiGet(await listStorageKeys(userId)));
   if (signal?.aborted) return;
   closeUserStorage();

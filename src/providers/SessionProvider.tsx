@@ -2,10 +2,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
 import { getSession, SESSION_QUERY_KEY } from '@/src/api/session';
+import { openUserStorage } from '@/src/data/user-storage';
 import { useServices } from '@/src/services';
 import { SessionContext } from '@/src/shared/hooks/useSession';
-import { setSessionToken, useSessionStore } from '@/src/stores/session-store';
+import { useSessionStore } from '@/src/stores/session-store';
 
+import { maintainSession } from './maintain-session';
 import { StartupScreen } from './StartupScreen';
 
 /** Restores the stored token, and renders `children` once the session is loaded or absent. */
@@ -15,25 +17,15 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   const token = useSessionStore((state) => state.token);
   const sessionQuery = useQuery({
     queryKey: SESSION_QUERY_KEY,
-    queryFn: getSession,
+    queryFn: async ({ signal }) => {
+      const loadedSession = await getSession();
+      await openUserStorage(loadedSession.userId, signal);
+      return loadedSession;
+    },
     enabled: Boolean(token),
   });
 
-  useEffect(() => {
-    // Android cannot decrypt a token restored from another phone's backup.
-    tokenStorage.getToken().then(setSessionToken, () => setSessionToken(null));
-  }, [tokenStorage]);
-
-  useEffect(
-    () =>
-      useSessionStore.subscribe((state, previousState) => {
-        if (previousState.token && !state.token) {
-          queryClient.clear();
-          void tokenStorage.deleteToken();
-        }
-      }),
-    [queryClient, tokenStorage],
-  );
+  useEffect(() => maintainSession(tokenStorage, queryClient), [tokenStorage, queryClient]);
 
   if (token === undefined) return null;
   const session = token ? sessionQuery.data : null;

@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { revokeSession } from '@/src/api/session';
+import { revokeSession, SESSION_QUERY_KEY } from '@/src/api/session';
 import type { Session } from '@/src/api/types';
+import { deleteUserStorage, openUserStorage } from '@/src/data/user-storage';
 import { useServices } from '@/src/services';
 import { setSessionToken } from '@/src/stores/session-store';
 
@@ -12,13 +13,30 @@ export function useSignIn(): (credentials: { token: string; session: Session }) 
   const { tokenStorage } = useServices();
   const setSession = useSetSession();
   return async ({ token, session }) => {
+    await openUserStorage(session.userId);
     await tokenStorage.setToken(token);
     setSession(session);
     setSessionToken(token);
   };
 }
 
-/** Revokes the token, and signs out on this device even if the server cannot be reached. */
+/**
+ * Revokes the token, and signs out on this device even if the server cannot be reached. Unlike an
+ * expired token, it also deletes the user's drafts, unsent texts and their photos.
+ */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: revokeSession, onSettled: () => setSessionToken(null) });
+  const { photoStorage } = useServices();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    // Read before the request, whose 401 response would clear the session.
+    onMutate: () => queryClient.getQueryData<Session>(SESSION_QUERY_KEY)?.userId,
+    mutationFn: revokeSession,
+    onSettled: async (_data, _error, _variables, userId) => {
+      setSessionToken(null);
+      if (!userId) return;
+      await deleteUserStorage(userId);
+      photoStorage.deleteUserPhotos(userId);
+    },
+  });
 }

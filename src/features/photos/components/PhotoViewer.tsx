@@ -82,7 +82,7 @@ function ViewerModal({ photos, initialIndex, onClose }: PhotoViewerProps): React
               disabled={index === 0}
               onPress={() => galleryRef.current?.setIndex(index - 1)}
             />
-            <Text color="onBrand" weight="semibold" tabular aria-live="polite">
+            <Text color="onBrand" weight="semiBold" tabular aria-live="polite">
               {index + 1} of {photos.length}
             </Text>
             <IconButton

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getUnsentTextCount } from '@/src/data/user-storage';
 import { ProfileCard } from '@/src/features/team/components/ProfileCard';
 import { SetupList } from '@/src/features/team/components/SetupList';
 import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
@@ -22,6 +23,13 @@ import { AppearanceRow } from './AppearanceRow';
 import { OwnNumbersGroup } from './OwnNumbersGroup';
 import { PermissionsGroup } from './PermissionsGroup';
 
+function getSignOutWarning(unsentTextCount: number): string {
+  const callWarning = 'Business calls will stop ringing on this phone.';
+  if (unsentTextCount === 0) return callWarning;
+  const subject = unsentTextCount === 1 ? '1 text hasn’t' : `${unsentTextCount} texts haven’t`;
+  return `${subject} been sent and will be deleted, along with your drafts. ${callWarning}`;
+}
+
 export function SettingsScreen(): ReactElement {
   const member = useCurrentMember();
   const isOwner = useIsOwner();
@@ -36,7 +44,7 @@ export function SettingsScreen(): ReactElement {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      message: 'Business calls will stop ringing on this phone.',
+      message: getSignOutWarning(getUnsentTextCount()),
       confirmLabel: 'Yes, sign out',
       destructive: true,
     });

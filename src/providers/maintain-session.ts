@@ -1,0 +1,49 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { SESSION_QUERY_KEY } from '@/src/api/session';
+import type { Session } from '@/src/api/types';
+import { createOfflineCache } from '@/src/data/offline-cache';
+import { closeUserStorage, openUserStorage } from '@/src/data/user-storage';
+import type { TokenStorage } from '@/src/services';
+import { setSessionToken, useSessionStore } from '@/src/stores/session-store';
+
+/**
+ * Restores the stored token with its cached data, and discards both when the token is cleared.
+ * Returns the cleanup function.
+ */
+export function maintainSession(tokenStorage: TokenStorage, queryClient: QueryClient): () => void {
+  const offlineCache = createOfflineCache(queryClient);
+
+  async function restoreCachedData(): Promise<void> {
+    await offlineCache.restoreQueries();
+    const session = queryClient.getQueryData<Session>(SESSION_QUERY_KEY);
+    if (session) await openUserStorage(session.userId);
+  }
+
+  async function restoreSession(): Promise<void> {
+    // Android cannot decrypt a token restored from another phone's backup.
+    const token = await tokenStorage.getToken().catch(() => null);
+    if (token) await restoreCachedData().catch(() => queryClient.resetQueries());
+    else void offlineCache.deleteQueries();
+    setSessionToken(token);
+  }
+
+  const unsubscribe = useSessionStore.subscribe(({ token }, { token: previousToken }) => {
+    if (token && !previousToken) offlineCache.startSaving();
+    if (previousToken && !token) {
+      offlineCache.stopSaving();
+      queryClient.clear();
+      closeUserStorage();
+      void offlineCache.deleteQueries();
+      void tokenStorage.deleteToken();
+    }
+  });
+  // The token is already set when the root layout remounts, as after a crash screen.
+  if (useSessionStore.getState().token) offlineCache.startSaving();
+  else void restoreSession();
+
+  return () => {
+    unsubscribe();
+    offlineCache.stopSaving();
+  };
+}
