@@ -456,6 +456,207 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /contacts:
+    get:
+      operationId: contactsList
+      description: List or search the business's contacts, alphabetically.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: contactsCreate
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{contactId}:
+    get:
+      operationId: contactsRetrieve
+      parameters:
+      - in: path
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: contactsUpdate
+      parameters:
+      - in: path
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: contactsDestroy
+      parameters:
+      - in: path
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{contactId}/history:
+    get:
+      operationId: contactsHistoryRetrieve
+      parameters:
+      - in: path
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/import:
+    post:
+      operationId: contactsImportCreate
+      description: Import address book entries, and return one outcome for each, in
+        order.
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ImportOutcome'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /conversations:
     get:
       operationId: conversationsList
@@ -1963,6 +2164,62 @@ components:
             up to 100.
       required:
       - unseenCount
+    Contact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        company:
+          type: string
+        phones:
+          type: array
+          items:
+            type: string
+        section:
+          type: string
+          description: The letter that it is listed under, or "#".
+      required:
+      - company
+      - id
+      - name
+      - phones
+      - section
+    ContactInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        company:
+          type: string
+          default: ''
+          maxLength: 60
+        phones:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 10
+      required:
+      - name
+      - phones
+    ContactPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     ContactSummary:
       type: object
       properties:
@@ -2129,6 +2386,128 @@ components:
       required:
       - audio
       - name
+    HistoryItem:
+      type: object
+      description: A call or a text. `id` is also the id of its timeline entry.
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        call:
+          allOf:
+          - $ref: '#/components/schemas/Call'
+          nullable: true
+        text:
+          allOf:
+          - $ref: '#/components/schemas/HistoryText'
+          nullable: true
+      required:
+      - call
+      - id
+      - occurredAt
+      - text
+    HistoryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    HistoryText:
+      type: object
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        numberLabel:
+          type: string
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+        state:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - failed
+          - received
+          type: string
+          x-spec-enum-id: faa560fd9d3c267e
+        body:
+          type: string
+        attachmentCount:
+          type: integer
+        memberName:
+          type: string
+          nullable: true
+      required:
+      - attachmentCount
+      - body
+      - conversationId
+      - direction
+      - memberName
+      - numberLabel
+      - state
+    ImportEntryRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Cut to 60 characters.
+        company:
+          type: string
+          description: Becomes the name when `name` is blank.
+        phones:
+          type: array
+          items:
+            type: string
+          maxItems: 100
+      required:
+      - company
+      - name
+      - phones
+    ImportOutcome:
+      type: object
+      properties:
+        name:
+          type: string
+        status:
+          enum:
+          - imported
+          - no_name
+          - no_usable_number
+          type: string
+          x-spec-enum-id: 51eb7ff61772de4e
+        skippedPhones:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedPhone'
+      required:
+      - name
+      - skippedPhones
+      - status
+    ImportRequest:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportEntryRequest'
+          maxItems: 200
+      required:
+      - entries
     InboxSummary:
       type: object
       properties:
@@ -2900,6 +3279,27 @@ components:
       required:
       - session
       - token
+    SkippedPhone:
+      type: object
+      properties:
+        phone:
+          type: string
+          description: E.164, or the given text when it is invalid.
+        reason:
+          enum:
+          - invalid
+          - already_saved
+          - over_limit
+          type: string
+          x-spec-enum-id: cee46b3e7a8e7a35
+        contactName:
+          type: string
+          nullable: true
+          description: Who already has the number.
+      required:
+      - contactName
+      - phone
+      - reason
     SocketEvents:
       type: object
       description: The payload of each socket.io event, by event name.

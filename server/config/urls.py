@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("deskbell.billing.urls")),
     path("", include("deskbell.phone_numbers.urls")),
     path("", include("deskbell.receptionist.urls")),
+    path("", include("deskbell.contacts.urls")),
     path("", include("deskbell.calls.urls")),
     path("", include("deskbell.messaging.urls")),
 ]

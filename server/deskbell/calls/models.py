@@ -57,6 +57,7 @@ class Call(BaseModel, RemotePartyMixin):
             models.Index(fields=["business", "-created_at", "-id"], name="call_log"),
             models.Index(fields=["number", "-created_at", "-id"], name="call_log_by_number"),
             models.Index(fields=["business", "state", "-created_at"], name="call_log_by_state"),
+            models.Index(fields=["business", "remote", "-created_at"], name="call_by_remote"),
             models.Index(
                 fields=["business", "ended_at"],
                 condition=Q(state__in=["missed", "voicemail"]),

@@ -42,7 +42,7 @@ class CallListView(APIView):
             call_filter=query["filter"],
             number_id=query.get("number_id"),
         )
-        page = get_page(calls, timestamp_field="created_at", cursor=query.get("cursor"))
+        page = get_page(calls, key_field="created_at", cursor=query.get("cursor"))
         prefetch_contacts(page.results)
         return Response(CallPageSerializer(page).data)
 

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from functools import cached_property
 from uuid import UUID
 
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
@@ -10,10 +11,28 @@ from deskbell.core.phone_numbers import format_remote_party
 
 
 class Contact(BaseModel):
-    business = models.ForeignKey(Business, models.CASCADE, related_name="contacts")
+    """Shared by the whole business. Write it through `services`, which derives its keys."""
+
+    business = models.ForeignKey(Business, models.CASCADE, related_name="contacts", db_index=False)
     name = models.CharField(max_length=NAME_MAX_LENGTH)
     company = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
     created_by = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
+    search_text = models.TextField(default="")
+    # Its first character is the list section. Code point order keeps each section contiguous.
+    sort_key = models.TextField(default="#", db_collation="C")
+
+    # The numbers of `phones`, which `selectors.list_contacts` annotates.
+    e164_numbers: list[str]
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["business", "sort_key", "id"], name="contact_list"),
+            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="contact_search"),
+        ]
+
+    @property
+    def section(self) -> str:
+        return self.sort_key[0].upper()
 
 
 class ContactPhone(models.Model):
@@ -26,6 +45,9 @@ class ContactPhone(models.Model):
         constraints = [
             models.UniqueConstraint(fields=["business", "e164"], name="contactphone_one_contact")
         ]
+        indexes = [
+            GinIndex(fields=["e164"], opclasses=["gin_trgm_ops"], name="contactphone_search")
+        ]
 
 
 class RemotePartyMixin:
@@ -36,7 +58,7 @@ class RemotePartyMixin:
 
     @cached_property
     def contact(self) -> dict[str, object] | None:
-        return _find_contacts(self.business_id, [self.remote]).get(self.remote)
+        return find_contacts(self.business_id, [self.remote]).get(self.remote)
 
     def get_remote_name(self) -> str:
         return str(self.contact["name"]) if self.contact else format_remote_party(self.remote)
@@ -45,12 +67,12 @@ class RemotePartyMixin:
 def prefetch_contacts(rows: Sequence[RemotePartyMixin]) -> None:
     """Load the `contact` of `rows`, which belong to one business, with one query."""
     if rows:
-        contacts = _find_contacts(rows[0].business_id, [row.remote for row in rows])
+        contacts = find_contacts(rows[0].business_id, [row.remote for row in rows])
         for row in rows:
             row.contact = contacts.get(row.remote)
 
 
-def _find_contacts(business_id: UUID, remotes: list[str]) -> dict[str, dict[str, object]]:
+def find_contacts(business_id: UUID, remotes: Sequence[str]) -> dict[str, dict[str, object]]:
     phones = ContactPhone.objects.filter(business_id=business_id, e164__in=remotes)
     return {
         e164: {"id": contact_id, "name": name, "company": company}

@@ -17,7 +17,7 @@ Row = TypeVar("Row", bound=Model)
 class Cursor:
     """The sort key of a page's last row. DRF's cursor has no tie-breaker, only an offset."""
 
-    timestamp: datetime
+    key: datetime | str
     id: UUID
 
 
@@ -32,33 +32,43 @@ class CursorField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> Cursor:  # type: ignore[override]
         try:
-            timestamp, row_id = urlsafe_base64_decode(str(data)).decode().split(" ")
-            return Cursor(datetime.fromisoformat(timestamp), UUID(row_id))
+            key, row_id = urlsafe_base64_decode(str(data)).decode().rsplit(" ", 1)
+            return Cursor(self.parse_key(key), UUID(row_id))
         except ValueError:
             self.fail("invalid")
 
     def to_representation(self, value: Cursor) -> str:  # type: ignore[override]
-        return urlsafe_base64_encode(f"{value.timestamp.isoformat()} {value.id}".encode())
+        return urlsafe_base64_encode(f"{value.key} {value.id}".encode())
+
+    def parse_key(self, key: str) -> datetime | str:
+        return datetime.fromisoformat(key)
+
+
+class TextCursorField(CursorField):
+    def parse_key(self, key: str) -> str:
+        if "\x00" in key:
+            raise ValueError(f"key={key!r} contains NUL, which PostgreSQL rejects")
+        return key
 
 
 def get_page(
     queryset: QuerySet[Row],
     *,
-    timestamp_field: str,
+    key_field: str,
     cursor: Cursor | None,
     size: int = PAGE_SIZE,
     is_ascending: bool = False,
 ) -> Page[Row]:
-    """Return the rows after `cursor` in (`timestamp_field`, id) order, by default newest first."""
+    """Return the rows after `cursor` in (`key_field`, id) order, by default descending."""
     lookup, sign = ("gt", "") if is_ascending else ("lt", "-")
     if cursor is not None:
         # The first condition alone lets PostgreSQL start its index scan at the cursor.
         queryset = queryset.filter(
-            Q((f"{timestamp_field}__{lookup}e", cursor.timestamp)),
-            Q((f"{timestamp_field}__{lookup}", cursor.timestamp)) | Q((f"id__{lookup}", cursor.id)),
+            Q((f"{key_field}__{lookup}e", cursor.key)),
+            Q((f"{key_field}__{lookup}", cursor.key)) | Q((f"id__{lookup}", cursor.id)),
         )
-    rows = list(queryset.order_by(f"{sign}{timestamp_field}", f"{sign}id")[: size + 1])
+    rows = list(queryset.order_by(f"{sign}{key_field}", f"{sign}id")[: size + 1])
     if len(rows) <= size:
         return Page(rows, None)
     last_row = rows[size - 1]
-    return Page(rows[:size], Cursor(getattr(last_row, timestamp_field), last_row.pk))
+    return Page(rows[:size], Cursor(getattr(last_row, key_field), last_row.pk))

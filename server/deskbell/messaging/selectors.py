@@ -55,7 +55,7 @@ def get_inbox_page(
     conversations = list_inbox(member, inbox_filter)
     if number_id is not None:
         conversations = conversations.filter(number_id=number_id)
-    page = get_page(conversations, timestamp_field="last_activity_at", cursor=cursor)
+    page = get_page(conversations, key_field="last_activity_at", cursor=cursor)
     prefetch_contacts(page.results)
     return page
 
@@ -90,12 +90,14 @@ def get_timeline_page(
 
     if after is not None:
         newer_page = get_page(
-            entries, timestamp_field="occurred_at", cursor=after, size=page_size, is_ascending=True
+            entries, key_field="occurred_at", cursor=after, size=page_size, is_ascending=True
         )
         results = [*reversed(newer_page.results), *results]
         previous_cursor = newer_page.next_cursor
+        # A client refetches from its newest page backwards, so this page links to older ones too.
+        next_cursor = Cursor(results[-1].occurred_at, results[-1].id) if results else after
     if after is None or around is not None:
-        older_page = get_page(entries, timestamp_field="occurred_at", cursor=cursor, size=page_size)
+        older_page = get_page(entries, key_field="occurred_at", cursor=cursor, size=page_size)
         results += older_page.results
         next_cursor = older_page.next_cursor
 

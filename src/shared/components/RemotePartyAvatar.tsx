@@ -9,5 +9,7 @@ interface RemotePartyAvatarProps {
 }
 
 export function RemotePartyAvatar({ source, size }: RemotePartyAvatarProps): ReactElement {
-  return <Avatar id={source.remote} icon={describeRemoteParty(source).icon} size={size} />;
+  const { contact, remote } = source;
+  const { icon } = describeRemoteParty(source);
+  return <Avatar id={contact?.id ?? remote} name={contact?.name} icon={icon} size={size} />;
 }

@@ -1,0 +1,48 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from deskbell.businesses.models import Member
+from deskbell.calls.models import Call
+from deskbell.calls.selectors import list_visible_calls
+from deskbell.contacts.models import Contact, prefetch_contacts
+from deskbell.core.pagination import PAGE_SIZE, Cursor, get_page
+from deskbell.messaging.models import TimelineEntry
+from deskbell.messaging.selectors import list_visible_conversations
+
+
+@dataclass(frozen=True)
+class HistoryItem:
+    id: UUID
+    occurred_at: datetime
+    call: Call | None = None
+    text: TimelineEntry | None = None
+
+
+@dataclass(frozen=True)
+class HistoryPage:
+    results: list[HistoryItem]
+    next_cursor: Cursor | None
+
+
+def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) -> HistoryPage:
+    """Return the calls and texts with `contact` that `member` may see, newest first."""
+    # Timelines hold calls too, but an employee may see a call without seeing its conversation.
+    calls = list_visible_calls(member).filter(remote__in=contact.e164_numbers)
+    call_page = get_page(calls, key_field="created_at", cursor=cursor)
+    prefetch_contacts(call_page.results)
+
+    conversations = list_visible_conversations(member).filter(remote__in=contact.e164_numbers)
+    texts = TimelineEntry.objects.filter(
+        conversation_id__in=list(conversations.values_list("id", flat=True)),
+        kind=TimelineEntry.Kind.MESSAGE,
+    ).select_related("actor", "message__number")
+    text_page = get_page(texts, key_field="occurred_at", cursor=cursor)
+
+    items = [HistoryItem(call.id, call.created_at, call=call) for call in call_page.results]
+    items += [HistoryItem(text.id, text.occurred_at, text=text) for text in text_page.results]
+    items.sort(key=lambda item: (item.occurred_at, item.id), reverse=True)
+    if len(items) <= PAGE_SIZE and not call_page.next_cursor and not text_page.next_cursor:
+        return HistoryPage(items, None)
+    last_item = items[PAGE_SIZE - 1]
+    return HistoryPage(items[:PAGE_SIZE], Cursor(last_item.occurred_at, last_item.id))

@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, QuerySet
+
+from deskbell.contacts.models import Contact, ContactPhone
+from deskbell.core.search import build_word_condition, extract_search_digits
+
+
+def list_contacts(business_id: UUID) -> QuerySet[Contact]:
+    """Return the contacts of `business_id`, each with its `e164_numbers`."""
+    phones = ContactPhone.objects.filter(contact=OuterRef("pk")).order_by("id").values("e164")
+    return Contact.objects.filter(business_id=business_id).annotate(
+        e164_numbers=ArraySubquery(phones)
+    )
+
+
+def search_contacts(business_id: UUID, query: str) -> QuerySet[Contact]:
+    """Match every word of `query` in the name or company, or its digits in a number."""
+    contacts = list_contacts(business_id)
+    has_words = build_word_condition(query)
+    digits = extract_search_digits(query)
+    if not digits:
+        return contacts.filter(has_words)
+    # A union lets each side use its trigram index, which an OR across two tables would not.
+    name_matches = Contact.objects.filter(has_words, business_id=business_id).values("id")
+    phone_matches = ContactPhone.objects.filter(business_id=business_id, e164__contains=digits)
+    return contacts.filter(pk__in=name_matches.union(phone_matches.order_by().values("contact_id")))
