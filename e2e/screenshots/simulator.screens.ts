@@ -10,7 +10,13 @@ import { buyNumber } from '../support/numbers';
 import { placeOutboundCall } from '../support/outbound-call';
 import { captureScreen } from '../support/screenshots';
 import { setFault } from '../support/simulator';
-import { callDemoLine, reachDemoVoicemail } from '../support/simulator-page';
+import {
+  callDemoLine,
+  openThread,
+  reachDemoVoicemail,
+  submitText,
+} from '../support/simulator-page';
+import { createCustomerNumber, readSamplePhoto } from '../support/texts';
 
 const LONG_NAME = 'Harbor Plumbing, Heating and Drain Cleaning of San Francisco';
 
@@ -85,4 +91,28 @@ test('simulator: errors', async ({ openSimulator }) => {
   await simulator.context().setOffline(true);
   await expect(simulator.getByText('Trying again')).toBeVisible();
   await captureDesktopAndPhone(simulator, 'simulator-errors');
+});
+
+test('simulator: texting', async ({ openSimulator }) => {
+  const simulator = await openSimulator();
+  const thread = simulator.getByRole('log');
+  await openThread(simulator, { from: '(415) 555-0118', to: '+14155550132' });
+  await expect(thread.getByRole('img')).toBeVisible();
+  await captureDesktopAndPhone(simulator, 'simulator-thread');
+
+  const number = await buyNumber((await createBusiness({ name: LONG_NAME })).token);
+  await openThread(simulator, { from: createCustomerNumber(), to: number.e164 });
+  await expect(thread).toContainText('No texts yet');
+  await captureDesktopAndPhone(simulator, 'simulator-thread-empty');
+
+  const fileInput = simulator.locator('input[type=file]');
+  const quote = { name: 'Quote.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') };
+  await fileInput.setInputFiles([await readSamplePhoto(), quote]);
+  await submitText(simulator, 'Here’s the leak');
+  await expect(thread.getByRole('img')).toBeVisible();
+  await simulator.context().setOffline(true);
+  await fileInput.setInputFiles(quote);
+  await submitText(simulator, 'And the quote that another plumber gave us last week');
+  await expect(simulator.getByRole('tabpanel').getByRole('alert')).toBeVisible();
+  await captureDesktopAndPhone(simulator, 'simulator-thread-error');
 });

@@ -13,3 +13,18 @@ export async function reachDemoVoicemail(simulator: Page): Promise<void> {
   await simulator.getByRole('button', { name: '9', exact: true }).click();
   await expect(simulator.getByRole('status')).toHaveText('Recording your voicemail');
 }
+
+/** Switches the simulator page to the thread between the sender `from` and the business's `to`. */
+export async function openThread(
+  simulator: Page,
+  { from, to }: { from: string; to: string },
+): Promise<void> {
+  await simulator.getByRole('tab', { name: 'Text' }).click();
+  await simulator.getByLabel('To', { exact: true }).selectOption(to);
+  await simulator.getByLabel('From', { exact: true }).fill(from);
+}
+
+export async function submitText(simulator: Page, body: string): Promise<void> {
+  await simulator.getByLabel('Text message').fill(body);
+  await simulator.getByRole('button', { name: 'Send', exact: true }).click();
+}

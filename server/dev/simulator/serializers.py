@@ -68,6 +68,10 @@ class SendTextSerializer(ThreadSerializer):
         error_messages={"max_length": "Attach at most {max_length} files"},
     )
 
+    def validate_body(self, body: str) -> str:
+        # Multipart encoding turns each line break into CRLF.
+        return body.replace("\r\n", "\n")
+
 
 class FillThreadSerializer(ThreadSerializer):
     count = serializers.IntegerField(min_value=1, max_value=1000)

@@ -6,7 +6,7 @@ from operator import itemgetter
 from django.db import transaction
 from django.db.models import Prefetch
 
-from deskbell.core.phone_numbers import format_remote_party, normalize_remote_party
+from deskbell.core.phone_numbers import normalize_remote_party
 from dev.carrier.texts import TextFile, get_outcome, list_received_texts, send_customer_text
 from dev.models import CarrierText, CustomerFile, CustomerText
 from dev.simulator.payloads import Payload
@@ -39,7 +39,6 @@ def describe_thread(*, sender: str, business_number: str) -> Payload:
     received_texts = list_received_texts(from_number=business_number, to_number=remote)
     texts = [*map(_describe_sent_text, sent_texts), *map(_describe_received_text, received_texts)]
     return {
-        "sender_label": format_remote_party(remote),
         "outcome": get_outcome(remote),
         "texts": sorted(texts, key=itemgetter("sent_at")),
     }

@@ -43,6 +43,13 @@ def test_thread_lists_both_directions_for_a_typed_sender(worker, number):
     assert [text["direction"] for text in texts] == ["sent", "received"]
 
 
+def test_line_breaks_arrive_as_typed(worker, number):
+    post_text(number, body="One\r\nTwo")
+    worker.run_jobs()
+
+    assert Message.objects.get().body == "One\nTwo"
+
+
 def test_empty_sender_is_rejected(number):
     response = post_text(number, " ", body="Hello")
 

@@ -2,6 +2,7 @@
 import { callApi } from './api.js';
 import { describeDigits, getCallStatus } from './call-status.js';
 import { createElement, getElement, renderList, runAction } from './dom.js';
+import { getMode, setMode } from './mode.js';
 import { setPlayback } from './speaker.js';
 import * as voicemail from './voicemail.js';
 
@@ -26,6 +27,7 @@ export function showCall(call) {
   errorElement.textContent = '';
   sessionStorage.removeItem(CALL_ID_STORAGE_KEY);
   if (call) sessionStorage.setItem(CALL_ID_STORAGE_KEY, call.id);
+  if (call) setMode('call');
   renderCall(call);
   getElement(call ? 'call-screen' : 'dial-form').scrollIntoView({ block: 'nearest' });
 }
@@ -46,7 +48,7 @@ export function setUpCallScreen() {
     ...KEYS.map((key) => createElement('button', { onclick: () => pressKey(key) }, key)),
   );
   document.addEventListener('keydown', (event) => {
-    const isTyping = event.target instanceof HTMLSelectElement;
+    const isTyping = event.target instanceof HTMLSelectElement || getMode() === 'text';
     const isShortcut = event.ctrlKey || event.metaKey;
     if (isLive && KEYS.includes(event.key) && !event.repeat && !isTyping && !isShortcut) {
       pressKey(event.key);

@@ -131,7 +131,8 @@ legend {
   font-weight: 500;
 }
 
-.field select {
+.field select,
+.address-fields select {
   padding-right: 36px;
   appearance: none;
   background-image: url('/simulator/static/chevron.svg');

@@ -2,12 +2,13 @@
 import { callApi } from './api.js';
 import { showCall } from './call-screen.js';
 import { createElement, createRowText, getElement, renderList, runAction } from './dom.js';
+import { CUSTOMER_NUMBER, setUpPresets, SHORT_CODE } from './presets.js';
 
-const CUSTOMER_CALLER_ID = '(202) 555-0143';
+export const NO_NUMBERS_TEXT = 'No business has a number yet. Buy one in the app.';
 const CALLER_ID_PRESETS = {
-  Customer: CUSTOMER_CALLER_ID,
+  Customer: CUSTOMER_NUMBER,
   Private: 'anonymous',
-  'Short code': '72975',
+  'Short code': SHORT_CODE,
 };
 
 const form = getElement('dial-form', HTMLFormElement);
@@ -16,8 +17,7 @@ const callButton = getElement('call-button', HTMLButtonElement);
 let isPlacingCall = false;
 
 export function setUpDialForm() {
-  callerIdInput.oninput = renderPresets;
-  setCallerId(CUSTOMER_CALLER_ID);
+  setUpPresets(callerIdInput, getElement('caller-presets'), CALLER_ID_PRESETS);
   form.onsubmit = async (event) => {
     event.preventDefault();
     if (isPlacingCall) return;
@@ -49,31 +49,10 @@ export function renderNumbers(numbers) {
         }),
         createRowText(number.numberLabel, `${number.businessName} · ${number.label}`),
       ),
-    'No business has a number yet. Buy one in the app.',
+    NO_NUMBERS_TEXT,
   );
 }
 
 function getSelectedNumber() {
   return new FormData(form).get('toNumber');
-}
-
-/** @param {string} callerId */
-function setCallerId(callerId) {
-  callerIdInput.value = callerId;
-  renderPresets();
-}
-
-function renderPresets() {
-  const container = getElement('caller-presets');
-  const presets = Object.entries(CALLER_ID_PRESETS);
-  renderList(container, presets, ([label, value]) =>
-    createElement(
-      'button',
-      { type: 'button', className: 'chip', value, onclick: () => setCallerId(value) },
-      label,
-    ),
-  );
-  for (const chip of container.querySelectorAll('button')) {
-    chip.ariaPressed = String(chip.value === callerIdInput.value);
-  }
 }

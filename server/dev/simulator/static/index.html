@@ -9,6 +9,7 @@
     <link rel="stylesheet" href="/simulator/static/controls.css" />
     <link rel="stylesheet" href="/simulator/static/page.css" />
     <link rel="stylesheet" href="/simulator/static/phone.css" />
+    <link rel="stylesheet" href="/simulator/static/messenger.css" />
     <script type="module" src="/simulator/static/main.js"></script>
   </head>
   <body>
@@ -37,54 +38,120 @@
             <li>Open the Deskbell app and sign in as Maya Chen.</li>
             <li>Call Harbor Plumbing’s Main line from this page.</li>
             <li>Press 1 during the greeting, then answer in the app.</li>
+            <li>Switch to Text, send a text or a photo, and reply from the app’s Messages tab.</li>
           </ol>
         </section>
 
         <section class="phone-section" aria-labelledby="phone-heading">
           <h2 id="phone-heading">Your phone</h2>
-          <form id="dial-form" class="card stack" novalidate>
-            <fieldset>
-              <legend>Business number</legend>
-              <div id="numbers" class="number-list"><p class="empty">Loading…</p></div>
-            </fieldset>
-            <label class="field">
-              Your caller ID
-              <input id="caller-id" autocomplete="off" aria-describedby="dial-error" />
-            </label>
-            <p id="dial-error" class="error" role="alert"></p>
-            <div
-              id="caller-presets"
-              class="chips"
-              role="group"
-              aria-label="Caller ID presets"
-            ></div>
-
-            <button id="call-button" class="button answer" disabled>
+          <div class="mode-switch" role="tablist" aria-labelledby="phone-heading">
+            <button id="call-tab" role="tab" aria-controls="call-panel">
               <svg aria-hidden="true"><use href="/simulator/static/icons.svg#call" /></svg>
               Call
             </button>
-          </form>
-
-          <div id="call-screen" class="call-screen" hidden>
-            <div>
-              <h3 id="call-title"></h3>
-              <p id="call-subtitle" class="detail"></p>
-            </div>
-            <p id="call-status" class="call-status" role="status"></p>
-            <div class="call-context">
-              <ul id="menu-options" class="menu-options" aria-label="Menu options"></ul>
-              <div id="voicemail-actions" class="voicemail-actions" hidden>
-                <button id="sample-button" class="button small glass">Sample voice</button>
-                <button id="microphone-button" class="button small glass">Microphone</button>
-              </div>
-              <p id="call-digits" class="call-digits"></p>
-              <p id="call-error" class="call-error" role="alert"></p>
-            </div>
-            <div id="keypad" class="keypad" role="group" aria-label="Keypad"></div>
-            <button id="hang-up-button" class="hang-up" aria-label="Hang up">
-              <svg aria-hidden="true"><use href="/simulator/static/icons.svg#hang-up" /></svg>
+            <button id="text-tab" role="tab" aria-controls="text-panel">
+              <svg aria-hidden="true"><use href="/simulator/static/icons.svg#text" /></svg>
+              Text
             </button>
-            <button id="new-call-button" class="button glass" hidden>New call</button>
+          </div>
+          <div id="call-panel" role="tabpanel" aria-labelledby="call-tab">
+            <form id="dial-form" class="card stack" novalidate>
+              <fieldset>
+                <legend>Business number</legend>
+                <div id="numbers" class="number-list"><p class="empty">Loading…</p></div>
+              </fieldset>
+              <label class="field">
+                Your caller ID
+                <input id="caller-id" autocomplete="off" aria-describedby="dial-error" />
+              </label>
+              <p id="dial-error" class="error" role="alert"></p>
+              <div
+                id="caller-presets"
+                class="chips"
+                role="group"
+                aria-label="Caller ID presets"
+              ></div>
+
+              <button id="call-button" class="button answer" disabled>
+                <svg aria-hidden="true"><use href="/simulator/static/icons.svg#call" /></svg>
+                Call
+              </button>
+            </form>
+
+            <div id="call-screen" class="call-screen" hidden>
+              <div>
+                <h3 id="call-title"></h3>
+                <p id="call-subtitle" class="detail"></p>
+              </div>
+              <p id="call-status" class="call-status" role="status"></p>
+              <div class="call-context">
+                <ul id="menu-options" class="menu-options" aria-label="Menu options"></ul>
+                <div id="voicemail-actions" class="voicemail-actions" hidden>
+                  <button id="sample-button" class="button small glass">Sample voice</button>
+                  <button id="microphone-button" class="button small glass">Microphone</button>
+                </div>
+                <p id="call-digits" class="call-digits"></p>
+                <p id="call-error" class="call-error" role="alert"></p>
+              </div>
+              <div id="keypad" class="keypad" role="group" aria-label="Keypad"></div>
+              <button id="hang-up-button" class="hang-up" aria-label="Hang up">
+                <svg aria-hidden="true"><use href="/simulator/static/icons.svg#hang-up" /></svg>
+              </button>
+              <button id="new-call-button" class="button glass" hidden>New call</button>
+            </div>
+          </div>
+
+          <div id="text-panel" class="messenger" role="tabpanel" aria-labelledby="text-tab" hidden>
+            <div class="address-fields">
+              <label for="text-recipient">To</label>
+              <select id="text-recipient"></select>
+              <label for="text-sender">From</label>
+              <input
+                id="text-sender"
+                autocomplete="off"
+                maxlength="40"
+                placeholder="Number, short code or name"
+              />
+              <div id="sender-presets" class="chips" role="group" aria-label="Sender presets"></div>
+            </div>
+            <div class="thread-viewport" tabindex="0" role="log" aria-label="Texts">
+              <ul id="thread" class="thread"></ul>
+            </div>
+            <form id="text-form" class="stack composer">
+              <div id="keywords" class="chips" role="group" aria-label="Send a keyword"></div>
+              <ul id="draft-files" class="chips" aria-label="Attached files"></ul>
+              <p id="text-error" class="error" role="alert"></p>
+              <div class="composer-row">
+                <input id="file-input" type="file" multiple hidden />
+                <button
+                  id="attach-button"
+                  type="button"
+                  class="icon-button"
+                  aria-label="Attach photos or files"
+                >
+                  <svg aria-hidden="true"><use href="/simulator/static/icons.svg#attach" /></svg>
+                </button>
+                <textarea
+                  id="text-body"
+                  rows="1"
+                  aria-label="Text message"
+                  placeholder="Text message"
+                ></textarea>
+                <button id="send-button" class="icon-button primary" aria-label="Send" disabled>
+                  <svg aria-hidden="true"><use href="/simulator/static/icons.svg#send" /></svg>
+                </button>
+              </div>
+            </form>
+            <label class="field outcome-field">
+              When a business texts you
+              <select id="text-outcome">
+                <option value="delivered">It’s delivered</option>
+                <option value="no_receipt">It arrives with no receipt</option>
+                <option value="landline">It fails: landline</option>
+                <option value="carrier_blocked">It fails: carrier block</option>
+                <option value="unreachable">It fails: unreachable</option>
+              </select>
+            </label>
           </div>
         </section>
 

@@ -2,12 +2,16 @@
 import { callApi } from './api.js';
 import { refreshCall, setUpCallScreen } from './call-screen.js';
 import { renderNumbers, setUpDialForm } from './dial-form.js';
+import { setUpComposer } from './composer.js';
 import { getElement } from './dom.js';
 import { renderFaults, setUpFaultForm } from './faults.js';
+import { setUpModeSwitch } from './mode.js';
 import { renderPushes, renderSignInCodes } from './notifications.js';
 import { renderOutboundCalls } from './outbound-calls.js';
+import { refreshThread, renderRecipients, setUpThread } from './thread.js';
 
 const CALL_POLL_INTERVAL_MS = 250;
+const THREAD_POLL_INTERVAL_MS = 500;
 const OVERVIEW_POLL_INTERVAL_MS = 750;
 
 /** @type {Set<() => Promise<void>>} */
@@ -17,6 +21,7 @@ async function refreshOverview() {
   /** @type {Overview} */
   const overview = await callApi('GET', '/dev/overview');
   renderNumbers(overview.numbers);
+  renderRecipients(overview.numbers);
   renderOutboundCalls(overview.outboundCalls);
   renderPushes(overview.pushes);
   renderFaults(overview);
@@ -38,8 +43,12 @@ async function pollServer(refresh, intervalMs) {
   setTimeout(pollServer, intervalMs, refresh, intervalMs);
 }
 
+setUpModeSwitch();
+setUpThread();
+setUpComposer();
 setUpDialForm();
 setUpCallScreen();
 setUpFaultForm();
 void pollServer(refreshCall, CALL_POLL_INTERVAL_MS);
+void pollServer(refreshThread, THREAD_POLL_INTERVAL_MS);
 void pollServer(refreshOverview, OVERVIEW_POLL_INTERVAL_MS);

@@ -27,6 +27,6 @@ export function renderPushes(pushes) {
         createElement('span', { className: 'detail' }, caption),
       );
     },
-    'Pushes for calls and voicemails appear here.',
+    'Pushes for calls, voicemails and texts appear here.',
   );
 }

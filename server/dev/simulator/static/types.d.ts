@@ -41,7 +41,14 @@ export interface Push {
 }
 
 export type FaultName =
-  'refuse' | 'refuse_temporarily' | 'stall' | 'stall_after' | 'duplicate' | 'reorder' | 'drop' | 'delay';
+  | 'refuse'
+  | 'refuse_temporarily'
+  | 'stall'
+  | 'stall_after'
+  | 'duplicate'
+  | 'reorder'
+  | 'drop'
+  | 'delay';
 
 export interface Fault {
   method: string;
@@ -86,7 +93,6 @@ export interface ThreadText {
 }
 
 export interface Thread {
-  senderLabel: string;
   outcome: DeliveryOutcome;
   texts: ThreadText[];
 }

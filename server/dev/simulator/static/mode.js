@@ -1,0 +1,26 @@
+import { getElement } from './dom.js';
+
+/** @typedef {'call' | 'text'} Mode */
+
+/** @type {Mode[]} */
+const MODES = ['call', 'text'];
+const MODE_STORAGE_KEY = 'simulator.mode';
+
+export function setUpModeSwitch() {
+  for (const mode of MODES) getElement(`${mode}-tab`).onclick = () => setMode(mode);
+  setMode(getMode());
+}
+
+/** @returns {Mode} */
+export function getMode() {
+  return sessionStorage.getItem(MODE_STORAGE_KEY) === 'text' ? 'text' : 'call';
+}
+
+/** @param {Mode} selectedMode */
+export function setMode(selectedMode) {
+  sessionStorage.setItem(MODE_STORAGE_KEY, selectedMode);
+  for (const mode of MODES) {
+    getElement(`${mode}-tab`).ariaSelected = String(mode === selectedMode);
+    getElement(`${mode}-panel`).hidden = mode !== selectedMode;
+  }
+}
