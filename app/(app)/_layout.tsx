@@ -2,8 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CallCacheUpdater } from '@/src/features/calls/components/CallCacheUpdater';
+import { TimelineSync } from '@/src/features/conversation/components/TimelineSync';
+import { InboxController } from '@/src/features/inbox/components/InboxController';
 import { LiveCallController } from '@/src/features/live-call/components/LiveCallController';
 import { ReturnToCallBar } from '@/src/features/live-call/components/ReturnToCallBar';
+import { NotificationTapHandler } from '@/src/features/shell/components/NotificationTapHandler';
 import { RealtimeProvider } from '@/src/providers/RealtimeProvider';
 import { usePushRegistration } from '@/src/providers/usePushRegistration';
 import { ConnectionBar } from '@/src/shared/components/ConnectionBar';
@@ -37,7 +40,10 @@ export default function AppLayout(): ReactElement {
         </Stack>
       </ScreenBannerProvider>
       <CallCacheUpdater />
+      <TimelineSync />
       <LiveCallController />
+      <InboxController />
+      <NotificationTapHandler />
     </RealtimeProvider>
   );
 }

@@ -23,6 +23,7 @@ export const typography = {
   lead: { fontFamily: fontFamilies.medium, fontSize: 18, lineHeight: 27 },
   rowTitle: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
   input: { fontFamily: fontFamilies.medium, fontSize: 16 },
+  message: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },
   detail: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },

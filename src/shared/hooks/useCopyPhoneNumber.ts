@@ -1,12 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
-
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 
+import { useCopyText } from './useCopyText';
+
 export function useCopyPhoneNumber(): (e164: string) => Promise<void> {
-  const showToast = useToast();
-  return async (e164) => {
-    if (await setStringAsync(formatPhoneNumber(e164))) showToast('Number copied');
-    else showToast('We couldn’t copy the number', { tone: 'error' });
-  };
+  const copyText = useCopyText('Number');
+  return (e164) => copyText(formatPhoneNumber(e164));
 }

@@ -1,7 +1,7 @@
 import { AsYouType, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { string } from 'yup';
 
-const DEFAULT_REGION = 'US';
+export const DEFAULT_REGION = 'US';
 const DEFAULT_CALLING_CODE = '1';
 const EMERGENCY_NUMBERS = ['911', '933', '988'];
 

@@ -1,5 +1,6 @@
 import type { Call } from '@/src/api/types';
 import { formatDuration } from '@/src/shared/lib/duration';
+import { getFirstName } from '@/src/shared/lib/names';
 import type { IconName } from '@/src/shared/ui/Icon';
 import type { Tone } from '@/src/theme';
 
@@ -8,10 +9,6 @@ interface CallBadge {
   tone: Tone;
   icon?: IconName;
   dot?: boolean;
-}
-
-function getFirstName(displayName: string): string {
-  return displayName.split(' ')[0] ?? displayName;
 }
 
 export function describeDirection(call: Call): string {

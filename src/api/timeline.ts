@@ -1,0 +1,42 @@
+import { api } from './request';
+import type { paths } from './schema';
+import type { Schemas } from './types';
+
+export type TimelineEntry = Schemas['TimelineEntry'];
+export type TimelinePage = Schemas['TimelinePage'];
+export type Message = Schemas['Message'];
+export type TimelinePageParams = NonNullable<
+  paths['/conversations/{conversationId}/timeline']['get']['parameters']['query']
+>;
+
+/** Each timeline's key is this prefix followed by its anchor entry's id, or by "latest". */
+export function getTimelineQueryKey(conversationId: string): string[] {
+  return ['timeline', conversationId];
+}
+
+export function getTimelinePage(
+  conversationId: string,
+  query: TimelinePageParams,
+): Promise<TimelinePage> {
+  return api.get('/conversations/{conversationId}/timeline', { path: { conversationId }, query });
+}
+
+export function sendMessage(
+  conversationId: string,
+  body: Schemas['SendMessageRequest'],
+): Promise<TimelineEntry> {
+  return api.post('/conversations/{conversationId}/messages', { path: { conversationId }, body });
+}
+
+/** Returns the entry that replaces the failed message. */
+export function retryMessage(conversationId: string, messageId: string): Promise<TimelineEntry> {
+  return api.post('/conversations/{conversationId}/messages/{messageId}/retry', {
+    path: { conversationId, messageId },
+  });
+}
+
+export function deleteMessage(conversationId: string, messageId: string): Promise<void> {
+  return api.delete('/conversations/{conversationId}/messages/{messageId}', {
+    path: { conversationId, messageId },
+  });
+}

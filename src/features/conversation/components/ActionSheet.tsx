@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Sheet, type SheetProps } from '@/src/shared/feedback/Sheet';
+import type { IconName } from '@/src/shared/ui/Icon';
+import { IconTile } from '@/src/shared/ui/IconTile';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { ListRow } from '@/src/shared/ui/ListRow';
+
+export interface SheetAction {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  isHidden?: boolean;
+  onPress: () => unknown;
+}
+
+interface ActionSheetProps extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'subtitle'> {
+  actions: SheetAction[];
+  children?: ReactNode;
+}
+
+/** Closes when an action is chosen. */
+export function ActionSheet({ actions, children, ...props }: ActionSheetProps): ReactElement {
+  const visibleActions = actions.filter(({ isHidden }) => !isHidden);
+  return (
+    <Sheet {...props}>
+      {visibleActions.length > 0 && (
+        <ListGroup>
+          {visibleActions.map(({ label, icon, isDestructive, onPress }, index) => (
+            <ListRow
+              key={index}
+              title={label}
+              titleColor={isDestructive ? 'error' : 'text'}
+              leading={<IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />}
+              onPress={() => {
+                props.onClose();
+                onPress();
+              }}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,157 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Conversation } from '@/src/api/conversations';
+import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
+import { useConfirm } from '@/src/shared/feedback/DialogProvider';
+import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
+import { ScreenBanners } from '@/src/shared/layout/ScreenBanners';
+import { navigateBack } from '@/src/shared/layout/StackHeader';
+import { describeRemoteParty } from '@/src/shared/lib/remote-party';
+import { IconButton } from '@/src/shared/ui/IconButton';
+import { Text } from '@/src/shared/ui/Text';
+import { Touchable } from '@/src/shared/ui/Touchable';
+import { createStyleHook, maxFontScale, sizes, spacing } from '@/src/theme';
+
+import type { ConversationActions } from '../hooks/useConversationActions';
+import { ActionSheet } from './ActionSheet';
+
+const AVATAR_SIZE = 40;
+
+interface ConversationHeaderProps {
+  conversation: Conversation;
+  lineLabel: string;
+  actions: ConversationActions;
+  onMarkUnread: () => void;
+}
+
+export function ConversationHeader({
+  conversation,
+  lineLabel,
+  actions,
+  onMarkUnread,
+}: ConversationHeaderProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirm = useConfirm();
+  const copyPhoneNumber = useCopyPhoneNumber();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { contact, remote } = conversation;
+  const { name, detail, phoneNumber } = describeRemoteParty(conversation);
+  const contactLabel = contact ? 'View contact' : 'Add to contacts';
+
+  function openContact(): void {
+    if (contact) router.push(`/contacts/${contact.id}`);
+    else router.push({ pathname: '/contacts/new', params: { phone: remote } });
+  }
+
+  async function confirmOptOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Stop texting this customer?',
+      message: `Nobody on your team can text ${name} again until they text START. You can still call them.`,
+      confirmLabel: 'Opt out',
+      destructive: true,
+    });
+    if (isConfirmed) actions.optOut();
+  }
+
+  return (
+    <>
+      <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+        <IconButton icon="arrow-left" label="Back" onPress={navigateBack} />
+        <Touchable
+          accessibilityHint={contactLabel}
+          disabled={!phoneNumber}
+          onPress={openContact}
+          style={styles.identity}
+        >
+          <RemotePartyAvatar source={conversation} size={AVATAR_SIZE} />
+          <View style={styles.texts}>
+            <Text
+              role="heading"
+              variant="rowTitle"
+              weight="bold"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
+              {name}
+            </Text>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
+              {lineLabel}
+            </Text>
+          </View>
+        </Touchable>
+        {phoneNumber && (
+          <IconButton
+            icon="phone-outline"
+            label="Call"
+            color="primary"
+            onPress={() => actions.placeCall(phoneNumber)}
+          />
+        )}
+        <IconButton
+          icon="dots-vertical"
+          label="More options"
+          color="primary"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
+      <ScreenBanners />
+      <ActionSheet
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={name}
+        subtitle={detail ?? undefined}
+        actions={[
+          {
+            label: contactLabel,
+            icon: contact ? 'account-outline' : 'account-plus-outline',
+            isHidden: !phoneNumber,
+            onPress: openContact,
+          },
+          { label: 'Copy number', icon: 'content-copy', onPress: () => copyPhoneNumber(remote) },
+          {
+            label: 'Mark unread',
+            icon: 'message-badge-outline',
+            isHidden: conversation.lastActivityAt === null,
+            onPress: onMarkUnread,
+          },
+          {
+            label: 'Opt out of texts',
+            icon: 'message-off-outline',
+            isDestructive: true,
+            isHidden: conversation.isOptedOut || !conversation.canReply,
+            onPress: confirmOptOut,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  identity: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1 },
+}));

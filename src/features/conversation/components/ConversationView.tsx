@@ -1,0 +1,152 @@
+import { router } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import type { Conversation } from '@/src/api/conversations';
+import { QueryContent } from '@/src/shared/components/QueryContent';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
+import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { Screen } from '@/src/shared/layout/Screen';
+import { describeRemoteParty } from '@/src/shared/lib/remote-party';
+
+import { useConversationActions } from '../hooks/useConversationActions';
+import { useFailedTextActions } from '../hooks/useFailedTextActions';
+import { useInitialFirstUnreadAt, useReadState } from '../hooks/useReadState';
+import type { TimelineQuery } from '../hooks/useTimeline';
+import { useTimelineEntries } from '../hooks/useTimelineEntries';
+import type { TextLink } from '../lib/links';
+import type { TimelineActions } from '../lib/timeline-actions';
+import { buildRows } from '../lib/timeline-rows';
+import { Composer } from './Composer';
+import { ConversationHeader } from './ConversationHeader';
+import { MessageSheet } from './MessageSheet';
+import { PhoneLinkSheet } from './PhoneLinkSheet';
+import { ReplyUnavailableNotice } from './ReplyUnavailableNotice';
+import { TimelineList, type TimelineListRef } from './TimelineList';
+import { TimelineSkeleton } from './TimelineSkeleton';
+
+/** A closed sheet keeps its subject for its exit animation. */
+interface SheetState {
+  entryId?: string;
+  phoneNumber?: string;
+  isOpen: boolean;
+}
+
+interface ConversationViewProps {
+  conversation: Conversation;
+  isRefreshing: boolean;
+  timelineQuery: TimelineQuery;
+  anchorEntryId: string | undefined;
+}
+
+export function ConversationView({
+  conversation,
+  isRefreshing,
+  timelineQuery,
+  anchorEntryId,
+}: ConversationViewProps): ReactElement {
+  const { id, numberId } = conversation;
+  const showToast = useToast();
+  const listRef = useRef<TimelineListRef>(null);
+  const [sheet, setSheet] = useState<SheetState>({ isOpen: false });
+  const line = useNumbers().data?.find((number) => number.id === numberId);
+  const entries = useTimelineEntries(id, timelineQuery);
+  const firstUnreadAt = useInitialFirstUnreadAt(conversation, isRefreshing);
+  const isLoaded = timelineQuery.data !== undefined;
+  const markUnread = useReadState(conversation, isLoaded);
+  const conversationActions = useConversationActions(id, numberId);
+  const { retryText, deleteText } = useFailedTextActions(id);
+
+  const { name, phoneNumber } = describeRemoteParty(conversation);
+  const lineLabel = line?.label ?? 'Business line';
+  const canSend = conversation.canReply && !conversation.isOptedOut;
+  const rows = buildRows({ entries, hasOlderEntries: timelineQuery.hasNextPage, firstUnreadAt });
+  const sheetEntry = entries.find((entry) => entry.id === sheet.entryId);
+  const sheetProps = {
+    visible: sheet.isOpen,
+    onClose: () => setSheet({ ...sheet, isOpen: false }),
+  };
+
+  function showLatest(): void {
+    if (timelineQuery.hasPreviousPage) router.setParams({ entryId: undefined });
+    else listRef.current?.scrollToEnd();
+  }
+
+  function openLink({ kind, target }: TextLink): void {
+    if (kind === 'phone') return setSheet({ phoneNumber: target, isOpen: true });
+    Linking.openURL(target).catch(() => showToast('We couldn’t open this link', { tone: 'error' }));
+  }
+
+  const actions: TimelineActions = {
+    openDetails: (entryId) => setSheet({ entryId, isOpen: true }),
+    openLink,
+    deleteText,
+    retryText: canSend ? retryText : undefined,
+    optOut: canSend ? conversationActions.optOut : undefined,
+    callBack: phoneNumber ? () => conversationActions.placeCall(phoneNumber) : undefined,
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <ConversationHeader
+          conversation={conversation}
+          lineLabel={lineLabel}
+          actions={conversationActions}
+          onMarkUnread={markUnread}
+        />
+      }
+      footer={
+        canSend ? (
+          <Composer conversationId={id} lineLabel={lineLabel} onSend={showLatest} />
+        ) : (
+          <ReplyUnavailableNotice isOptedOut={conversation.isOptedOut} />
+        )
+      }
+    >
+      {rows.length > 0 ? (
+        <TimelineList
+          key={`${anchorEntryId}-${isLoaded}`}
+          ref={listRef}
+          rows={rows}
+          query={timelineQuery}
+          anchorEntryId={anchorEntryId}
+          inboundCount={conversation.inboundCount}
+          actions={actions}
+          onJumpToLatest={showLatest}
+        />
+      ) : (
+        <QueryContent query={timelineQuery} skeleton={<TimelineSkeleton />}>
+          {() => (
+            <EmptyState
+              icon="message-text-outline"
+              title="No messages yet"
+              message={`Your texts to ${name} come from ${lineLabel}, never from your own number.`}
+            />
+          )}
+        </QueryContent>
+      )}
+      {sheetEntry?.message && (
+        <MessageSheet
+          {...sheetProps}
+          entry={sheetEntry}
+          message={sheetEntry.message}
+          customerName={name}
+          lineLabel={lineLabel}
+          actions={actions}
+        />
+      )}
+      {sheet.phoneNumber && (
+        <PhoneLinkSheet
+          {...sheetProps}
+          phoneNumber={sheet.phoneNumber}
+          numberId={numberId}
+          lineLabel={lineLabel}
+          onCall={conversationActions.placeCall}
+        />
+      )}
+    </Screen>
+  );
+}

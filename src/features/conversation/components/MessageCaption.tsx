@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Message, TimelineEntry } from '@/src/api/timeline';
+import { useCurrentMember } from '@/src/shared/hooks/useSession';
+import { formatTime } from '@/src/shared/lib/date-time';
+import { getFirstName } from '@/src/shared/lib/names';
+import { Icon } from '@/src/shared/ui/Icon';
+import { Text } from '@/src/shared/ui/Text';
+import { spacing } from '@/src/theme';
+
+import { describeActor, describeMessageState } from '../lib/message-status';
+import type { TimelineActions } from '../lib/timeline-actions';
+import { InlineAction } from './InlineAction';
+
+interface MessageCaptionProps {
+  entry: TimelineEntry;
+  message: Message;
+}
+
+/** Reads "Theo · 9:38 AM · Delivered" under an outbound text, and the time under an inbound one. */
+export function MessageCaption({ entry, message }: MessageCaptionProps): ReactElement {
+  const actor = describeActor(entry, useCurrentMember().id);
+  const time = formatTime(entry.occurredAt);
+  const sender = entry.actorName ? getFirstName(actor) : actor;
+  return (
+    <Text variant="caption" color="textSecondary" style={styles.caption}>
+      {message.direction === 'in' ? time : `${sender} · ${time} · ${describeMessageState(message)}`}
+    </Text>
+  );
+}
+
+interface FailureCaptionProps {
+  entryId: string;
+  description: string;
+  actions: TimelineActions;
+}
+
+export function FailureCaption({
+  entryId,
+  description,
+  actions,
+}: FailureCaptionProps): ReactElement {
+  const { retryText, deleteText } = actions;
+  return (
+    <View style={styles.line}>
+      <Icon name="alert-circle" size={16} color="error" />
+      <Text role="alert" variant="caption" color="error" style={styles.description}>
+        {description}
+      </Text>
+      {retryText && <InlineAction label="Retry" color="error" onPress={() => retryText(entryId)} />}
+      <InlineAction label="Delete" color="textSecondary" onPress={() => deleteText(entryId)} />
+    </View>
+  );
+}
+
+export function OptOutPrompt({ onOptOut }: { onOptOut: () => void }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name="hand-back-left-outline" size={16} color="warning" />
+      <Text variant="caption" color="warning" style={styles.description}>
+        Are they asking not to be texted?
+      </Text>
+      <InlineAction label="Opt them out" onPress={onOptOut} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.sm },
+  description: { flexShrink: 1, paddingHorizontal: spacing.xs },
+});

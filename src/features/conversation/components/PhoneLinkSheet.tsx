@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
+import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+
+import { ActionSheet } from './ActionSheet';
+
+interface PhoneLinkSheetProps {
+  phoneNumber: string;
+  numberId: string;
+  lineLabel: string;
+  onCall: (phoneNumber: string) => void;
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** A `tel:` link would call from the member's personal number. */
+export function PhoneLinkSheet({
+  phoneNumber,
+  numberId,
+  lineLabel,
+  onCall,
+  ...sheetProps
+}: PhoneLinkSheetProps): ReactElement {
+  const openConversation = useOpenConversation();
+  const copyPhoneNumber = useCopyPhoneNumber();
+  return (
+    <ActionSheet
+      {...sheetProps}
+      title={formatPhoneNumber(phoneNumber)}
+      actions={[
+        {
+          label: `Call from ${lineLabel}`,
+          icon: 'phone-outline',
+          onPress: () => onCall(phoneNumber),
+        },
+        {
+          label: `Text from ${lineLabel}`,
+          icon: 'message-text-outline',
+          onPress: () => openConversation({ to: phoneNumber, numberId }),
+        },
+        { label: 'Copy number', icon: 'content-copy', onPress: () => copyPhoneNumber(phoneNumber) },
+      ]}
+    />
+  );
+}

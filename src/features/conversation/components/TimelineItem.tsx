@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook, spacing } from '@/src/theme';
+
+import type { TimelineActions } from '../lib/timeline-actions';
+import type { TimelineRow } from '../lib/timeline-rows';
+import { CallCard } from './CallCard';
+import { MessageBubble } from './MessageBubble';
+import { ConsentLine, DaySeparator, UnreadDivider } from './TimelineMarkers';
+
+interface TimelineItemProps {
+  row: TimelineRow;
+  isHighlighted: boolean;
+  actions: TimelineActions;
+}
+
+function renderRow(row: TimelineRow, actions: TimelineActions): ReactElement {
+  switch (row.type) {
+    case 'day':
+      return <DaySeparator date={row.date} />;
+    case 'unread':
+      return <UnreadDivider />;
+    case 'consent':
+      return <ConsentLine entry={row.entry} />;
+    case 'call':
+      return <CallCard entry={row.entry} call={row.call} onCallBack={actions.callBack} />;
+    case 'message':
+      return (
+        <MessageBubble
+          entry={row.entry}
+          message={row.message}
+          isFirstInGroup={row.isFirstInGroup}
+          isLastInGroup={row.isLastInGroup}
+          hasCaption={row.hasCaption}
+          actions={actions}
+        />
+      );
+  }
+}
+
+export function TimelineItem({ row, isHighlighted, actions }: TimelineItemProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      testID={isHighlighted ? 'highlighted-entry' : undefined}
+      style={[styles.item, isHighlighted && styles.highlighted]}
+    >
+      {renderRow(row, actions)}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  item: { paddingHorizontal: spacing.lg },
+  highlighted: {
+    marginBottom: spacing.xs,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.warningContainer,
+  },
+}));

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { TimelineEntry } from '@/src/api/timeline';
+import { useNow } from '@/src/shared/hooks/useNow';
+import { useCurrentMember } from '@/src/shared/hooks/useSession';
+import { formatDay, formatTime } from '@/src/shared/lib/date-time';
+import { Icon } from '@/src/shared/ui/Icon';
+import { Text } from '@/src/shared/ui/Text';
+import { createStyleHook, spacing } from '@/src/theme';
+
+import { describeActor } from '../lib/message-status';
+
+export function DaySeparator({ date }: { date: string }): ReactElement {
+  const styles = useStyles();
+  const now = useNow();
+  return (
+    <View style={styles.marker}>
+      <Text role="heading" variant="caption" weight="bold" color="textSecondary">
+        {formatDay(date, now)}
+      </Text>
+    </View>
+  );
+}
+
+export function UnreadDivider(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.marker}>
+      <View style={styles.rule} />
+      <Text role="heading" variant="caption" weight="bold" color="primary">
+        New messages
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+function describeConsentChange(entry: TimelineEntry, memberId: string): string {
+  if (entry.kind === 'opted_in') return 'Opted back in to texts';
+  if (entry.actorId === null) return 'Opted out of texts';
+  return `${describeActor(entry, memberId)} opted this customer out`;
+}
+
+export function ConsentLine({ entry }: { entry: TimelineEntry }): ReactElement {
+  const styles = useStyles();
+  const description = describeConsentChange(entry, useCurrentMember().id);
+  const icon = entry.kind === 'opted_in' ? 'message-check-outline' : 'message-off-outline';
+  return (
+    <View style={styles.marker}>
+      <Icon name={icon} size={16} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={styles.description}>
+        {`${description} · ${formatTime(entry.occurredAt)}`}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  marker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: colors.primary },
+  description: { flexShrink: 1 },
+}));

@@ -1,0 +1,36 @@
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import {
+  getTimelinePage,
+  getTimelineQueryKey,
+  type TimelineEntry,
+  type TimelinePageParams,
+} from '@/src/api/timeline';
+
+import { listEntries } from '../lib/timeline';
+import { dropOldPages } from '../lib/timeline-cache';
+
+/** Its data is the loaded entries, oldest first. "Next" pages are older, "previous" ones newer. */
+export type TimelineQuery = UseInfiniteQueryResult<TimelineEntry[]>;
+
+/** Starts at the newest entry, or around `anchorEntryId`. */
+export function useTimeline(conversationId: string, anchorEntryId?: string): TimelineQuery {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    queryKey: [...getTimelineQueryKey(conversationId), anchorEntryId ?? 'latest'],
+    queryFn: ({ pageParam }) => getTimelinePage(conversationId, pageParam),
+    initialPageParam: { around: anchorEntryId } as TimelinePageParams,
+    getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
+    getPreviousPageParam: ({ previousCursor }) =>
+      previousCursor ? { after: previousCursor } : null,
+    select: listEntries,
+    ...(anchorEntryId && { gcTime: 0 }),
+  });
+  useEffect(() => () => dropOldPages(queryClient, conversationId), [queryClient, conversationId]);
+  return query;
+}

@@ -1,0 +1,3 @@
+declare module 'split-sms' {
+  export function split(message: string, options?: { summary?: boolean }): { parts: unknown[] };
+}
