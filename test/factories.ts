@@ -68,6 +68,7 @@ export function buildCall(overrides = {}) {
     direction: 'in',
     state: 'ringing',
     remote: '+12025550143',
+    contact: null,
     numberId: 'number-main',
     numberLabel: 'Main line',
     numberE164: '+14155550132',
@@ -135,6 +136,37 @@ export function buildPort(overrides = {}) {
     rejectReason: '',
     createdAt: '2027-01-11T17:00:00Z',
     updatedAt: '2027-01-11T17:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildPreview(overrides = {}) {
+  return {
+    kind: 'text',
+    text: 'Can someone come this week?',
+    attachmentCount: 0,
+    isFailed: false,
+    authorId: null,
+    durationSec: 0,
+    ...overrides,
+  };
+}
+
+/** A conversation that has been read, with a number that is not a contact. */
+export function buildConversation(overrides = {}) {
+  return {
+    id: 'conversation-1',
+    version: 1,
+    numberId: 'number-main',
+    remote: '+12025550143',
+    contact: null,
+    canReply: true,
+    isOptedOut: false,
+    lastActivityAt: '2027-01-08T17:00:00Z',
+    preview: buildPreview(),
+    inboundCount: 1,
+    unreadCount: 0,
+    firstUnreadAt: null,
     ...overrides,
   };
 }

@@ -25,8 +25,17 @@ export function createFakeServices({ notificationStatus, microphoneStatus } = {}
       getPushToken: jest.fn(async () => 'ExponentPushToken[test]'),
       addTapListener: jest.fn(() => () => {}),
       dismissCallNotifications: jest.fn(async () => {}),
+      setVisibleConversation: jest.fn(),
+      listNotifiedConversationIds: jest.fn(async () => []),
+      dismissConversationNotifications: jest.fn(async () => {}),
+      setBadgeCount: jest.fn(async () => {}),
     },
     microphonePermission: createFakePermission(microphoneStatus),
+    addressBook: {
+      permission: createFakePermission(),
+      readAddressBook: jest.fn(async () => ({ entries: [], isLimited: false })),
+      extendAccess: jest.fn(async () => {}),
+    },
     voiceClient: {
       connectLeg: jest.fn(async () => {}),
       disconnectLeg: jest.fn(async () => {}),

@@ -26,7 +26,10 @@ function getDefaultResponses(session) {
     'GET /numbers': [],
     'GET /calls': { results: [], nextCursor: null },
     'GET /calls/live': [],
+    'GET /contacts': { results: [], nextCursor: null },
     'GET /calls/summary': { unseenCount: 0 },
+    'GET /conversations': { results: [], nextCursor: null },
+    'GET /conversations/summary': { unreadCount: 0 },
   };
 }
 

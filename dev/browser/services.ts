@@ -8,6 +8,7 @@ import type {
   TokenStorage,
 } from '@/src/services';
 
+import { createAddressBookService } from './address-book';
 import { NOTIFICATION_TAP_EVENT, STORAGE_KEYS } from './controls';
 import { browserPhotoStorage } from './photo-storage';
 
@@ -52,8 +53,12 @@ const notifications: NotificationService = {
     return () => window.removeEventListener(NOTIFICATION_TAP_EVENT, handleEvent);
   },
 
-  // The browser presents no notifications.
+  // The browser presents no notifications and has no app icon.
   dismissCallNotifications: () => Promise.resolve(),
+  setVisibleConversation: () => {},
+  listNotifiedConversationIds: () => Promise.resolve([]),
+  dismissConversationNotifications: () => Promise.resolve(),
+  setBadgeCount: () => Promise.resolve(),
 };
 
 const files: FileService = {
@@ -73,6 +78,7 @@ export const browserServices: Omit<Services, 'voiceClient' | 'billing'> = {
   notifications,
   microphonePermission: createPermission(STORAGE_KEYS.microphonePermission),
   files,
+  addressBook: createAddressBookService(createPermission(STORAGE_KEYS.contactsPermission)),
   cameraPermission: createPermission(STORAGE_KEYS.cameraPermission),
   photoStorage: browserPhotoStorage,
 };

@@ -49,8 +49,11 @@ export function patchQueries<Data>(
   patch: (data: Data, queryKey: QueryKey) => Data,
 ): void {
   function patchQuery(query: Query): void {
-    const { isInvalidated } = query.state;
-    queryClient.setQueryData<Data>(query.queryKey, (data) => data && patch(data, query.queryKey));
+    const { isInvalidated, dataUpdatedAt } = query.state;
+    queryClient.setQueryData<Data>(query.queryKey, (data) => data && patch(data, query.queryKey), {
+      // A patch renews no signed URL, so the data keeps its age.
+      updatedAt: dataUpdatedAt,
+    });
     // `setQueryData` clears the flag, but a query that missed events still needs its refetch.
     if (isInvalidated) query.invalidate();
   }

@@ -15,10 +15,17 @@ export interface Permission {
   openSettings(): Promise<void>;
 }
 
-export interface PushData {
+export interface CallPushData {
   type: 'call.incoming' | 'call.missed' | 'call.voicemail';
   callId: string;
 }
+
+export interface MessagePushData {
+  type: 'message.received';
+  conversationId: string;
+}
+
+export type PushData = CallPushData | MessagePushData;
 
 export type Unsubscribe = () => void;
 
@@ -28,6 +35,12 @@ export interface NotificationService {
   /** Also reports, once, the tap that launched the app. */
   addTapListener(listener: (data: PushData) => void): Unsubscribe;
   dismissCallNotifications(callId: string): Promise<void>;
+  /** While the app is in the foreground, no notification is presented for this conversation. */
+  setVisibleConversation(conversationId: string | null): void;
+  listNotifiedConversationIds(): Promise<string[]>;
+  dismissConversationNotifications(conversationId: string): Promise<void>;
+  /** Sets the number on the app's icon. */
+  setBadgeCount(count: number): Promise<void>;
 }
 
 export type AudioRoute = 'earpiece' | 'speaker';
@@ -76,6 +89,27 @@ export interface PhotoStorage {
   deleteUserPhotos(userId: string): void;
 }
 
+/** A contact of the phone, with its text as it was typed there. */
+export interface AddressBookEntry {
+  id: string;
+  name: string;
+  company: string;
+  phones: string[];
+}
+
+export interface AddressBook {
+  entries: AddressBookEntry[];
+  /** True on iOS when the user has shared only some contacts with the app. */
+  isLimited: boolean;
+}
+
+export interface AddressBookService {
+  permission: Permission;
+  readAddressBook(): Promise<AddressBook>;
+  /** Presents the system picker that shares more contacts while access is limited. */
+  extendAccess(): Promise<void>;
+}
+
 /** The platform and vendor dependencies that an entry point passes to `App`. */
 export interface Services {
   tokenStorage: TokenStorage;
@@ -84,6 +118,7 @@ export interface Services {
   voiceClient: VoiceClient;
   billing: BillingService;
   files: FileService;
+  addressBook: AddressBookService;
   cameraPermission: Permission;
   photoStorage: PhotoStorage;
   /** Rendered below the sign-in form, for an entry point that adds a sign-in method. */

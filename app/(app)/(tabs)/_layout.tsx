@@ -2,6 +2,7 @@ import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { useUnseenCallCount } from '@/src/features/calls/hooks/useUnseenCalls';
+import { useUnreadCount } from '@/src/features/inbox/hooks/useUnreadCount';
 import { useNotificationPrompt } from '@/src/features/shell/hooks/useNotificationPrompt';
 import { useOpenLandingRoute } from '@/src/features/shell/hooks/useOpenLandingRoute';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
@@ -30,6 +31,7 @@ export default function TabsLayout(): ReactElement {
   useNotificationPrompt();
   const isOwner = useIsOwner();
   const unseenCallCount = useUnseenCallCount();
+  const unreadCount = useUnreadCount();
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -42,7 +44,10 @@ export default function TabsLayout(): ReactElement {
       />
       <Tabs.Screen
         name="messages"
-        options={getTabOptions('Messages', 'message-text-outline', 'message-text')}
+        options={{
+          ...getTabOptions('Messages', 'message-text-outline', 'message-text'),
+          tabBarBadge: unreadCount,
+        }}
       />
       <Tabs.Screen
         name="contacts"

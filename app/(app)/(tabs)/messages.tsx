@@ -1,1 +1,1 @@
-export { MessagesScreen as default } from '@/src/features/messages/components/MessagesScreen';
+export { InboxScreen as default } from '@/src/features/inbox/components/InboxScreen';

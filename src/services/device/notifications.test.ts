@@ -17,6 +17,11 @@ function buildNotification(callId) {
   return { request: { identifier: `notification-${callId}`, content: { data } } };
 }
 
+function buildMessageNotification(identifier, conversationId) {
+  const data = { type: 'message.received', conversationId };
+  return { request: { identifier, content: { data } } };
+}
+
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'requestable'],
@@ -34,6 +39,43 @@ test('hides a call push in the foreground', async () => {
   await expect(handleNotification(buildNotification('1'))).resolves.toMatchObject({
     shouldShowBanner: false,
     shouldPlaySound: false,
+  });
+});
+
+test.each([
+  ['conversation-1', false],
+  ['conversation-2', true],
+  [null, true],
+])('with %s on screen, a push for conversation-1 has isShown=%s', async (visibleId, isShown) => {
+  createNotificationService().setVisibleConversation(visibleId);
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+  const behavior = await handleNotification(buildMessageNotification('a', 'conversation-1'));
+
+  expect(behavior).toMatchObject({ shouldShowBanner: isShown, shouldPlaySound: isShown });
+});
+
+describe('with notifications for a call and two conversations', () => {
+  beforeEach(() => {
+    Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+      buildNotification('1'),
+      buildMessageNotification('a', '1'),
+      buildMessageNotification('b', '2'),
+      buildMessageNotification('c', '1'),
+    ]);
+  });
+
+  test('lists each conversation once', async () => {
+    await expect(createNotificationService().listNotifiedConversationIds()).resolves.toEqual([
+      '1',
+      '2',
+    ]);
+  });
+
+  test("dismisses only the given conversation's notifications", async () => {
+    await createNotificationService().dismissConversationNotifications('1');
+
+    expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['a'], ['c']]);
   });
 });
 

@@ -1,14 +1,29 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationService, PushData } from '../types';
+import type { CallPushData, NotificationService, PushData } from '../types';
 import { createPermission } from './permission';
 
-const CALL_PUSH_TYPES: PushData['type'][] = ['call.incoming', 'call.missed', 'call.voicemail'];
+const CALL_PUSH_TYPES: CallPushData['type'][] = ['call.incoming', 'call.missed', 'call.voicemail'];
 
 function parsePushData(notification: Notifications.Notification): PushData | null {
   const { data } = notification.request.content;
+  if (data?.type === 'message.received' && typeof data.conversationId === 'string') {
+    return { type: data.type, conversationId: data.conversationId };
+  }
   const type = CALL_PUSH_TYPES.find((candidate) => candidate === data?.type);
   return type && typeof data?.callId === 'string' ? { type, callId: data.callId } : null;
+}
+
+async function dismissNotifications(isMatch: (data: PushData) => boolean): Promise<void> {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  await Promise.all(
+    notifications
+      .filter((notification) => {
+        const data = parsePushData(notification);
+        return data !== null && isMatch(data);
+      })
+      .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+  );
 }
 
 /** Android shows the permission prompt only once a channel exists. iOS ignores channels. */
@@ -23,13 +38,24 @@ async function createChannels(): Promise<void> {
     name: 'Missed calls and voicemail',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
+  await Notifications.setNotificationChannelAsync('messages', {
+    name: 'Texts',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
 export function createNotificationService(): NotificationService {
-  // In the foreground the socket drives the call screens, so call pushes would be duplicates.
+  let visibleConversationId: string | null = null;
+
+  function isShownInForeground(data: PushData | null): boolean {
+    if (data?.type === 'message.received') return data.conversationId !== visibleConversationId;
+    // The socket drives the call screens, so a call push would be a duplicate.
+    return data === null;
+  }
+
   Notifications.setNotificationHandler({
     handleNotification: async (notification) => {
-      const isShown = parsePushData(notification) === null;
+      const isShown = isShownInForeground(parsePushData(notification));
       return {
         shouldShowBanner: isShown,
         shouldShowList: isShown,
@@ -63,13 +89,28 @@ export function createNotificationService(): NotificationService {
       return () => subscription.remove();
     },
 
-    async dismissCallNotifications(callId) {
+    dismissCallNotifications: (callId) =>
+      dismissNotifications((data) => data.type !== 'message.received' && data.callId === callId),
+
+    setVisibleConversation(conversationId) {
+      visibleConversationId = conversationId;
+    },
+
+    async listNotifiedConversationIds() {
       const notifications = await Notifications.getPresentedNotificationsAsync();
-      await Promise.all(
-        notifications
-          .filter((notification) => parsePushData(notification)?.callId === callId)
-          .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
-      );
+      const conversationIds = notifications
+        .map(parsePushData)
+        .flatMap((data) => (data?.type === 'message.received' ? [data.conversationId] : []));
+      return [...new Set(conversationIds)];
+    },
+
+    dismissConversationNotifications: (conversationId) =>
+      dismissNotifications(
+        (data) => data.type === 'message.received' && data.conversationId === conversationId,
+      ),
+
+    async setBadgeCount(count) {
+      await Notifications.setBadgeCountAsync(count);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, format, isSameYear, type DateArg } from 'date-fns';
+import { differenceInCalendarDays, format, isSameDay, isSameYear, type DateArg } from 'date-fns';
 
 const DAYS_PER_WEEK = 7;
 
@@ -14,6 +14,11 @@ export function formatDay(date: DateArg<Date>, now: DateArg<Date>): string {
   if (elapsedDayCount === 1) return 'Yesterday';
   if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK) return format(date, 'EEEE');
   return format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** Formats as the time on the day of `now`, and otherwise as the day. */
+export function formatTimeOrDay(date: DateArg<Date>, now: DateArg<Date>): string {
+  return isSameDay(date, now) ? formatTime(date) : formatDay(date, now);
 }
 
 export function formatDayAndTime(date: DateArg<Date>, now: DateArg<Date>): string {

@@ -49,14 +49,26 @@ export function Badge({ label, tone = 'primary', icon, size = 'regular', dot, st
   );
 }
 
+export function formatCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+interface CountBadgeProps {
+  count: number;
+  /** `alert` has a ring that separates it from the icon it overlaps. `inline` belongs in a row. */
+  variant?: 'alert' | 'inline';
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Renders nothing when `count` is 0. */
-export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
+export function CountBadge({ count, variant = 'alert', style }: CountBadgeProps) {
   const styles = useStyles();
   if (count <= 0) return null;
+  const color = variant === 'alert' ? 'onError' : 'onPrimary';
   return (
-    <View style={[styles.count, style]}>
-      <Text variant="micro" color="onError" align="center" allowFontScaling={false}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+    <View style={[styles.count, styles[variant], style]}>
+      <Text variant="micro" color={color} align="center" allowFontScaling={false}>
+        {formatCount(count)}
       </Text>
     </View>
   );
@@ -79,8 +91,7 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.round,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.error,
   },
+  alert: { borderWidth: 2, borderColor: colors.surface, backgroundColor: colors.error },
+  inline: { backgroundColor: colors.primary },
 }));

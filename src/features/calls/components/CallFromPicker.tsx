@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PickerSheet } from '@/src/shared/forms/PickerSheet';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
+import { buildNumberOptions } from '@/src/shared/lib/number-options';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Button } from '@/src/shared/ui/Button';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -12,7 +13,6 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, maxFontScale, radius, sizes, spacing } from '@/src/theme';
 
 import { useCallingNumbers } from '../hooks/useCallingNumbers';
-import { buildNumberOptions } from '../lib/number-options';
 
 export function CallFromPicker(): ReactElement | null {
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { CALL_LOG_QUERY_KEY, listCalls, type CallLogParams } from '@/src/api/calls';
+import { flattenPages } from '@/src/api/paged-cache';
 import type { Call } from '@/src/api/types';
 
 export function useCallLog(params: CallLogParams): UseInfiniteQueryResult<Call[]> {
@@ -9,7 +10,7 @@ export function useCallLog(params: CallLogParams): UseInfiniteQueryResult<Call[]
     queryFn: ({ pageParam }) => listCalls(params, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: (log) => log.pages.flatMap((page) => page.results),
+    select: flattenPages<Call>,
     // Socket events keep the pages current, and a reconnect invalidates them.
     staleTime: Infinity,
   });

@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 
 import { useCancelDialogs } from '@/src/shared/feedback/DialogProvider';
 
-import { useCallNotificationTaps } from '../hooks/useCallNotificationTaps';
 import { useCurrentLeg } from '../hooks/useCurrentLeg';
 import { useLegMedia } from '../hooks/useLegMedia';
 import { useLegSync } from '../hooks/useLegSync';
@@ -20,7 +19,6 @@ export function LiveCallController(): null {
   useLegSync();
   useRinging(isRinging ? leg : undefined);
   useLegMedia(isRinging ? undefined : leg);
-  useCallNotificationTaps();
 
   useEffect(() => {
     if (!legId) return;

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Text, type TextProps } from '@/src/shared/ui/Text';
+import { createStyleHook } from '@/src/theme';
+
+import { splitAtMatches } from '../lib/highlight';
+
+interface HighlightedTextProps extends TextProps {
+  text: string;
+  query: string;
+}
+
+export function HighlightedText({ text, query, ...props }: HighlightedTextProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text {...props}>
+      {splitAtMatches(text, query).map((segment, index) =>
+        segment.isMatch ? (
+          <Text
+            key={index}
+            testID="search-match"
+            variant={props.variant}
+            color="warning"
+            weight="bold"
+            style={styles.match}
+          >
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  match: { backgroundColor: colors.warningContainer },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import type { InboxFilter } from '@/src/api/conversations';
+import { formatCount } from '@/src/shared/ui/Badge';
+import { Chip, ChipRow } from '@/src/shared/ui/Chip';
+
+import { INBOX_FILTERS } from '../lib/filters';
+
+interface InboxFilterChipsProps {
+  value: InboxFilter;
+  counts: Partial<Record<InboxFilter, number>>;
+  onChange: (filter: InboxFilter) => void;
+}
+
+export function InboxFilterChips({ value, counts, onChange }: InboxFilterChipsProps): ReactElement {
+  return (
+    <ChipRow>
+      {(Object.keys(INBOX_FILTERS) as InboxFilter[]).map((filter) => {
+        const { label } = INBOX_FILTERS[filter];
+        const count = counts[filter];
+        return (
+          <Chip
+            key={filter}
+            label={count ? `${label} · ${formatCount(count)}` : label}
+            selected={filter === value}
+            onPress={() => onChange(filter)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}

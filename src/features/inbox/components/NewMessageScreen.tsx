@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { useCallingNumbers } from '@/src/features/calls/hooks/useCallingNumbers';
+import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
+import { QueryContent } from '@/src/shared/components/QueryContent';
+import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { Screen } from '@/src/shared/layout/Screen';
+
+import { NewMessageForm } from './NewMessageForm';
+
+export function NewMessageScreen(): ReactElement {
+  const numbersQuery = useNumbers();
+  const { numbers, selectedNumber, selectNumber } = useCallingNumbers();
+  if (numbers && selectedNumber) {
+    return (
+      <NewMessageForm
+        numbers={numbers}
+        selectedNumber={selectedNumber}
+        onSelectNumber={selectNumber}
+      />
+    );
+  }
+  return (
+    <Screen title="New message" back="close">
+      <QueryContent query={numbersQuery}>{() => <NoNumbersState />}</QueryContent>
+    </Screen>
+  );
+}
