@@ -10,6 +10,8 @@ import { addEmployee, createBusiness, type MemberAccount } from './business';
 import { buyNumber } from './numbers';
 
 const CUSTOMER_AREA_CODES = ['213', '305', '312', '404', '512', '602', '617', '702', '713', '801'];
+// An area code has 100 numbers for sale, which the whole suite would exhaust.
+const BUSINESS_AREA_CODES = ['216', '313', '314', '317', '412'];
 const SAMPLE_PHOTO_PATH = 'dev/demo/photos/water-heater.jpg';
 
 /** The same shape as a file for Playwright's `setInputFiles`. */
@@ -32,8 +34,10 @@ export interface TextingTeam {
   number: Schemas['PhoneNumber'];
 }
 
-/** Creates a business with one number and two members. An area code has at most 100 numbers. */
-export async function createTextingTeam(areaCode?: string): Promise<TextingTeam> {
+/** Creates a business with one number and two members. */
+export async function createTextingTeam(
+  areaCode = BUSINESS_AREA_CODES[randomInt(BUSINESS_AREA_CODES.length)],
+): Promise<TextingTeam> {
   const owner = await createBusiness();
   const number = await buyNumber(owner.token, areaCode);
   return { owner, number, employee: await addEmployee(owner) };
