@@ -11,7 +11,7 @@ import { buyNumber } from './numbers';
 
 const CUSTOMER_AREA_CODES = ['213', '305', '312', '404', '512', '602', '617', '702', '713', '801'];
 // An area code has 100 numbers for sale, which the whole suite would exhaust.
-const BUSINESS_AREA_CODES = ['216', '313', '314', '317', '412'];
+const BUSINESS_AREA_CODES = ['216', '314', '317', '410', '412'];
 const SAMPLE_PHOTO_PATH = 'dev/demo/photos/water-heater.jpg';
 
 /** The same shape as a file for Playwright's `setInputFiles`. */
