@@ -31,6 +31,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
     ],
   },
   plugins: [
@@ -49,6 +50,13 @@ const config: ExpoConfig = {
       {
         cameraPermission: 'Deskbell uses the camera to take photos that you text to customers.',
         photosPermission: 'Deskbell uses the photos you choose to text them to customers.',
+      },
+    ],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Deskbell lists your contacts so that you can choose which to share with your team.',
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],

@@ -7,6 +7,10 @@ export const STORAGE_KEYS = {
   microphonePermission: 'deskbell.microphone-permission',
   /** "granted" (the default), "requestable" or "blocked". */
   cameraPermission: 'deskbell.camera-permission',
+  /** "granted" (the default), "requestable" or "blocked". */
+  contactsPermission: 'deskbell.contacts-permission',
+  /** Any value limits access to a few contacts, as iOS can. */
+  limitContacts: 'deskbell.limit-contacts',
   pushToken: 'deskbell.push-token',
   /** Any value hides the demo logins on the sign-in screen. */
   hideDemoLogins: 'deskbell.hide-demo-logins',

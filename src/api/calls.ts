@@ -15,6 +15,7 @@ export interface CallLogParams {
   numberId?: string;
 }
 
+export const CALLS_QUERY_KEY = ['calls'];
 /** Each log's key is this prefix followed by its `CallLogParams`. */
 export const CALL_LOG_QUERY_KEY = ['calls', 'log'];
 export const CALL_SUMMARY_QUERY_KEY = ['call-summary'];

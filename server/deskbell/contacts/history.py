@@ -27,12 +27,13 @@ class HistoryPage:
 
 def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) -> HistoryPage:
     """Return the calls and texts with `contact` that `member` may see, newest first."""
+    phones = list(contact.phones.values_list("e164", flat=True))
     # Timelines hold calls too, but an employee may see a call without seeing its conversation.
-    calls = list_visible_calls(member).filter(remote__in=contact.e164_numbers)
+    calls = list_visible_calls(member).filter(remote__in=phones)
     call_page = get_page(calls, key_field="created_at", cursor=cursor)
     prefetch_contacts(call_page.results)
 
-    conversations = list_visible_conversations(member).filter(remote__in=contact.e164_numbers)
+    conversations = list_visible_conversations(member).filter(remote__in=phones)
     texts = TimelineEntry.objects.filter(
         conversation_id__in=list(conversations.values_list("id", flat=True)),
         kind=TimelineEntry.Kind.MESSAGE,

@@ -21,9 +21,6 @@ class Contact(BaseModel):
     # Its first character is the list section. Code point order keeps each section contiguous.
     sort_key = models.TextField(default="#", db_collation="C")
 
-    # The numbers of `phones`, which `selectors.list_contacts` annotates.
-    e164_numbers: list[str]
-
     class Meta:
         indexes = [
             models.Index(fields=["business", "sort_key", "id"], name="contact_list"),

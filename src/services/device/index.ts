@@ -2,6 +2,7 @@ import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from '
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import type { Services } from '../types';
+import { addressBookService } from './address-book';
 import { fileService } from './files';
 import { createNotificationService } from './notifications';
 import { createPermission } from './permission';
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     voiceClient: unavailableVoiceClient,
     billing: unavailableBillingService,
     files: fileService,
+    addressBook: addressBookService,
     cameraPermission: createPermission(getCameraPermissionsAsync, requestCameraPermissionsAsync),
     photoStorage: filePhotoStorage,
   };

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices, type PermissionStatus } from '@/src/services';
 
-export type PermissionName = 'notifications' | 'microphone';
+export type PermissionName = 'notifications' | 'microphone' | 'contacts';
 
 interface PermissionState {
   /** Undefined until first read. It is read again whenever the app returns to the foreground. */
@@ -16,8 +16,12 @@ export function getPermissionQueryKey(name: PermissionName): string[] {
 }
 
 export function usePermission(name: PermissionName): PermissionState {
-  const { notifications, microphonePermission } = useServices();
-  const permission = name === 'microphone' ? microphonePermission : notifications.permission;
+  const { notifications, microphonePermission, addressBook } = useServices();
+  const permission = {
+    notifications: notifications.permission,
+    microphone: microphonePermission,
+    contacts: addressBook.permission,
+  }[name];
   const queryKey = getPermissionQueryKey(name);
   const queryClient = useQueryClient();
   const { data: status } = useQuery({

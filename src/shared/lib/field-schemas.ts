@@ -4,11 +4,13 @@ const NAME_MAX_LENGTH = 60;
 const INVALID_EMAIL_MESSAGE = 'Enter a valid email address';
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+export const optionalNameSchema = string()
+  .trim()
+  .defined()
+  .max(NAME_MAX_LENGTH, `Use ${NAME_MAX_LENGTH} characters or fewer`);
+
 export function createNameSchema(requiredMessage: string): StringSchema<string> {
-  return string()
-    .trim()
-    .required(requiredMessage)
-    .max(NAME_MAX_LENGTH, `Use ${NAME_MAX_LENGTH} characters or fewer`);
+  return optionalNameSchema.required(requiredMessage);
 }
 
 /** Accepts an address as people type or paste it, and yields it in lower case. */

@@ -1,29 +1,30 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/src/api/errors';
 import type { Call } from '@/src/api/types';
+import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
-import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
-import { Button } from '@/src/shared/ui/Button';
 import { spacing } from '@/src/theme';
 
 import { useCallingNumbers } from '../hooks/useCallingNumbers';
+import { ActionTile } from './ActionTile';
 
 export function CallActions({ call }: { call: Call }): ReactElement | null {
   const showToast = useToast();
   const { numbers } = useCallingNumbers();
   const placeCallMutation = usePlaceCall();
+  const openConversation = useOpenConversation();
   const { phoneNumber } = describeRemoteParty(call);
   if (!phoneNumber) return null;
 
+  // The call's number may have been released, or not be assigned to this member.
+  const canUseNumber = numbers?.some(({ id }) => id === call.numberId) ?? true;
   const callBack = (): void => {
-    // The call's number may have been released, or not be assigned to this member.
-    if (numbers && !numbers.some(({ id }) => id === call.numberId)) {
+    if (!canUseNumber) {
       router.push({ pathname: '/dialpad', params: { to: phoneNumber } });
       return;
     }
@@ -33,35 +34,41 @@ export function CallActions({ call }: { call: Call }): ReactElement | null {
     );
   };
 
-  const copyNumber = async (): Promise<void> => {
-    await setStringAsync(formatPhoneNumber(phoneNumber));
-    showToast('Number copied');
-  };
-
+  const { contact } = call;
   return (
     <View style={styles.actions}>
       {call.state !== 'ringing' && call.state !== 'active' && (
-        <Button
+        <ActionTile
           icon="phone-outline"
           label={call.direction === 'in' ? 'Call back' : 'Call again'}
-          loading={placeCallMutation.isPending}
+          disabled={placeCallMutation.isPending}
           onPress={callBack}
-          style={styles.action}
         />
       )}
-      <Button
-        variant="tonal"
-        icon="content-copy"
-        label="Copy"
-        aria-label="Copy number"
-        onPress={copyNumber}
-        style={styles.action}
+      <ActionTile
+        icon="message-text-outline"
+        label="Text"
+        onPress={() =>
+          openConversation({ to: phoneNumber, numberId: canUseNumber ? call.numberId : undefined })
+        }
       />
+      {contact ? (
+        <ActionTile
+          icon="account-outline"
+          label="Contact"
+          onPress={() => router.navigate(`/contacts/${contact.id}`)}
+        />
+      ) : (
+        <ActionTile
+          icon="account-plus-outline"
+          label="Add contact"
+          onPress={() =>
+            router.navigate({ pathname: '/contacts/new', params: { phone: phoneNumber } })
+          }
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: spacing.sm } });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCall, getCallQueryKey, markVoicemailHeard, type CallDetail } from '@/src/api/calls';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
+import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { Screen } from '@/src/shared/layout/Screen';
 import { formatDayAndTime } from '@/src/shared/lib/date-time';
@@ -15,6 +16,7 @@ import { AudioPlayer } from '@/src/shared/ui/AudioPlayer';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Card } from '@/src/shared/ui/Card';
 import { FactRow } from '@/src/shared/ui/FactRow';
+import { IconButton } from '@/src/shared/ui/IconButton';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { Section } from '@/src/shared/ui/Section';
 import { Text } from '@/src/shared/ui/Text';
@@ -54,6 +56,8 @@ export function CallDetailScreen(): ReactElement {
 
 function CallHeading({ call }: { call: CallDetail }): ReactElement {
   const now = useNow();
+  const copyPhoneNumber = useCopyPhoneNumber();
+  const { name, detail, phoneNumber } = describeRemoteParty(call);
   const facts = [
     describeDirection(call),
     formatDayAndTime(call.startedAt, now),
@@ -64,12 +68,21 @@ function CallHeading({ call }: { call: CallDetail }): ReactElement {
       <RemotePartyAvatar source={call} size={AVATAR_SIZE} />
       <View style={styles.headingTexts}>
         <Text role="heading" variant="title">
-          {describeRemoteParty(call).name}
+          {name}
         </Text>
+        {!!detail && <Text variant="detail">{detail}</Text>}
         <Text variant="detail" color="textSecondary">
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </View>
+      {phoneNumber !== null && (
+        <IconButton
+          icon="content-copy"
+          label="Copy number"
+          color="textSecondary"
+          onPress={() => copyPhoneNumber(phoneNumber)}
+        />
+      )}
     </View>
   );
 }

@@ -18,7 +18,9 @@ import { sizes, spacing, typography, type TextVariant } from '@/src/theme';
 
 import { useDialer } from '../hooks/useDialer';
 import { CallFromPicker } from './CallFromPicker';
+import { ContactSuggestion } from './ContactSuggestion';
 
+const MIN_SUGGESTION_DIGIT_COUNT = 3;
 const NUMBER_VARIANTS: TextVariant[] = ['timer', 'display'];
 /** The width of a digit as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
@@ -45,7 +47,14 @@ export function DialpadScreen(): ReactElement {
     <Screen
       back="close"
       headerCenter={<CallFromPicker />}
-      headerRight={width >= 360 && <View style={styles.headerSpacer} />}
+      headerRight={
+        <IconButton
+          icon="content-paste"
+          label="Paste number"
+          color="textSecondary"
+          onPress={dialer.pasteNumber}
+        />
+      }
       contentStyle={[styles.content, { paddingBottom: blockGap }]}
     >
       <View style={styles.display}>
@@ -69,11 +78,16 @@ export function DialpadScreen(): ReactElement {
             <Text role="alert" variant="detail" weight="bold" color="error" align="center">
               {dialer.errorMessage}
             </Text>
+          ) : isEmergencyNumber(dialer.digits) ? (
+            <Text variant="detail" color="textSecondary" align="center">
+              This call opens your phone’s own dialer.
+            </Text>
           ) : (
-            isEmergencyNumber(dialer.digits) && (
-              <Text variant="detail" color="textSecondary" align="center">
-                This call opens your phone’s own dialer.
-              </Text>
+            dialer.digits.length >= MIN_SUGGESTION_DIGIT_COUNT && (
+              <ContactSuggestion
+                digits={dialer.digits}
+                onSelect={(e164) => replaceDigits(e164.replace(/^\+1/, ''))}
+              />
             )
           )}
         </View>
@@ -81,10 +95,10 @@ export function DialpadScreen(): ReactElement {
       <Keypad variant="dialpad" onKeyPress={dialer.appendKey}>
         <ControlRow>
           <IconButton
-            icon="content-paste"
-            label="Paste number"
+            icon="message-text-outline"
+            label="Text"
             color="textSecondary"
-            onPress={dialer.pasteNumber}
+            onPress={dialer.startText}
           />
           <CallButton
             variant="answer"
@@ -109,8 +123,7 @@ export function DialpadScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  headerSpacer: { width: sizes.touchTarget },
   content: { gap: 0, paddingTop: 0 },
-  display: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  message: { minHeight: spacing.xxl },
+  display: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  message: { alignSelf: 'stretch', minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

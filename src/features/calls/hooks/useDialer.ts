@@ -1,8 +1,10 @@
 import { getStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
 import { getErrorMessage, NO_CONNECTION_MESSAGE } from '@/src/api/errors';
+import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import {
@@ -26,6 +28,7 @@ interface Dialer {
   appendKey: (key: string) => void;
   pasteNumber: () => Promise<void>;
   startCall: () => void;
+  startText: () => void;
 }
 
 export function useDialer(initialDigits: string): Dialer {
@@ -34,6 +37,7 @@ export function useDialer(initialDigits: string): Dialer {
   const { numbers, selectedNumber } = useCallingNumbers();
   const isConnected = useIsConnected();
   const placeCallMutation = usePlaceCall();
+  const openConversation = useOpenConversation();
 
   function showError(message: string): void {
     playErrorHaptic();
@@ -78,6 +82,22 @@ export function useDialer(initialDigits: string): Dialer {
     );
   }
 
+  function startText(): void {
+    if (digits === '') return router.navigate('/conversations/new');
+    const to = normalizePhoneNumber(digits);
+    if (to) openConversation({ to, numberId: selectedNumber?.id });
+    else showError(INVALID_PHONE_NUMBER_MESSAGE);
+  }
+
   const isPlacing = placeCallMutation.isPending;
-  return { digits, errorMessage, isPlacing, setDigits, appendKey, pasteNumber, startCall };
+  return {
+    digits,
+    errorMessage,
+    isPlacing,
+    setDigits,
+    appendKey,
+    pasteNumber,
+    startCall,
+    startText,
+  };
 }

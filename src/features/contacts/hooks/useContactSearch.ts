@@ -14,7 +14,9 @@ const DEBOUNCE_MS = 150;
  * when it is blank. The previous result remains while the next one loads.
  */
 export function useContactSearch(text: string): UseInfiniteQueryResult<Contact[]> {
-  const query = useDebouncedValue(text.trim(), DEBOUNCE_MS);
+  const debouncedText = useDebouncedValue(text.trim(), DEBOUNCE_MS);
+  // Clearing the text takes effect at once.
+  const query = text.trim() && debouncedText;
   return useInfiniteQuery({
     queryKey: getContactListQueryKey(query),
     queryFn: ({ pageParam }) => listContacts(query, pageParam),

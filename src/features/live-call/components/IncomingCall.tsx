@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/src/api/errors';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useEnsureMicrophone } from '@/src/shared/hooks/useEnsureMicrophone';
 import { useSession } from '@/src/shared/hooks/useSession';
+import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 
 import { describeBusinessNumber, describeMenuChoice } from '../lib/call-text';
 import { applyLegUpdate, closeLeg } from '../lib/live-call-store';
@@ -15,6 +16,7 @@ import { ControlRow } from './Keypad';
 
 export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
   const { call } = leg;
+  const { detail } = describeRemoteParty(call);
   const { deviceId } = useSession();
   const ensureMicrophone = useEnsureMicrophone();
   const showToast = useToast();
@@ -47,6 +49,7 @@ export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
 
   return (
     <CallLayout call={call} avatar="pulsing" controls={controls}>
+      {!!detail && <CallDetailLine>{detail}</CallDetailLine>}
       <CallDetailLine>{describeBusinessNumber(call)}</CallDetailLine>
       {!!call.pressedDigits && (
         <CallDetailLine>{describeMenuChoice(call.pressedDigits, call.routeName)}</CallDetailLine>

@@ -1,0 +1,1 @@
+export { EditContactScreen as default } from '@/src/features/contacts/components/EditContactScreen';

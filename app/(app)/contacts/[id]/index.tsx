@@ -1,0 +1,1 @@
+export { ContactDetailScreen as default } from '@/src/features/contacts/components/ContactDetailScreen';

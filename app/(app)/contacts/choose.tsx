@@ -1,0 +1,1 @@
+export { ChooseContactScreen as default } from '@/src/features/contacts/components/ChooseContactScreen';

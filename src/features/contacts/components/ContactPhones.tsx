@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { getErrorMessage } from '@/src/api/errors';
+import { useCallingNumbers } from '@/src/features/calls/hooks/useCallingNumbers';
+import { buildNumberOptions } from '@/src/shared/lib/number-options';
+import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
+import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
+import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { PickerSheet } from '@/src/shared/forms/PickerSheet';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+import { IconButton } from '@/src/shared/ui/IconButton';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { ListRow } from '@/src/shared/ui/ListRow';
+
+interface PendingAction {
+  verb: 'Call' | 'Text';
+  to: string;
+}
+
+export function ContactPhones({ phones }: { phones: string[] }): ReactElement {
+  const showToast = useToast();
+  const { numbers = [] } = useCallingNumbers();
+  const placeCallMutation = usePlaceCall();
+  const openConversation = useOpenConversation();
+  const [pendingAction, setPendingAction] = useState<PendingAction>({ verb: 'Call', to: '' });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function runAction({ verb, to }: PendingAction, numberId: string | undefined): void {
+    if (verb === 'Text') return openConversation({ to, numberId });
+    // The dialpad explains how to get a business number.
+    if (!numberId) return router.push({ pathname: '/dialpad', params: { to } });
+    placeCallMutation.mutate(
+      { numberId, to },
+      { onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }) },
+    );
+  }
+
+  function startAction(action: PendingAction): void {
+    if (numbers.length <= 1) return runAction(action, numbers[0]?.id);
+    setPendingAction(action);
+    setIsPickerOpen(true);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        {phones.map((to) => (
+          <ListRow
+            key={to}
+            title={formatPhoneNumber(to)}
+            trailing={
+              <>
+                <IconButton
+                  icon="message-text-outline"
+                  label={`Text ${formatPhoneNumber(to)}`}
+                  variant="outlined"
+                  color="primary"
+                  onPress={() => startAction({ verb: 'Text', to })}
+                />
+                <IconButton
+                  icon="phone-outline"
+                  label={`Call ${formatPhoneNumber(to)}`}
+                  variant="filled"
+                  disabled={placeCallMutation.isPending}
+                  onPress={() => startAction({ verb: 'Call', to })}
+                />
+              </>
+            }
+          />
+        ))}
+      </ListGroup>
+      <PickerSheet
+        visible={isPickerOpen}
+        title={`${pendingAction.verb} from`}
+        subtitle={`${formatPhoneNumber(pendingAction.to)} sees this number.`}
+        options={buildNumberOptions(numbers)}
+        value={undefined}
+        onSelect={(numberId) => runAction(pendingAction, numberId)}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

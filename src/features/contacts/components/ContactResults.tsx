@@ -1,0 +1,53 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { Contact } from '@/src/api/contacts';
+import { QueryContent } from '@/src/shared/components/QueryContent';
+import { SectionedList } from '@/src/shared/components/SectionedList';
+import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
+import { Avatar } from '@/src/shared/ui/Avatar';
+import { ListRow } from '@/src/shared/ui/ListRow';
+import { spacing } from '@/src/theme';
+
+import { summarizeContact } from '../lib/contact-text';
+
+interface ContactResultsProps {
+  query: UseInfiniteQueryResult<Contact[]>;
+  emptyState: ReactNode;
+  onSelect: (contact: Contact) => void;
+}
+
+/** The body of a Screen that does not scroll. */
+export function ContactResults({ query, emptyState, onSelect }: ContactResultsProps): ReactElement {
+  const renderRow = (contact: Contact): ReactElement => (
+    <ListRow
+      leading={<Avatar id={contact.id} name={contact.name} />}
+      title={contact.name}
+      subtitle={summarizeContact(contact)}
+      numberOfLines={1}
+      onPress={() => onSelect(contact)}
+    />
+  );
+  if (query.data?.length) {
+    return (
+      <SectionedList
+        rows={query.data}
+        query={query}
+        getSectionLabel={(contact) => contact.section}
+        renderRow={renderRow}
+      />
+    );
+  }
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
+      <QueryContent query={query} skeleton={<ListSkeleton avatar rowCount={6} />}>
+        {() => emptyState}
+      </QueryContent>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+});

@@ -1,0 +1,14 @@
+import type { Contact } from '@/src/api/contacts';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+
+/** Formats as "Whitfield Dental · (415) 555-0118 · 1 more". */
+export function summarizeContact({ company, phones }: Pick<Contact, 'company' | 'phones'>): string {
+  const [firstPhone, ...otherPhones] = phones;
+  const otherCount = otherPhones.length > 0 && `${otherPhones.length} more`;
+  const parts = [company, firstPhone && formatPhoneNumber(firstPhone), otherCount];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatContactCount(count: number): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? 'contact' : 'contacts'}`;
+}
