@@ -1,16 +1,18 @@
 from datetime import datetime
 from uuid import uuid4
 
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
-from django.db.models.functions import Upper
 
 from deskbell.businesses.models import Business, Member
 from deskbell.calls.models import Call
 from deskbell.contacts.models import RemotePartyMixin
 from deskbell.core.models import BaseModel
 from deskbell.phone_numbers.models import PhoneNumber
+
+# The remote party is a short code or a sender name.
+IS_NOT_E164 = ~Q(remote__startswith="+")
 
 
 class Conversation(BaseModel, RemotePartyMixin):
@@ -45,9 +47,10 @@ class Conversation(BaseModel, RemotePartyMixin):
             models.Index(fields=["business", "remote"], name="conversation_by_remote"),
             models.Index(fields=["business", "-last_activity_at", "-id"], name="inbox"),
             models.Index(fields=["number", "-last_activity_at", "-id"], name="inbox_by_number"),
-            # `icontains` compares in upper case.
+            models.Index(fields=["business"], condition=IS_NOT_E164, name="conversation_not_e164"),
             GinIndex(
-                OpClass(Upper("remote"), "gin_trgm_ops"),
+                fields=["remote"],
+                opclasses=["gin_trgm_ops"],
                 fastupdate=False,
                 name="conversation_search",
             ),

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 
 from deskbell.businesses.models import Member
 from deskbell.contacts.models import Contact, prefetch_contacts
 from deskbell.core.pagination import Cursor, Page, get_page
 from deskbell.core.search import build_word_condition, extract_search_digits, normalize_search_text
-from deskbell.messaging.models import Conversation, Message
+from deskbell.messaging.models import IS_NOT_E164, Conversation, Message, TimelineEntry
 from deskbell.messaging.selectors import InboxFilter, list_inbox
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
@@ -56,13 +56,15 @@ def _find_conversations(
         business_id=member.business_id,
         phones__business_id=member.business_id,
     )
+    digits = extract_search_digits(query)
+    has_remote = Q(remote__contains=digits) if digits else IS_NOT_E164 & Q(remote__icontains=query)
     newest_first = inbox.order_by("-last_activity_at", "-id")
     # Separate queries let each use its own index, which an OR across tables would not.
     matches = {
         conversation
         for conversations in [
             newest_first.filter(remote__in=contacts.values("phones__e164")),
-            newest_first.filter(remote__icontains=extract_search_digits(query) or query),
+            newest_first.filter(has_remote),
         ]
         for conversation in conversations[:MAX_CONVERSATION_COUNT]
     }
@@ -71,9 +73,11 @@ def _find_conversations(
 
 
 def _find_messages(number_ids: list[UUID], query: str, cursor: Cursor | None) -> Page[Message]:
+    # Unlike a join, a subquery runs after the sort, for one page of the matches only.
+    actor_id = Subquery(TimelineEntry.objects.filter(pk=OuterRef("pk")).values("actor_id"))
     messages = (
         Message.objects.filter(build_word_condition(query), number_id__in=number_ids)
         .only("conversation_id", "created_at", "body")
-        .annotate(actor_id=F("entry__actor_id"))
+        .annotate(actor_id=actor_id)
     )
     return get_page(messages, key_field="created_at", cursor=cursor, size=SEARCH_PAGE_SIZE)
