@@ -5,7 +5,7 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
-from django.db.models import Exists, OuterRef
+from django.db.models import OuterRef, Subquery
 from django.utils import timezone
 
 from deskbell.core.media import sign_media_url
@@ -64,12 +64,12 @@ def _claim_message(number_id: UUID) -> Message | None:
     if window.opens_at > timezone.now():
         return None  # The claim that closed the window enqueued a sender for when it opens.
     queued_messages = Message.objects.filter(state=Message.State.QUEUED)
-    earlier_messages = queued_messages.filter(
-        conversation=OuterRef("conversation"), created_at__lt=OuterRef("created_at")
-    )
+    # NOT EXISTS is planned as a quadratic join when the statistics predate a burst of texts.
+    siblings = queued_messages.filter(conversation=OuterRef("conversation")).order_by("created_at")
+    head_created_at = Subquery(siblings.values("created_at")[:1])
     message = (
         queued_messages.filter(
-            ~Exists(earlier_messages), number=number_id, next_attempt_at__lte=now
+            created_at=head_created_at, number=number_id, next_attempt_at__lte=now
         )
         .select_related("conversation", "number")
         .order_by("created_at")
