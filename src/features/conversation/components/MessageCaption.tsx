@@ -68,6 +68,12 @@ export function OptOutPrompt({ onOptOut }: { onOptOut: () => void }): ReactEleme
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.sm },
+  line: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   description: { flexShrink: 1, paddingHorizontal: spacing.xs },
 });

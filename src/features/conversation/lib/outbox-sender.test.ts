@@ -1,0 +1,25 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { fakeServer } from '@/test/fake-server';
+import { createFakeServices } from '@/test/fake-services';
+
+import { startOutboxSender } from './outbox-sender';
+import { addOutboxText, updateOutboxText, useOutboxStore } from './outbox-store';
+
+test.each([
+  [9, null],
+  [11, 'Not sent: sending was interrupted'],
+])('at start, a due text that is %i minutes old has the failure %j', (ageMinutes, failure) => {
+  fakeServer.on('POST /conversations/conversation-1/messages', () => new Promise(() => {}));
+  addOutboxText('conversation-1', { text: 'On our way', photos: [] });
+  const createdAt = new Date(Date.now() - ageMinutes * 60_000).toISOString();
+  updateOutboxText(useOutboxStore.getState().texts[0].id, { createdAt });
+
+  const stopSender = startOutboxSender({
+    queryClient: new QueryClient(),
+    services: createFakeServices(),
+  });
+  stopSender();
+
+  expect(useOutboxStore.getState().texts).toMatchObject([{ failure }]);
+});

@@ -1,0 +1,38 @@
+/** An inbound text, unless `message` says otherwise. */
+export function buildTextEntry(body, { message = {}, ...overrides } = {}) {
+  return {
+    id: body,
+    conversationId: 'conversation-1',
+    version: 1,
+    kind: 'message',
+    occurredAt: '2027-01-04T17:00:00Z',
+    actorId: null,
+    actorName: null,
+    call: null,
+    message: {
+      direction: 'in',
+      origin: 'customer',
+      body,
+      attachments: [],
+      state: 'received',
+      failureReason: null,
+      isPossibleOptOut: false,
+      ...message,
+    },
+    ...overrides,
+  };
+}
+
+/** A delivered text by the owner. */
+export function buildOutboundEntry(body, { message = {}, ...overrides } = {}) {
+  return buildTextEntry(body, {
+    actorId: 'member-maya',
+    actorName: 'Maya Chen',
+    message: { direction: 'out', origin: 'member', state: 'delivered', ...message },
+    ...overrides,
+  });
+}
+
+export function buildTimelinePage(results, cursors = {}) {
+  return { results, nextCursor: null, previousCursor: null, ...cursors };
+}
