@@ -86,6 +86,7 @@ export interface PhotoStorage {
   savePhoto(userId: string, temporaryUri: string): Promise<string>;
   getPhotoUri(path: string): string;
   deletePhoto(path: string): void;
+  /** Also clears the cache of downloaded photos. */
   deleteUserPhotos(userId: string): void;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { PhotoStorage } from '../types';
 
@@ -21,5 +22,6 @@ export const filePhotoStorage: PhotoStorage = {
   deleteUserPhotos(userId) {
     const directory = new Directory(getRootDirectory(), userId);
     if (directory.exists) directory.delete();
+    void Image.clearDiskCache();
   },
 };

@@ -46,7 +46,7 @@ export function FileAttachment({ attachment, onLongPress }: FileAttachmentProps)
           <IconTile icon="file-document-outline" />
         )}
         <View style={styles.labels}>
-          <Text weight="semiBold" numberOfLines={1} ellipsizeMode="middle">
+          <Text weight="semiBold" numberOfLines={2}>
             {fileName}
           </Text>
           <Text variant="detail" color="textSecondary">

@@ -5,7 +5,7 @@ import type { Attachment } from '@/src/api/attachments';
 import { useServices } from '@/src/services';
 import { radius } from '@/src/theme';
 
-import { getTileSizes, TILE_GAP } from '../lib/attachment-layout';
+import { getTileSize, TILE_GAP } from '../lib/attachment-layout';
 import { getDisplayedPhoto, isLocalPhoto } from '../lib/displayed-photo';
 import type { LocalPhoto } from '../lib/local-photo';
 import { FileAttachment } from './FileAttachment';
@@ -37,10 +37,6 @@ export function MessageAttachments({
   const files = attachments.flatMap((item) =>
     isLocalPhoto(item) || item.state === 'photo' ? [] : item,
   );
-  const tileSizes = getTileSizes(
-    photos.map((photo) => photo.aspectRatio),
-    width,
-  );
   const openIndex = photos.findIndex((photo) => photo.key === openPhotoKey);
 
   return (
@@ -52,7 +48,12 @@ export function MessageAttachments({
               key={photo.key}
               photo={photo}
               label={photos.length === 1 ? 'Photo' : `Photo ${index + 1} of ${photos.length}`}
-              size={tileSizes[index]}
+              size={getTileSize({
+                aspectRatio: photo.aspectRatio,
+                index,
+                photoCount: photos.length,
+                gridWidth: width,
+              })}
               onPress={() => setOpenPhotoKey(photo.key)}
               onLongPress={onLongPress}
             />

@@ -37,7 +37,7 @@ function ViewerModal({ photos, initialIndex, onClose }: PhotoViewerProps): React
   const share = useShareFile();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
-  const { downloadUrl } = photos[index];
+  const downloadUrl = photos[index]?.downloadUrl;
 
   useEffect(() => Keyboard.dismiss(), []);
 

@@ -2,8 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ImageSource } from 'expo-image';
 import { useState } from 'react';
 
+import { useIsConnected } from '@/src/stores/connection-store';
+
 interface ImageFailure {
-  /** Becomes false by itself when `source` gets a new signed URL. */
+  /** Becomes false by itself when `source` gets a new signed URL or the connection returns. */
   hasFailed: boolean;
   reportFailure: () => void;
   retryLoad: () => void;
@@ -11,17 +13,19 @@ interface ImageFailure {
 
 export function useImageFailure(source: ImageSource): ImageFailure {
   const queryClient = useQueryClient();
-  const [failedUri, setFailedUri] = useState<string | undefined | null>(null);
+  const isConnected = useIsConnected();
+  const attemptKey = `${isConnected}:${source.uri}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
 
   function retryLoad(): void {
-    setFailedUri(null);
+    setFailedAttemptKey(null);
     // The signed URL may have expired, and the timeline supplies a new one.
     void queryClient.invalidateQueries({ queryKey: ['timeline'] });
   }
 
   return {
-    hasFailed: failedUri === source.uri,
-    reportFailure: () => setFailedUri(source.uri),
+    hasFailed: failedAttemptKey === attemptKey,
+    reportFailure: () => setFailedAttemptKey(attemptKey),
     retryLoad,
   };
 }

@@ -9,16 +9,20 @@ export interface TileSize {
   height: number;
 }
 
+interface TilePosition {
+  aspectRatio: number;
+  index: number;
+  photoCount: number;
+  gridWidth: number;
+}
+
 /** One photo keeps its aspect ratio within bounds. Several form pairs, after a full row if odd. */
-export function getTileSizes(aspectRatios: number[], gridWidth: number): TileSize[] {
-  if (aspectRatios.length === 1) {
-    const aspectRatio = Math.min(Math.max(aspectRatios[0], MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
-    return [{ width: gridWidth, height: Math.round(gridWidth / aspectRatio) }];
+export function getTileSize({ aspectRatio, index, photoCount, gridWidth }: TilePosition): TileSize {
+  if (photoCount === 1) {
+    const tileRatio = Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    return { width: gridWidth, height: Math.round(gridWidth / tileRatio) };
   }
   const side = (gridWidth - TILE_GAP) / 2;
-  const hasFullRow = aspectRatios.length % 2 === 1;
-  return aspectRatios.map((_, index) => ({
-    width: hasFullRow && index === 0 ? gridWidth : side,
-    height: side,
-  }));
+  const isFullRow = photoCount % 2 === 1 && index === 0;
+  return { width: isFullRow ? gridWidth : side, height: side };
 }
