@@ -27,9 +27,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
       backgroundColor: BRAND_COLOR,
     },
+    // WRITE_EXTERNAL_STORAGE stays allowed: expo-image-picker's camera needs it on Android 7 to 9.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],
