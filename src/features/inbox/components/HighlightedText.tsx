@@ -8,12 +8,20 @@ import { splitAtMatches } from '../lib/highlight';
 interface HighlightedTextProps extends TextProps {
   text: string;
   query: string;
+  /** Precedes `text`, and is never highlighted. */
+  prefix?: string;
 }
 
-export function HighlightedText({ text, query, ...props }: HighlightedTextProps): ReactElement {
+export function HighlightedText({
+  text,
+  query,
+  prefix,
+  ...props
+}: HighlightedTextProps): ReactElement {
   const styles = useStyles();
   return (
     <Text {...props}>
+      {prefix}
       {splitAtMatches(text, query).map((segment, index) =>
         segment.isMatch ? (
           <Text

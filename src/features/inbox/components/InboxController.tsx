@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { CONVERSATIONS_QUERY_KEY, updateCachedConversation } from '@/src/api/conversations';
+import { restartQuery } from '@/src/api/paged-cache';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 
 import { useMessageNotifications } from '../hooks/useMessageNotifications';
@@ -15,7 +16,7 @@ export function InboxController(): null {
   useSocketEvent('resource.changed', ({ resource }) => {
     // Rows carry contact names, and number assignments decide which ones an employee sees.
     if (resource === 'contacts' || resource === 'numbers') {
-      void queryClient.invalidateQueries({ queryKey: CONVERSATIONS_QUERY_KEY });
+      void restartQuery(queryClient, CONVERSATIONS_QUERY_KEY);
     }
   });
   return null;

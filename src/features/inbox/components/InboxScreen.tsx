@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { InboxFilter } from '@/src/api/conversations';
 import { NumberFilterHeader } from '@/src/shared/components/NumberFilterHeader';
@@ -16,9 +17,13 @@ import { InboxFilterChips } from './InboxFilterChips';
 import { SearchResultList } from './SearchResultList';
 
 const SEARCH_DEBOUNCE_MS = 250;
+const SEARCH_LABEL = 'Search names, numbers and texts';
+/** On a narrower screen the field would cut `SEARCH_LABEL` off. */
+const MIN_SEARCH_LABEL_WIDTH = 360;
 
 export function InboxScreen(): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const [filter, setFilter] = useState<InboxFilter>('all');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
@@ -32,7 +37,8 @@ export function InboxScreen(): ReactElement {
     <>
       <SearchField
         filled
-        label="Search names, numbers and texts"
+        label={SEARCH_LABEL}
+        placeholder={width < MIN_SEARCH_LABEL_WIDTH ? 'Search messages' : SEARCH_LABEL}
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -15,7 +15,7 @@ import { RecipientList } from './RecipientList';
 
 export function NewMessageForm(props: FromNumberFieldProps): ReactElement {
   const { to = '' } = useLocalSearchParams<{ to?: string }>();
-  const { form, isOpening, submitForm, openConversation } = useNewMessageForm(
+  const { form, isOpening, submitForm, submitRecipient } = useNewMessageForm(
     props.selectedNumber.id,
     to,
   );
@@ -71,7 +71,7 @@ export function NewMessageForm(props: FromNumberFieldProps): ReactElement {
         searchText={text}
         header={fields}
         emptyMessage={hasDigit ? null : emptyMessage}
-        onSelect={openConversation}
+        onSelect={submitRecipient}
       />
     </Screen>
   );

@@ -14,7 +14,7 @@ import { spacing } from '@/src/theme';
 import { useConversationSearch, type SearchResults } from '../hooks/useConversationSearch';
 import { useRowLabels, type RowLabels } from '../hooks/useRowLabels';
 import { buildSnippet } from '../lib/highlight';
-import { prefixAuthor } from '../lib/preview';
+import { formatAuthorPrefix } from '../lib/preview';
 import { HighlightedText } from './HighlightedText';
 import { ListPlaceholder } from './ListPlaceholder';
 import { RowFrame } from './RowFrame';
@@ -57,8 +57,9 @@ interface SearchHitRowProps {
 
 function SearchHitRow({ conversation, message, query, labels }: SearchHitRowProps): ReactElement {
   const text = message
-    ? prefixAuthor(buildSnippet(message.body, query), labels.getAuthorName(message.actorId))
+    ? buildSnippet(message.body, query)
     : (describeRemoteParty(conversation).detail ?? 'Not in your contacts');
+  const prefix = formatAuthorPrefix(labels.getAuthorName(message?.actorId ?? null));
   const hasMatch = Boolean(message ?? conversation.contact);
   const params = { id: conversation.id, ...(message && { entryId: message.entryId }) };
   return (
@@ -66,11 +67,12 @@ function SearchHitRow({ conversation, message, query, labels }: SearchHitRowProp
       conversation={conversation}
       labels={labels}
       timestamp={message?.occurredAt ?? conversation.lastActivityAt}
-      summary={text}
+      summary={prefix + text}
       query={message ? '' : query}
       onPress={() => router.navigate({ pathname: '/conversations/[id]', params })}
     >
       <HighlightedText
+        prefix={prefix}
         text={text}
         query={hasMatch ? query : ''}
         color="textSecondary"

@@ -53,6 +53,15 @@ test.each([
   expect(screen.getByTestId('search-match')).toHaveTextContent(expectedMatch);
 });
 
+test("the sender's name before a snippet is not highlighted", async () => {
+  await renderInbox({ results: [{ ...hit, actorId: 'member-maya', body: 'Thank you' }] });
+
+  await typeSearch('you');
+
+  expect(screen.getByText('You: Thank you')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('search-match')).toHaveLength(1);
+});
+
 test('a hit opens its conversation at that text', async () => {
   await renderInbox({ results: [hit] });
   await typeSearch('valve');

@@ -21,8 +21,8 @@ interface NewMessageForm {
   form: UseFormReturn<{ to: string }>;
   isOpening: boolean;
   submitForm: () => void;
-  /** Replaces this screen with the conversation, so that Back skips it. */
-  openConversation: (to: string) => void;
+  /** Fills the field before submitting, so that an error appears beside the number. */
+  submitRecipient: (phoneNumber: string) => void;
 }
 
 export function useNewMessageForm(numberId: string, initialRecipient: string): NewMessageForm {
@@ -34,8 +34,8 @@ export function useNewMessageForm(numberId: string, initialRecipient: string): N
   });
   const { mutate, isPending } = useGetOrCreateConversation();
 
+  /** Replaces this screen with the conversation, so that Back skips it. */
   function openConversation(to: string): void {
-    form.clearErrors();
     mutate(
       { numberId, to },
       {
@@ -56,5 +56,10 @@ export function useNewMessageForm(numberId: string, initialRecipient: string): N
     }
   }
 
-  return { form, isOpening: isPending, submitForm, openConversation };
+  function submitRecipient(phoneNumber: string): void {
+    form.setValue('to', formatPhoneNumber(phoneNumber));
+    submitForm();
+  }
+
+  return { form, isOpening: isPending, submitForm, submitRecipient };
 }

@@ -3,6 +3,7 @@ import { useNow } from '@/src/shared/hooks/useNow';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { formatTimeOrDay } from '@/src/shared/lib/date-time';
+import { getFirstName } from '@/src/shared/lib/names';
 
 export interface RowLabels {
   /** "You" or a teammate's first name. Undefined for a customer or a former member. */
@@ -19,10 +20,11 @@ export function useRowLabels(): RowLabels {
   const members = useMembers().data;
   const numbers = useNumbers().data;
   return {
-    getAuthorName: (memberId) =>
-      memberId === currentMemberId
-        ? 'You'
-        : members?.find(({ id }) => id === memberId)?.displayName.split(' ')[0],
+    getAuthorName: (memberId) => {
+      if (memberId === currentMemberId) return 'You';
+      const author = members?.find(({ id }) => id === memberId);
+      return author && getFirstName(author.displayName);
+    },
     getNumberLabel: (numberId) =>
       numbers?.length === 1 ? undefined : numbers?.find(({ id }) => id === numberId)?.label,
     formatTimestamp: (timestamp) => (timestamp ? formatTimeOrDay(timestamp, now) : ''),

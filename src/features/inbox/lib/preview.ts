@@ -15,8 +15,8 @@ interface PreviewContext {
   hasUnsentText: boolean;
 }
 
-export function prefixAuthor(text: string, authorName: string | undefined): string {
-  return authorName ? `${authorName}: ${text}` : text;
+export function formatAuthorPrefix(authorName: string | undefined): string {
+  return authorName ? `${authorName}: ` : '';
 }
 
 function describeContent(text: string, photoCount: number): string {
@@ -42,7 +42,8 @@ export function describePreview(
       return { text: `Voicemail · ${formatDuration(preview.durationSec)}`, icon: 'voicemail' };
     case 'text':
       return {
-        text: prefixAuthor(describeContent(preview.text, preview.attachmentCount), authorName),
+        text:
+          formatAuthorPrefix(authorName) + describeContent(preview.text, preview.attachmentCount),
         icon: preview.attachmentCount > 0 ? 'image-outline' : undefined,
       };
   }
