@@ -174,7 +174,7 @@ test.describe('scrolling', () => {
     const conversation = await createLongConversation();
     const path = `${conversation.path}?entryId=${await findEntryId(conversation, 'Text 40')}`;
     const phone = await openPhone({ token: conversation.owner.token, path });
-    await expect(phone.getByTestId('highlighted-entry')).toHaveText('Text 40');
+    await expect(phone.getByTestId('highlighted-entry')).toContainText('Text 40');
     await expect(phone.getByTestId('highlighted-entry')).toBeInViewport({ ratio: 1 });
 
     await expect(async () => {

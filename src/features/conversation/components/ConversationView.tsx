@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, ScrollView, StyleSheet } from 'react-native';
 
 import type { Conversation } from '@/src/api/conversations';
 import { QueryContent } from '@/src/shared/components/QueryContent';
@@ -118,15 +118,17 @@ export function ConversationView({
           onJumpToLatest={showLatest}
         />
       ) : (
-        <QueryContent query={timelineQuery} skeleton={<TimelineSkeleton />}>
-          {() => (
-            <EmptyState
-              icon="message-text-outline"
-              title="No messages yet"
-              message={`Your texts to ${name} come from ${lineLabel}, never from your own number.`}
-            />
-          )}
-        </QueryContent>
+        <ScrollView contentContainerStyle={styles.placeholder}>
+          <QueryContent query={timelineQuery} skeleton={<TimelineSkeleton />}>
+            {() => (
+              <EmptyState
+                icon="message-text-outline"
+                title="No messages yet"
+                message={`Your texts to ${name} come from ${lineLabel}, never from your own number.`}
+              />
+            )}
+          </QueryContent>
+        </ScrollView>
       )}
       {sheetEntry?.message && (
         <MessageSheet
@@ -150,3 +152,5 @@ export function ConversationView({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });

@@ -46,6 +46,7 @@ export function TimelineItem({ row, isHighlighted, actions }: TimelineItemProps)
       testID={isHighlighted ? 'highlighted-entry' : undefined}
       style={[styles.item, isHighlighted && styles.highlighted]}
     >
+      {isHighlighted && 'entry' in row && <DaySeparator date={row.entry.occurredAt} hasTime />}
       {renderRow(row, actions)}
     </View>
   );
@@ -55,7 +56,7 @@ const useStyles = createStyleHook((colors) => ({
   item: { paddingHorizontal: spacing.lg },
   highlighted: {
     marginBottom: spacing.xs,
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.warningContainer,
   },
 }));

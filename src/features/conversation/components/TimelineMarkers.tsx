@@ -4,20 +4,20 @@ import { View } from 'react-native';
 import type { TimelineEntry } from '@/src/api/timeline';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
-import { formatDay, formatTime } from '@/src/shared/lib/date-time';
+import { formatDay, formatDayAndTime, formatTime } from '@/src/shared/lib/date-time';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, spacing } from '@/src/theme';
 
 import { describeActor } from '../lib/message-status';
 
-export function DaySeparator({ date }: { date: string }): ReactElement {
+export function DaySeparator({ date, hasTime }: { date: string; hasTime?: boolean }): ReactElement {
   const styles = useStyles();
   const now = useNow();
   return (
     <View style={styles.marker}>
       <Text role="heading" variant="caption" weight="bold" color="textSecondary">
-        {formatDay(date, now)}
+        {hasTime ? formatDayAndTime(date, now) : formatDay(date, now)}
       </Text>
     </View>
   );
