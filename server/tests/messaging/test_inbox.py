@@ -156,6 +156,7 @@ def test_timeline_pages_both_ways_from_an_old_entry(customer, owner_messenger):
 
     bodies = [entry["message"]["body"] for page in pages for entry in page["results"]]
     assert bodies == [str(index) for index in reversed(range(35))]
+    assert get_page(cursor=pages[0]["nextCursor"])["results"][0] == page["results"][0]
 
 
 @pytest.fixture(params=["employee", "other_business_owner"])
