@@ -82,7 +82,8 @@ test('empty list and import', async ({ openPhone }) => {
 
 test('loading, error and offline', async ({ openPhone }) => {
   const phone = await openPhone(await createBusiness());
-  const { promise: failure, resolve: failRequest } = Promise.withResolvers<void>();
+  let failRequest = () => {};
+  const failure = new Promise<void>((resolve) => (failRequest = resolve));
   await phone.route(`${E2E_API_URL}/contacts`, async (route) => {
     await failure;
     await route.fulfill({ status: 500, json: {} });

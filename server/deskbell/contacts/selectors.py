@@ -1,10 +1,12 @@
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 
 from deskbell.contacts.models import Contact, ContactPhone
 from deskbell.core.search import build_word_condition, extract_search_digits
+
+TRIGRAM_LENGTH = 3
 
 
 def list_contacts(business_id: UUID) -> QuerySet[Contact]:
@@ -22,7 +24,10 @@ def search_contacts(business_id: UUID, query: str) -> QuerySet[Contact]:
     digits = extract_search_digits(query)
     if not digits:
         return contacts.filter(has_words)
+    phone_matches = ContactPhone.objects.filter(business_id=business_id, e164__contains=digits)
+    if len(digits) < TRIGRAM_LENGTH:
+        # So many numbers match that a scan in list order fills a page soonest.
+        return contacts.filter(has_words | Exists(phone_matches.filter(contact=OuterRef("pk"))))
     # A union lets each side use its trigram index, which an OR across two tables would not.
     name_matches = Contact.objects.filter(has_words, business_id=business_id).values("id")
-    phone_matches = ContactPhone.objects.filter(business_id=business_id, e164__contains=digits)
     return contacts.filter(pk__in=name_matches.union(phone_matches.order_by().values("contact_id")))

@@ -12,7 +12,7 @@ def list_names(client, **query):
 
 @pytest.mark.parametrize(
     "query",
-    ["JOSE", "álv", "alvarez jose", "électr", "(510) 555", "5\u20110135", "+1 510 555 0135"],
+    ["JOSE", "35", "álv", "alvarez jose", "électr", "(510) 555", "5\u20110135", "+1 510 555 0135"],
 )
 def test_search_ignores_case_accents_and_formatting(owner_client, create_contact, query):
     create_contact("José Álvarez", ["+15105550135", "+15105550136"], company="Bay Electric")

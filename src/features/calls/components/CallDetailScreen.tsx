@@ -18,6 +18,7 @@ import { Card } from '@/src/shared/ui/Card';
 import { FactRow } from '@/src/shared/ui/FactRow';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { ListRow } from '@/src/shared/ui/ListRow';
 import { Section } from '@/src/shared/ui/Section';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
@@ -56,8 +57,6 @@ export function CallDetailScreen(): ReactElement {
 
 function CallHeading({ call }: { call: CallDetail }): ReactElement {
   const now = useNow();
-  const copyPhoneNumber = useCopyPhoneNumber();
-  const { name, detail, phoneNumber } = describeRemoteParty(call);
   const facts = [
     describeDirection(call),
     formatDayAndTime(call.startedAt, now),
@@ -68,21 +67,13 @@ function CallHeading({ call }: { call: CallDetail }): ReactElement {
       <RemotePartyAvatar source={call} size={AVATAR_SIZE} />
       <View style={styles.headingTexts}>
         <Text role="heading" variant="title">
-          {name}
+          {describeRemoteParty(call).name}
         </Text>
-        {!!detail && <Text variant="detail">{detail}</Text>}
+        {!!call.contact?.company && <Text variant="detail">{call.contact.company}</Text>}
         <Text variant="detail" color="textSecondary">
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {phoneNumber !== null && (
-        <IconButton
-          icon="content-copy"
-          label="Copy number"
-          color="textSecondary"
-          onPress={() => copyPhoneNumber(phoneNumber)}
-        />
-      )}
     </View>
   );
 }
@@ -109,9 +100,25 @@ function VoicemailSection({ call }: { call: CallDetail }): ReactElement | null {
 }
 
 function CallFacts({ call }: { call: CallDetail }): ReactElement {
+  const copyPhoneNumber = useCopyPhoneNumber();
+  const { phoneNumber } = describeRemoteParty(call);
   const isIncoming = call.direction === 'in';
   return (
     <ListGroup label="Business call">
+      {phoneNumber !== null && (
+        <ListRow
+          title={formatPhoneNumber(phoneNumber)}
+          subtitle={isIncoming ? 'Caller’s number' : 'Number called'}
+          trailing={
+            <IconButton
+              icon="content-copy"
+              label="Copy number"
+              color="primary"
+              onPress={() => copyPhoneNumber(phoneNumber)}
+            />
+          }
+        />
+      )}
       <FactRow label="Line" value={call.numberLabel} />
       <FactRow label={isIncoming ? 'To' : 'From'} value={formatPhoneNumber(call.numberE164)} />
       {!!call.memberName && (

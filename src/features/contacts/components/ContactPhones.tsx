@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/src/api/errors';
 import { useCallingNumbers } from '@/src/features/calls/hooks/useCallingNumbers';
@@ -12,6 +13,7 @@ import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
+import { spacing } from '@/src/theme';
 
 interface PendingAction {
   verb: 'Call' | 'Text';
@@ -50,7 +52,7 @@ export function ContactPhones({ phones }: { phones: string[] }): ReactElement {
             key={to}
             title={formatPhoneNumber(to)}
             trailing={
-              <>
+              <View style={styles.actions}>
                 <IconButton
                   icon="message-text-outline"
                   label={`Text ${formatPhoneNumber(to)}`}
@@ -65,7 +67,7 @@ export function ContactPhones({ phones }: { phones: string[] }): ReactElement {
                   disabled={placeCallMutation.isPending}
                   onPress={() => startAction({ verb: 'Call', to })}
                 />
-              </>
+              </View>
             }
           />
         ))}
@@ -82,3 +84,7 @@ export function ContactPhones({ phones }: { phones: string[] }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+});

@@ -29,10 +29,12 @@ export function ContactResults({ query, emptyState, onSelect }: ContactResultsPr
       onPress={() => onSelect(contact)}
     />
   );
-  if (query.data?.length) {
+  // Offline, the previous result would pass for the result of a search that cannot run.
+  const contacts = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  if (contacts?.length) {
     return (
       <SectionedList
-        rows={query.data}
+        rows={contacts}
         query={query}
         getSectionLabel={(contact) => contact.section}
         renderRow={renderRow}
@@ -41,7 +43,10 @@ export function ContactResults({ query, emptyState, onSelect }: ContactResultsPr
   }
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
-      <QueryContent query={query} skeleton={<ListSkeleton avatar rowCount={6} />}>
+      <QueryContent
+        query={{ ...query, data: contacts }}
+        skeleton={<ListSkeleton avatar rowCount={6} />}
+      >
         {() => emptyState}
       </QueryContent>
     </ScrollView>

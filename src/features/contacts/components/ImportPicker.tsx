@@ -37,7 +37,7 @@ function summarizeEntry({ name, company, phones }: AddressBookEntry): string {
   return summarizeContact({
     // Without a name, the company is the row's title.
     company: name && company,
-    phones: phones.map((phone) => normalizePhoneNumber(phone) ?? phone),
+    phones: [...new Set(phones.map((phone) => normalizePhoneNumber(phone) ?? phone))],
   });
 }
 
@@ -85,7 +85,7 @@ export function ImportPicker({
       {visibleEntries.length > 0 && (
         <View style={styles.selection}>
           <Text variant="detail" color="textSecondary" style={styles.notice}>
-            Your whole team will see the ones you choose.
+            Your team sees the ones you choose.
           </Text>
           <Button
             variant="text"

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildNumber } from '@/test/factories';
 import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
 import { emitSocketEvent } from '@/test/fake-socket';
-import { pressButton, renderApp } from '@/test/render-app';
+import { flushUpdates, pressButton, renderApp, setNetworkAvailable } from '@/test/render-app';
 
 const dana = {
   id: 'dana',
@@ -95,4 +95,16 @@ test('an interrupted import resends only the remaining entries', async () => {
 
   expect(importEntries.mock.calls.map(([{ body }]) => body.entries.length)).toEqual([200, 1, 1]);
   expect(screen.getByText('201 contacts imported')).toBeOnTheScreen();
+});
+
+test('an offline search shows no earlier result', async () => {
+  const page = { results: [dana], nextCursor: null };
+  await renderApp('/contacts', { responses: { 'GET /contacts': page } });
+  await setNetworkAvailable(false);
+
+  typeText('Search contacts', 'omar');
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  await flushUpdates();
+
+  expect(screen.getByText('Check your connection and try again.')).toBeOnTheScreen();
 });
