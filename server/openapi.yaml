@@ -670,11 +670,14 @@ paths:
         name: filter
         schema:
           enum:
-          - all
+          - open
           - unread
+          - needs_reply
+          - mine
+          - done
           type: string
-          x-spec-enum-id: 7df34c77d2121bb0
-          default: all
+          x-spec-enum-id: d7b5a9c4b45c66ba
+          default: open
           minLength: 1
       - in: query
         name: numberId
@@ -737,6 +740,74 @@ paths:
         required: true
       tags:
       - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/assignee:
+    put:
+      operationId: conversationsAssigneeUpdate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/done:
+    post:
+      operationId: conversationsDoneCreate
+      description: Mark done. `isDone` stays false if the customer has been active
+        in the meantime.
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkDoneRequest'
+        required: true
       security:
       - tokenAuth: []
       responses:
@@ -849,6 +920,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/notes:
+    post:
+      operationId: conversationsNotesCreate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddNoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimelineEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/notes/{noteId}:
+    delete:
+      operationId: conversationsNotesDestroy
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: noteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /conversations/{conversationId}/opt-out:
     post:
       operationId: conversationsOptOutCreate
@@ -910,6 +1043,196 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/reopen:
+    post:
+      operationId: conversationsReopenCreate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/scheduled-texts:
+    get:
+      operationId: conversationsScheduledTextsRetrieve
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationSchedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: conversationsScheduledTextsCreate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateScheduledTextRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationSchedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/scheduled-texts/{textId}:
+    put:
+      operationId: conversationsScheduledTextsUpdate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: textId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateScheduledTextRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationSchedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: conversationsScheduledTextsDestroy
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: textId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationSchedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/scheduled-texts/{textId}/send:
+    post:
+      operationId: conversationsScheduledTextsSendCreate
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: textId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationSchedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /conversations/{conversationId}/timeline:
     get:
       operationId: conversationsTimelineRetrieve
@@ -947,6 +1270,31 @@ paths:
               schema:
                 $ref: '#/components/schemas/TimelinePage'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversationId}/typing:
+    post:
+      operationId: conversationsTypingCreate
+      description: Tell teammates that the requester is replying. Their indicators
+        expire by themselves.
+      parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1767,6 +2115,34 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AddNoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so a retry adds one note.
+        body:
+          type: string
+          minLength: 1
+        mentionedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - body
+      - id
+    AssignRequest:
+      type: object
+      properties:
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - assigneeId
     Attachment:
       type: object
       properties:
@@ -2284,19 +2660,51 @@ components:
           type: string
           format: date-time
           nullable: true
+        activityCount:
+          type: integer
+          readOnly: true
+          description: Texts, missed calls and voicemails received so far.
+        isDone:
+          type: boolean
+          readOnly: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        waitingSince:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: When the customer began to wait for a human text or answered
+            call.
+        nextScheduledAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        hasTextToReview:
+          type: boolean
+          readOnly: true
       required:
+      - activityCount
+      - assigneeId
       - canReply
       - contact
       - firstUnreadAt
+      - hasTextToReview
       - id
       - inboundCount
+      - isDone
       - isOptedOut
       - lastActivityAt
+      - nextScheduledAt
       - numberId
       - preview
       - remote
       - unreadCount
       - version
+      - waitingSince
     ConversationPage:
       type: object
       properties:
@@ -2310,6 +2718,42 @@ components:
       required:
       - nextCursor
       - results
+    ConversationSchedule:
+      type: object
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        texts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduledText'
+      required:
+      - conversationId
+      - texts
+      - version
+    CreateScheduledTextRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+        sendAt:
+          type: string
+          format: date-time
+        sendsRegardless:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client. The sent text gets this id.
+      required:
+      - body
+      - id
+      - sendAt
+      - sendsRegardless
     DtmfRequest:
       type: object
       properties:
@@ -2533,6 +2977,15 @@ components:
       - displayName
       - extension
       - id
+    MarkDoneRequest:
+      type: object
+      properties:
+        activityCount:
+          type: integer
+          minimum: 0
+          description: The conversation's `activityCount` when the member looked.
+      required:
+      - activityCount
     MarkReadRequest:
       type: object
       properties:
@@ -2769,8 +3222,10 @@ components:
           - customer
           - member
           - consent_reply
+          - auto_reply
+          - receptionist
           type: string
-          x-spec-enum-id: 93087fcf004839ac
+          x-spec-enum-id: 783e299027a78983
           readOnly: true
         body:
           type: string
@@ -3079,10 +3534,11 @@ components:
         kind:
           enum:
           - text
+          - note
           - missed_call
           - voicemail
           type: string
-          x-spec-enum-id: cd9d3a7978c31bf8
+          x-spec-enum-id: 7cee402846bf66c9
         text:
           type: string
         attachmentCount:
@@ -3188,6 +3644,55 @@ components:
       - name
       - noAnswerTarget
       - ringSec
+    ScheduledText:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+          readOnly: true
+        sendAt:
+          type: string
+          format: date-time
+          readOnly: true
+        sendsRegardless:
+          type: boolean
+          readOnly: true
+          description: Send even if the customer writes first.
+        state:
+          enum:
+          - scheduled
+          - needs_review
+          type: string
+          x-spec-enum-id: 818c273dd53e5b73
+          readOnly: true
+        reviewReason:
+          enum:
+          - customer_wrote
+          - opted_out
+          - number_inactive
+          - no_access
+          - late
+          - null
+          type: string
+          x-spec-enum-id: 6f460d32b87c35d7
+          readOnly: true
+          nullable: true
+      required:
+      - authorId
+      - body
+      - id
+      - reviewReason
+      - sendAt
+      - sendsRegardless
+      - state
     SearchPage:
       type: object
       properties:
@@ -3306,6 +3811,8 @@ components:
       properties:
         call.updated:
           $ref: '#/components/schemas/Call'
+        conversation.typing:
+          $ref: '#/components/schemas/Typing'
         conversation.updated:
           $ref: '#/components/schemas/Conversation'
         leg.updated:
@@ -3318,17 +3825,21 @@ components:
           type: object
           additionalProperties: {}
           description: Events were missed. Refetch everything.
+        scheduled-texts.updated:
+          $ref: '#/components/schemas/ConversationSchedule'
         timeline.removed:
           $ref: '#/components/schemas/TimelineRemoval'
         timeline.updated:
           $ref: '#/components/schemas/TimelineEntry'
       required:
       - call.updated
+      - conversation.typing
       - conversation.updated
       - leg.updated
       - member.updated
       - resource.changed
       - resync
+      - scheduled-texts.updated
       - timeline.removed
       - timeline.updated
     StatusRequest:
@@ -3378,6 +3889,21 @@ components:
       required:
       - id
       - type
+    TeamNote:
+      type: object
+      properties:
+        body:
+          type: string
+          readOnly: true
+        mentionedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+      required:
+      - body
+      - mentionedIds
     TimelineCall:
       type: object
       properties:
@@ -3416,7 +3942,7 @@ components:
       - voicemail
     TimelineEntry:
       type: object
-      description: '`id` is also the id of the entry''s message or call.'
+      description: '`id` is also the id of the entry''s message, call or note.'
       properties:
         id:
           type: string
@@ -3435,8 +3961,13 @@ components:
           - call
           - opted_out
           - opted_in
+          - note
+          - assigned
+          - unassigned
+          - marked_done
+          - reopened
           type: string
-          x-spec-enum-id: b439ad6399a51ca3
+          x-spec-enum-id: 92898dba4356b0b4
           readOnly: true
         occurredAt:
           type: string
@@ -3458,14 +3989,28 @@ components:
           allOf:
           - $ref: '#/components/schemas/TimelineCall'
           nullable: true
+        note:
+          allOf:
+          - $ref: '#/components/schemas/TeamNote'
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeName:
+          type: string
+          nullable: true
       required:
       - actorId
       - actorName
+      - assigneeId
+      - assigneeName
       - call
       - conversationId
       - id
       - kind
       - message
+      - note
       - occurredAt
       - version
     TimelinePage:
@@ -3499,6 +4044,33 @@ components:
       required:
       - conversationId
       - id
+    Typing:
+      type: object
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        memberId:
+          type: string
+          format: uuid
+      required:
+      - conversationId
+      - memberId
+    UpdateScheduledTextRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+        sendAt:
+          type: string
+          format: date-time
+        sendsRegardless:
+          type: boolean
+      required:
+      - body
+      - sendAt
+      - sendsRegardless
     UploadPhotoRequest:
       type: object
       properties:

@@ -93,6 +93,7 @@ CELERY_TASK_ROUTES = {
     "deskbell.calls.tasks.sweep_calls": {"queue": "calls"},
     "deskbell.telephony.tasks.sweep_provider_events": {"queue": "calls"},
     "deskbell.messaging.tasks.apply_sms_event": {"queue": "texts"},
+    "deskbell.messaging.tasks.release_scheduled_texts": {"queue": "texts"},
     "deskbell.notifications.tasks.deliver_push": {"queue": "pushes"},
 }
 CELERY_TASK_IGNORE_RESULT = True
@@ -105,6 +106,7 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.calls.tasks.sweep_calls": 2,
         "deskbell.calls.tasks.reconcile_legs": 30,
         "deskbell.messaging.tasks.sweep_messages": 2,
+        "deskbell.messaging.tasks.release_scheduled_texts": 2,
         "deskbell.messaging.tasks.delete_unsent_uploads": 60 * 60,
         "deskbell.receptionist.tasks.delete_unused_greetings": 60 * 60,
         "deskbell.notifications.tasks.check_push_receipts": 15 * 60,

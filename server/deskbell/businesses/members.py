@@ -16,6 +16,7 @@ from deskbell.businesses.models import Member
 from deskbell.businesses.tasks import send_invitation_mail
 from deskbell.core.errors import ConflictError
 from deskbell.core.jobs import enqueue_on_commit
+from deskbell.messaging.tasks import release_assignments
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.realtime.publishing import Resource, publish_resource_change
 from deskbell.receptionist.key_clashes import check_key_clashes
@@ -97,6 +98,7 @@ def _save_member(member: Member, numbers: Sequence[PhoneNumber] | None) -> None:
     check_key_clashes(member.business_id, field="extension")
     if numbers is not None:
         member.assigned_numbers.set(numbers)
+        enqueue_on_commit(release_assignments, member.id)
         publish_resource_change(member.business_id, Resource.NUMBERS)
 
 

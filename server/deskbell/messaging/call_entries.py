@@ -1,6 +1,7 @@
 from deskbell.calls.models import Call
 from deskbell.core.phone_numbers import PRIVATE_CALLER
 from deskbell.messaging.models import TimelineEntry
+from deskbell.messaging.teamwork import count_customer_activity
 from deskbell.messaging.transactions import change_conversation
 from deskbell.messaging.unread import count_inbound_item
 
@@ -13,7 +14,10 @@ def record_call(call: Call, *, has_new_voicemail: bool) -> None:
         entry = TimelineEntry.objects.filter(pk=call.id).first() or TimelineEntry(
             id=call.id, kind=TimelineEntry.Kind.CALL, occurred_at=call.created_at
         )
+        is_newly_missed = entry._state.adding and call.state in Call.UNANSWERED_STATES
         entry.call, entry.actor = call, call.member
         locked.save_entry(entry)
         if has_new_voicemail:
             count_inbound_item(locked, occurred_at=call.created_at)
+        if is_newly_missed or has_new_voicemail:
+            count_customer_activity(locked)

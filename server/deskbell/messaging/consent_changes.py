@@ -8,7 +8,14 @@ from deskbell.businesses.models import Member
 from deskbell.core.phone_numbers import format_remote_party
 from deskbell.messaging.consent import list_consent_records
 from deskbell.messaging.messages import advance_state, get_next_entry_time, queue_message
-from deskbell.messaging.models import ConsentRecord, Conversation, Message, TimelineEntry
+from deskbell.messaging.models import (
+    ConsentRecord,
+    Conversation,
+    Message,
+    ScheduledText,
+    TimelineEntry,
+)
+from deskbell.messaging.scheduling import hold_scheduled_texts
 from deskbell.messaging.transactions import LockedConversation, change_conversation
 
 OPT_OUT_CONFIRMATION = "{name}: You won't get any more texts from us. Reply START to resubscribe."
@@ -65,6 +72,7 @@ def _apply_records(locked: LockedConversation, records: list[ConsentRecord]) -> 
     locked.conversation.is_opted_out = records[-1].is_opted_out
     _sync_timeline_lines(locked, records)
     if locked.conversation.is_opted_out:
+        hold_scheduled_texts(locked, ScheduledText.ReviewReason.OPTED_OUT)
         pending_messages = locked.conversation.messages.filter(state=Message.State.QUEUED)
         for message in pending_messages.exclude(origin=Message.Origin.CONSENT_REPLY):
             advance_state(

@@ -4,7 +4,11 @@ from datetime import datetime
 from uuid import UUID
 
 from deskbell.messaging.models import Conversation, TimelineEntry
-from deskbell.messaging.serializers import ConversationSerializer, TimelineEntrySerializer
+from deskbell.messaging.serializers import (
+    ConversationScheduleSerializer,
+    ConversationSerializer,
+    TimelineEntrySerializer,
+)
 from deskbell.realtime.publishing import get_member_room, publish_event
 
 
@@ -38,3 +42,8 @@ def publish_conversation(conversation: Conversation, *, member_ids: Iterable[UUI
         publish_event(
             "conversation.updated", ConversationSerializer(conversation).data, rooms=rooms
         )
+
+
+def publish_schedule(conversation: Conversation, *, member_ids: Iterable[UUID]) -> None:
+    payload = ConversationScheduleSerializer(conversation).data
+    publish_event("scheduled-texts.updated", payload, rooms=map(get_member_room, member_ids))

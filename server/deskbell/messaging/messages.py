@@ -9,9 +9,10 @@ from django.db.models import Max
 from django.utils import timezone
 
 from deskbell.businesses.models import Member
+from deskbell.core.errors import ConflictError
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.core.search import normalize_search_text
-from deskbell.messaging.models import Attachment, Message, TimelineEntry
+from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
 from deskbell.messaging.transactions import LockedConversation
 
 # A delivery receipt outranks a failure: whatever else was reported, the customer has the text.
@@ -22,6 +23,21 @@ STATE_ORDER = [
     Message.State.DELIVERED,
 ]
 TIME_RESOLUTION = timedelta(microseconds=1)
+
+
+def check_can_reply(conversation: Conversation) -> None:
+    if not conversation.can_reply:
+        raise ConflictError("This sender can’t receive texts.", code="cannot_reply")
+
+
+def find_repeated_entry(
+    locked: LockedConversation, *, entry_id: UUID, member: Member
+) -> TimelineEntry | None:
+    """Return the entry that an earlier request of `member` created under `entry_id`."""
+    entry = TimelineEntry.objects.filter(pk=entry_id).first()
+    if entry and (entry.conversation_id != locked.conversation.id or entry.actor_id != member.id):
+        raise ConflictError("This couldn’t be saved. Try again.", code="id_in_use")
+    return entry
 
 
 def add_message(

@@ -11,8 +11,10 @@ from deskbell.messaging.attachments import prepare_inbound_attachment
 from deskbell.messaging.consent import ConsentIntent, classify_consent
 from deskbell.messaging.consent_changes import HELP_REPLY, record_consent, send_consent_reply
 from deskbell.messaging.messages import TIME_RESOLUTION, add_message, advance_state
-from deskbell.messaging.models import Message
+from deskbell.messaging.models import Message, ScheduledText
 from deskbell.messaging.pushes import send_message_push
+from deskbell.messaging.scheduling import hold_scheduled_texts
+from deskbell.messaging.teamwork import count_customer_activity
 from deskbell.messaging.transactions import change_conversation
 from deskbell.messaging.unread import count_inbound_item
 from deskbell.phone_numbers.selectors import list_held_numbers
@@ -59,6 +61,7 @@ def _receive_message(event: SmsReceived) -> None:
         attachments = [prepare_inbound_attachment(media) for media in event.media]
         add_message(locked, message, attachments=attachments)
         count_inbound_item(locked, occurred_at=event.occurred_at)
+        count_customer_activity(locked)
 
         if intent in (ConsentIntent.OPT_OUT, ConsentIntent.OPT_IN):
             record_consent(
@@ -68,6 +71,7 @@ def _receive_message(event: SmsReceived) -> None:
             )
         elif intent == ConsentIntent.HELP:
             send_consent_reply(locked, HELP_REPLY)
+        hold_scheduled_texts(locked, ScheduledText.ReviewReason.CUSTOMER_WROTE)
     send_message_push(locked, message)
 
 

@@ -11,7 +11,7 @@ from deskbell.contacts.models import Contact, prefetch_contacts
 from deskbell.core.pagination import Cursor, Page, get_page
 from deskbell.core.search import build_word_condition, extract_search_digits, normalize_search_text
 from deskbell.messaging.models import IS_NOT_E164, Conversation, Message, TimelineEntry
-from deskbell.messaging.selectors import InboxFilter, list_inbox
+from deskbell.messaging.selectors import list_inbox
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
 MAX_CONVERSATION_COUNT = 20
@@ -31,7 +31,7 @@ def get_search_page(
     member: Member, *, query: str, number_id: UUID | None = None, cursor: Cursor | None = None
 ) -> SearchPage:
     query = normalize_search_text(query)
-    inbox = list_inbox(member, InboxFilter.ALL)
+    inbox = list_inbox(member)
     numbers = list_accessible_numbers(member)
     if number_id is not None:
         inbox, numbers = inbox.filter(number_id=number_id), numbers.filter(pk=number_id)

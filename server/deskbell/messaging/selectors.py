@@ -8,17 +8,17 @@ from django.shortcuts import get_object_or_404
 from deskbell.businesses.models import Member
 from deskbell.contacts.models import prefetch_contacts
 from deskbell.core.pagination import PAGE_SIZE, Cursor, Page, get_page
-from deskbell.messaging.models import Conversation, TimelineEntry
+from deskbell.messaging.models import IS_OPEN, NEEDS_REPLY, Conversation, TimelineEntry
 
 MAX_BADGE_COUNT = 100
 
 
 class InboxFilter(models.TextChoices):
-    ALL = "all"
+    OPEN = "open"
     UNREAD = "unread"
-
-
-FILTER_CONDITIONS = {InboxFilter.ALL: Q(), InboxFilter.UNREAD: Q(unread_state__isnull=False)}
+    NEEDS_REPLY = "needs_reply"
+    MINE = "mine"
+    DONE = "done"
 
 
 def list_visible_conversations(member: Member) -> QuerySet[Conversation]:
@@ -43,25 +43,38 @@ def list_visible_conversations(member: Member) -> QuerySet[Conversation]:
     )
 
 
-def list_inbox(member: Member, inbox_filter: InboxFilter) -> QuerySet[Conversation]:
-    return list_visible_conversations(member).filter(
-        FILTER_CONDITIONS[inbox_filter], last_activity_at__isnull=False
-    )
+def list_inbox(member: Member) -> QuerySet[Conversation]:
+    return list_visible_conversations(member).filter(last_activity_at__isnull=False)
+
+
+def get_filter_condition(member: Member, inbox_filter: InboxFilter) -> Q:
+    return {
+        InboxFilter.OPEN: IS_OPEN,
+        InboxFilter.UNREAD: Q(unread_state__isnull=False),
+        InboxFilter.NEEDS_REPLY: NEEDS_REPLY,
+        InboxFilter.MINE: IS_OPEN & Q(assignee=member),
+        InboxFilter.DONE: Q(is_done=True),
+    }[inbox_filter]
 
 
 def get_inbox_page(
     member: Member, *, inbox_filter: InboxFilter, number_id: UUID | None, cursor: Cursor | None
 ) -> Page[Conversation]:
-    conversations = list_inbox(member, inbox_filter)
+    """Return the longest wait first for NEEDS_REPLY, and otherwise the newest activity first."""
+    conversations = list_inbox(member).filter(get_filter_condition(member, inbox_filter))
     if number_id is not None:
         conversations = conversations.filter(number_id=number_id)
-    page = get_page(conversations, key_field="last_activity_at", cursor=cursor)
+    if inbox_filter == InboxFilter.NEEDS_REPLY:
+        page = get_page(conversations, key_field="waiting_since", cursor=cursor, is_ascending=True)
+    else:
+        page = get_page(conversations, key_field="last_activity_at", cursor=cursor)
     prefetch_contacts(page.results)
     return page
 
 
 def count_unread_conversations(member: Member) -> int:
-    return list_inbox(member, InboxFilter.UNREAD).values("id")[:MAX_BADGE_COUNT].count()
+    conversations = list_inbox(member).filter(get_filter_condition(member, InboxFilter.UNREAD))
+    return conversations.values("id")[:MAX_BADGE_COUNT].count()
 
 
 @dataclass(frozen=True)
@@ -104,4 +117,6 @@ def get_timeline_page(
     messages = [entry.message for entry in results if entry.message]
     prefetch_related_objects([m for m in messages if m.attachment_count], "attachments")
     prefetch_related_objects([entry for entry in results if entry.call_id], "call__voicemail")
+    prefetch_related_objects([entry for entry in results if entry.note_id], "note")
+    prefetch_related_objects([entry for entry in results if entry.assignee_id], "assignee")
     return TimelinePage(results, next_cursor, previous_cursor)

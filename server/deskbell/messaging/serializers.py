@@ -9,7 +9,14 @@ from deskbell.calls.serializers import VoicemailSerializer
 from deskbell.contacts.serializers import ContactSummarySerializer
 from deskbell.core.fields import MediaUrlField
 from deskbell.core.pagination import CursorField
-from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
+from deskbell.messaging.models import (
+    Attachment,
+    Conversation,
+    Message,
+    ScheduledText,
+    TeamNote,
+    TimelineEntry,
+)
 from deskbell.messaging.summaries import PreviewKind
 
 
@@ -25,6 +32,7 @@ class PreviewSerializer(serializers.Serializer[Any]):
 class ConversationSerializer(serializers.ModelSerializer[Conversation]):
     number_id = serializers.UUIDField()
     contact = ContactSummarySerializer(allow_null=True)
+    assignee_id = serializers.UUIDField(allow_null=True)
     preview = PreviewSerializer(allow_null=True)
     first_unread_at = serializers.DateTimeField(allow_null=True)
 
@@ -43,6 +51,12 @@ class ConversationSerializer(serializers.ModelSerializer[Conversation]):
             "inbound_count",
             "unread_count",
             "first_unread_at",
+            "activity_count",
+            "is_done",
+            "assignee_id",
+            "waiting_since",
+            "next_scheduled_at",
+            "has_text_to_review",
         ]
 
 
@@ -108,14 +122,23 @@ class TimelineCallSerializer(serializers.ModelSerializer[Call]):
         return call.answered_at is not None
 
 
+class TeamNoteSerializer(serializers.ModelSerializer[TeamNote]):
+    class Meta:
+        model = TeamNote
+        fields = read_only_fields = ["body", "mentioned_ids"]
+
+
 class TimelineEntrySerializer(serializers.ModelSerializer[TimelineEntry]):
-    """`id` is also the id of the entry's message or call."""
+    """`id` is also the id of the entry's message, call or note."""
 
     conversation_id = serializers.UUIDField()
     actor_id = serializers.UUIDField(allow_null=True, help_text="The member behind the entry.")
     actor_name = serializers.CharField(source="actor.display_name", allow_null=True)
     message = MessageSerializer(allow_null=True)
     call = TimelineCallSerializer(allow_null=True)
+    note = TeamNoteSerializer(allow_null=True)
+    assignee_id = serializers.UUIDField(allow_null=True)
+    assignee_name = serializers.CharField(source="assignee.display_name", allow_null=True)
 
     class Meta:
         model = TimelineEntry
@@ -129,6 +152,9 @@ class TimelineEntrySerializer(serializers.ModelSerializer[TimelineEntry]):
             "actor_name",
             "message",
             "call",
+            "note",
+            "assignee_id",
+            "assignee_name",
         ]
 
 
@@ -141,3 +167,30 @@ class TimelinePageSerializer(serializers.Serializer[Any]):
 class TimelineRemovalSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     conversation_id = serializers.UUIDField()
+
+
+class TypingSerializer(serializers.Serializer[Any]):
+    conversation_id = serializers.UUIDField()
+    member_id = serializers.UUIDField()
+
+
+class ScheduledTextSerializer(serializers.ModelSerializer[ScheduledText]):
+    author_id = serializers.UUIDField(allow_null=True)
+
+    class Meta:
+        model = ScheduledText
+        fields = read_only_fields = [
+            "id",
+            "author_id",
+            "body",
+            "send_at",
+            "sends_regardless",
+            "state",
+            "review_reason",
+        ]
+
+
+class ConversationScheduleSerializer(serializers.Serializer[Conversation]):
+    conversation_id = serializers.UUIDField(source="id")
+    version = serializers.IntegerField()
+    texts = ScheduledTextSerializer(source="scheduled_texts", many=True)

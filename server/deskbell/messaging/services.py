@@ -8,8 +8,9 @@ from rest_framework.exceptions import NotFound, ValidationError
 from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
 from deskbell.core.phone_numbers import is_allowed_destination
-from deskbell.messaging.messages import queue_message
+from deskbell.messaging.messages import check_can_reply, find_repeated_entry, queue_message
 from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
+from deskbell.messaging.teamwork import reopen_if_done
 from deskbell.messaging.transactions import LockedConversation, change_conversation
 from deskbell.phone_numbers.models import PhoneNumber
 
@@ -34,13 +35,11 @@ def send_message(
     attachment_ids: Sequence[UUID],
 ) -> TimelineEntry:
     """Queue a text, or return the one that `message_id` already queued."""
-    if not conversation.can_reply:
-        raise ConflictError("This sender can’t receive texts.", code="cannot_reply")
+    check_can_reply(conversation)
     with change_conversation(conversation.number, conversation.remote) as locked:
-        if entry := TimelineEntry.objects.filter(pk=message_id).first():
-            if entry.conversation_id != conversation.id or entry.actor_id != member.id:
-                raise ConflictError("This text couldn’t be sent. Try again.", code="id_in_use")
+        if entry := find_repeated_entry(locked, entry_id=message_id, member=member):
             return entry
+        reopen_if_done(locked, actor=member)
         return queue_message(
             locked,
             Message(id=message_id, origin=Message.Origin.MEMBER, body=body),

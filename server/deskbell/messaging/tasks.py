@@ -5,9 +5,11 @@ from celery import shared_task
 from django.utils import timezone
 
 from deskbell.messaging.attachments import fetch_pending_attachment
-from deskbell.messaging.models import Attachment, Message
+from deskbell.messaging.models import Attachment, Conversation, Message
 from deskbell.messaging.provider_events import apply_pending_event
+from deskbell.messaging.scheduling import list_due_texts, release_due_texts
 from deskbell.messaging.sending import send_next_due_message
+from deskbell.messaging.teamwork import unassign_inaccessible_conversations
 
 UNSENT_UPLOAD_LIFETIME = timedelta(days=1)
 
@@ -36,6 +38,18 @@ def sweep_messages() -> None:
         send_next_message.delay(number_id)
     for attachment in Attachment.objects.filter(next_attempt_at__lte=now).only("id"):
         fetch_attachment.delay(attachment.id)
+
+
+@shared_task
+def release_scheduled_texts() -> None:
+    conversations = Conversation.objects.filter(pk__in=list_due_texts().values("conversation"))
+    for conversation in conversations.select_related("number"):
+        release_due_texts(conversation)
+
+
+@shared_task
+def release_assignments(member_id: UUID) -> None:
+    unassign_inaccessible_conversations(member_id)
 
 
 @shared_task

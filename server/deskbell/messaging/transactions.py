@@ -14,9 +14,9 @@ from deskbell.core.phone_numbers import (
     normalize_phone_number,
 )
 from deskbell.messaging.consent import is_opted_out
-from deskbell.messaging.events import publish_conversation, publish_entries
+from deskbell.messaging.events import publish_conversation, publish_entries, publish_schedule
 from deskbell.messaging.models import Conversation, TimelineEntry
-from deskbell.messaging.summaries import refresh_summary
+from deskbell.messaging.summaries import refresh_schedule_summary, refresh_summary
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.phone_numbers.selectors import list_member_ids_with_access
 
@@ -28,6 +28,7 @@ class LockedConversation:
         self.conversation = conversation
         self.changed_entries: dict[UUID, TimelineEntry] = {}
         self.removed_entry_ids: list[UUID] = []
+        self.has_schedule_change = False
 
     @cached_property
     def member_ids(self) -> set[UUID]:
@@ -41,7 +42,7 @@ class LockedConversation:
 
     def remove_entry(self, entry: TimelineEntry) -> None:
         self.removed_entry_ids.append(entry.id)
-        (entry.message or entry).delete()
+        (entry.message or entry.note or entry).delete()
 
 
 @contextmanager
@@ -60,7 +61,10 @@ def change_conversation(number: PhoneNumber, remote: str) -> Iterator[LockedConv
         locked = LockedConversation(conversation)
         yield locked
 
-        if locked.changed_entries or locked.removed_entry_ids:
+        if locked.has_schedule_change:
+            refresh_schedule_summary(conversation)
+            publish_schedule(conversation, member_ids=locked.member_ids)
+        if locked.changed_entries or locked.removed_entry_ids or locked.has_schedule_change:
             refresh_summary(conversation)
         conversation.save()
         publish_entries(

@@ -1,6 +1,7 @@
 """Unread state, which is per member."""
 
 from datetime import datetime
+from uuid import UUID
 
 from deskbell.businesses.models import Member
 from deskbell.messaging.models import Conversation, UnreadState
@@ -38,6 +39,10 @@ def mark_read(*, conversation: Conversation, member: Member, inbound_count: int)
 
 def mark_unread(*, conversation: Conversation, member: Member) -> None:
     with change_conversation(conversation.number, conversation.remote) as locked:
-        conversation.unread_states.get_or_create(
-            member=member, defaults={"read_count": locked.conversation.inbound_count - 1}
-        )
+        make_unread(locked, member_id=member.id)
+
+
+def make_unread(locked: LockedConversation, *, member_id: UUID) -> None:
+    locked.conversation.unread_states.get_or_create(
+        member_id=member_id, defaults={"read_count": locked.conversation.inbound_count - 1}
+    )

@@ -3,6 +3,8 @@ from django.db import transaction
 from deskbell.businesses.events import publish_member
 from deskbell.businesses.locks import lock_business
 from deskbell.businesses.models import Member
+from deskbell.core.jobs import enqueue_on_commit
+from deskbell.messaging.tasks import release_assignments
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.realtime.publishing import Resource, publish_resource_change
 from deskbell.receptionist.key_clashes import check_key_clashes
@@ -23,4 +25,5 @@ def update_number(
     number.assigned_members.set(assigned_members)
     for member in changed_members:
         publish_member(member)
+        enqueue_on_commit(release_assignments, member.id)
     publish_resource_change(number.business_id, Resource.NUMBERS)

@@ -7,9 +7,11 @@ from deskbell.businesses.serializers import MemberSerializer
 from deskbell.calls.serializers import CallLegSerializer, CallSerializer
 from deskbell.core.schema import register_component
 from deskbell.messaging.serializers import (
+    ConversationScheduleSerializer,
     ConversationSerializer,
     TimelineEntrySerializer,
     TimelineRemovalSerializer,
+    TypingSerializer,
 )
 from deskbell.realtime.publishing import Resource
 
@@ -24,11 +26,13 @@ class SocketEventsSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         return {
             "call.updated": CallSerializer(),
+            "conversation.typing": TypingSerializer(),
             "conversation.updated": ConversationSerializer(),
             "leg.updated": CallLegSerializer(),
             "member.updated": MemberSerializer(),
             "resource.changed": ResourceChangeSerializer(),
             "resync": serializers.DictField(help_text="Events were missed. Refetch everything."),
+            "scheduled-texts.updated": ConversationScheduleSerializer(),
             "timeline.removed": TimelineRemovalSerializer(),
             "timeline.updated": TimelineEntrySerializer(),
         }

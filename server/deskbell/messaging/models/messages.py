@@ -1,79 +1,13 @@
-from datetime import datetime
 from uuid import uuid4
 
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
 
-from deskbell.businesses.models import Business, Member
-from deskbell.calls.models import Call
-from deskbell.contacts.models import RemotePartyMixin
+from deskbell.businesses.models import Member
 from deskbell.core.models import BaseModel
+from deskbell.messaging.models.conversations import Conversation
 from deskbell.phone_numbers.models import PhoneNumber
-
-# The remote party is a short code or a sender name.
-IS_NOT_E164 = ~Q(remote__startswith="+")
-
-
-class Conversation(BaseModel, RemotePartyMixin):
-    """One business number and one remote party. Change it through `change_conversation`."""
-
-    business = models.ForeignKey(Business, models.CASCADE, related_name="+", db_index=False)
-    number = models.ForeignKey(PhoneNumber, models.RESTRICT, related_name="+", db_index=False)
-    remote = models.TextField(help_text="E.164, or a short code or sender name as it was given.")
-    can_reply = models.BooleanField(help_text="False for a remote party that cannot be texted.")
-    version = models.PositiveIntegerField(
-        default=0, help_text="Rises with each change. Clients ignore a lower one."
-    )
-    inbound_count = models.PositiveIntegerField(
-        default=0, help_text="Texts and voicemails received so far."
-    )
-    # `summaries.refresh_summary` derives the fields below from the timeline.
-    last_activity_at = models.DateTimeField(
-        null=True, help_text="Null until a text or an unanswered call puts it in the inbox."
-    )
-    preview = models.JSONField(null=True)
-    is_opted_out = models.BooleanField(default=False)
-
-    # One member's UnreadState, which a selector annotates.
-    read_count: int | None = None
-    first_unread_at: datetime | None = None
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(fields=["number", "remote"], name="conversation_key"),
-        ]
-        indexes = [
-            models.Index(fields=["business", "remote"], name="conversation_by_remote"),
-            models.Index(fields=["business", "-last_activity_at", "-id"], name="inbox"),
-            models.Index(fields=["number", "-last_activity_at", "-id"], name="inbox_by_number"),
-            models.Index(fields=["business"], condition=IS_NOT_E164, name="conversation_not_e164"),
-            GinIndex(
-                fields=["remote"],
-                opclasses=["gin_trgm_ops"],
-                fastupdate=False,
-                name="conversation_search",
-            ),
-        ]
-
-    @property
-    def unread_count(self) -> int:
-        return 0 if self.read_count is None else self.inbound_count - self.read_count
-
-
-class UnreadState(models.Model):
-    """Exists while the conversation is unread for `member`."""
-
-    conversation = models.ForeignKey(Conversation, models.CASCADE, related_name="unread_states")
-    member = models.ForeignKey(Member, models.CASCADE, related_name="+", db_index=False)
-    # The conversation's `inbound_count` up to which the member has read.
-    read_count = models.IntegerField()
-    first_unread_at = models.DateTimeField(null=True)
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(fields=["member", "conversation"], name="unreadstate_key")
-        ]
 
 
 class Message(BaseModel):
@@ -87,6 +21,8 @@ class Message(BaseModel):
         CUSTOMER = "customer"
         MEMBER = "member"
         CONSENT_REPLY = "consent_reply"
+        AUTO_REPLY = "auto_reply"
+        RECEPTIONIST = "receptionist"
 
     class State(models.TextChoices):
         QUEUED = "queued"
@@ -183,36 +119,28 @@ class SendWindow(models.Model):
     opens_at = models.DateTimeField()
 
 
-class ConsentRecord(BaseModel):
-    """An opt-out or opt-in. A customer's latest record applies to the whole business."""
+class ScheduledText(BaseModel):
+    class State(models.TextChoices):
+        SCHEDULED = "scheduled"
+        NEEDS_REVIEW = "needs_review"
 
-    conversation = models.ForeignKey(Conversation, models.CASCADE, related_name="consent_records")
-    is_opted_out = models.BooleanField()
-    # Null when the customer texted a keyword.
-    member = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
+    class ReviewReason(models.TextChoices):
+        CUSTOMER_WROTE = "customer_wrote", "the customer wrote first"
+        OPTED_OUT = "opted_out", "the customer opted out of texts"
+        NUMBER_INACTIVE = "number_inactive", "this number can’t send texts right now"
+        NO_ACCESS = "no_access", "its author no longer has this number"
+        LATE = "late", "it would have been over an hour late"
 
-
-class TimelineEntry(models.Model):
-    """One line of a conversation. It has the id of the row that it shows."""
-
-    class Kind(models.TextChoices):
-        MESSAGE = "message"
-        CALL = "call"
-        OPTED_OUT = "opted_out"
-        OPTED_IN = "opted_in"
-
-    id = models.UUIDField(primary_key=True)
-    conversation = models.ForeignKey(
-        Conversation, models.CASCADE, related_name="entries", db_index=False
-    )
-    kind = models.CharField(max_length=16, choices=Kind)
-    occurred_at = models.DateTimeField()
-    version = models.PositiveIntegerField(
-        default=0, help_text="The conversation's version when this entry last changed."
-    )
-    actor = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
-    message = models.OneToOneField(Message, models.CASCADE, null=True, related_name="entry")
-    call = models.OneToOneField(Call, models.CASCADE, null=True, related_name="+")
+    conversation = models.ForeignKey(Conversation, models.CASCADE, related_name="scheduled_texts")
+    author = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
+    body = models.TextField()
+    send_at = models.DateTimeField()
+    sends_regardless = models.BooleanField(help_text="Send even if the customer writes first.")
+    state = models.CharField(max_length=16, choices=State, default=State.SCHEDULED)
+    review_reason = models.CharField(max_length=16, choices=ReviewReason, null=True)  # noqa: DJ001
 
     class Meta:
-        indexes = [models.Index(fields=["conversation", "-occurred_at", "-id"], name="timeline")]
+        ordering = ["send_at", "created_at"]
+        indexes = [
+            models.Index(fields=["send_at"], condition=Q(state="scheduled"), name="scheduled_due")
+        ]

@@ -1,0 +1,25 @@
+from deskbell.messaging.models.conversations import (
+    IS_NOT_E164,
+    IS_OPEN,
+    NEEDS_REPLY,
+    ConsentRecord,
+    Conversation,
+    UnreadState,
+)
+from deskbell.messaging.models.messages import Attachment, Message, ScheduledText, SendWindow
+from deskbell.messaging.models.timeline import TeamNote, TimelineEntry
+
+__all__ = [
+    "IS_NOT_E164",
+    "IS_OPEN",
+    "NEEDS_REPLY",
+    "Attachment",
+    "ConsentRecord",
+    "Conversation",
+    "Message",
+    "ScheduledText",
+    "SendWindow",
+    "TeamNote",
+    "TimelineEntry",
+    "UnreadState",
+]
