@@ -5,6 +5,7 @@ import json
 import pytest
 from drf_spectacular.generators import SchemaGenerator
 
+from deskbell.messaging.services import open_conversation
 from tests.support.routes import UNKNOWN_ID, list_endpoints
 
 MALFORMED_VALUES = {
@@ -30,7 +31,11 @@ def field_names():
 @pytest.fixture
 def write_endpoints(number, employee):
     """The (method, path) of each endpoint that takes a body, on an existing row where it can."""
-    row_ids = {"<uuid:number_id>": number.id, "<uuid:member_id>": employee.id}
+    row_ids = {
+        "<uuid:conversation_id>": open_conversation(number=number, remote="+12025550143"),
+        "<uuid:number_id>": number.id,
+        "<uuid:member_id>": employee.id,
+    }
     return [
         (method, "/".join(resolve_segment(segment, row_ids) for segment in route.split("/")))
         for method, route in list_endpoints()

@@ -1,4 +1,4 @@
-from django.apps import AppConfig
+from django.apps import AppConfig, apps
 from django.core import checks
 from django.db.models.signals import post_delete
 
@@ -12,5 +12,5 @@ class CoreConfig(AppConfig):
     def ready(self) -> None:
         checks.register(check_service_imports)
         # A signal also covers bulk deletes and cascades.
-        for model in filter(list_file_fields, self.apps.get_models()):
+        for model in filter(list_file_fields, apps.get_models()):
             post_delete.connect(delete_files_on_commit, sender=model)

@@ -2,8 +2,10 @@
 
 from uuid import uuid4
 
+from deskbell.accounts.devices import set_push_token
+from deskbell.accounts.models import DeviceToken
 from dev.carrier.texts import send_customer_text
-from dev.models import CarrierText
+from dev.models import CarrierText, SentPush
 from tests.calls.phones import CUSTOMER
 from tests.support.api import create_client
 
@@ -35,7 +37,10 @@ class Messenger:
 
     def __init__(self, worker, member, number, remote=CUSTOMER):
         self.worker = worker
+        self.member = member
         self.client = create_client(member.user)
+        device = DeviceToken.objects.filter(user=member.user).latest("created")
+        set_push_token(device=device, push_token=member.email)
         conversation = self.client.post("/conversations", {"numberId": number.id, "to": remote})
         self.path = f"/conversations/{conversation.json()['id']}"
 
@@ -65,3 +70,7 @@ class Messenger:
 
     def list_inbox(self, **query):
         return self.client.get("/conversations", query).json()["results"]
+
+    def list_pushes(self, push_type):
+        self.worker.run_jobs()
+        return list(SentPush.objects.filter(push_token=self.member.email, data__type=push_type))

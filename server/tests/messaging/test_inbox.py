@@ -16,6 +16,17 @@ CONVERSATION_REQUESTS = [
     ("post", "/opt-out"),
     ("post", "/messages"),
     ("post", f"/messages/{uuid4()}/retry"),
+    ("post", "/done"),
+    ("post", "/reopen"),
+    ("put", "/assignee"),
+    ("post", "/typing"),
+    ("post", "/notes"),
+    ("delete", f"/notes/{uuid4()}"),
+    ("get", "/scheduled-texts"),
+    ("post", "/scheduled-texts"),
+    ("put", f"/scheduled-texts/{uuid4()}"),
+    ("delete", f"/scheduled-texts/{uuid4()}"),
+    ("post", f"/scheduled-texts/{uuid4()}/send"),
     ("delete", f"/messages/{uuid4()}"),
 ]
 

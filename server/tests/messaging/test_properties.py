@@ -12,7 +12,14 @@ from tests.support.properties import create_delivery_orders, deliver_events, rol
 
 BODIES = st.lists(st.sampled_from(["Hi", "STOP", "START", "Thanks"]), min_size=3, max_size=3)
 STATES = st.lists(st.sampled_from(["sent", "delivered", "failed"]), min_size=2, max_size=2)
-SUMMARY_FIELDS = ["preview", "lastActivityAt", "unreadCount", "firstUnreadAt", "isOptedOut"]
+SUMMARY_FIELDS = [
+    "preview",
+    "lastActivityAt",
+    "unreadCount",
+    "firstUnreadAt",
+    "isOptedOut",
+    "waitingSince",
+]
 
 
 def create_events(number, bodies, states):

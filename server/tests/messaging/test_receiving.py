@@ -1,13 +1,11 @@
 import pytest
 
-from deskbell.accounts.models import DeviceToken
 from deskbell.messaging.models import Conversation, Message
 from deskbell.messaging.tasks import apply_sms_event
 from deskbell.telephony.models import ProviderEvent
 from deskbell.telephony.tasks import sweep_provider_events
 from dev.carrier.faults import set_fault
 from dev.carrier.texts import send_customer_text
-from dev.models import SentPush
 from tests.calls.phones import CUSTOMER
 from tests.messaging.phones import Customer, Messenger
 from tests.support.api import get_error
@@ -33,12 +31,11 @@ def test_duplicate_event_adds_no_message_but_the_same_words_do(customer):
 
 
 def test_text_is_pushed_once_and_opens_its_conversation(customer, owner_messenger):
-    DeviceToken.objects.update(push_token="owner-phone")
     set_fault("sms.received", "duplicate")
 
     customer.send_text("Hello")
 
-    push = SentPush.objects.get()
+    (push,) = owner_messenger.list_pushes("message.received")
     assert (push.title, push.body) == ("(202) 555-0143 · Main line", "Hello")
     assert owner_messenger.path.endswith(push.data["conversationId"])
 
