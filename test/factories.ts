@@ -167,6 +167,12 @@ export function buildConversation(overrides = {}) {
     inboundCount: 1,
     unreadCount: 0,
     firstUnreadAt: null,
+    activityCount: 1,
+    isDone: false,
+    assigneeId: null,
+    waitingSince: null,
+    nextScheduledAt: null,
+    hasTextToReview: false,
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { applyRowToPages, patchQueries, restartQuery, type PagedList } from './paged-cache';
 import { api } from './request';
 import type { paths } from './schema';
+import { SESSION_QUERY_KEY } from './session';
 import type { Schemas } from './types';
 
 export type Conversation = Schemas['Conversation'];
@@ -80,17 +81,56 @@ export function optOutConversation(conversationId: string): Promise<Conversation
   return api.post('/conversations/{conversationId}/opt-out', { path: { conversationId } });
 }
 
-const FILTER_PREDICATES: Record<InboxFilter, (conversation: Conversation) => boolean> = {
-  all: () => true,
-  unread: (conversation) => conversation.unreadCount > 0,
+/** The conversation stays open if the customer has been active since `activityCount`. */
+export function markConversationDone(
+  conversationId: string,
+  activityCount: number,
+): Promise<Conversation> {
+  return api.post('/conversations/{conversationId}/done', {
+    path: { conversationId },
+    body: { activityCount },
+  });
+}
+
+export function reopenConversation(conversationId: string): Promise<Conversation> {
+  return api.post('/conversations/{conversationId}/reopen', { path: { conversationId } });
+}
+
+export function assignConversation(
+  conversationId: string,
+  assigneeId: string | null,
+): Promise<Conversation> {
+  return api.put('/conversations/{conversationId}/assignee', {
+    path: { conversationId },
+    body: { assigneeId },
+  });
+}
+
+type FilterPredicate = (conversation: Conversation, memberId: string | undefined) => boolean;
+
+const FILTER_PREDICATES: Record<InboxFilter, FilterPredicate> = {
+  open: ({ isDone }) => !isDone,
+  unread: ({ unreadCount }) => unreadCount > 0,
+  needs_reply: ({ isDone, waitingSince }) => !isDone && waitingSince !== null,
+  mine: ({ isDone, assigneeId }, memberId) => !isDone && assigneeId === memberId,
+  done: ({ isDone }) => isDone,
 };
 
-function isInInbox(conversation: Conversation, { filter, numberId }: InboxParams): boolean {
-  return (
-    conversation.lastActivityAt !== null &&
-    (numberId === undefined || numberId === conversation.numberId) &&
-    FILTER_PREDICATES[filter](conversation)
-  );
+function applyConversationToInbox(
+  inbox: PagedList<Conversation>,
+  conversation: Conversation,
+  { filter, numberId }: InboxParams,
+  memberId: string | undefined,
+): PagedList<Conversation> {
+  const isSortedByWait = filter === 'needs_reply';
+  return applyRowToPages(inbox, conversation, {
+    isListed:
+      conversation.lastActivityAt !== null &&
+      (numberId === undefined || numberId === conversation.numberId) &&
+      FILTER_PREDICATES[filter](conversation, memberId),
+    getTimestamp: (row) => (isSortedByWait ? row.waitingSince : row.lastActivityAt),
+    isAscending: isSortedByWait,
+  });
 }
 
 /** Applies a response or socket event to the cached detail, inboxes and badge. */
@@ -107,11 +147,9 @@ export function updateCachedConversation(
   patchQueries<Conversation>(queryClient, detailKey, (detail) =>
     detail.version > conversation.version ? detail : conversation,
   );
+  const memberId = queryClient.getQueryData<Schemas['Session']>(SESSION_QUERY_KEY)?.member?.id;
   patchQueries<PagedList<Conversation>>(queryClient, INBOX_QUERY_KEY, (inbox, queryKey) =>
-    applyRowToPages(inbox, conversation, {
-      isListed: isInInbox(conversation, queryKey.at(-1) as InboxParams),
-      getTimestamp: (row) => row.lastActivityAt,
-    }),
+    applyConversationToInbox(inbox, conversation, queryKey.at(-1) as InboxParams, memberId),
   );
   void restartQuery(queryClient, INBOX_SUMMARY_QUERY_KEY);
 }

@@ -10,26 +10,29 @@ export type PagedList<Row> = InfiniteData<{ results: Row[]; nextCursor: string |
 interface RowPlacement<Row> {
   /** Whether the row passes the list's filters. */
   isListed: boolean;
-  /** The timestamp that the server sorts by: newest first, then by descending id. */
+  /** The timestamp that the server sorts by. Ties are ordered by id. */
   getTimestamp: (row: Row) => string | null;
+  /** Whether the oldest row comes first. */
+  isAscending?: boolean;
 }
 
 export function flattenPages<Row>(list: PagedList<Row>): Row[] {
   return list.pages.flatMap((page) => page.results);
 }
 
-/** Inserts, moves or removes `row`. One older than the loaded pages arrives with its page. */
+/** Inserts, moves or removes `row`. One beyond the loaded pages arrives with its page. */
 export function applyRowToPages<Row extends VersionedRow>(
   list: PagedList<Row>,
   row: Row,
-  { isListed, getTimestamp }: RowPlacement<Row>,
+  { isListed, getTimestamp, isAscending = false }: RowPlacement<Row>,
 ): PagedList<Row> {
   const cachedRow = flattenPages(list).find(({ id }) => id === row.id);
   if (cachedRow && cachedRow.version > row.version) return list;
 
   const getTime = (other: Row): number => new Date(getTimestamp(other) ?? 0).getTime();
   const compareRows = (first: Row, second: Row): number =>
-    getTime(second) - getTime(first) || second.id.localeCompare(first.id);
+    (isAscending ? 1 : -1) *
+    (getTime(first) - getTime(second) || first.id.localeCompare(second.id));
   const pageIndex = list.pages.findIndex(
     (page) =>
       page.nextCursor === null || page.results.some((other) => compareRows(row, other) <= 0),

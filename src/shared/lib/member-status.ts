@@ -9,3 +9,9 @@ export function describePresence(member: Member): string {
 export function formatMemberStatus(member: Member): string {
   return `Ext. ${member.extension} · ${describePresence(member)}`;
 }
+
+/** The owner has every number, and an employee has their assigned ones after joining. */
+export function hasNumberAccess(member: Member, numberId: string): boolean {
+  if (member.role === 'owner') return true;
+  return member.inviteState === 'accepted' && member.numberIds.includes(numberId);
+}

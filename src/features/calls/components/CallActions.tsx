@@ -10,7 +10,7 @@ import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { spacing } from '@/src/theme';
 
-import { useCallingNumbers } from '../hooks/useCallingNumbers';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { ActionTile } from './ActionTile';
 
 export function CallActions({ call }: { call: Call }): ReactElement | null {

@@ -12,7 +12,7 @@ import { Text } from '@/src/shared/ui/Text';
 import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, maxFontScale, radius, sizes, spacing } from '@/src/theme';
 
-import { useCallingNumbers } from '../hooks/useCallingNumbers';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 
 export function CallFromPicker(): ReactElement | null {
   const styles = useStyles();

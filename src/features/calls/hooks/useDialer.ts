@@ -15,7 +15,7 @@ import {
 } from '@/src/shared/lib/phone-number';
 import { useIsConnected } from '@/src/stores/connection-store';
 
-import { useCallingNumbers } from './useCallingNumbers';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 
 /** An international prefix of three digits plus the 15 that E.164 allows. */
 const MAX_DIGIT_COUNT = 18;

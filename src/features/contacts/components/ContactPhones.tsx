@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/src/api/errors';
-import { useCallingNumbers } from '@/src/features/calls/hooks/useCallingNumbers';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { buildNumberOptions } from '@/src/shared/lib/number-options';
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';

@@ -16,7 +16,7 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, maxFontScale, sizes, spacing } from '@/src/theme';
 
 import type { ConversationActions } from '../hooks/useConversationActions';
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 
 const AVATAR_SIZE = 40;
 

@@ -11,7 +11,7 @@ import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { splitIntoSpans } from '../lib/links';
 import { describeActor, describeMessageState } from '../lib/message-status';
 import type { TimelineActions } from '../lib/timeline-actions';
-import { ActionSheet, type SheetAction } from './ActionSheet';
+import { ActionSheet, type SheetAction } from '@/src/shared/feedback/ActionSheet';
 
 interface MessageSheetProps {
   entry: TimelineEntry;

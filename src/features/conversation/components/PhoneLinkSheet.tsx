@@ -4,7 +4,7 @@ import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversat
 import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 
-import { ActionSheet } from './ActionSheet';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 
 interface PhoneLinkSheetProps {
   phoneNumber: string;

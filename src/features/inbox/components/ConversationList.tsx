@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '@/src/api/conversations';
-import { ActionSheet } from '@/src/features/conversation/components/ActionSheet';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { InfiniteList } from '@/src/shared/components/InfiniteList';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';

@@ -24,7 +24,7 @@ const MIN_SEARCH_LABEL_WIDTH = 360;
 export function InboxScreen(): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const [filter, setFilter] = useState<InboxFilter>('all');
+  const [filter, setFilter] = useState<InboxFilter>('open');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const isSearching = searchText.trim() !== '' && query !== '';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useCallingNumbers } from '@/src/features/calls/hooks/useCallingNumbers';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { getErrorMessage } from '@/src/api/errors';
-import { useCallingNumbers } from '@/src/features/calls/hooks/useCallingNumbers';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 
 import { useGetOrCreateConversation } from './useGetOrCreateConversation';

@@ -7,7 +7,7 @@ import {
   type Conversation,
 } from '@/src/api/conversations';
 import { getErrorMessage } from '@/src/api/errors';
-import type { SheetAction } from '@/src/features/conversation/components/ActionSheet';
+import type { SheetAction } from '@/src/shared/feedback/ActionSheet';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 
 export interface RowAction extends SheetAction {

@@ -8,14 +8,14 @@ interface FilterDefinition {
 
 /** In the order of their chips. */
 export const INBOX_FILTERS: Record<InboxFilter, FilterDefinition> = {
-  all: {
-    label: 'All',
+  open: {
+    label: 'Open',
     emptyState: {
       icon: 'message-text-outline',
       badgeIcon: 'square-edit-outline',
-      title: 'No conversations yet',
+      title: 'No open conversations',
       message:
-        'Texts from your customers show up here, shared with your team. Tap the pencil to send the first one.',
+        'Texts from your customers show up here, shared with your team. Tap the pencil to send one.',
     },
   },
   unread: {
@@ -24,6 +24,33 @@ export const INBOX_FILTERS: Record<InboxFilter, FilterDefinition> = {
       icon: 'message-check-outline',
       title: 'You’re all caught up',
       message: 'New texts and voicemails wait here until you read them.',
+    },
+  },
+  needs_reply: {
+    label: 'Needs reply',
+    emptyState: {
+      icon: 'timer-sand-empty',
+      badgeIcon: 'check',
+      title: 'Nobody is waiting',
+      message:
+        'Customers show up here, longest wait first, until someone texts back or talks to them.',
+    },
+  },
+  mine: {
+    label: 'Mine',
+    emptyState: {
+      icon: 'account-check-outline',
+      title: 'Nothing assigned to you',
+      message: 'Touch and hold a conversation to take it yourself or hand it to a teammate.',
+    },
+  },
+  done: {
+    label: 'Done',
+    emptyState: {
+      icon: 'check-circle-outline',
+      title: 'Nothing marked done',
+      message:
+        'Swipe a conversation left when it’s handled. It reopens if the customer texts or you miss their call.',
     },
   },
 };

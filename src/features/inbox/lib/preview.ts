@@ -40,6 +40,11 @@ export function describePreview(
       return { text: 'Missed call', icon: 'phone-missed-outline' };
     case 'voicemail':
       return { text: `Voicemail · ${formatDuration(preview.durationSec)}`, icon: 'voicemail' };
+    case 'note':
+      return {
+        text: `${authorName ? `Note from ${authorName === 'You' ? 'you' : authorName}` : 'Note'}: ${preview.text}`,
+        icon: 'lock-outline',
+      };
     case 'text':
       return {
         text:

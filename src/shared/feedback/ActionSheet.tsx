@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Sheet, type SheetProps } from '@/src/shared/feedback/Sheet';
 import type { IconName } from '@/src/shared/ui/Icon';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
+
+import { Sheet, type SheetProps } from './Sheet';
 
 export interface SheetAction {
   label: string;

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { PhoneNumber } from '@/src/api/types';
-import { useNumbers } from '@/src/shared/hooks/useNumbers';
+
+import { useNumbers } from './useNumbers';
 
 const useCallFromStore = create<{ numberId: string | null }>()(
   persist(() => ({ numberId: null as string | null }), {
