@@ -24,6 +24,7 @@ function getDefaultResponses(session) {
     'POST /auth/sign-out': undefined,
     'GET /members': session?.member ? [session.member] : [],
     'GET /numbers': [],
+    'GET /saved-replies': [],
     'GET /calls': { results: [], nextCursor: null },
     'GET /calls/live': [],
     'GET /contacts': { results: [], nextCursor: null },

@@ -36,6 +36,7 @@ INSTALLED_APPS = [
     "deskbell.contacts",
     "deskbell.calls",
     "deskbell.messaging",
+    "deskbell.saved_replies",
     "deskbell.notifications",
     "deskbell.realtime",
 ]

@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("deskbell.contacts.urls")),
     path("", include("deskbell.calls.urls")),
     path("", include("deskbell.messaging.urls")),
+    path("", include("deskbell.saved_replies.urls")),
 ]
 
 handler404 = "deskbell.core.views.respond_not_found"

@@ -9,6 +9,7 @@ import {
 } from '@/src/api/conversations';
 import { MEMBERS_QUERY_KEY } from '@/src/api/members';
 import { NUMBERS_QUERY_KEY } from '@/src/api/numbers';
+import { SAVED_REPLIES_QUERY_KEY } from '@/src/api/saved-replies';
 import { SESSION_QUERY_KEY } from '@/src/api/session';
 
 type DehydratedQuery = DehydratedState['queries'][number];
@@ -26,6 +27,7 @@ const LIST_QUERY_KEYS: QueryKey[] = [
   INBOX_QUERY_KEY,
   CALL_SUMMARY_QUERY_KEY,
   CALL_LOG_QUERY_KEY,
+  SAVED_REPLIES_QUERY_KEY,
   getContactListQueryKey(''),
 ];
 

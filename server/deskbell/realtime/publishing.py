@@ -28,6 +28,7 @@ class Resource(models.TextChoices):
     GREETINGS = "greetings"
     CONTACTS = "contacts"
     CALL_SUMMARY = "call-summary"
+    SAVED_REPLIES = "saved-replies"
 
 
 def get_business_room(business_id: UUID) -> str:

@@ -7,6 +7,7 @@ from deskbell.businesses.models import Member
 from dev.demo.business import OWNER_EMAIL, create_business
 from dev.demo.contacts import create_contacts
 from dev.demo.history import create_history
+from dev.demo.saved_replies import create_saved_replies
 
 
 class Command(BaseCommand):
@@ -17,4 +18,5 @@ class Command(BaseCommand):
         if not Member.objects.filter(email=OWNER_EMAIL).exists():
             business = create_business()
             create_contacts(business)
+            create_saved_replies(business)
             create_history(business)
