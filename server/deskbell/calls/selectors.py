@@ -5,7 +5,7 @@ from django.db.models import Q, QuerySet
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, Leg
-from deskbell.phone_numbers.selectors import list_member_ids_with_access
+from deskbell.phone_numbers.selectors import list_assigned_number_ids, list_member_ids_with_access
 
 MAX_UNSEEN_COUNT = 100
 
@@ -30,8 +30,7 @@ def list_visible_calls(member: Member) -> QuerySet[Call]:
     )
     if member.is_owner:
         return calls
-    # Literal ids, unlike a subquery, let the planner choose an index by their selectivity.
-    number_ids = list(member.assigned_numbers.values_list("id", flat=True))
+    number_ids = list_assigned_number_ids(member)
     return calls.filter(Q(number_id__in=number_ids) | Q(participant_ids__contains=[member.id]))
 
 

@@ -34,16 +34,21 @@ def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) ->
     prefetch_contacts(call_page.results)
 
     conversations = list_visible_conversations(member).filter(remote__in=phones)
-    texts = TimelineEntry.objects.filter(
-        conversation_id__in=list(conversations.values_list("id", flat=True)),
-        kind=TimelineEntry.Kind.MESSAGE,
-    ).select_related("actor", "message__number")
-    text_page = get_page(texts, key_field="occurred_at", cursor=cursor)
+    texts = TimelineEntry.objects.filter(kind=TimelineEntry.Kind.MESSAGE).select_related(
+        "actor", "message__number"
+    )
+    # One query per conversation reads its index in order. One for all would sort every text.
+    text_pages = [
+        get_page(texts.filter(conversation=conversation_id), key_field="occurred_at", cursor=cursor)
+        for conversation_id in conversations.values_list("id", flat=True)
+    ]
 
     items = [HistoryItem(call.id, call.created_at, call=call) for call in call_page.results]
-    items += [HistoryItem(text.id, text.occurred_at, text=text) for text in text_page.results]
+    for page in text_pages:
+        items += [HistoryItem(text.id, text.occurred_at, text=text) for text in page.results]
     items.sort(key=lambda item: (item.occurred_at, item.id), reverse=True)
-    if len(items) <= PAGE_SIZE and not call_page.next_cursor and not text_page.next_cursor:
+    has_more = call_page.next_cursor or any(page.next_cursor for page in text_pages)
+    if len(items) <= PAGE_SIZE and not has_more:
         return HistoryPage(items, None)
     last_item = items[PAGE_SIZE - 1]
     return HistoryPage(items[:PAGE_SIZE], Cursor(last_item.occurred_at, last_item.id))

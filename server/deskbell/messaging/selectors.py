@@ -1,16 +1,26 @@
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import F, FilteredRelation, Q, QuerySet, prefetch_related_objects
+from django.db.models import F, FilteredRelation, Prefetch, Q, QuerySet, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 
 from deskbell.businesses.models import Member
+from deskbell.calls.models import Call
 from deskbell.contacts.models import prefetch_contacts
 from deskbell.core.pagination import PAGE_SIZE, Cursor, Page, get_page
 from deskbell.messaging.models import IS_OPEN, NEEDS_REPLY, Conversation, TimelineEntry
+from deskbell.phone_numbers.selectors import list_assigned_number_ids
 
 MAX_BADGE_COUNT = 100
+# Most entries have none of these, so a query for those that do is cheaper than a join.
+PREFETCH_LOOKUPS: dict[str, Any] = {
+    "actor": "actor",
+    "assignee": "assignee",
+    "note": "note",
+    "call": Prefetch("call", Call.objects.select_related("voicemail")),
+}
 
 
 class InboxFilter(models.TextChoices):
@@ -22,29 +32,23 @@ class InboxFilter(models.TextChoices):
 
 
 def list_visible_conversations(member: Member) -> QuerySet[Conversation]:
-    """Return the conversations that `member` may see, with their own unread state."""
-    conversations = (
-        Conversation.objects.filter(business_id=member.business_id)
-        .alias(
-            unread_state=FilteredRelation(
-                "unread_states", condition=Q(unread_states__member=member)
-            )
-        )
-        .annotate(
-            read_count=F("unread_state__read_count"),
-            first_unread_at=F("unread_state__first_unread_at"),
-        )
-    )
+    conversations = Conversation.objects.filter(business_id=member.business_id)
     if member.is_owner:
         return conversations
-    # Literal ids, unlike a subquery, let the planner choose an index by their selectivity.
-    return conversations.filter(
-        number_id__in=list(member.assigned_numbers.values_list("id", flat=True))
+    return conversations.filter(number_id__in=list_assigned_number_ids(member))
+
+
+def list_conversations_with_unread_state(member: Member) -> QuerySet[Conversation]:
+    """Return the conversations that `member` may see, as ConversationSerializer reads them."""
+    own_state = FilteredRelation("unread_states", condition=Q(unread_states__member=member))
+    conversations = list_visible_conversations(member).alias(unread_state=own_state)
+    return conversations.annotate(  # type: ignore[no-redef]
+        read_count=F("unread_state__read_count"), first_unread_at=F("unread_state__first_unread_at")
     )
 
 
 def list_inbox(member: Member) -> QuerySet[Conversation]:
-    return list_visible_conversations(member).filter(last_activity_at__isnull=False)
+    return list_conversations_with_unread_state(member).filter(last_activity_at__isnull=False)
 
 
 def get_filter_condition(member: Member, inbox_filter: InboxFilter) -> Q:
@@ -92,7 +96,7 @@ def get_timeline_page(
     around: UUID | None = None,
 ) -> TimelinePage:
     """Return entries newest first: those before `cursor`, after `after`, or `around` one entry."""
-    entries = conversation.entries.select_related("actor", "message").defer("message__search_text")
+    entries = conversation.entries.select_related("message").defer("message__search_text")
     results: list[TimelineEntry] = []
     next_cursor = previous_cursor = None
     page_size = PAGE_SIZE
@@ -116,7 +120,6 @@ def get_timeline_page(
 
     messages = [entry.message for entry in results if entry.message]
     prefetch_related_objects([m for m in messages if m.attachment_count], "attachments")
-    prefetch_related_objects([entry for entry in results if entry.call_id], "call__voicemail")
-    prefetch_related_objects([entry for entry in results if entry.note_id], "note")
-    prefetch_related_objects([entry for entry in results if entry.assignee_id], "assignee")
+    for relation, lookup in PREFETCH_LOOKUPS.items():
+        prefetch_related_objects([e for e in results if getattr(e, f"{relation}_id")], lookup)
     return TimelinePage(results, next_cursor, previous_cursor)

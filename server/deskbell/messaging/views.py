@@ -25,7 +25,8 @@ def get_visible_conversation(request: Request, conversation_id: UUID) -> Convers
 
 
 def respond_with_conversation(request: Request, conversation_id: UUID) -> Response:
-    conversation = get_visible_conversation(request, conversation_id)
+    conversations = selectors.list_conversations_with_unread_state(get_member(request))
+    conversation = get_object_or_404(conversations, pk=conversation_id)
     return Response(serializers.ConversationSerializer(conversation).data)
 
 

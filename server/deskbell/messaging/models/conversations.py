@@ -46,8 +46,8 @@ class Conversation(BaseModel, RemotePartyMixin):
     has_text_to_review = models.BooleanField(default=False)
 
     # One member's UnreadState, which a selector annotates.
-    read_count: int | None = None
-    first_unread_at: datetime | None = None
+    read_count: int | None
+    first_unread_at: datetime | None
 
     class Meta:
         constraints = [
