@@ -7,10 +7,10 @@ import type { Call } from '@/src/api/types';
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { spacing } from '@/src/theme';
 
-import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { ActionTile } from './ActionTile';
 
 export function CallActions({ call }: { call: Call }): ReactElement | null {

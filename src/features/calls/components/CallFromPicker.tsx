@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PickerSheet } from '@/src/shared/forms/PickerSheet';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
 import { buildNumberOptions } from '@/src/shared/lib/number-options';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
@@ -11,8 +12,6 @@ import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, maxFontScale, radius, sizes, spacing } from '@/src/theme';
-
-import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 
 export function CallFromPicker(): ReactElement | null {
   const styles = useStyles();

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { getErrorMessage, NO_CONNECTION_MESSAGE } from '@/src/api/errors';
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import {
   INVALID_PHONE_NUMBER_MESSAGE,
@@ -14,8 +15,6 @@ import {
   stripPhoneFormatting,
 } from '@/src/shared/lib/phone-number';
 import { useIsConnected } from '@/src/stores/connection-store';
-
-import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 
 /** An international prefix of three digits plus the 15 that E.164 allows. */
 const MAX_DIGIT_COUNT = 18;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '@/src/api/conversations';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { ScreenBanners } from '@/src/shared/layout/ScreenBanners';
@@ -16,7 +17,6 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, maxFontScale, sizes, spacing } from '@/src/theme';
 
 import type { ConversationActions } from '../hooks/useConversationActions';
-import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 
 const AVATAR_SIZE = 40;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Message, TimelineEntry } from '@/src/api/timeline';
+import { ActionSheet, type SheetAction } from '@/src/shared/feedback/ActionSheet';
 import { useCopyText } from '@/src/shared/hooks/useCopyText';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
@@ -11,7 +12,6 @@ import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { splitIntoSpans } from '../lib/links';
 import { describeActor, describeMessageState } from '../lib/message-status';
 import type { TimelineActions } from '../lib/timeline-actions';
-import { ActionSheet, type SheetAction } from '@/src/shared/feedback/ActionSheet';
 
 interface MessageSheetProps {
   entry: TimelineEntry;

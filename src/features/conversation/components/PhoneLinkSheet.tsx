@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
-
-import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 
 interface PhoneLinkSheetProps {
   phoneNumber: string;

@@ -53,7 +53,7 @@ export function AssignSheet({ conversation, visible, onClose }: AssignSheetProps
       subtitle={describeRemoteParty(conversation).name}
       footer={
         conversation.assigneeId && (
-          <Button variant="secondary" label="Unassign" onPress={() => selectAssignee(null)} />
+          <Button variant="tonal" label="Unassign" onPress={() => selectAssignee(null)} />
         )
       }
       onClose={onClose}

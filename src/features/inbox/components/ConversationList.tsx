@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '@/src/api/conversations';
-import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { InfiniteList } from '@/src/shared/components/InfiniteList';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { sizes } from '@/src/theme';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
 import { QueryContent } from '@/src/shared/components/QueryContent';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { Screen } from '@/src/shared/layout/Screen';
 

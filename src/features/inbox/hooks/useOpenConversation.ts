@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { getErrorMessage } from '@/src/api/errors';
-import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 
 import { useGetOrCreateConversation } from './useGetOrCreateConversation';
 
