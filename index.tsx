@@ -2,7 +2,8 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/src/App';
 import { createDeviceServices } from '@/src/services/device';
+import { NativeDateTimePicker } from '@/src/shared/forms/NativeDateTimePicker';
 
-const services = createDeviceServices();
+const services = { ...createDeviceServices(), DateTimePicker: NativeDateTimePicker };
 
 registerRootComponent(() => <App services={services} />);

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/src/App';
 import type { Services } from '@/src/services';
+import { NativeDateTimePicker } from '@/src/shared/forms/NativeDateTimePicker';
 
 import { fakeBillingService } from './billing/billing-service';
 import { PaymentSheet } from './billing/PaymentSheet';
@@ -16,7 +17,7 @@ import { createFakeVoiceClient } from './voice-client';
 function loadDeviceServices(): Services {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const device: typeof import('@/src/services/device') = require('@/src/services/device');
-  return device.createDeviceServices();
+  return { ...device.createDeviceServices(), DateTimePicker: NativeDateTimePicker };
 }
 
 const services: Services = {

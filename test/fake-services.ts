@@ -1,3 +1,6 @@
+import { createElement } from 'react';
+import { View } from 'react-native';
+
 export function createFakePermission(initialStatus = 'granted') {
   let status = initialStatus;
   return {
@@ -5,6 +8,11 @@ export function createFakePermission(initialStatus = 'granted') {
     request: jest.fn(async () => (status = status === 'blocked' ? 'blocked' : 'granted')),
     openSettings: jest.fn(async () => {}),
   };
+}
+
+/** Found by its label. `fireEvent(picker, 'change', date)` picks a date. */
+function FakeDateTimePicker({ label, ...props }) {
+  return createElement(View, { 'aria-label': label, ...props });
 }
 
 /** Every method is a Jest mock with a successful default. */
@@ -61,5 +69,6 @@ export function createFakeServices({ notificationStatus, microphoneStatus } = {}
       deletePhoto: jest.fn(),
       deleteUserPhotos: jest.fn(),
     },
+    DateTimePicker: FakeDateTimePicker,
   };
 }

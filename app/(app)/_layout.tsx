@@ -6,6 +6,7 @@ import { TimelineSync } from '@/src/features/conversation/components/TimelineSyn
 import { InboxController } from '@/src/features/inbox/components/InboxController';
 import { LiveCallController } from '@/src/features/live-call/components/LiveCallController';
 import { ReturnToCallBar } from '@/src/features/live-call/components/ReturnToCallBar';
+import { ScheduleCacheUpdater } from '@/src/features/scheduled-texts/components/ScheduleCacheUpdater';
 import { NotificationTapHandler } from '@/src/features/shell/components/NotificationTapHandler';
 import { RealtimeProvider } from '@/src/providers/RealtimeProvider';
 import { usePushRegistration } from '@/src/providers/usePushRegistration';
@@ -41,6 +42,7 @@ export default function AppLayout(): ReactElement {
       </ScreenBannerProvider>
       <CallCacheUpdater />
       <TimelineSync />
+      <ScheduleCacheUpdater />
       <LiveCallController />
       <InboxController />
       <NotificationTapHandler />

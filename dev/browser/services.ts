@@ -10,6 +10,7 @@ import type {
 
 import { createAddressBookService } from './address-book';
 import { NOTIFICATION_TAP_EVENT, STORAGE_KEYS } from './controls';
+import { DateTimePicker } from './DateTimePicker';
 import { browserPhotoStorage } from './photo-storage';
 
 const tokenStorage: TokenStorage = {
@@ -81,4 +82,5 @@ export const browserServices: Omit<Services, 'voiceClient' | 'billing'> = {
   addressBook: createAddressBookService(createPermission(STORAGE_KEYS.contactsPermission)),
   cameraPermission: createPermission(STORAGE_KEYS.cameraPermission),
   photoStorage: browserPhotoStorage,
+  DateTimePicker,
 };

@@ -10,6 +10,7 @@ import {
 import { MEMBERS_QUERY_KEY } from '@/src/api/members';
 import { NUMBERS_QUERY_KEY } from '@/src/api/numbers';
 import { SAVED_REPLIES_QUERY_KEY } from '@/src/api/saved-replies';
+import { getScheduleQueryKey } from '@/src/api/scheduled-texts';
 import { SESSION_QUERY_KEY } from '@/src/api/session';
 
 type DehydratedQuery = DehydratedState['queries'][number];
@@ -36,6 +37,7 @@ export const PERSISTED_QUERY_KEYS: QueryKey[] = [
   ...LIST_QUERY_KEYS,
   ['conversations', 'detail'],
   ['timeline'],
+  ['scheduled-texts'],
 ];
 
 function isLatestTimeline({ queryKey }: DehydratedQuery): boolean {
@@ -77,6 +79,7 @@ export function selectPersistedQueries(queries: DehydratedQuery[]): DehydratedQu
     .flatMap((timeline) => [
       ...findQueries(getConversationQueryKey(String(timeline.queryKey[1]))),
       timeline,
+      ...findQueries(getScheduleQueryKey(String(timeline.queryKey[1]))),
     ]);
 
   let remainingLength = MAX_CACHE_LENGTH;

@@ -20,12 +20,13 @@ export interface CallPushData {
   callId: string;
 }
 
-export interface MessagePushData {
-  type: 'message.received';
+export interface ConversationPushData {
+  type:
+    'message.received' | 'conversation.assigned' | 'note.mentioned' | 'scheduled-text.needs-review';
   conversationId: string;
 }
 
-export type PushData = CallPushData | MessagePushData;
+export type PushData = CallPushData | ConversationPushData;
 
 export type Unsubscribe = () => void;
 
@@ -111,6 +112,18 @@ export interface AddressBookService {
   extendAccess(): Promise<void>;
 }
 
+export interface DateTimePickerProps {
+  label: string;
+  /** The part of `value` that is edited. The other part keeps its local value. */
+  mode: 'date' | 'time';
+  value: Date;
+  /** The IANA time zone in which `value` is shown and edited. */
+  timeZone: string;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange: (value: Date) => void;
+}
+
 /** The platform and vendor dependencies that an entry point passes to `App`. */
 export interface Services {
   tokenStorage: TokenStorage;
@@ -122,6 +135,7 @@ export interface Services {
   addressBook: AddressBookService;
   cameraPermission: Permission;
   photoStorage: PhotoStorage;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Rendered below the sign-in form, for an entry point that adds a sign-in method. */
   SignInAccessory?: ComponentType;
 }

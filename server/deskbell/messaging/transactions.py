@@ -63,7 +63,6 @@ def change_conversation(number: PhoneNumber, remote: str) -> Iterator[LockedConv
 
         if locked.has_schedule_change:
             refresh_schedule_summary(conversation)
-            publish_schedule(conversation, member_ids=locked.member_ids)
         if locked.changed_entries or locked.removed_entry_ids or locked.has_schedule_change:
             refresh_summary(conversation)
         conversation.save()
@@ -73,6 +72,9 @@ def change_conversation(number: PhoneNumber, remote: str) -> Iterator[LockedConv
             removed_ids=locked.removed_entry_ids,
             member_ids=locked.member_ids,
         )
+        # After the entries, so that a client has a sent text before it drops the scheduled one.
+        if locked.has_schedule_change:
+            publish_schedule(conversation, member_ids=locked.member_ids)
         publish_conversation(conversation, member_ids=locked.member_ids)
 
 

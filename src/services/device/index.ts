@@ -1,3 +1,5 @@
+import './intl-polyfills';
+
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
@@ -10,7 +12,7 @@ import { filePhotoStorage } from './photo-storage';
 import { secureTokenStorage } from './token-storage';
 import { unavailableBillingService, unavailableVoiceClient } from './unavailable';
 
-export function createDeviceServices(): Services {
+export function createDeviceServices(): Omit<Services, 'DateTimePicker'> {
   return {
     tokenStorage: secureTokenStorage,
     notifications: createNotificationService(),

@@ -1,14 +1,21 @@
 import * as Notifications from 'expo-notifications';
 
-import type { CallPushData, NotificationService, PushData } from '../types';
+import type { CallPushData, ConversationPushData, NotificationService, PushData } from '../types';
 import { createPermission } from './permission';
 
 const CALL_PUSH_TYPES: CallPushData['type'][] = ['call.incoming', 'call.missed', 'call.voicemail'];
+const CONVERSATION_PUSH_TYPES: ConversationPushData['type'][] = [
+  'message.received',
+  'conversation.assigned',
+  'note.mentioned',
+  'scheduled-text.needs-review',
+];
 
 function parsePushData(notification: Notifications.Notification): PushData | null {
   const { data } = notification.request.content;
-  if (data?.type === 'message.received' && typeof data.conversationId === 'string') {
-    return { type: data.type, conversationId: data.conversationId };
+  const conversationType = CONVERSATION_PUSH_TYPES.find((candidate) => candidate === data?.type);
+  if (conversationType && typeof data?.conversationId === 'string') {
+    return { type: conversationType, conversationId: data.conversationId };
   }
   const type = CALL_PUSH_TYPES.find((candidate) => candidate === data?.type);
   return type && typeof data?.callId === 'string' ? { type, callId: data.callId } : null;
@@ -48,7 +55,7 @@ export function createNotificationService(): NotificationService {
   let visibleConversationId: string | null = null;
 
   function isShownInForeground(data: PushData | null): boolean {
-    if (data?.type === 'message.received') return data.conversationId !== visibleConversationId;
+    if (data && 'conversationId' in data) return data.conversationId !== visibleConversationId;
     // The socket drives the call screens, so a call push would be a duplicate.
     return data === null;
   }
@@ -90,7 +97,7 @@ export function createNotificationService(): NotificationService {
     },
 
     dismissCallNotifications: (callId) =>
-      dismissNotifications((data) => data.type !== 'message.received' && data.callId === callId),
+      dismissNotifications((data) => 'callId' in data && data.callId === callId),
 
     setVisibleConversation(conversationId) {
       visibleConversationId = conversationId;
@@ -100,13 +107,13 @@ export function createNotificationService(): NotificationService {
       const notifications = await Notifications.getPresentedNotificationsAsync();
       const conversationIds = notifications
         .map(parsePushData)
-        .flatMap((data) => (data?.type === 'message.received' ? [data.conversationId] : []));
+        .flatMap((data) => (data && 'conversationId' in data ? [data.conversationId] : []));
       return [...new Set(conversationIds)];
     },
 
     dismissConversationNotifications: (conversationId) =>
       dismissNotifications(
-        (data) => data.type === 'message.received' && data.conversationId === conversationId,
+        (data) => 'conversationId' in data && data.conversationId === conversationId,
       ),
 
     async setBadgeCount(count) {

@@ -1,0 +1,20 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Conversation } from '@/src/api/conversations';
+import {
+  getSchedule,
+  getScheduleQueryKey,
+  updateCachedSchedule,
+  type Schedule,
+} from '@/src/api/scheduled-texts';
+
+/** Makes no request for a conversation that has no scheduled text. */
+export function useSchedule(conversation: Conversation): UseQueryResult<Schedule> {
+  const queryClient = useQueryClient();
+  const hasTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
+  return useQuery({
+    queryKey: getScheduleQueryKey(conversation.id),
+    queryFn: async () => updateCachedSchedule(queryClient, await getSchedule(conversation.id)),
+    enabled: ({ state }) => hasTexts || !!state.data?.texts.length,
+  });
+}
