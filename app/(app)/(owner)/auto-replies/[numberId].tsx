@@ -1,0 +1,1 @@
+export { AutoRepliesEditorScreen as default } from '@/src/features/auto-replies/components/AutoRepliesEditorScreen';

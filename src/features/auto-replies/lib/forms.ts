@@ -1,0 +1,10 @@
+import { boolean, object } from 'yup';
+
+import { optionalTextBodySchema, textBodySchema } from './text-body';
+
+const autoReplySchema = object({
+  isEnabled: boolean().required(),
+  body: optionalTextBodySchema.when('isEnabled', { is: true, then: () => textBodySchema }),
+});
+
+export const autoRepliesSchema = object({ missedCall: autoReplySchema, away: autoReplySchema });
