@@ -94,6 +94,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /auto-replies:
+    get:
+      operationId: autoRepliesList
+      tags:
+      - auto-replies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AutoReplies'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auto-replies/{numberId}:
+    put:
+      operationId: autoRepliesUpdate
+      parameters:
+      - in: path
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - auto-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AutoRepliesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AutoReplies'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /billing/offer:
     get:
       operationId: billingOfferRetrieve
@@ -2045,6 +2100,108 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /saved-replies:
+    get:
+      operationId: savedRepliesList
+      tags:
+      - saved-replies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SavedReply'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: savedRepliesCreate
+      tags:
+      - saved-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedReplyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /saved-replies/{replyId}:
+    put:
+      operationId: savedRepliesUpdate
+      parameters:
+      - in: path
+        name: replyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedReplyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: savedRepliesDestroy
+      parameters:
+      - in: path
+        name: replyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /session:
     get:
       operationId: sessionRetrieve
@@ -2192,6 +2349,59 @@ components:
       - thumbnailUrl
       - url
       - width
+    AutoReplies:
+      type: object
+      properties:
+        numberId:
+          type: string
+          format: uuid
+          readOnly: true
+        numberLabel:
+          type: string
+          readOnly: true
+        numberE164:
+          type: string
+          readOnly: true
+        missedCall:
+          $ref: '#/components/schemas/AutoReply'
+        away:
+          $ref: '#/components/schemas/AutoReply'
+      required:
+      - away
+      - missedCall
+      - numberE164
+      - numberId
+      - numberLabel
+    AutoRepliesRequest:
+      type: object
+      properties:
+        missedCall:
+          $ref: '#/components/schemas/AutoReplyRequest'
+        away:
+          $ref: '#/components/schemas/AutoReplyRequest'
+      required:
+      - away
+      - missedCall
+    AutoReply:
+      type: object
+      properties:
+        isEnabled:
+          type: boolean
+        body:
+          type: string
+      required:
+      - body
+      - isEnabled
+    AutoReplyRequest:
+      type: object
+      properties:
+        isEnabled:
+          type: boolean
+        body:
+          type: string
+      required:
+      - body
+      - isEnabled
     AvailableNumber:
       type: object
       properties:
@@ -2251,8 +2461,9 @@ components:
           - ended
           - missed
           - voicemail
+          - texted
           type: string
-          x-spec-enum-id: 06235e592eeeabbb
+          x-spec-enum-id: 154087eb63d0a2bf
           readOnly: true
         remote:
           type: string
@@ -2351,8 +2562,9 @@ components:
           - ended
           - missed
           - voicemail
+          - texted
           type: string
-          x-spec-enum-id: 06235e592eeeabbb
+          x-spec-enum-id: 154087eb63d0a2bf
           readOnly: true
         remote:
           type: string
@@ -2508,9 +2720,11 @@ components:
           - failed
           - sent_to_voicemail
           - left_voicemail
+          - sent_text
+          - cannot_text
           - hung_up
           type: string
-          x-spec-enum-id: bc87054befc09f69
+          x-spec-enum-id: 3730648def891dcd
           readOnly: true
         names:
           type: array
@@ -2977,6 +3191,52 @@ components:
       - displayName
       - extension
       - id
+    KeyTarget:
+      type: object
+      description: A menu key's target, which may also be a text to the caller.
+      properties:
+        type:
+          enum:
+          - member
+          - group
+          - menu
+          - voicemail
+          - text
+          type: string
+          x-spec-enum-id: 086221b2d57f7a49
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+          description: Only for the type `text`.
+      required:
+      - id
+      - type
+    KeyTargetRequest:
+      type: object
+      description: A menu key's target, which may also be a text to the caller.
+      properties:
+        type:
+          enum:
+          - member
+          - group
+          - menu
+          - voicemail
+          - text
+          type: string
+          x-spec-enum-id: 086221b2d57f7a49
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+          description: Only for the type `text`.
+      required:
+      - id
+      - type
     MarkDoneRequest:
       type: object
       properties:
@@ -3182,7 +3442,7 @@ components:
           type: string
           x-spec-enum-id: 5e0a8d5faea7814f
         target:
-          $ref: '#/components/schemas/Target'
+          $ref: '#/components/schemas/KeyTarget'
       required:
       - key
       - target
@@ -3204,7 +3464,7 @@ components:
           type: string
           x-spec-enum-id: 5e0a8d5faea7814f
         target:
-          $ref: '#/components/schemas/TargetRequest'
+          $ref: '#/components/schemas/KeyTargetRequest'
       required:
       - key
       - target
@@ -3591,8 +3851,9 @@ components:
           - greetings
           - contacts
           - call-summary
+          - saved-replies
           type: string
-          x-spec-enum-id: 82bc60ba1b28590e
+          x-spec-enum-id: 5a9f75666df0bb3a
       required:
       - resource
     RingGroup:
@@ -3644,6 +3905,35 @@ components:
       - name
       - noAnswerTarget
       - ringSec
+    SavedReply:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 60
+        body:
+          type: string
+      required:
+      - body
+      - id
+      - title
+    SavedReplyRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        body:
+          type: string
+          minLength: 1
+      required:
+      - body
+      - title
     ScheduledText:
       type: object
       properties:
@@ -3921,8 +4211,9 @@ components:
           - ended
           - missed
           - voicemail
+          - texted
           type: string
-          x-spec-enum-id: 06235e592eeeabbb
+          x-spec-enum-id: 154087eb63d0a2bf
           readOnly: true
         isAnswered:
           type: boolean

@@ -1,37 +1,37 @@
 import type { ImportOutcome } from '@/src/api/contacts';
 import type { AddressBookEntry } from '@/src/services';
 import { formatPhoneNumber, stripPhoneFormatting } from '@/src/shared/lib/phone-number';
+import { normalizeSearchText } from '@/src/shared/lib/search-text';
 
 import { MAX_PHONE_COUNT } from './contact-form';
 
 export const UNNAMED_ENTRY_TITLE = 'No name';
-
-function normalizeText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').replaceAll('’', "'").toLowerCase();
-}
 
 export function getEntryName({ name, company }: AddressBookEntry): string {
   return name.trim() || company.trim();
 }
 
 export function getEntrySection(entry: AddressBookEntry): string {
-  const initial = normalizeText(getEntryName(entry)).charAt(0);
+  const initial = normalizeSearchText(getEntryName(entry)).charAt(0);
   return /\p{Ll}/u.test(initial) ? initial.toUpperCase() : '#';
 }
 
 export function sortEntries(entries: AddressBookEntry[]): AddressBookEntry[] {
   return entries
-    .map((entry) => ({ entry, key: getEntrySection(entry) + normalizeText(getEntryName(entry)) }))
+    .map((entry) => ({
+      entry,
+      key: getEntrySection(entry) + normalizeSearchText(getEntryName(entry)),
+    }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ entry }) => entry);
 }
 
 /** Matches every word of `query` in the name or company, or its digits in a number. */
 export function filterEntries(entries: AddressBookEntry[], query: string): AddressBookEntry[] {
-  const words = normalizeText(query).split(/\s+/);
+  const words = normalizeSearchText(query).split(/\s+/);
   const digits = stripPhoneFormatting(query).replace(/^\+1?/, '');
   return entries.filter(({ name, company, phones }) => {
-    const text = normalizeText(`${name} ${company}`);
+    const text = normalizeSearchText(`${name} ${company}`);
     return (
       words.every((word) => text.includes(word)) ||
       (/^\d+$/.test(digits) && phones.some((phone) => stripPhoneFormatting(phone).includes(digits)))

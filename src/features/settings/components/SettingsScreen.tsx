@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getUnsentTextCount } from '@/src/data/user-storage';
+import { AutoRepliesRow } from '@/src/features/auto-replies/components/AutoRepliesRow';
+import { SavedRepliesRow } from '@/src/features/saved-replies/components/SavedRepliesRow';
 import { ProfileCard } from '@/src/features/team/components/ProfileCard';
 import { SetupList } from '@/src/features/team/components/SetupList';
 import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
@@ -67,6 +69,10 @@ export function SettingsScreen(): ReactElement {
           onValueChange={toggleStatus}
         />
         <AppearanceRow />
+      </ListGroup>
+      <ListGroup label="Texting">
+        <SavedRepliesRow />
+        {isOwner && <AutoRepliesRow />}
       </ListGroup>
       {isOwner ? <SetupList label="Business" /> : <OwnNumbersGroup />}
       <PermissionsGroup />

@@ -1,0 +1,1 @@
+export { ReplyEditorScreen as default } from '@/src/features/saved-replies/components/ReplyEditorScreen';
