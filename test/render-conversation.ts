@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildConversation, buildNumber } from './factories';
+import { buildConversation, buildEmployee, buildMember, buildNumber } from './factories';
 import { pressButton, renderApp } from './render-app';
 import { buildTimelinePage } from './timeline-factories';
 
@@ -22,6 +22,15 @@ export function renderConversation({
     },
     ...options,
   });
+}
+
+/** The business has the owner Maya and the employee Theo, unless `members` says otherwise. */
+export function renderTeamConversation({
+  members = [buildMember(), buildEmployee()],
+  responses = {},
+  ...options
+} = {}) {
+  return renderConversation({ responses: { 'GET /members': members, ...responses }, ...options });
 }
 
 export function typeText(text) {

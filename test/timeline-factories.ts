@@ -8,7 +8,10 @@ export function buildTextEntry(body, { message = {}, ...overrides } = {}) {
     occurredAt: '2027-01-04T17:00:00Z',
     actorId: null,
     actorName: null,
+    assigneeId: null,
+    assigneeName: null,
     call: null,
+    note: null,
     message: {
       direction: 'in',
       origin: 'customer',
@@ -31,6 +34,16 @@ export function buildOutboundEntry(body, { message = {}, ...overrides } = {}) {
     message: { direction: 'out', origin: 'member', state: 'delivered', ...message },
     ...overrides,
   });
+}
+
+/** An event by the owner, such as 'marked_done'. */
+export function buildEventEntry(kind, overrides = {}) {
+  return { ...buildOutboundEntry(kind), kind, message: null, ...overrides };
+}
+
+/** A team note by the owner. */
+export function buildNoteEntry(body, { mentionedIds = [], ...overrides } = {}) {
+  return buildEventEntry('note', { id: body, note: { body, mentionedIds }, ...overrides });
 }
 
 export function buildTimelinePage(results, cursors = {}) {

@@ -4,7 +4,9 @@ import {
   createConversation,
   findEntryId,
   getComposer,
+  getNoteInput,
   getTimelineText,
+  selectComposerMode,
   sendText,
 } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
@@ -111,4 +113,39 @@ test('loading, error and a highlighted entry', async ({ openPhone }) => {
   await phone.reload();
   await expect(phone.getByText('We couldn’t load this')).toBeVisible();
   await captureScreen(phone, 'conversation-error');
+});
+
+test('notes, assignment and the replying indicator', async ({ openPhone }) => {
+  const { owner, employee, path, customer, inbound } = await createConversation();
+  await callApi('POST', '/contacts', {
+    ...owner,
+    body: { name: 'Dana Whitfield', phones: [customer] },
+  });
+  await sendCustomerText({ ...inbound, body: 'Our water heater is leaking again.' });
+  const phone = await openPhone({ token: owner.token, path });
+  await expect(getButton(phone, 'Mark done')).toBeVisible();
+  await callApi('PUT', `${path}/assignee`, { ...owner, body: { assigneeId: employee.member.id } });
+  await selectComposerMode(phone, 'Team note');
+  await captureScreen(phone, 'conversation-note-empty');
+  await getNoteInput(phone).fill('@Theo this is the valve you quoted. Can you take it?');
+  await getButton(phone, 'Add note').click();
+  await getButton(phone, 'Mention a teammate').click();
+  await captureScreen(phone, 'conversation-note-mention');
+
+  await selectComposerMode(phone, 'Text');
+  await callApi('POST', `${path}/typing`, employee);
+  await expect(phone.getByText('Theo is replying…')).toBeVisible();
+  await captureScreen(phone, 'conversation-replying');
+  await getTimelineText(phone, '@Theo').click({ delay: 700 });
+  await captureScreen(phone, 'conversation-note-options');
+  await getButton(phone, 'Close').click();
+  await getButton(phone, 'Mark done').click();
+  await expect(getTimelineText(phone, /^You marked this done/)).toBeVisible();
+  await captureScreen(phone, 'conversation-done');
+
+  await phone.context().setOffline(true);
+  await selectComposerMode(phone, 'Team note');
+  await getNoteInput(phone).fill('Gate code is 4471');
+  await getButton(phone, 'Add note').click();
+  await captureScreen(phone, 'conversation-note-failed');
 });

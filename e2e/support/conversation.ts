@@ -62,3 +62,11 @@ export async function scrollTimeline(phone: Page, deltaY: number): Promise<void>
   await getTimeline(phone).hover();
   await phone.mouse.wheel(0, deltaY);
 }
+
+export function getNoteInput(phone: Page): Locator {
+  return phone.getByRole('textbox', { name: 'Note for your team' });
+}
+
+export function selectComposerMode(phone: Page, name: 'Text' | 'Team note'): Promise<void> {
+  return phone.getByRole('radio', { name, exact: true }).click();
+}

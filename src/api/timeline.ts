@@ -5,6 +5,7 @@ import type { Schemas } from './types';
 export type TimelineEntry = Schemas['TimelineEntry'];
 export type TimelinePage = Schemas['TimelinePage'];
 export type Message = Schemas['Message'];
+export type TeamNote = Schemas['TeamNote'];
 export type TimelinePageParams = NonNullable<
   paths['/conversations/{conversationId}/timeline']['get']['parameters']['query']
 >;
@@ -39,4 +40,21 @@ export function deleteMessage(conversationId: string, messageId: string): Promis
   return api.delete('/conversations/{conversationId}/messages/{messageId}', {
     path: { conversationId, messageId },
   });
+}
+
+export function addNote(
+  conversationId: string,
+  body: Schemas['AddNoteRequest'],
+): Promise<TimelineEntry> {
+  return api.post('/conversations/{conversationId}/notes', { path: { conversationId }, body });
+}
+
+export function deleteNote(conversationId: string, noteId: string): Promise<void> {
+  return api.delete('/conversations/{conversationId}/notes/{noteId}', {
+    path: { conversationId, noteId },
+  });
+}
+
+export function sendTypingPing(conversationId: string): Promise<void> {
+  return api.post('/conversations/{conversationId}/typing', { path: { conversationId } });
 }

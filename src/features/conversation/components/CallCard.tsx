@@ -24,6 +24,9 @@ type TimelineCall = Schemas['TimelineCall'];
 
 function describeCall(call: TimelineCall): { title: string; icon: IconName; tone: Tone } {
   if (call.voicemail) return { title: 'Voicemail', icon: 'voicemail', tone: 'warning' };
+  if (call.state === 'texted') {
+    return { title: 'Called and asked for a text', icon: 'room-service-outline', tone: 'primary' };
+  }
   if (call.direction === 'out') {
     const title = call.isAnswered ? 'Outgoing call' : 'No answer';
     return { title, icon: 'phone-outgoing-outline', tone: 'primary' };
@@ -64,7 +67,7 @@ export function CallCard({ entry, call, onCallBack }: CallCardProps): ReactEleme
             </Text>
           </View>
         </Touchable>
-        {isIncoming && !call.isAnswered && onCallBack && (
+        {isIncoming && !call.isAnswered && call.state !== 'texted' && onCallBack && (
           <InlineAction label="Call back" onPress={onCallBack} />
         )}
       </View>

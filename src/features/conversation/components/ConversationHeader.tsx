@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '@/src/api/conversations';
+import { AssignSheet } from '@/src/features/inbox/components/AssignSheet';
+import { useDoneActions } from '@/src/features/inbox/hooks/useDoneActions';
+import { useRowLabels } from '@/src/features/inbox/hooks/useRowLabels';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
 import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
@@ -17,8 +20,11 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, maxFontScale, sizes, spacing } from '@/src/theme';
 
 import type { ConversationActions } from '../hooks/useConversationActions';
+import { useHasTeammates } from '../hooks/useHasTeammates';
 
 const AVATAR_SIZE = 40;
+/** On a narrower screen, the name needs the avatar's space. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 interface ConversationHeaderProps {
   conversation: Conversation;
@@ -38,7 +44,13 @@ export function ConversationHeader({
   const confirm = useConfirm();
   const copyPhoneNumber = useCopyPhoneNumber();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { contact, remote } = conversation;
+  const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false);
+  const { markDone, reopen } = useDoneActions();
+  const hasTeammates = useHasTeammates();
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const { contact, remote, isDone, assigneeId } = conversation;
+  const assigneeName = useRowLabels().getMemberName(assigneeId);
+  const isInInbox = conversation.lastActivityAt !== null;
   const { name, detail, phoneNumber } = describeRemoteParty(conversation);
   const contactLabel = contact ? 'View contact' : 'Add to contacts';
 
@@ -67,7 +79,7 @@ export function ConversationHeader({
           onPress={openContact}
           style={styles.identity}
         >
-          <RemotePartyAvatar source={conversation} size={AVATAR_SIZE} />
+          {hasAvatar && <RemotePartyAvatar source={conversation} size={AVATAR_SIZE} />}
           <View style={styles.texts}>
             <Text
               role="heading"
@@ -84,7 +96,7 @@ export function ConversationHeader({
               numberOfLines={1}
               maxFontSizeMultiplier={maxFontScale.compact}
             >
-              {lineLabel}
+              {assigneeName ? `${lineLabel} · ${assigneeName}` : lineLabel}
             </Text>
           </View>
         </Touchable>
@@ -94,6 +106,14 @@ export function ConversationHeader({
             label="Call"
             color="primary"
             onPress={() => actions.placeCall(phoneNumber)}
+          />
+        )}
+        {isInInbox && (
+          <IconButton
+            icon={isDone ? 'check-circle' : 'check-circle-outline'}
+            label={isDone ? 'Reopen' : 'Mark done'}
+            color={isDone ? 'success' : 'primary'}
+            onPress={() => (isDone ? reopen(conversation) : markDone(conversation))}
           />
         )}
         <IconButton
@@ -111,6 +131,12 @@ export function ConversationHeader({
         subtitle={detail ?? undefined}
         actions={[
           {
+            label: 'Assign',
+            icon: 'account-check-outline',
+            isHidden: !hasTeammates || !isInInbox,
+            onPress: () => setIsAssignSheetOpen(true),
+          },
+          {
             label: contactLabel,
             icon: contact ? 'account-outline' : 'account-plus-outline',
             isHidden: !phoneNumber,
@@ -120,7 +146,7 @@ export function ConversationHeader({
           {
             label: 'Mark unread',
             icon: 'message-badge-outline',
-            isHidden: conversation.lastActivityAt === null,
+            isHidden: !isInInbox,
             onPress: onMarkUnread,
           },
           {
@@ -131,6 +157,11 @@ export function ConversationHeader({
             onPress: confirmOptOut,
           },
         ]}
+      />
+      <AssignSheet
+        conversation={conversation}
+        visible={isAssignSheetOpen}
+        onClose={() => setIsAssignSheetOpen(false)}
       />
     </>
   );

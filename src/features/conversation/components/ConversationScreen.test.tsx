@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 
 import { buildConversation } from '@/test/factories';
-import { fakeServer } from '@/test/fake-server';
+import { buildErrorResponse, fakeServer } from '@/test/fake-server';
 import { emitSocketEvent } from '@/test/fake-socket';
 import { flushUpdates, pressButton } from '@/test/render-app';
 import { CONVERSATION_PATH, renderConversation, typeText } from '@/test/render-conversation';
@@ -21,6 +21,8 @@ const question = buildTextEntry('Can you come today?');
 test.each([
   [{ actorId: 'member-theo', actorName: 'Theo Brooks' }, /^Theo · .* · Delivered$/],
   [{ actorId: null, actorName: null, message: { origin: 'consent_reply' } }, /^Auto-reply · /],
+  [{ actorId: null, actorName: null, message: { origin: 'auto_reply' } }, /^Auto-reply · /],
+  [{ actorId: null, actorName: null, message: { origin: 'receptionist' } }, /^Receptionist · /],
 ])('a text with %j is captioned %s', async (overrides, expectedCaption) => {
   await renderConversation({ entries: [buildOutboundEntry('Hello', overrides)] });
 
@@ -56,6 +58,17 @@ test('an event patches a timeline that is not on screen, without a request', asy
 
   expect(screen.getByText('Can you come today?')).toBeOnTheScreen();
   expect(fakeServer.getRequests(TIMELINE_ROUTE)).toHaveLength(requestCount);
+});
+
+test('a link to a deleted entry opens the newest messages', async () => {
+  await renderConversation();
+  const responses = [buildErrorResponse(404, 'Not found.'), buildTimelinePage([question])];
+  fakeServer.on(TIMELINE_ROUTE, () => responses.shift());
+
+  act(() => router.setParams({ entryId: 'deleted' }));
+  await flushUpdates();
+
+  expect(screen.getByText('Can you come today?')).toBeOnTheScreen();
 });
 
 test('typing re-renders no row', async () => {

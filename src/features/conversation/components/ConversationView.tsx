@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Linking, ScrollView, StyleSheet } from 'react-native';
 
 import type { Conversation } from '@/src/api/conversations';
+import { ScheduledTexts } from '@/src/features/scheduled-texts/components/ScheduledTexts';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
@@ -11,6 +12,7 @@ import { Screen } from '@/src/shared/layout/Screen';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 
 import { useConversationActions } from '../hooks/useConversationActions';
+import { useDeleteNote } from '../hooks/useDeleteNote';
 import { useFailedTextActions } from '../hooks/useFailedTextActions';
 import { useInitialFirstUnreadAt, useReadState } from '../hooks/useReadState';
 import type { TimelineQuery } from '../hooks/useTimeline';
@@ -21,10 +23,11 @@ import { buildRows } from '../lib/timeline-rows';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageSheet } from './MessageSheet';
+import { NoteSheet } from './NoteSheet';
 import { PhoneLinkSheet } from './PhoneLinkSheet';
-import { ReplyUnavailableNotice } from './ReplyUnavailableNotice';
 import { TimelineList, type TimelineListRef } from './TimelineList';
 import { TimelineSkeleton } from './TimelineSkeleton';
+import { TypingIndicator } from './TypingIndicator';
 
 /** A closed sheet keeps its subject for its exit animation. */
 interface SheetState {
@@ -57,10 +60,12 @@ export function ConversationView({
   const markUnread = useReadState(conversation, isLoaded);
   const conversationActions = useConversationActions(id, numberId);
   const { retryText, deleteText } = useFailedTextActions(id);
+  const deleteNote = useDeleteNote(id);
 
   const { name, phoneNumber } = describeRemoteParty(conversation);
   const lineLabel = line?.label ?? 'Business line';
-  const canSend = conversation.canReply && !conversation.isOptedOut;
+  const canText = conversation.canReply && !conversation.isOptedOut;
+  const hasScheduledTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
   const rows = buildRows({ entries, hasOlderEntries: timelineQuery.hasNextPage, firstUnreadAt });
   const sheetEntry = entries.find((entry) => entry.id === sheet.entryId);
   const sheetProps = {
@@ -82,8 +87,9 @@ export function ConversationView({
     openDetails: (entryId) => setSheet({ entryId, isOpen: true }),
     openLink,
     deleteText,
-    retryText: canSend ? retryText : undefined,
-    optOut: canSend ? conversationActions.optOut : undefined,
+    deleteNote,
+    retryText: canText ? retryText : undefined,
+    optOut: canText ? conversationActions.optOut : undefined,
     callBack: phoneNumber ? () => conversationActions.placeCall(phoneNumber) : undefined,
   };
 
@@ -99,14 +105,15 @@ export function ConversationView({
         />
       }
       footer={
-        canSend ? (
-          <Composer conversationId={id} lineLabel={lineLabel} onSend={showLatest} />
-        ) : (
-          <ReplyUnavailableNotice isOptedOut={conversation.isOptedOut} />
-        )
+        <Composer
+          conversation={conversation}
+          canText={canText}
+          lineLabel={lineLabel}
+          onSend={showLatest}
+        />
       }
     >
-      {rows.length > 0 ? (
+      {rows.length > 0 || (isLoaded && hasScheduledTexts) ? (
         <TimelineList
           key={`${anchorEntryId}-${isLoaded}`}
           ref={listRef}
@@ -115,6 +122,7 @@ export function ConversationView({
           anchorEntryId={anchorEntryId}
           inboundCount={conversation.inboundCount}
           actions={actions}
+          footer={<ScheduledTexts conversation={conversation} />}
           onJumpToLatest={showLatest}
         />
       ) : (
@@ -129,6 +137,10 @@ export function ConversationView({
             )}
           </QueryContent>
         </ScrollView>
+      )}
+      <TypingIndicator conversationId={id} />
+      {sheetEntry?.note && (
+        <NoteSheet {...sheetProps} entry={sheetEntry} note={sheetEntry.note} actions={actions} />
       )}
       {sheetEntry?.message && (
         <MessageSheet

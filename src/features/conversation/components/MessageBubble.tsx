@@ -8,7 +8,7 @@ import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, opacity, radius, spacing } from '@/src/theme';
 
 import { describeMessageState } from '../lib/message-status';
-import { useOutboxStore } from '../lib/outbox-store';
+import { useOutboxItem } from '../lib/outbox-store';
 import type { TimelineActions } from '../lib/timeline-actions';
 import { LinkedText } from './LinkedText';
 import { FailureCaption, MessageCaption, OptOutPrompt } from './MessageCaption';
@@ -34,8 +34,9 @@ export function MessageBubble({
   actions,
 }: MessageBubbleProps): ReactElement {
   const styles = useStyles();
-  const outboxText = useOutboxStore(({ texts }) => texts.find(({ id }) => id === entry.id));
-  const attachments = outboxText?.photos ?? message.attachments;
+  const outboxItem = useOutboxItem(entry.id);
+  const attachments = outboxItem?.kind === 'text' ? outboxItem.photos : message.attachments;
+  const { retryText, deleteText } = actions;
   const isInbound = message.direction === 'in';
   const isFailed = message.state === 'failed';
 
@@ -75,9 +76,9 @@ export function MessageBubble({
       )}
       {isFailed ? (
         <FailureCaption
-          entryId={entry.id}
-          description={outboxText?.failure ?? describeMessageState(message)}
-          actions={actions}
+          description={outboxItem?.failure ?? describeMessageState(message)}
+          onRetry={retryText && (() => retryText(entry.id))}
+          onDelete={() => deleteText(entry.id)}
         />
       ) : (
         hasCaption && <MessageCaption entry={entry} message={message} />

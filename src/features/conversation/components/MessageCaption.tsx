@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Message, TimelineEntry } from '@/src/api/timeline';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { formatTime } from '@/src/shared/lib/date-time';
-import { getFirstName } from '@/src/shared/lib/names';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
-import { describeActor, describeMessageState } from '../lib/message-status';
-import type { TimelineActions } from '../lib/timeline-actions';
+import { describeActorBriefly, describeMessageState } from '../lib/message-status';
 import { InlineAction } from './InlineAction';
 
 interface MessageCaptionProps {
@@ -20,9 +18,8 @@ interface MessageCaptionProps {
 
 /** Reads "Theo · 9:38 AM · Delivered" under an outbound text, and the time under an inbound one. */
 export function MessageCaption({ entry, message }: MessageCaptionProps): ReactElement {
-  const actor = describeActor(entry, useCurrentMember().id);
+  const sender = describeActorBriefly(entry, useCurrentMember().id);
   const time = formatTime(entry.occurredAt);
-  const sender = entry.actorName ? getFirstName(actor) : actor;
   return (
     <Text variant="caption" color="textSecondary" style={styles.caption}>
       {message.direction === 'in' ? time : `${sender} · ${time} · ${describeMessageState(message)}`}
@@ -31,25 +28,24 @@ export function MessageCaption({ entry, message }: MessageCaptionProps): ReactEl
 }
 
 interface FailureCaptionProps {
-  entryId: string;
   description: string;
-  actions: TimelineActions;
+  onRetry: (() => void) | undefined;
+  onDelete: () => void;
 }
 
 export function FailureCaption({
-  entryId,
   description,
-  actions,
+  onRetry,
+  onDelete,
 }: FailureCaptionProps): ReactElement {
-  const { retryText, deleteText } = actions;
   return (
     <View style={styles.line}>
       <Icon name="alert-circle" size={16} color="error" />
       <Text role="alert" variant="caption" color="error" style={styles.description}>
         {description}
       </Text>
-      {retryText && <InlineAction label="Retry" color="error" onPress={() => retryText(entryId)} />}
-      <InlineAction label="Delete" color="textSecondary" onPress={() => deleteText(entryId)} />
+      {onRetry && <InlineAction label="Retry" color="error" onPress={onRetry} />}
+      <InlineAction label="Delete" color="textSecondary" onPress={onDelete} />
     </View>
   );
 }

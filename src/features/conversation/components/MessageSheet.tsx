@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Message, TimelineEntry } from '@/src/api/timeline';
-import { ActionSheet, type SheetAction } from '@/src/shared/feedback/ActionSheet';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { useCopyText } from '@/src/shared/hooks/useCopyText';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
@@ -9,9 +9,8 @@ import { formatDayAndTime } from '@/src/shared/lib/date-time';
 import { FactRow } from '@/src/shared/ui/FactRow';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 
-import { splitIntoSpans } from '../lib/links';
 import { describeActor, describeMessageState } from '../lib/message-status';
-import type { TimelineActions } from '../lib/timeline-actions';
+import { listLinkActions, type TimelineActions } from '../lib/timeline-actions';
 
 interface MessageSheetProps {
   entry: TimelineEntry;
@@ -35,10 +34,6 @@ export function MessageSheet({
   const copyText = useCopyText('Text');
   const memberId = useCurrentMember().id;
   const isInbound = message.direction === 'in';
-  // A screen reader cannot reach a link inside a bubble.
-  const linkActions = splitIntoSpans(message.body).flatMap(({ text, link }): SheetAction[] =>
-    link ? [{ label: text, icon: 'open-in-new', onPress: () => actions.openLink(link) }] : [],
-  );
 
   return (
     <ActionSheet
@@ -51,7 +46,7 @@ export function MessageSheet({
           isHidden: message.body === '',
           onPress: () => copyText(message.body),
         },
-        ...linkActions,
+        ...listLinkActions(message.body, actions),
       ]}
     >
       <ListGroup>

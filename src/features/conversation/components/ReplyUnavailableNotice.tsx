@@ -30,6 +30,11 @@ export function ReplyUnavailableNotice({ isOptedOut }: { isOptedOut: boolean }):
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   texts: { flex: 1 },
 });

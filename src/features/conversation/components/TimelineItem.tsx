@@ -7,7 +7,8 @@ import type { TimelineActions } from '../lib/timeline-actions';
 import type { TimelineRow } from '../lib/timeline-rows';
 import { CallCard } from './CallCard';
 import { MessageBubble } from './MessageBubble';
-import { ConsentLine, DaySeparator, UnreadDivider } from './TimelineMarkers';
+import { NoteCard } from './NoteCard';
+import { DaySeparator, EventLine, UnreadDivider } from './TimelineMarkers';
 
 interface TimelineItemProps {
   row: TimelineRow;
@@ -21,8 +22,10 @@ function renderRow(row: TimelineRow, actions: TimelineActions): ReactElement {
       return <DaySeparator date={row.date} />;
     case 'unread':
       return <UnreadDivider />;
-    case 'consent':
-      return <ConsentLine entry={row.entry} />;
+    case 'event':
+      return <EventLine kind={row.kind} entry={row.entry} />;
+    case 'note':
+      return <NoteCard entry={row.entry} note={row.note} actions={actions} />;
     case 'call':
       return <CallCard entry={row.entry} call={row.call} onCallBack={actions.callBack} />;
     case 'message':

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -33,6 +40,8 @@ interface TimelineListProps {
   /** The conversation's `inboundCount`, whose growth is counted while the list is scrolled up. */
   inboundCount: number;
   actions: TimelineActions;
+  /** Follows the conversation's newest entry. */
+  footer: ReactNode;
   onJumpToLatest: () => void;
   ref: Ref<TimelineListRef>;
 }
@@ -43,6 +52,7 @@ export function TimelineList({
   anchorEntryId,
   inboundCount,
   actions,
+  footer,
   onJumpToLatest,
   ref,
 }: TimelineListProps): ReactElement {
@@ -71,9 +81,9 @@ export function TimelineList({
     setIsScrolledUp(distanceToEnd > layoutMeasurement.height * FOLLOW_THRESHOLD);
   }
 
-  /** The keyboard and a growing composer resize the list frame by frame. */
+  /** The keyboard and a growing composer resize the list frame by frame, and the footer can grow. */
   function keepEndVisible(): void {
-    if (isAtLatest && !anchorEntryId) {
+    if (isAtLatest && initialScrollIndex === undefined) {
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
   }
@@ -114,7 +124,9 @@ export function TimelineList({
               isLoading={query.isFetching}
               onPress={loadNewerEntries}
             />
-          ) : null
+          ) : (
+            <View onLayout={keepEndVisible}>{footer}</View>
+          )
         }
         contentContainerStyle={styles.content}
       />

@@ -9,7 +9,7 @@ import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, spacing } from '@/src/theme';
 
-import { describeActor } from '../lib/message-status';
+import { describeEvent, EVENT_ICONS, type EventKind } from '../lib/event-description';
 
 export function DaySeparator({ date, hasTime }: { date: string; hasTime?: boolean }): ReactElement {
   const styles = useStyles();
@@ -36,19 +36,18 @@ export function UnreadDivider(): ReactElement {
   );
 }
 
-function describeConsentChange(entry: TimelineEntry, memberId: string): string {
-  if (entry.kind === 'opted_in') return 'Opted back in to texts';
-  if (entry.actorId === null) return 'Opted out of texts';
-  return `${describeActor(entry, memberId)} opted this customer out`;
-}
-
-export function ConsentLine({ entry }: { entry: TimelineEntry }): ReactElement {
+export function EventLine({
+  kind,
+  entry,
+}: {
+  kind: EventKind;
+  entry: TimelineEntry;
+}): ReactElement {
   const styles = useStyles();
-  const description = describeConsentChange(entry, useCurrentMember().id);
-  const icon = entry.kind === 'opted_in' ? 'message-check-outline' : 'message-off-outline';
+  const description = describeEvent(kind, entry, useCurrentMember().id);
   return (
     <View style={styles.marker}>
-      <Icon name={icon} size={16} color="textSecondary" />
+      <Icon name={EVENT_ICONS[kind]} size={16} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.description}>
         {`${description} · ${formatTime(entry.occurredAt)}`}
       </Text>

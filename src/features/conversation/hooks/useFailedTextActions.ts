@@ -6,7 +6,7 @@ import { useServices } from '@/src/services';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 
-import { findOutboxText, removeOutboxTexts, updateOutboxText } from '../lib/outbox-store';
+import { findOutboxItem, removeOutboxItems, retryOutboxItem } from '../lib/outbox-store';
 import { patchTimelines } from '../lib/timeline-cache';
 
 export interface FailedTextActions {
@@ -37,8 +37,8 @@ export function useFailedTextActions(conversationId: string): FailedTextActions 
   });
 
   function retryText(id: string): void {
-    if (!findOutboxText(id)) return retryOnServer(id);
-    updateOutboxText(id, { failure: null, createdAt: new Date().toISOString() });
+    if (findOutboxItem(id)) retryOutboxItem(id);
+    else retryOnServer(id);
   }
 
   async function deleteText(id: string): Promise<void> {
@@ -49,7 +49,7 @@ export function useFailedTextActions(conversationId: string): FailedTextActions 
       destructive: true,
     });
     if (!isConfirmed) return;
-    if (findOutboxText(id)) removeOutboxTexts(services, [id]);
+    if (findOutboxItem(id)) removeOutboxItems(services, [id]);
     else deleteOnServer(id);
   }
 

@@ -5,10 +5,12 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { ApiError } from '@/src/api/errors';
 import {
   getTimelinePage,
   getTimelineQueryKey,
   type TimelineEntry,
+  type TimelinePage,
   type TimelinePageParams,
 } from '@/src/api/timeline';
 
@@ -18,12 +20,22 @@ import { dropOldPages } from '../lib/timeline-cache';
 /** Its data is the loaded entries, oldest first. "Next" pages are older, "previous" ones newer. */
 export type TimelineQuery = UseInfiniteQueryResult<TimelineEntry[]>;
 
+/** Falls back to the newest page when the `around` entry has been deleted. */
+async function loadPage(conversationId: string, params: TimelinePageParams): Promise<TimelinePage> {
+  try {
+    return await getTimelinePage(conversationId, params);
+  } catch (error) {
+    if (!params.around || !(error instanceof ApiError) || error.status !== 404) throw error;
+    return getTimelinePage(conversationId, {});
+  }
+}
+
 /** Starts at the newest entry, or around `anchorEntryId`. */
 export function useTimeline(conversationId: string, anchorEntryId?: string): TimelineQuery {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     queryKey: [...getTimelineQueryKey(conversationId), anchorEntryId ?? 'latest'],
-    queryFn: ({ pageParam }) => getTimelinePage(conversationId, pageParam),
+    queryFn: ({ pageParam }) => loadPage(conversationId, pageParam),
     initialPageParam: { around: anchorEntryId } as TimelinePageParams,
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
     getPreviousPageParam: ({ previousCursor }) =>

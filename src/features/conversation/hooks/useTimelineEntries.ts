@@ -5,30 +5,30 @@ import type { TimelineEntry } from '@/src/api/timeline';
 import { useServices } from '@/src/services';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 
-import { removeOutboxTexts, useOutboxStore } from '../lib/outbox-store';
+import { removeOutboxItems, useOutboxStore } from '../lib/outbox-store';
 import { createPendingEntry } from '../lib/timeline-rows';
 import type { TimelineQuery } from './useTimeline';
 
-/** Returns the server's entries followed by the outbox texts that the server does not have yet. */
+/** Returns the server's entries followed by the outbox items that the server does not have yet. */
 export function useTimelineEntries(conversationId: string, query: TimelineQuery): TimelineEntry[] {
   const { data: entries, hasPreviousPage: hasNewerEntries } = query;
   const services = useServices();
   const memberId = useCurrentMember().id;
-  const outboxTexts = useOutboxStore(
-    useShallow(({ texts }) => texts.filter((text) => text.conversationId === conversationId)),
+  const outboxItems = useOutboxStore(
+    useShallow(({ items }) => items.filter((item) => item.conversationId === conversationId)),
   );
 
-  // A page confirms a text whose response and socket event were both lost.
+  // A page confirms an item whose response and socket event were both lost.
   useEffect(() => {
-    if (entries && outboxTexts.length > 0)
-      removeOutboxTexts(
+    if (entries && outboxItems.length > 0)
+      removeOutboxItems(
         services,
         entries.map(({ id }) => id),
       );
-  }, [services, entries, outboxTexts]);
+  }, [services, entries, outboxItems]);
 
-  const pendingEntries = outboxTexts
-    .filter((text) => !hasNewerEntries && !entries?.some(({ id }) => id === text.id))
-    .map((text) => createPendingEntry(text, memberId));
+  const pendingEntries = outboxItems
+    .filter((item) => !hasNewerEntries && !entries?.some(({ id }) => id === item.id))
+    .map((item) => createPendingEntry(item, memberId));
   return [...(entries ?? []), ...pendingEntries];
 }

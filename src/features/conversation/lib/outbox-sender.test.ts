@@ -4,7 +4,7 @@ import { fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
 
 import { startOutboxSender } from './outbox-sender';
-import { addOutboxText, updateOutboxText, useOutboxStore } from './outbox-store';
+import { addOutboxText, updateOutboxItem, useOutboxStore } from './outbox-store';
 
 test.each([
   [9, null],
@@ -13,7 +13,7 @@ test.each([
   fakeServer.on('POST /conversations/conversation-1/messages', () => new Promise(() => {}));
   addOutboxText('conversation-1', { text: 'On our way', photos: [] });
   const createdAt = new Date(Date.now() - ageMinutes * 60_000).toISOString();
-  updateOutboxText(useOutboxStore.getState().texts[0].id, { createdAt });
+  updateOutboxItem(useOutboxStore.getState().items[0].id, { createdAt });
 
   const stopSender = startOutboxSender({
     queryClient: new QueryClient(),
@@ -21,5 +21,5 @@ test.each([
   });
   stopSender();
 
-  expect(useOutboxStore.getState().texts).toMatchObject([{ failure }]);
+  expect(useOutboxStore.getState().items).toMatchObject([{ failure }]);
 });

@@ -1,8 +1,9 @@
 import { isSameDay } from 'date-fns';
 
-import type { Message, TimelineEntry } from '@/src/api/timeline';
+import type { Message, TeamNote, TimelineEntry } from '@/src/api/timeline';
 
-import type { OutboxText } from './outbox-store';
+import type { EventKind } from './event-description';
+import type { OutboxItem, OutboxText } from './outbox-store';
 import { compareTimestamps } from './timeline';
 
 const MAX_GROUP_GAP_MS = 5 * 60_000;
@@ -21,7 +22,8 @@ export interface MessageRow {
 export type TimelineRow =
   | MessageRow
   | { type: 'call'; key: string; entry: TimelineEntry; call: NonNullable<TimelineEntry['call']> }
-  | { type: 'consent'; key: string; entry: TimelineEntry }
+  | { type: 'note'; key: string; entry: TimelineEntry; note: TeamNote }
+  | { type: 'event'; key: string; entry: TimelineEntry; kind: EventKind }
   | { type: 'day'; key: string; date: string }
   | { type: 'unread'; key: string };
 
@@ -32,33 +34,41 @@ interface RowSources {
   firstUnreadAt: string | null;
 }
 
-/** An outbox text has the id of its future entry, so its row survives the server's response. */
-export function createPendingEntry(text: OutboxText, memberId: string): TimelineEntry {
+function createPendingMessage({ body, failure }: OutboxText): Message {
   return {
-    id: text.id,
-    conversationId: text.conversationId,
+    direction: 'out',
+    origin: 'member',
+    body,
+    attachments: [],
+    state: failure === null ? 'queued' : 'failed',
+    failureReason: null,
+    isPossibleOptOut: false,
+  };
+}
+
+/** An outbox item has the id of its future entry, so its row survives the server's response. */
+export function createPendingEntry(item: OutboxItem, memberId: string): TimelineEntry {
+  return {
+    id: item.id,
+    conversationId: item.conversationId,
     version: 0,
-    kind: 'message',
-    occurredAt: text.createdAt,
+    kind: item.kind === 'text' ? 'message' : 'note',
+    occurredAt: item.createdAt,
     actorId: memberId,
     actorName: null,
+    assigneeId: null,
+    assigneeName: null,
     call: null,
-    message: {
-      direction: 'out',
-      origin: 'member',
-      body: text.body,
-      attachments: [],
-      state: text.failure === null ? 'queued' : 'failed',
-      failureReason: null,
-      isPossibleOptOut: false,
-    },
+    message: item.kind === 'text' ? createPendingMessage(item) : null,
+    note: item.kind === 'note' ? item.note : null,
   };
 }
 
 function createEntryRow(entry: TimelineEntry): TimelineRow {
-  const { id: key, message, call } = entry;
+  const { id: key, message, call, note } = entry;
   if (call) return { type: 'call', key, entry, call };
-  if (!message) return { type: 'consent', key, entry };
+  if (note) return { type: 'note', key, entry, note };
+  if (!message) return { type: 'event', key, entry, kind: entry.kind as EventKind };
   const position = { isFirstInGroup: true, isLastInGroup: true };
   return { type: 'message', key, entry, message, hasCaption: true, ...position };
 }
