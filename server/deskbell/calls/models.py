@@ -23,6 +23,8 @@ class Call(BaseModel, RemotePartyMixin):
         ENDED = "ended"
         MISSED = "missed"
         VOICEMAIL = "voicemail"
+        # The caller chose a menu key that sends them a text.
+        TEXTED = "texted"
 
     UNANSWERED_STATES = (State.MISSED, State.VOICEMAIL)
 
@@ -85,6 +87,7 @@ class RoutingState(models.Model):
         VOICEMAIL_PROMPT = "voicemail_prompt"
         VOICEMAIL_RECORDING = "voicemail_recording"
         VOICEMAIL_SAVING = "voicemail_saving"
+        TEXT_SENT_PROMPT = "text_sent_prompt"
         FINISHED = "finished"
 
     call = models.OneToOneField(Call, models.CASCADE, primary_key=True, related_name="routing")
@@ -161,6 +164,8 @@ class CallStep(models.Model):
         FAILED = "failed"
         SENT_TO_VOICEMAIL = "sent_to_voicemail"
         LEFT_VOICEMAIL = "left_voicemail"
+        SENT_TEXT = "sent_text"
+        CANNOT_TEXT = "cannot_text"
         HUNG_UP = "hung_up"
 
     call = models.ForeignKey(Call, models.CASCADE, related_name="steps")

@@ -1,6 +1,7 @@
 from deskbell.calls.models import Call
 from deskbell.core.phone_numbers import PRIVATE_CALLER
-from deskbell.messaging.models import TimelineEntry
+from deskbell.messaging.auto_replies import queue_auto_reply
+from deskbell.messaging.models import AutoReply, TimelineEntry
 from deskbell.messaging.teamwork import count_customer_activity
 from deskbell.messaging.transactions import change_conversation
 from deskbell.messaging.unread import count_inbound_item
@@ -21,3 +22,5 @@ def record_call(call: Call, *, has_new_voicemail: bool) -> None:
             count_inbound_item(locked, occurred_at=call.created_at)
         if is_newly_missed or has_new_voicemail:
             count_customer_activity(locked)
+        if is_newly_missed and call.ended_at:
+            queue_auto_reply(locked, AutoReply.Kind.MISSED_CALL, occurred_at=call.ended_at)

@@ -8,10 +8,11 @@ from django.utils import timezone
 
 from deskbell.core.phone_numbers import normalize_remote_party
 from deskbell.messaging.attachments import prepare_inbound_attachment
+from deskbell.messaging.auto_replies import queue_auto_reply
 from deskbell.messaging.consent import ConsentIntent, classify_consent
 from deskbell.messaging.consent_changes import HELP_REPLY, record_consent, send_consent_reply
 from deskbell.messaging.messages import TIME_RESOLUTION, add_message, advance_state
-from deskbell.messaging.models import Message, ScheduledText
+from deskbell.messaging.models import AutoReply, Message, ScheduledText
 from deskbell.messaging.pushes import send_message_push
 from deskbell.messaging.scheduling import hold_scheduled_texts
 from deskbell.messaging.teamwork import count_customer_activity
@@ -71,6 +72,8 @@ def _receive_message(event: SmsReceived) -> None:
             )
         elif intent == ConsentIntent.HELP:
             send_consent_reply(locked, HELP_REPLY)
+        elif intent == ConsentIntent.NONE:
+            queue_auto_reply(locked, AutoReply.Kind.AWAY, occurred_at=event.occurred_at)
         hold_scheduled_texts(locked, ScheduledText.ReviewReason.CUSTOMER_WROTE)
     send_message_push(locked, message)
 

@@ -1,12 +1,20 @@
 from django.urls import path
 
-from deskbell.messaging import scheduling_views, search_views, teamwork_views, views
+from deskbell.messaging import (
+    auto_replies_views,
+    scheduling_views,
+    search_views,
+    teamwork_views,
+    views,
+)
 
 CONVERSATION = "conversations/<uuid:conversation_id>"
 SCHEDULED_TEXTS = f"{CONVERSATION}/scheduled-texts"
 
 urlpatterns = [
     path("attachments", views.AttachmentListView.as_view()),
+    path("auto-replies", auto_replies_views.AutoRepliesListView.as_view()),
+    path("auto-replies/<uuid:number_id>", auto_replies_views.AutoRepliesDetailView.as_view()),
     path("conversations", views.ConversationListView.as_view()),
     path("conversations/search", search_views.SearchView.as_view()),
     path("conversations/summary", views.InboxSummaryView.as_view()),

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from typing import TypedDict
+from typing import NotRequired, TypedDict
 
 from django.db import transaction
 
@@ -15,6 +15,7 @@ from deskbell.receptionist.models import Greeting, Menu, MenuOption, Target
 class OptionValues(TypedDict):
     key: str
     target: Target
+    text_body: NotRequired[str]
 
 
 @transaction.atomic

@@ -72,12 +72,19 @@ class Menu(TargetModel):
 class MenuOption(TargetModel):
     menu = models.ForeignKey(Menu, models.CASCADE, related_name="options")
     key = models.CharField(max_length=1)
+    # When set, the key texts this to the caller and has no `target`.
+    text_body = models.TextField(blank=True, default="")
 
     class Meta(TargetModel.Meta):
         ordering = ["key"]
         constraints = [
             *TargetModel.Meta.constraints,
             models.UniqueConstraint(fields=["menu", "key"], name="menuoption_key"),
+            models.CheckConstraint(
+                condition=Q(text_body="")
+                | Q(target_member=None, target_group=None, target_menu=None),
+                name="menuoption_text_or_target",
+            ),
         ]
 
 

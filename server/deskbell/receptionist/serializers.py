@@ -7,7 +7,7 @@ from deskbell.businesses.models import Member
 from deskbell.core.fields import MediaUrlField
 from deskbell.phone_numbers.selectors import list_held_numbers
 from deskbell.receptionist.models import Greeting
-from deskbell.receptionist.targets import TargetSerializer
+from deskbell.receptionist.targets import KeyTargetSerializer, TargetSerializer
 
 MENU_KEYS = list("0123456789")
 
@@ -39,7 +39,7 @@ class MenuOptionSerializer(serializers.Serializer[Any]):
     key = serializers.ChoiceField(
         MENU_KEYS, error_messages={"invalid_choice": "Choose a key from 0 to 9"}
     )
-    target = TargetSerializer(source="*")
+    target = KeyTargetSerializer(source="*")
 
 
 class BaseMenuSerializer(serializers.Serializer[Any]):

@@ -8,7 +8,8 @@ from rest_framework import serializers
 from deskbell.businesses.fields import BusinessRelatedField
 from deskbell.businesses.models import Member
 from deskbell.businesses.permissions import get_member
-from deskbell.receptionist.models import Menu, RingGroup, TargetModel
+from deskbell.messaging.fields import MessageBodyField
+from deskbell.receptionist.models import Menu, MenuOption, RingGroup, TargetModel
 
 
 class TargetType(models.TextChoices):
@@ -18,6 +19,7 @@ class TargetType(models.TextChoices):
     VOICEMAIL = "voicemail"
 
 
+TEXT_TARGET_TYPE = "text"
 TARGET_MODELS: dict[str, type[Member | RingGroup | Menu]] = {
     TargetType.MEMBER: Member,
     TargetType.GROUP: RingGroup,
@@ -50,3 +52,25 @@ class TargetSerializer(serializers.Serializer[TargetModel]):
             message = BusinessRelatedField.default_error_messages["does_not_exist"]
             raise serializers.ValidationError(message, code="does_not_exist")
         return {"target": target}
+
+
+class KeyTargetSerializer(TargetSerializer):
+    """A menu key's target, which may also be a text to the caller."""
+
+    type = serializers.ChoiceField(
+        [*TargetType.values, TEXT_TARGET_TYPE],
+        error_messages={"invalid_choice": "Choose where calls go"},
+    )
+    body = MessageBodyField(required=False, allow_blank=True, help_text="Only for the type `text`.")
+
+    def to_representation(self, instance: TargetModel) -> dict[str, Any]:
+        if isinstance(instance, MenuOption) and instance.text_body:
+            return {"type": TEXT_TARGET_TYPE, "id": None, "body": instance.text_body}
+        return super().to_representation(instance)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["type"] != TEXT_TARGET_TYPE:
+            return super().validate(attrs)
+        if not attrs.get("body"):
+            raise serializers.ValidationError({"body": "Write a text."}, "blank")
+        return {"target": None, "text_body": attrs["body"]}

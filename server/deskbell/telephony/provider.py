@@ -39,6 +39,7 @@ class Prompt(StrEnum):
 
     MENU = "menu"
     VOICEMAIL = "voicemail"
+    TEXT_SENT = "text_sent"
     RINGBACK = "ringback"
 
 

@@ -89,6 +89,9 @@ def _list_menu_options(leg: CarrierLeg) -> list[Payload]:
     if routing is None or routing.menu is None:
         return []
     return [
-        {"key": option.key, "name": get_target_name(option.target)}
+        {
+            "key": option.key,
+            "name": "Get a text" if option.text_body else get_target_name(option.target),
+        }
         for option in routing.menu.options.all()
     ]

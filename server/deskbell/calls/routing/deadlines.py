@@ -25,7 +25,7 @@ def handle_deadline(locked: LockedCall) -> None:
             handle_leg_end(locked, locked.get_remote_leg(), Leg.EndReason.NO_ANSWER)
         case RoutingState.Phase.VOICEMAIL_PROMPT:
             record_voicemail(locked)
-        case RoutingState.Phase.VOICEMAIL_RECORDING:
+        case RoutingState.Phase.VOICEMAIL_RECORDING | RoutingState.Phase.TEXT_SENT_PROMPT:
             end_call(locked)
         case RoutingState.Phase.VOICEMAIL_SAVING:
             locked.set_phase(

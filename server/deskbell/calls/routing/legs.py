@@ -72,7 +72,9 @@ def end_call(locked: LockedCall, reason: Leg.EndReason | None = None) -> None:
     for leg in locked.legs:
         locked.end_leg(leg, reason or Leg.EndReason.CALL_ENDED)
     call.ended_at = locked.occurred_at
-    if call.direction == Call.Direction.IN and call.answered_at is None:
+    if locked.routing.phase == RoutingState.Phase.TEXT_SENT_PROMPT:
+        call.state = Call.State.TEXTED
+    elif call.direction == Call.Direction.IN and call.answered_at is None:
         call.state = Call.State.MISSED
         call.member = None
     else:

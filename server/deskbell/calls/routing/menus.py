@@ -3,8 +3,10 @@
 from deskbell.businesses.models import Member
 from deskbell.calls.models import CallStep, RoutingState
 from deskbell.calls.routing.locked_call import LockedCall
-from deskbell.calls.routing.targets import play_greeting, route_to_target
+from deskbell.calls.routing.targets import play_greeting, play_prompt, route_to_target
+from deskbell.messaging.receptionist_texts import queue_receptionist_text
 from deskbell.receptionist.models import Menu, Target, get_target_name
+from deskbell.telephony.provider import Prompt
 
 INTER_DIGIT_SECONDS = 3
 
@@ -18,7 +20,10 @@ def handle_digit(locked: LockedCall, digit: str) -> None:
     locked.stop_playback()
     digits = locked.routing.digits = locked.routing.digits + digit
     if option := menu.options.filter(key=digits).first():
-        _accept_entry(locked, CallStep.Kind.PRESSED_KEY, option.target)
+        if option.text_body:
+            _text_caller(locked, menu, body=option.text_body)
+        else:
+            _accept_entry(locked, CallStep.Kind.PRESSED_KEY, option.target)
         return
     if not (menu.allow_extension_dial and digits.isdigit()):
         _reject_entry(locked, menu)
@@ -56,6 +61,17 @@ def _accept_entry(locked: LockedCall, kind: CallStep.Kind, target: Target) -> No
     locked.call.route_name = get_target_name(target)
     locked.add_step(kind, locked.call.route_name, digits=locked.routing.digits)
     route_to_target(locked, target)
+
+
+def _text_caller(locked: LockedCall, menu: Menu, *, body: str) -> None:
+    digits = locked.routing.digits
+    if queue_receptionist_text(locked.call, body=body):
+        locked.call.pressed_digits, locked.call.route_name = digits, ""
+        locked.add_step(CallStep.Kind.SENT_TEXT, digits=digits)
+        play_prompt(locked, Prompt.TEXT_SENT, phase=RoutingState.Phase.TEXT_SENT_PROMPT)
+    else:
+        locked.add_step(CallStep.Kind.CANNOT_TEXT, digits=digits)
+        route_to_target(locked, menu.target)
 
 
 def _reject_entry(locked: LockedCall, menu: Menu) -> None:

@@ -9,7 +9,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from deskbell.calls.models import Call, CallStep, Leg, RoutingState
-from deskbell.calls.routing.legs import handle_leg_answer, handle_leg_end
+from deskbell.calls.routing.legs import end_call, handle_leg_answer, handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.menus import handle_digit, handle_greeting_end
 from deskbell.calls.routing.targets import record_voicemail, route_to_target
@@ -117,6 +117,8 @@ def _apply_event(locked: LockedCall, event: events.Event) -> None:
                 handle_greeting_end(locked)
             elif routing.phase == Phase.VOICEMAIL_PROMPT:
                 record_voicemail(locked)
+            elif routing.phase == Phase.TEXT_SENT_PROMPT:
+                end_call(locked)
         case events.RecordingReady() if event.recording_id == locked.call.voicemail_recording_id:
             handle_leg_end(locked, locked.get_remote_leg(), Leg.EndReason.HUNG_UP)
             if locked.call.state == Call.State.MISSED:

@@ -51,6 +51,11 @@ def play_greeting(locked: LockedCall, menu: Menu) -> None:
     )
 
 
+def play_prompt(locked: LockedCall, prompt: Prompt, *, phase: RoutingState.Phase) -> None:
+    locked.play_audio(prompt)
+    locked.set_phase(phase, timeout_seconds=MAX_PROMPT_SECONDS + PLAYBACK_GRACE_SECONDS)
+
+
 def record_voicemail(locked: LockedCall) -> None:
     locked.stop_playback()
     recording_id = locked.call.voicemail_recording_id = uuid4()
@@ -106,8 +111,4 @@ def _select_available_members(locked: LockedCall, members: Sequence[Member]) -> 
 def _send_to_voicemail(locked: LockedCall) -> None:
     locked.add_step(CallStep.Kind.SENT_TO_VOICEMAIL)
     locked.answer_caller()
-    locked.play_audio(Prompt.VOICEMAIL)
-    locked.set_phase(
-        RoutingState.Phase.VOICEMAIL_PROMPT,
-        timeout_seconds=MAX_PROMPT_SECONDS + PLAYBACK_GRACE_SECONDS,
-    )
+    play_prompt(locked, Prompt.VOICEMAIL, phase=RoutingState.Phase.VOICEMAIL_PROMPT)

@@ -1,3 +1,4 @@
+from deskbell.messaging.models.auto_replies import AutoReply
 from deskbell.messaging.models.conversations import (
     IS_NOT_E164,
     IS_OPEN,
@@ -14,6 +15,7 @@ __all__ = [
     "IS_OPEN",
     "NEEDS_REPLY",
     "Attachment",
+    "AutoReply",
     "ConsentRecord",
     "Conversation",
     "Message",

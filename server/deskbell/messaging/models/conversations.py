@@ -34,6 +34,8 @@ class Conversation(BaseModel, RemotePartyMixin):
     is_opted_out = models.BooleanField(default=False)
     is_done = models.BooleanField(default=False)
     assignee = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
+    # Kept here, since a failed auto-reply can be deleted from the timeline.
+    auto_replied_at = models.DateTimeField(null=True)
     # `summaries` derives the fields below.
     last_activity_at = models.DateTimeField(
         null=True, help_text="Null until a text or an unanswered call puts it in the inbox."

@@ -4,6 +4,7 @@ const PLAYBACK_TEXTS = {
   greeting: 'You hear the greeting',
   menu: 'You hear the standard greeting',
   voicemail: 'You hear the voicemail prompt',
+  text_sent: 'You hear “We’ve sent you a text. Goodbye.”',
   ringback: 'Ringing…',
 };
 const nameFormat = new Intl.ListFormat('en-US');

@@ -2,7 +2,7 @@
 
 export interface Playback {
   id: string;
-  kind: 'greeting' | 'menu' | 'voicemail' | 'ringback';
+  kind: 'greeting' | 'menu' | 'voicemail' | 'text_sent' | 'ringback';
   url: string;
 }
 
