@@ -29,7 +29,7 @@ test('two teammates see texts arrive, each with their own unread count', async (
   const { owner, employee, number } = await createTextingTeam();
   const ownerPhone = await openPhone({ ...owner, path: '/messages' });
   const employeePhone = await openPhone({ ...employee, path: '/messages' });
-  await expect(employeePhone.getByText('No conversations yet')).toBeVisible();
+  await expect(employeePhone.getByText('No open conversations')).toBeVisible();
 
   await sendCustomerText({ from: CUSTOMER, to: number.e164, body: 'Are you open?' });
   await getRow(ownerPhone, '1 unread, Are you open?').click();

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// Loaded before fake timers, because TZDate copies its methods from the real Date.
+import '@date-fns/tz';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';

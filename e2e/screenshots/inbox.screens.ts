@@ -45,7 +45,7 @@ test('inbox without rows', async ({ openPhone }) => {
   await captureScreen(phone, 'inbox-no-numbers');
 
   await buyNumber(owner.token);
-  await expect(phone.getByText('No conversations yet')).toBeVisible();
+  await expect(phone.getByText('No open conversations')).toBeVisible();
   await captureScreen(phone, 'inbox-empty');
 
   await phone.route(INBOX_URL, (route) => route.fulfill({ status: 500, json: {} }));

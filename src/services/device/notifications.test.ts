@@ -97,3 +97,18 @@ test("dismisses only the given call's notifications", async () => {
 
   expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['notification-2']]);
 });
+
+test.each(['conversation.assigned', 'note.mentioned', 'scheduled-text.needs-review'])(
+  'reports a tap on a %s push with its conversation',
+  (type) => {
+    const data = { type, conversationId: 'conversation-1' };
+    Notifications.getLastNotificationResponse.mockReturnValueOnce({
+      notification: { request: { content: { data } } },
+    });
+    const listener = jest.fn();
+
+    createNotificationService().addTapListener(listener);
+
+    expect(listener.mock.calls).toEqual([[data]]);
+  },
+);

@@ -23,6 +23,8 @@ interface SectionedListProps<Row> extends Pick<
   renderRow: (row: Row) => ReactElement;
   /** The paged query behind `rows`. It adds pull to refresh and loads the next page. */
   query?: UseInfiniteQueryResult<unknown>;
+  /** Names a further page's rows, such as "older calls". */
+  nextPageName?: string;
 }
 
 function buildItems<Row extends { id: string }>(rows: Row[], labels: string[]): Item<Row>[] {
@@ -40,6 +42,7 @@ export function SectionedList<Row extends { id: string }>({
   getSectionLabel,
   renderRow,
   query,
+  nextPageName = 'more',
   ...listProps
 }: SectionedListProps<Row>): ReactElement {
   function renderItem({ item }: { item: Item<Row> }): ReactElement {
@@ -61,7 +64,7 @@ export function SectionedList<Row extends { id: string }>({
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content,
   };
-  if (query) return <InfiniteList {...flashListProps} query={query} nextPageName="more" />;
+  if (query) return <InfiniteList {...flashListProps} query={query} nextPageName={nextPageName} />;
   return <FlashList {...flashListProps} maintainVisibleContentPosition={{ disabled: true }} />;
 }
 

@@ -4,6 +4,7 @@ import type { IconName } from '@/src/shared/ui/Icon';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
+import { motion } from '@/src/theme';
 
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -12,6 +13,8 @@ export interface SheetAction {
   icon: IconName;
   isDestructive?: boolean;
   isHidden?: boolean;
+  /** Delays `onPress` until this sheet has closed, since iOS cannot present two sibling modals. */
+  opensSheet?: boolean;
   onPress: () => unknown;
 }
 
@@ -27,7 +30,7 @@ export function ActionSheet({ actions, children, ...props }: ActionSheetProps): 
     <Sheet {...props}>
       {visibleActions.length > 0 && (
         <ListGroup>
-          {visibleActions.map(({ label, icon, isDestructive, onPress }, index) => (
+          {visibleActions.map(({ label, icon, isDestructive, opensSheet, onPress }, index) => (
             <ListRow
               key={index}
               title={label}
@@ -35,7 +38,8 @@ export function ActionSheet({ actions, children, ...props }: ActionSheetProps): 
               leading={<IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />}
               onPress={() => {
                 props.onClose();
-                onPress();
+                if (opensSheet) setTimeout(onPress, motion.slow);
+                else onPress();
               }}
             />
           ))}

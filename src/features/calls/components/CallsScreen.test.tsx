@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { endOfDay, startOfToday, startOfYesterday } from 'date-fns';
 
 import { buildCall, buildNumber } from '@/test/factories';
 import { buildErrorResponse, fakeServer } from '@/test/fake-server';
@@ -26,6 +27,20 @@ test.each([
   await renderCalls(buildPage([buildCall(overrides)]));
 
   expect(screen.getByRole('button', { name: new RegExp(expectedLabel) })).toBeOnTheScreen();
+});
+
+test('rows are grouped under one heading per local day', async () => {
+  await renderCalls(buildPage([]));
+  const yesterday = startOfYesterday();
+  const startTimes = [startOfToday(), endOfDay(yesterday), yesterday];
+
+  for (const [index, startedAt] of startTimes.entries()) {
+    const call = { ...missedCall, id: `call-${index}`, startedAt: startedAt.toISOString() };
+    await emitSocketEvent('call.updated', call);
+  }
+
+  const headings = screen.getAllByText(/^(Today|Yesterday)$/);
+  expect(headings.map(({ props }) => props.children).sort()).toEqual(['Today', 'Yesterday']);
 });
 
 test('a socket update adds a row without refetching the log', async () => {

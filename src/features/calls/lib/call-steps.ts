@@ -48,6 +48,10 @@ export function describeStep(step: CallStep, direction: Call['direction']): Step
       return { icon: 'voicemail', text: 'Went to voicemail' };
     case 'left_voicemail':
       return { icon: 'message-processing-outline', text: 'Their voicemail was saved' };
+    case 'sent_text':
+      return { icon: 'message-text-outline', text: `Pressed ${digits} and was sent a text` };
+    case 'cannot_text':
+      return { icon: 'message-off-outline', text: `Pressed ${digits}, but can’t be texted` };
     case 'hung_up':
       return { icon: 'phone-hangup', text: `${subject} hung up` };
   }

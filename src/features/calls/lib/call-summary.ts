@@ -30,6 +30,8 @@ export function getCallBadge(call: Call): CallBadge | null {
       return { label: 'Missed', tone: 'error' };
     case 'voicemail':
       return { label: 'Voicemail', tone: 'warning', icon: 'voicemail' };
+    case 'texted':
+      return { label: 'Texted', tone: 'primary', icon: 'message-text-outline' };
     case 'ended':
       return call.answeredAt === null ? { label: 'No answer', tone: 'neutral' } : null;
   }

@@ -2,59 +2,85 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Conversation } from '@/src/api/conversations';
+import type { Conversation, InboxFilter } from '@/src/api/conversations';
 import { InfiniteList } from '@/src/shared/components/InfiniteList';
 import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { sizes } from '@/src/theme';
 
+import { useDoneActions } from '../hooks/useDoneActions';
 import { useRowActions } from '../hooks/useRowActions';
 import { useRowLabels } from '../hooks/useRowLabels';
+import { AssignSheet } from './AssignSheet';
 import { ConversationRow } from './ConversationRow';
+import { SwipeableRow } from './SwipeableRow';
+
+const MARK_DONE_APPEARANCE = { label: 'Done', icon: 'check-circle', tone: 'success' } as const;
+const REOPEN_APPEARANCE = { label: 'Reopen', icon: 'restore', tone: 'primary' } as const;
+
+type SheetName = 'actions' | 'assign';
 
 interface ConversationListProps {
+  filter: InboxFilter;
   query: UseInfiniteQueryResult<Conversation[]>;
 }
 
-export function ConversationList({ query }: ConversationListProps): ReactElement {
+export function ConversationList({ filter, query }: ConversationListProps): ReactElement {
   const labels = useRowLabels();
-  const listActions = useRowActions();
-  // The selection outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
-  const [selectedConversation, setSelectedConversation] = useState<Conversation | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { markDone, reopen } = useDoneActions();
+  // The selection outlives `visibleSheet`, so that a sheet keeps its content while it closes.
+  const [selection, setSelection] = useState<Conversation | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
+  const listActions = useRowActions({
+    onAssign: (conversation) => openSheet('assign', conversation),
+  });
 
-  function openSheet(conversation: Conversation): void {
+  function openSheet(sheetName: SheetName, conversation: Conversation): void {
     playSelectionHaptic();
-    setSelectedConversation(conversation);
-    setIsSheetOpen(true);
+    setSelection(conversation);
+    setVisibleSheet(sheetName);
   }
 
   return (
     <>
       <InfiniteList
         query={query}
-        nextPageName="older conversations"
+        nextPageName={filter === 'needs_reply' ? 'more conversations' : 'older conversations'}
         data={query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ConversationRow
-            conversation={item}
-            labels={labels}
-            actions={listActions(item)}
-            onLongPress={() => openSheet(item)}
-          />
+          <SwipeableRow
+            itemKey={item.id}
+            {...(item.isDone ? REOPEN_APPEARANCE : MARK_DONE_APPEARANCE)}
+            onSwipe={() => (item.isDone ? reopen(item) : markDone(item))}
+          >
+            <ConversationRow
+              conversation={item}
+              filter={filter}
+              labels={labels}
+              actions={listActions(item)}
+              onLongPress={() => openSheet('actions', item)}
+            />
+          </SwipeableRow>
         )}
         contentContainerStyle={styles.content}
       />
-      {selectedConversation && (
-        <ActionSheet
-          visible={isSheetOpen}
-          title={describeRemoteParty(selectedConversation).name}
-          subtitle={describeRemoteParty(selectedConversation).detail ?? undefined}
-          actions={listActions(selectedConversation)}
-          onClose={() => setIsSheetOpen(false)}
-        />
+      {selection && (
+        <>
+          <ActionSheet
+            visible={visibleSheet === 'actions'}
+            title={describeRemoteParty(selection).name}
+            subtitle={describeRemoteParty(selection).detail ?? undefined}
+            actions={listActions(selection)}
+            onClose={() => setVisibleSheet(null)}
+          />
+          <AssignSheet
+            conversation={query.data?.find(({ id }) => id === selection.id) ?? selection}
+            visible={visibleSheet === 'assign'}
+            onClose={() => setVisibleSheet(null)}
+          />
+        </>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Conversation } from '@/src/api/conversations';
+import type { Conversation, InboxFilter } from '@/src/api/conversations';
 import { useDraftPreview } from '@/src/features/conversation/hooks/useDraftPreview';
 import { useHasUnsentText } from '@/src/features/conversation/hooks/useHasUnsentText';
 import { CountBadge } from '@/src/shared/ui/Badge';
@@ -15,8 +15,11 @@ import type { RowLabels } from '../hooks/useRowLabels';
 import { describePreview } from '../lib/preview';
 import { RowFrame } from './RowFrame';
 
+const MARKER_COLORS = { failure: 'error', review: 'warning' } as const;
+
 interface ConversationRowProps {
   conversation: Conversation;
+  filter: InboxFilter;
   labels: RowLabels;
   actions: RowAction[];
   onLongPress: () => void;
@@ -24,24 +27,31 @@ interface ConversationRowProps {
 
 export function ConversationRow({
   conversation,
+  filter,
   labels,
   actions,
   onLongPress,
 }: ConversationRowProps): ReactElement {
-  const { id, preview, unreadCount } = conversation;
+  const { id, unreadCount } = conversation;
   const draft = useDraftPreview(id);
   const hasUnsentText = useHasUnsentText(id);
-  const authorName = labels.getAuthorName(preview?.authorId ?? null);
-  const { text, icon, marker } = describePreview(preview, { authorName, draft, hasUnsentText });
+  const { text, icon, marker } = describePreview(conversation, { labels, draft, hasUnsentText });
   const isUnread = unreadCount > 0;
   const regularColor = isUnread ? 'text' : 'textSecondary';
-  const color = marker === 'failure' ? 'error' : regularColor;
+  const color = marker && marker !== 'draft' ? MARKER_COLORS[marker] : regularColor;
+  const waitingSince = filter === 'needs_reply' ? conversation.waitingSince : null;
 
   return (
     <RowFrame
       conversation={conversation}
       labels={labels}
-      timestamp={conversation.lastActivityAt}
+      timeLabel={
+        waitingSince
+          ? labels.formatWait(waitingSince)
+          : labels.formatTimestamp(conversation.lastActivityAt)
+      }
+      timeColor={waitingSince ? 'warning' : undefined}
+      hasDoneMarker={filter !== 'done'}
       summary={[isUnread && `${unreadCount} unread`, marker === 'draft' && 'Draft', text]
         .filter(Boolean)
         .join(', ')}

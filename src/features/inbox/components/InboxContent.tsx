@@ -24,7 +24,13 @@ export function InboxContent({ filter, numberFilter }: InboxContentProps): React
 
   // Every loaded row can leave a filter while older pages still hold some.
   if (inboxQuery.data?.length || inboxQuery.hasNextPage) {
-    return <ConversationList key={`${filter}:${selectedNumber?.id}`} query={inboxQuery} />;
+    return (
+      <ConversationList
+        key={`${filter}:${selectedNumber?.id}`}
+        filter={filter}
+        query={inboxQuery}
+      />
+    );
   }
   return (
     <ListPlaceholder onRefresh={() => Promise.all([inboxQuery.refetch(), numbersQuery.refetch()])}>

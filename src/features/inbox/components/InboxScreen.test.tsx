@@ -1,34 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import {
-  buildConversation,
-  buildEmployee,
-  buildMember,
-  buildNumber,
-  buildPreview,
-} from '@/test/factories';
-import { buildErrorResponse, fakeServer } from '@/test/fake-server';
+import { buildConversation, buildNumber, buildPreview } from '@/test/factories';
+import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { emitSocketEvent } from '@/test/fake-socket';
-import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
+import { flushUpdates, pressButton } from '@/test/render-app';
+import { CONVERSATION_PATH, renderConversation, sendText } from '@/test/render-conversation';
+import { buildPage, dana, getDanaRow, renderInbox } from '@/test/render-inbox';
 
-const dana = buildConversation({
-  contact: { id: 'contact-1', name: 'Dana Whitfield', company: '' },
-});
 const unreadDana = { ...dana, inboundCount: 2, unreadCount: 2 };
 const repairsLine = buildNumber({ id: 'number-repairs', label: 'Repairs line' });
-const buildPage = (results, nextCursor = null) => ({ results, nextCursor });
-const getDanaRow = () => screen.getByRole('button', { name: /^Dana Whitfield/ });
-
-function renderInbox(conversations, responses = {}) {
-  return renderApp('/messages', {
-    responses: {
-      'GET /numbers': [buildNumber()],
-      'GET /members': [buildMember(), buildEmployee()],
-      'GET /conversations': buildPage(conversations),
-      ...responses,
-    },
-  });
-}
 
 test.each([
   [{ text: 'Is 2 PM fine?' }, 'Is 2 PM fine?'],
@@ -37,6 +18,7 @@ test.each([
   [{ text: '', attachmentCount: 2 }, '2 photos'],
   [{ kind: 'missed_call' }, 'Missed call'],
   [{ kind: 'voicemail', durationSec: 38 }, 'Voicemail · 0:38'],
+  [{ kind: 'note', text: 'Call first', authorId: 'member-theo' }, 'Note · Theo: Call first'],
   [{ isFailed: true }, 'Not delivered'],
 ])('the preview %j reads "%s"', async (preview, expectedText) => {
   await renderInbox([{ ...dana, preview: buildPreview(preview) }]);
@@ -70,7 +52,7 @@ test('a conversation without activity stays out of the inbox', async () => {
 
   await emitSocketEvent('conversation.updated', { ...dana, lastActivityAt: null, preview: null });
 
-  expect(screen.getByText('No conversations yet')).toBeOnTheScreen();
+  expect(screen.getByText('No open conversations')).toBeOnTheScreen();
 });
 
 test('the number filter limits requests and socket updates to that number', async () => {
@@ -151,4 +133,35 @@ test('Retry reloads an inbox that failed to load', async () => {
   await pressButton('Retry');
 
   expect(getDanaRow()).toBeOnTheScreen();
+});
+
+test('a text that never reached the server marks its row "Not sent"', async () => {
+  await renderConversation({
+    responses: {
+      'GET /conversations': buildPage([dana]),
+      [`POST ${CONVERSATION_PATH}/messages`]: buildNetworkFailure(),
+    },
+  });
+  await sendText('On our way');
+
+  act(() => router.navigate('/messages'));
+  await flushUpdates();
+
+  expect(getDanaRow()).toHaveAccessibleName(/^Dana Whitfield, Not sent/);
+});
+
+test.each([
+  [{ assigneeId: 'member-theo' }, /Assigned to Theo/],
+  [{ assigneeId: 'member-maya' }, /Assigned to You/],
+  [{ hasTextToReview: true }, /Scheduled text needs review/],
+  [{ nextScheduledAt: '2027-01-12T16:00:00Z' }, /Scheduled for tomorrow, 8:00 AM/],
+  [{ nextScheduledAt: '2027-01-12T16:00:00Z', preview: null }, /Scheduled for tomorrow/],
+  [{ nextScheduledAt: '2027-01-12T16:00:00Z', unreadCount: 1 }, /Can someone come/],
+])('a row with %j is named %s', async (fields, expectedName) => {
+  await renderInbox([]);
+  jest.setSystemTime(new Date('2027-01-12T03:00:00Z'));
+
+  await emitSocketEvent('conversation.updated', { ...dana, ...fields });
+
+  expect(getDanaRow()).toHaveAccessibleName(expectedName);
 });

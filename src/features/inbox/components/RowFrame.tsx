@@ -6,41 +6,49 @@ import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { Text } from '@/src/shared/ui/Text';
 import { Touchable, type TouchableProps } from '@/src/shared/ui/Touchable';
-import { createStyleHook, maxFontScale, spacing } from '@/src/theme';
+import { createStyleHook, maxFontScale, spacing, type ColorName } from '@/src/theme';
 
 import type { RowLabels } from '../hooks/useRowLabels';
+import { listRowDetails } from '../lib/row-details';
 import { HighlightedText } from './HighlightedText';
+import { RowDetails } from './RowDetails';
 
 interface RowFrameProps extends TouchableProps {
   conversation: Conversation;
   labels: RowLabels;
-  timestamp: string | null;
+  timeLabel: string;
+  /** Overrides the colour that `isUnread` gives the time. */
+  timeColor?: ColorName;
   /** What a screen reader announces for `children`. */
   summary: string;
   /** Highlighted in the name. */
   query?: string;
   isUnread?: boolean;
+  /** False in a list where every row is done. */
+  hasDoneMarker?: boolean;
   children: ReactNode;
 }
 
-/** The avatar, name, time and business number around an inbox row's or search hit's content. */
+/** The avatar, name, time and details around an inbox row's or search hit's content. */
 export function RowFrame({
   conversation,
   labels,
-  timestamp,
+  timeLabel,
   summary,
   query = '',
   isUnread = false,
+  timeColor = isUnread ? 'primary' : 'textSecondary',
+  hasDoneMarker = true,
   children,
   ...touchableProps
 }: RowFrameProps): ReactElement {
   const styles = useStyles();
   const { name } = describeRemoteParty(conversation);
-  const time = labels.formatTimestamp(timestamp);
-  const numberLabel = labels.getNumberLabel(conversation.numberId);
+  const details = listRowDetails(conversation, labels, hasDoneMarker);
+  const detailLabels = details.map(({ text, accessibilityLabel }) => accessibilityLabel ?? text);
   return (
     <Touchable
-      aria-label={[name, summary, time, numberLabel].filter(Boolean).join(', ')}
+      aria-label={[name, summary, timeLabel, ...detailLabels].filter(Boolean).join(', ')}
       feedback="tint"
       {...touchableProps}
       style={styles.row}
@@ -60,19 +68,15 @@ export function RowFrame({
           />
           <Text
             variant="caption"
-            color={isUnread ? 'primary' : 'textSecondary'}
+            color={timeColor}
             weight={isUnread ? 'bold' : undefined}
             maxFontSizeMultiplier={maxFontScale.compact}
           >
-            {time}
+            {timeLabel}
           </Text>
         </View>
         {children}
-        {!!numberLabel && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {numberLabel}
-          </Text>
-        )}
+        {details.length > 0 && <RowDetails details={details} />}
       </View>
     </Touchable>
   );

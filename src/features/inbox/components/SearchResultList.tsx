@@ -59,14 +59,14 @@ function SearchHitRow({ conversation, message, query, labels }: SearchHitRowProp
   const text = message
     ? buildSnippet(message.body, query)
     : (describeRemoteParty(conversation).detail ?? 'Not in your contacts');
-  const prefix = formatAuthorPrefix(labels.getAuthorName(message?.actorId ?? null));
+  const prefix = formatAuthorPrefix(labels.getMemberName(message?.actorId ?? null));
   const hasMatch = Boolean(message ?? conversation.contact);
   const params = { id: conversation.id, ...(message && { entryId: message.entryId }) };
   return (
     <RowFrame
       conversation={conversation}
       labels={labels}
-      timestamp={message?.occurredAt ?? conversation.lastActivityAt}
+      timeLabel={labels.formatTimestamp(message?.occurredAt ?? conversation.lastActivityAt)}
       summary={prefix + text}
       query={message ? '' : query}
       onPress={() => router.navigate({ pathname: '/conversations/[id]', params })}

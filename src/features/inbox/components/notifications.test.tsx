@@ -8,10 +8,15 @@ import { pressButton, renderApp } from '@/test/render-app';
 
 const routes = { '(app)/conversations/[id]': () => null };
 
-test('launching from a push opens its conversation above the tabs', async () => {
+test.each([
+  'message.received',
+  'conversation.assigned',
+  'note.mentioned',
+  'scheduled-text.needs-review',
+])('launching from a %s push opens its conversation above the tabs', async (type) => {
   const services = createFakeServices();
   services.notifications.addTapListener.mockImplementationOnce((listener) => {
-    listener({ type: 'message.received', conversationId: 'conversation-1' });
+    listener({ type, conversationId: 'conversation-1' });
     return () => {};
   });
 

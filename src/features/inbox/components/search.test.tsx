@@ -98,5 +98,5 @@ test('clearing the field returns to the inbox', async () => {
 
   await pressButton('Clear search');
 
-  expect(screen.getByText('No conversations yet')).toBeOnTheScreen();
+  expect(screen.getByText('No open conversations')).toBeOnTheScreen();
 });

@@ -10,23 +10,43 @@ import { getErrorMessage } from '@/src/api/errors';
 import type { SheetAction } from '@/src/shared/feedback/ActionSheet';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 
+import { useDoneActions } from './useDoneActions';
+
 export interface RowAction extends SheetAction {
   /** Identifies the accessibility action. */
   name: string;
 }
 
+interface RowActionOptions {
+  onAssign: (conversation: Conversation) => void;
+}
+
 /** Returns a function that lists a row's actions, for its sheet and for screen readers. */
-export function useRowActions(): (conversation: Conversation) => RowAction[] {
+export function useRowActions({
+  onAssign,
+}: RowActionOptions): (conversation: Conversation) => RowAction[] {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const { markDone, reopen } = useDoneActions();
   const { mutate } = useMutation({
     mutationFn: (sendRequest: () => Promise<Conversation>) => sendRequest(),
     onSuccess: (conversation) => updateCachedConversation(queryClient, conversation),
     onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
   });
 
-  return ({ id, unreadCount, inboundCount }) => [
-    unreadCount > 0
+  function buildDoneAction(conversation: Conversation): RowAction {
+    return conversation.isDone
+      ? { name: 'reopen', label: 'Reopen', icon: 'restore', onPress: () => reopen(conversation) }
+      : {
+          name: 'markDone',
+          label: 'Mark done',
+          icon: 'check-circle-outline',
+          onPress: () => markDone(conversation),
+        };
+  }
+
+  function buildReadAction({ id, unreadCount, inboundCount }: Conversation): RowAction {
+    return unreadCount > 0
       ? {
           name: 'markRead',
           label: 'Mark as read',
@@ -38,6 +58,18 @@ export function useRowActions(): (conversation: Conversation) => RowAction[] {
           label: 'Mark as unread',
           icon: 'message-badge-outline',
           onPress: () => mutate(() => markConversationUnread(id)),
-        },
+        };
+  }
+
+  return (conversation) => [
+    buildDoneAction(conversation),
+    {
+      name: 'assign',
+      label: 'Assign',
+      icon: 'account-check-outline',
+      opensSheet: true,
+      onPress: () => onAssign(conversation),
+    },
+    buildReadAction(conversation),
   ];
 }

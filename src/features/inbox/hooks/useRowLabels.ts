@@ -1,32 +1,43 @@
+import { formatSendTime } from '@/src/features/scheduled-texts/lib/send-time';
 import { useMembers } from '@/src/shared/hooks/useMembers';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
-import { useCurrentMember } from '@/src/shared/hooks/useSession';
+import { useBusiness, useCurrentMember } from '@/src/shared/hooks/useSession';
 import { formatTimeOrDay } from '@/src/shared/lib/date-time';
 import { getFirstName } from '@/src/shared/lib/names';
 
+import { formatWait } from '../lib/wait';
+
+const CLOCK_INTERVAL_MS = 20_000;
+
 export interface RowLabels {
   /** "You" or a teammate's first name. Undefined for a customer or a former member. */
-  getAuthorName: (memberId: string | null) => string | undefined;
+  getMemberName: (memberId: string | null) => string | undefined;
   /** Undefined for a member with one number, who has no need to tell numbers apart. */
   getNumberLabel: (numberId: string) => string | undefined;
   formatTimestamp: (timestamp: string | null) => string;
+  formatWait: (waitingSince: string) => string;
+  /** In the business's time zone. */
+  formatSendTime: (sendAt: string) => string;
 }
 
 /** Call once per list, so that its rows share one timer and one observer of each query. */
 export function useRowLabels(): RowLabels {
-  const now = useNow();
+  const now = useNow(CLOCK_INTERVAL_MS);
   const currentMemberId = useCurrentMember().id;
+  const { timeZone } = useBusiness();
   const members = useMembers().data;
   const numbers = useNumbers().data;
   return {
-    getAuthorName: (memberId) => {
+    getMemberName: (memberId) => {
       if (memberId === currentMemberId) return 'You';
-      const author = members?.find(({ id }) => id === memberId);
-      return author && getFirstName(author.displayName);
+      const member = members?.find(({ id }) => id === memberId);
+      return member && getFirstName(member.displayName);
     },
     getNumberLabel: (numberId) =>
       numbers?.length === 1 ? undefined : numbers?.find(({ id }) => id === numberId)?.label,
     formatTimestamp: (timestamp) => (timestamp ? formatTimeOrDay(timestamp, now) : ''),
+    formatWait: (waitingSince) => formatWait(waitingSince, now),
+    formatSendTime: (sendAt) => formatSendTime(sendAt, now, timeZone),
   };
 }

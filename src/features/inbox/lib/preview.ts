@@ -1,15 +1,18 @@
 import type { Conversation } from '@/src/api/conversations';
+import type { Schemas } from '@/src/api/types';
 import { formatDuration } from '@/src/shared/lib/duration';
 import type { IconName } from '@/src/shared/ui/Icon';
+
+import type { RowLabels } from '../hooks/useRowLabels';
 
 export interface RowPreview {
   text: string;
   icon?: IconName;
-  marker?: 'draft' | 'failure';
+  marker?: 'draft' | 'failure' | 'review';
 }
 
 interface PreviewContext {
-  authorName: string | undefined;
+  labels: RowLabels;
   draft: { text: string; photoCount: number } | null;
   /** Whether this phone holds a text that never reached the server. */
   hasUnsentText: boolean;
@@ -25,31 +28,38 @@ function describeContent(text: string, photoCount: number): string {
   return photoCount === 1 ? 'Photo' : `${photoCount} photos`;
 }
 
-/** A failure takes precedence over a draft, and a draft over the latest activity. */
-export function describePreview(
-  preview: Conversation['preview'],
-  { authorName, draft, hasUnsentText }: PreviewContext,
-): RowPreview {
-  if (hasUnsentText) return { text: 'Not sent', icon: 'alert-circle', marker: 'failure' };
-  if (preview?.isFailed) return { text: 'Not delivered', icon: 'alert-circle', marker: 'failure' };
-  if (draft) return { text: describeContent(draft.text, draft.photoCount), marker: 'draft' };
-  if (!preview) return { text: 'No messages yet' };
-
+function describeActivity(preview: Schemas['Preview'], authorName: string | undefined): RowPreview {
+  const text =
+    formatAuthorPrefix(authorName) + describeContent(preview.text, preview.attachmentCount);
   switch (preview.kind) {
     case 'missed_call':
       return { text: 'Missed call', icon: 'phone-missed-outline' };
     case 'voicemail':
       return { text: `Voicemail · ${formatDuration(preview.durationSec)}`, icon: 'voicemail' };
     case 'note':
-      return {
-        text: `${authorName ? `Note from ${authorName === 'You' ? 'you' : authorName}` : 'Note'}: ${preview.text}`,
-        icon: 'lock-outline',
-      };
+      return { text: `Note · ${text}`, icon: 'lock-outline' };
     case 'text':
-      return {
-        text:
-          formatAuthorPrefix(authorName) + describeContent(preview.text, preview.attachmentCount),
-        icon: preview.attachmentCount > 0 ? 'image-outline' : undefined,
-      };
+      return { text, icon: preview.attachmentCount > 0 ? 'image-outline' : undefined };
   }
+}
+
+/** Returns the first that applies. Unread activity takes precedence over a scheduled text. */
+export function describePreview(
+  { preview, unreadCount, nextScheduledAt, hasTextToReview }: Conversation,
+  { labels, draft, hasUnsentText }: PreviewContext,
+): RowPreview {
+  if (hasUnsentText) return { text: 'Not sent', icon: 'alert-circle', marker: 'failure' };
+  if (preview?.isFailed) return { text: 'Not delivered', icon: 'alert-circle', marker: 'failure' };
+  if (hasTextToReview) {
+    return { text: 'Scheduled text needs review', icon: 'clock-alert-outline', marker: 'review' };
+  }
+  if (draft) return { text: describeContent(draft.text, draft.photoCount), marker: 'draft' };
+  if (nextScheduledAt && !(preview && unreadCount > 0)) {
+    const sendTime = labels
+      .formatSendTime(nextScheduledAt)
+      .replace(/^(Today|Tomorrow)/, (day) => day.toLowerCase());
+    return { text: `Scheduled for ${sendTime}`, icon: 'clock-outline' };
+  }
+  if (!preview) return { text: 'No messages yet' };
+  return describeActivity(preview, labels.getMemberName(preview.authorId));
 }

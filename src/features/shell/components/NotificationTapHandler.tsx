@@ -12,7 +12,7 @@ export function NotificationTapHandler(): null {
   useEffect(
     () =>
       notifications.addTapListener((data) => {
-        if (data.type === 'message.received') {
+        if ('conversationId' in data) {
           router.navigate(`/conversations/${data.conversationId}`);
         } else {
           void openNotifiedCall(data, deviceId);
