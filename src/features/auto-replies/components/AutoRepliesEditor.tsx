@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useForm, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AUTO_REPLIES_QUERY_KEY,
@@ -15,11 +16,15 @@ import { Screen } from '@/src/shared/layout/Screen';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
-import { Text } from '@/src/shared/ui/Text';
+import { Section } from '@/src/shared/ui/Section';
+import { spacing } from '@/src/theme';
 
 import { autoRepliesSchema } from '../lib/forms';
 import { AUTO_REPLY_KINDS } from '../lib/kinds';
 import { AutoReplySection } from './AutoReplySection';
+
+const RULES =
+  'A customer gets at most one auto-reply in 24 hours, and none if they opted out or your team texted or talked with them in the last 5 minutes.';
 
 export function AutoRepliesEditor({ replies }: { replies: AutoReplies }) {
   const queryClient = useQueryClient();
@@ -60,13 +65,15 @@ export function AutoRepliesEditor({ replies }: { replies: AutoReplies }) {
         />
       }
     >
-      {AUTO_REPLY_KINDS.map((kind) => (
-        <AutoReplySection key={kind} control={control} kind={kind} />
-      ))}
-      <Text variant="detail" color="textSecondary">
-        A customer gets at most one auto-reply in 24 hours, and none if they opted out or your team
-        texted or talked with them in the last 5 minutes.
-      </Text>
+      <Section label="Auto-replies" hint={RULES}>
+        <View style={styles.replies}>
+          {AUTO_REPLY_KINDS.map((kind) => (
+            <AutoReplySection key={kind} control={control} kind={kind} />
+          ))}
+        </View>
+      </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ replies: { gap: spacing.md } });

@@ -1,5 +1,6 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { Fragment, useState } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 
 import type { MenuOption } from '@/src/api/menus';
 import { RowError } from '@/src/shared/forms/RowError';
@@ -9,10 +10,12 @@ import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
 import { useTargetDirectory } from '../hooks/useTargetDirectory';
+import { keyTextSchema } from '../lib/forms';
 import { listFreeKeys, sortOptions, type MenuDraft, type MenuKey } from '../lib/menu-draft';
 import { describeTarget } from '../lib/targets';
 import { AddRow } from './AddRow';
 import { KeyPicker } from './KeyPicker';
+import { KeyTextChoice } from './KeyTextChoice';
 import { TargetSheet } from './TargetSheet';
 
 interface MenuKeysSectionProps {
@@ -29,6 +32,11 @@ export function MenuKeysSection({ options, errors, onChange }: MenuKeysSectionPr
   const otherOptions = options.filter((option) => option !== selectedOption);
   const freeKeys = listFreeKeys(options);
   const [nextFreeKey] = freeKeys;
+  // Held outside the sheet, whose children unmount during an incoming call.
+  const textForm = useForm({
+    resolver: yupResolver(keyTextSchema),
+    values: { body: selectedOption?.target.body ?? '' },
+  });
 
   function openSheet(key: MenuKey): void {
     setSelectedKey(key);
@@ -44,6 +52,11 @@ export function MenuKeysSection({ options, errors, onChange }: MenuKeysSectionPr
     setSelectedKey(key);
   }
 
+  function selectText(body: string): void {
+    replaceSelectedOption({ key: selectedKey, target: { type: 'text', id: null, body } });
+    setIsSheetVisible(false);
+  }
+
   function removeSelectedOption(): void {
     onChange(otherOptions);
     setIsSheetVisible(false);
@@ -54,7 +67,8 @@ export function MenuKeysSection({ options, errors, onChange }: MenuKeysSectionPr
       <ListGroup label="When they press">
         {options.map(({ key, target }, index) => {
           const { title, subtitle } = describeTarget(target, directory);
-          const error = errors?.[index]?.key?.message ?? errors?.[index]?.target?.message;
+          const { key: keyError, target: targetError } = errors?.[index] ?? {};
+          const error = keyError?.message ?? targetError?.body?.message ?? targetError?.message;
           return (
             <Fragment key={key}>
               <ListRow
@@ -74,7 +88,7 @@ export function MenuKeysSection({ options, errors, onChange }: MenuKeysSectionPr
       <TargetSheet
         visible={isSheetVisible}
         title={`When they press ${selectedKey}`}
-        subtitle="Choose the key, then where the call goes."
+        subtitle="Choose the key, then what it does."
         header={<KeyPicker value={selectedKey} freeKeys={freeKeys} onChange={changeKey} />}
         footer={
           selectedOption && (
@@ -88,7 +102,14 @@ export function MenuKeysSection({ options, errors, onChange }: MenuKeysSectionPr
         value={selectedOption?.target}
         onSelect={(target) => replaceSelectedOption({ key: selectedKey, target })}
         onClose={() => setIsSheetVisible(false)}
-      />
+      >
+        <KeyTextChoice
+          menuKey={selectedKey}
+          form={textForm}
+          body={selectedOption?.target.body}
+          onSelect={selectText}
+        />
+      </TargetSheet>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { MemberAvatar } from '@/src/shared/components/MemberAvatar';
 import { QueryContent } from '@/src/shared/components/QueryContent';
@@ -13,21 +14,35 @@ import { useMenus } from '../hooks/useMenus';
 import { useRingGroups } from '../hooks/useRingGroups';
 import { useTargetDirectory } from '../hooks/useTargetDirectory';
 import { useCreatedTargetListener } from '../lib/screen-results';
-import { describeTarget, isSameTarget, VOICEMAIL_TARGET, type Target } from '../lib/targets';
+import {
+  describeTarget,
+  isSameTarget,
+  VOICEMAIL_TARGET,
+  type KeyTarget,
+  type Target,
+} from '../lib/targets';
 import { AddRow } from './AddRow';
 
 interface TargetSheetProps extends Omit<SheetProps, 'children' | 'scroll'> {
-  value: Target | null | undefined;
+  value: KeyTarget | null | undefined;
   onSelect: (target: Target) => void;
   /** A ring group that cannot be chosen, because it is the one being edited. */
   excludedGroupId?: string;
+  /** Further choices, shown first. */
+  children?: ReactNode;
 }
 
 /**
  * Chooses where a call goes, and closes on selection. A ring group or menu created from it is
  * selected on return, so render it in the screen: another Sheet unmounts its children meanwhile.
  */
-export function TargetSheet({ value, onSelect, excludedGroupId, ...sheetProps }: TargetSheetProps) {
+export function TargetSheet({
+  value,
+  onSelect,
+  excludedGroupId,
+  children,
+  ...sheetProps
+}: TargetSheetProps) {
   const membersQuery = useMembers();
   const groupsQuery = useRingGroups();
   const menusQuery = useMenus();
@@ -59,6 +74,7 @@ export function TargetSheet({ value, onSelect, excludedGroupId, ...sheetProps }:
   const skeleton = <ListSkeleton rowCount={2} />;
   return (
     <Sheet {...sheetProps}>
+      {children}
       <QueryContent query={groupsQuery} skeleton={skeleton}>
         {(groups) => (
           <ListGroup label="Ring groups">

@@ -1,7 +1,7 @@
-import { describeTarget, type Target, type TargetDescription } from '../lib/targets';
+import { describeTarget, type KeyTarget, type TargetDescription } from '../lib/targets';
 import { useTargetDirectory } from './useTargetDirectory';
 
 /** Follows renames and online states live. */
-export function useTargetDescription(target: Target): TargetDescription {
+export function useTargetDescription(target: KeyTarget): TargetDescription {
   return describeTarget(target, useTargetDirectory());
 }

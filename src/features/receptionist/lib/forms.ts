@@ -1,8 +1,9 @@
 import { array, boolean, number, object, string } from 'yup';
 
+import { textBodySchema } from '@/src/features/auto-replies/lib/text-body';
 import { createNameSchema } from '@/src/shared/lib/field-schemas';
 
-import { targetSchema } from './targets';
+import { keyTargetSchema, targetSchema } from './targets';
 
 export const TIMEOUT_SEC_RANGE = { min: 3, max: 15 };
 export const RING_SEC_RANGE = { min: 10, max: 60, step: 5 };
@@ -16,13 +17,15 @@ export const menuSchema = object({
   name: nameSchema,
   greetingId: string().nullable().defined(),
   options: array(
-    object({ key: string().oneOf(MENU_KEYS).required(), target: targetSchema }),
+    object({ key: string().oneOf(MENU_KEYS).required(), target: keyTargetSchema }),
   ).required(),
   timeoutSec: number().required(),
   timeoutAction: targetSchema,
   allowExtensionDial: boolean().required(),
   numberIds: idsSchema,
 });
+
+export const keyTextSchema = object({ body: textBodySchema });
 
 export const ringGroupSchema = object({
   name: nameSchema,

@@ -55,6 +55,7 @@ export function buildGreetingScript(
 ): string {
   function describeOption({ key, target }: MenuOption): string {
     if (target.type === 'voicemail') return `To leave a message, press ${key}.`;
+    if (target.type === 'text') return `Press ${key} and we’ll text you the details.`;
     if (target.id === menuId) return `To hear these options again, press ${key}.`;
     return `For ${describeTarget(target, directory).title}, press ${key}.`;
   }

@@ -7,6 +7,8 @@ import { formatMemberStatus } from '@/src/shared/lib/member-status';
 import type { IconName } from '@/src/shared/ui/Icon';
 
 export type Target = Schemas['Target'];
+/** A menu key may also text the caller. */
+export type KeyTarget = Schemas['KeyTarget'];
 
 /** The rows that a target can refer to. */
 export interface TargetDirectory {
@@ -26,8 +28,9 @@ export interface TargetDescription {
 export const VOICEMAIL_TARGET: Target = { type: 'voicemail', id: null };
 
 export const targetSchema = mixed<Target>().required();
+export const keyTargetSchema = mixed<KeyTarget>().required();
 
-export function isSameTarget(first: Target, second: Target | null | undefined): boolean {
+export function isSameTarget(first: Target, second: KeyTarget | null | undefined): boolean {
   return first.type === second?.type && first.id === second.id;
 }
 
@@ -44,7 +47,7 @@ function formatKeyCount({ options }: Menu): string {
 }
 
 /** A row that `directory` lacks, because it is loading or deleted, is described by its type. */
-export function describeTarget(target: Target, directory: TargetDirectory): TargetDescription {
+export function describeTarget(target: KeyTarget, directory: TargetDirectory): TargetDescription {
   switch (target.type) {
     case 'member': {
       const member = directory.members.find(({ id }) => id === target.id);
@@ -65,6 +68,13 @@ export function describeTarget(target: Target, directory: TargetDirectory): Targ
       const subtitle = menu ? `Menu · ${formatKeyCount(menu)}` : '';
       return { title, subtitle, icon: 'room-service-outline', action: `Play ${title}` };
     }
+    case 'text':
+      return {
+        title: 'Text the caller',
+        subtitle: target.body ?? 'Send a link, your address or hours',
+        icon: 'message-text-outline',
+        action: 'Text the caller',
+      };
     case 'voicemail':
       return {
         title: 'Voicemail',
