@@ -74,7 +74,7 @@ export function EditSheet({
           message="It went out while you were editing, without your changes. You can copy them into a new text."
         />
       )}
-      <FormTextField control={form.control} name="body" label="Text" multiline />
+      <FormTextField control={form.control} name="body" label="Message" multiline />
       {!isSent && <ScheduleFields control={form.control} presets={presets} />}
     </Sheet>
   );

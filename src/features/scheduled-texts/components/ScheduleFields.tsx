@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/src/services';
 import { ChoiceRow } from '@/src/shared/forms/ChoiceRow';
@@ -8,14 +9,18 @@ import { FieldError } from '@/src/shared/forms/Field';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useBusiness } from '@/src/shared/hooks/useSession';
+import { Button } from '@/src/shared/ui/Button';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
+import { ListRow } from '@/src/shared/ui/ListRow';
+import { Text } from '@/src/shared/ui/Text';
+import { spacing } from '@/src/theme';
 
 import { MAX_SCHEDULE_DAY_COUNT, type ScheduleValues } from '../lib/schedule-form';
-import { formatSendTime, type Preset } from '../lib/send-time';
+import { formatSendTime, type Presets } from '../lib/send-time';
 
 interface ScheduleFieldsProps {
   control: Control<ScheduleValues>;
-  presets: Preset[];
+  presets: Presets;
 }
 
 export function ScheduleFields({ control, presets }: ScheduleFieldsProps): ReactElement {
@@ -27,32 +32,22 @@ export function ScheduleFields({ control, presets }: ScheduleFieldsProps): React
   const { field: sendsRegardless } = useController({ control, name: 'sendsRegardless' });
   const pickerProps = { value: sendAt.value, timeZone, onChange: sendAt.onChange };
 
+  function showPresets(): void {
+    setIsCustom(false);
+    sendAt.onChange(presets[0].sendAt);
+  }
+
   return (
     <>
-      <ListGroup>
-        {presets.map((preset) => (
-          <ChoiceRow
-            key={preset.label}
-            role="radio"
-            title={preset.label}
-            subtitle={formatSendTime(preset.sendAt, now, timeZone)}
-            checked={!isCustom && +preset.sendAt === +sendAt.value}
-            onPress={() => {
-              setIsCustom(false);
-              sendAt.onChange(preset.sendAt);
-            }}
-          />
-        ))}
-        <ChoiceRow
-          role="radio"
-          title="Pick a date and time"
-          subtitle={isCustom ? formatSendTime(sendAt.value, now, timeZone) : undefined}
-          checked={isCustom}
-          onPress={() => setIsCustom(true)}
-        />
-      </ListGroup>
-      {isCustom && (
+      <FieldError message={fieldState.error?.message} />
+      {isCustom ? (
         <>
+          <View style={styles.summary}>
+            <Text variant="rowTitle" aria-live="polite" style={styles.summaryTime}>
+              {formatSendTime(sendAt.value, now, timeZone)}
+            </Text>
+            <Button label="Suggestions" variant="tonal" size="small" onPress={showPresets} />
+          </View>
           <DateTimePicker
             {...pickerProps}
             mode="date"
@@ -62,8 +57,21 @@ export function ScheduleFields({ control, presets }: ScheduleFieldsProps): React
           />
           <DateTimePicker {...pickerProps} mode="time" label="Time" />
         </>
+      ) : (
+        <ListGroup>
+          {presets.map((preset) => (
+            <ChoiceRow
+              key={preset.label}
+              role="radio"
+              title={preset.label}
+              subtitle={formatSendTime(preset.sendAt, now, timeZone)}
+              checked={+preset.sendAt === +sendAt.value}
+              onPress={() => sendAt.onChange(preset.sendAt)}
+            />
+          ))}
+          <ListRow title="Pick a date and time" chevron onPress={() => setIsCustom(true)} />
+        </ListGroup>
       )}
-      <FieldError message={fieldState.error?.message} />
       <ListGroup>
         <SwitchRow
           title="Send even if they write first"
@@ -75,3 +83,8 @@ export function ScheduleFields({ control, presets }: ScheduleFieldsProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summaryTime: { flex: 1 },
+});

@@ -15,7 +15,7 @@ import { playTapHaptic } from '@/src/shared/lib/haptics';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
 
 import { scheduleSchema, type ScheduleValues } from '../lib/schedule-form';
-import { formatSendTime, isInQuietHours, listPresets, type Preset } from '../lib/send-time';
+import { formatSendTime, isInQuietHours, listPresets, type Presets } from '../lib/send-time';
 
 interface ScheduleFormOptions {
   text: Pick<ScheduledText, 'body'> & Partial<ScheduledText>;
@@ -25,12 +25,12 @@ interface ScheduleFormOptions {
 
 interface ScheduleForm {
   form: UseFormReturn<ScheduleValues>;
-  presets: Preset[];
+  presets: Presets;
   submitForm: () => Promise<void>;
 }
 
 /** Starts with the text's own time if that is still ahead, and otherwise with the first preset. */
-function listTimeOptions(sendAt: string | undefined, timeZone: string): [Preset, ...Preset[]] {
+function listTimeOptions(sendAt: string | undefined, timeZone: string): Presets {
   const now = new Date();
   const presets = listPresets(now, timeZone);
   if (!sendAt || new Date(sendAt) <= now) return presets;

@@ -15,15 +15,16 @@ import { formatTime } from '@/src/shared/lib/date-time';
 
 const QUIET_START_HOUR = 21;
 const QUIET_END_HOUR = 8;
-const AFTERNOON_HOUR = 13;
 const DAYS_PER_WEEK = 7;
 /** Leaves time to confirm a preset before it is in the past. */
 const MIN_PRESET_LEAD_MINUTES = 10;
 
-export interface Preset {
+interface Preset {
   label: string;
   sendAt: Date;
 }
+
+export type Presets = [Preset, ...Preset[]];
 
 function toZonedDate(date: DateArg<Date>, timeZone: string): TZDate {
   return new TZDate(new Date(date), timeZone);
@@ -35,27 +36,27 @@ export function isInQuietHours(date: DateArg<Date>, timeZone: string): boolean {
 }
 
 /** Returns at least one preset. They are distinct, ascending and outside quiet hours. */
-export function listPresets(now: DateArg<Date>, timeZone: string): [Preset, ...Preset[]] {
+export function listPresets(now: DateArg<Date>, timeZone: string): Presets {
   const today = toZonedDate(now, timeZone);
-  const tomorrow = addDays(today, 1);
-  const createPreset = (label: string, day: TZDate, hour: number): Preset => ({
+  const createMorningPreset = (label: string, day: TZDate): Preset => ({
     label,
-    sendAt: new Date(+new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hour, timeZone)),
+    sendAt: new Date(
+      +new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), QUIET_END_HOUR, timeZone),
+    ),
   });
   const inOneHour = roundToNearestMinutes(addHours(now, 1), { nearestTo: 5 });
 
   const presets = [
-    createPreset('This morning', today, QUIET_END_HOUR),
-    createPreset('This afternoon', today, AFTERNOON_HOUR),
-    createPreset('Tomorrow morning', tomorrow, QUIET_END_HOUR),
-    createPreset('Monday morning', nextMonday(tomorrow), QUIET_END_HOUR),
+    createMorningPreset('This morning', today),
+    createMorningPreset('Tomorrow morning', addDays(today, 1)),
+    createMorningPreset('Monday morning', nextMonday(today)),
     { label: 'In an hour', sendAt: inOneHour },
   ]
     .filter(({ sendAt }) => sendAt >= addMinutes(now, MIN_PRESET_LEAD_MINUTES))
     .filter(({ sendAt }) => !isInQuietHours(sendAt, timeZone))
     .sort((first, second) => +first.sendAt - +second.sendAt)
     .filter(({ sendAt }, index, sorted) => +sendAt !== sorted[index - 1]?.sendAt.getTime());
-  return presets as [Preset, ...Preset[]];
+  return presets as Presets;
 }
 
 /** Whether the local time of `date` occurs twice, because clocks go back. */
