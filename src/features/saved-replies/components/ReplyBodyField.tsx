@@ -4,7 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { SavedReplyInput } from '@/src/api/saved-replies';
 import { TextField } from '@/src/shared/forms/TextField';
-import { Chip } from '@/src/shared/ui/Chip';
+import { Chip, ChipRow } from '@/src/shared/ui/Chip';
 import { spacing } from '@/src/theme';
 
 import { insertPlaceholder, PLACEHOLDERS, type TextSelection } from '../lib/placeholders';
@@ -12,7 +12,7 @@ import { insertPlaceholder, PLACEHOLDERS, type TextSelection } from '../lib/plac
 const PLACEHOLDER_CHIPS = [
   { label: 'First name', placeholder: PLACEHOLDERS.firstName },
   { label: 'My name', placeholder: PLACEHOLDERS.senderName },
-  { label: 'Business name', placeholder: PLACEHOLDERS.businessName },
+  { label: 'Business', placeholder: PLACEHOLDERS.businessName },
 ];
 
 export function ReplyBodyField({ control }: { control: Control<SavedReplyInput> }): ReactElement {
@@ -55,7 +55,7 @@ export function ReplyBodyField({ control }: { control: Control<SavedReplyInput> 
         }}
         style={styles.input}
       />
-      <View style={styles.chips}>
+      <ChipRow>
         {PLACEHOLDER_CHIPS.map(({ label, placeholder }) => (
           <Chip
             key={placeholder}
@@ -65,13 +65,12 @@ export function ReplyBodyField({ control }: { control: Control<SavedReplyInput> 
             onPress={() => insertAtCursor(placeholder)}
           />
         ))}
-      </View>
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
+  field: { gap: spacing.md },
   input: { minHeight: 128, maxHeight: 220 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

@@ -16,6 +16,7 @@ import { useSavedReplies } from '../hooks/useSavedReplies';
 import { searchReplies } from '../lib/search';
 import { STARTER_REPLIES } from '../lib/starter-replies';
 import { NoMatchingReplies } from './NoMatchingReplies';
+import { TemplateText } from './TemplateText';
 
 const MIN_SEARCHABLE_COUNT = 8;
 const CREATE_ACTION = {
@@ -56,7 +57,7 @@ function ReplyList({ replies }: { replies: SavedReply[] }): ReactElement {
             <ListRow
               key={id}
               title={title}
-              subtitle={body}
+              subtitle={<TemplateText template={body} numberOfLines={2} />}
               chevron
               onPress={() => router.push({ pathname: '/saved-replies/[id]', params: { id } })}
             />
@@ -82,8 +83,7 @@ function StarterReplies(): ReactElement {
           <ListRow
             key={title}
             title={title}
-            subtitle={body}
-            numberOfLines={1}
+            subtitle={<TemplateText template={body} numberOfLines={1} />}
             leading={<IconTile icon="plus" />}
             onPress={() =>
               router.push({ pathname: '/saved-replies/new', params: { starter: title } })

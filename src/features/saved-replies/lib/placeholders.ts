@@ -11,7 +11,7 @@ export interface PlaceholderValues {
   businessName: string;
 }
 
-const BRACED_TEXT = /\{+[^{}]*\}+/g;
+const BRACED_TEXT = /(\{+[^{}]*\}+)/g;
 /** Text in braces, or an unpaired brace with its adjacent word. */
 const BRACE_FRAGMENT = /\{[^{}\n]{0,30}\}|\{\w*(?: name)?|(?:\w{1,30} )?\w{0,30}\}/i;
 const BRACKETED_TEXT = /[[(<][^[\]()<>]*[\])>]/g;
@@ -33,6 +33,11 @@ function replacePlaceholders(template: string, values: PlaceholderValues): strin
     const name = findPlaceholderName(text);
     return name ? (values[name] ?? '') : text;
   });
+}
+
+/** Returns alternating parts: literal text at even indexes, text in braces at odd indexes. */
+export function splitTemplate(template: string): string[] {
+  return template.split(BRACED_TEXT);
 }
 
 /** Returns the first part of `template` that resembles a placeholder but would not be filled. */
