@@ -1,6 +1,9 @@
 from datetime import timedelta
+from itertools import pairwise
 
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call
@@ -17,6 +20,7 @@ from tests.calls.phones import CUSTOMER, Caller, MemberPhone
 from tests.factories import PhoneNumberFactory
 from tests.messaging.phones import SEND_SECONDS, Customer
 from tests.support.concurrency import run_concurrently
+from tests.support.properties import roll_back_example
 
 MISSED_CALL_BODY = "Sorry we missed you!"
 AWAY_BODY = "We're away."
@@ -291,3 +295,21 @@ def test_customers_auto_responder_ends_after_one_reply(worker, customer):
         customer.send_text("I'm driving and will get back to you.")
 
     assert customer.list_received_bodies() == [AWAY_BODY]
+
+
+@settings(max_examples=15)
+@given(contacts=st.lists(st.tuples(st.integers(0, 30), st.booleans()), min_size=2, max_size=5))
+def test_replies_are_24_hours_apart_for_any_calls_and_texts(worker, number, customer, contacts):
+    with roll_back_example(worker):
+        for delay_hours, is_call in contacts:
+            worker.advance_clock(delay_hours * 60 * 60)
+            if is_call:
+                miss_call(worker, number)
+            else:
+                customer.send_text("Are you open?")
+
+        replies = Message.objects.filter(origin="auto_reply").order_by("created_at")
+        # Whole seconds, since a reply is dated a microsecond after a cause with the same time.
+        times = [int(reply.created_at.timestamp()) for reply in replies]
+        assert times
+        assert all(later - earlier >= DAY_SECONDS for earlier, later in pairwise(times))
