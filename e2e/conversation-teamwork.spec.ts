@@ -63,6 +63,18 @@ test('a note written offline survives a reload and is saved on Retry', async ({ 
   expect(await listReceivedTexts(outbound)).toEqual([]);
 });
 
+test('a tap dismisses the Undo toast that covers the header', async ({ openPhone }) => {
+  const { owner, path, inbound } = await createConversation();
+  await sendCustomerText({ ...inbound, body: 'Thanks!' });
+  const phone = await openPhone({ token: owner.token, path });
+  await getButton(phone, 'Mark done').click();
+
+  await phone.getByRole('status').getByText('Marked done').click();
+
+  expect(await getButton(phone, 'Undo').count()).toBe(0);
+  await expect(getButton(phone, 'Reopen')).toBeVisible();
+});
+
 test('the replying indicator appears, expires, and gives way to the text', async ({
   openPhone,
 }) => {

@@ -1,3 +1,4 @@
+import { Pressable } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,7 +19,10 @@ interface ToastProps extends ToastOptions {
   onDismiss: () => void;
 }
 
-/** Sits at the top, clear of the keyboard and footers. Without an action it lets touches through. */
+/**
+ * Sits at the top, clear of the keyboard and footers. With an action, a tap dismisses it. Without
+ * one, it lets touches through.
+ */
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,10 +39,12 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
         action ? styles.interactive : styles.passThrough,
       ]}
     >
-      <Icon name={TONE_ICONS[tone]} size={20} color={color} />
-      <Text color={color} weight="semiBold" style={styles.message}>
-        {message}
-      </Text>
+      <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.content}>
+        <Icon name={TONE_ICONS[tone]} size={20} color={color} />
+        <Text color={color} weight="semiBold" style={styles.message}>
+          {message}
+        </Text>
+      </Pressable>
       {action && (
         <Button
           variant="text"
@@ -72,5 +78,6 @@ const useStyles = createStyleHook((colors) => ({
   error: { backgroundColor: colors.error },
   interactive: { paddingEnd: spacing.sm },
   passThrough: { pointerEvents: 'none' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { flex: 1, paddingVertical: spacing.md },
 }));

@@ -134,6 +134,7 @@ export function ConversationHeader({
             label: 'Assign',
             icon: 'account-check-outline',
             isHidden: !hasTeammates || !isInInbox,
+            opensSheet: true,
             onPress: () => setIsAssignSheetOpen(true),
           },
           {

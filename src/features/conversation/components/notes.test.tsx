@@ -182,7 +182,9 @@ describe('a long press on a note', () => {
     openNoteSheet();
 
     await pressButton('Delete note');
-    await pressButton('Delete');
+    // The dialog is accessible once the sheet has closed.
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+    await flushUpdates();
 
     expect(screen.queryByText('Owes us $200')).toBeNull();
   });
