@@ -56,6 +56,22 @@ test('a swipe marks done for both teammates, and Undo restores it unread', async
 
   await expect(getInboxRow(employeePhone, 'Are you open?')).toBeVisible();
   await expect(ownerPhone.getByRole('tab', { name: 'Messages, 1 new' })).toBeVisible();
+  await expect(getInboxRow(ownerPhone, '1 unread, Are you open?')).toBeEnabled();
+});
+
+test('a short drag neither marks done nor opens the conversation', async ({ team }) => {
+  const { ownerPhone } = team;
+  const row = getInboxRow(ownerPhone, 'Are you open?');
+  const { y } = (await row.boundingBox())!;
+
+  await ownerPhone.mouse.move(300, y + 20);
+  await ownerPhone.mouse.down();
+  await ownerPhone.mouse.move(270, y + 20, { steps: 10 });
+  await expect(row).toBeDisabled();
+  await ownerPhone.mouse.up();
+
+  await expect(row).toBeEnabled();
+  await expect(ownerPhone).toHaveURL(/\/messages$/);
 });
 
 test('a swipe in Done reopens', async ({ team }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
@@ -50,10 +50,11 @@ export function Chip({
 }
 
 /** Scrolls from screen edge to screen edge, so its parent must be padded by the page gutter. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

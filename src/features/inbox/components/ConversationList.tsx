@@ -55,13 +55,16 @@ export function ConversationList({ filter, query }: ConversationListProps): Reac
             {...(item.isDone ? REOPEN_APPEARANCE : MARK_DONE_APPEARANCE)}
             onSwipe={() => (item.isDone ? reopen(item) : markDone(item))}
           >
-            <ConversationRow
-              conversation={item}
-              filter={filter}
-              labels={labels}
-              actions={listActions(item)}
-              onLongPress={() => openSheet('actions', item)}
-            />
+            {(isSwiping) => (
+              <ConversationRow
+                disabled={isSwiping}
+                conversation={item}
+                filter={filter}
+                labels={labels}
+                actions={listActions(item)}
+                onLongPress={() => openSheet('actions', item)}
+              />
+            )}
           </SwipeableRow>
         )}
         contentContainerStyle={styles.content}

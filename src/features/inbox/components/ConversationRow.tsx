@@ -22,6 +22,7 @@ interface ConversationRowProps {
   filter: InboxFilter;
   labels: RowLabels;
   actions: RowAction[];
+  disabled: boolean;
   onLongPress: () => void;
 }
 
@@ -30,6 +31,7 @@ export function ConversationRow({
   filter,
   labels,
   actions,
+  disabled,
   onLongPress,
 }: ConversationRowProps): ReactElement {
   const { id, unreadCount } = conversation;
@@ -60,6 +62,7 @@ export function ConversationRow({
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
       }
+      disabled={disabled}
       onPress={() => router.navigate(`/conversations/${id}`)}
       onLongPress={onLongPress}
     >

@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -16,7 +17,8 @@ interface SwipeableRowProps {
   icon: IconName;
   tone: 'success' | 'primary';
   onSwipe: () => void;
-  children: ReactNode;
+  /** Ignore presses while `isSwiping`, or the release of a drag counts as one. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Calls `onSwipe` when the row is released more than `SWIPE_THRESHOLD` to the left. */
@@ -31,6 +33,7 @@ export function SwipeableRow({
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const draggedItemKeyRef = useRef<string | null>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemKey]);
 
   // A recycled row must inherit neither the offset nor the drag of its previous item.
   useLayoutEffect(() => {
@@ -54,7 +57,9 @@ export function SwipeableRow({
       childrenContainerStyle={styles.content}
       onSwipeableOpenStartDrag={() => {
         draggedItemKeyRef.current = itemKey;
+        setIsSwiping(true);
       }}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={completeSwipe}
       renderRightActions={() => (
         <View aria-hidden style={[styles.action, styles[tone]]}>
@@ -72,7 +77,7 @@ export function SwipeableRow({
         </View>
       )}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
