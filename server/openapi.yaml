@@ -236,8 +236,9 @@ paths:
           - all
           - missed
           - voicemail
+          - recorded
           type: string
-          x-spec-enum-id: b0acf66e49002be6
+          x-spec-enum-id: 2d1488a6cdbeffc4
           default: all
           minLength: 1
       - in: query
@@ -405,6 +406,151 @@ paths:
     post:
       operationId: callsHangUpCreate
       description: End the requester's leg.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/recording:
+    put:
+      operationId: callsRecordingUpdate
+      description: Start recording, unless the call is being recorded.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: callsRecordingDestroy
+      description: Stop recording. The audio is listed on the call a moment later.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/recordings/{recordingId}:
+    delete:
+      operationId: callsRecordingsDestroy
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: recordingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/transfer:
+    post:
+      operationId: callsTransferCreate
+      description: Start a transfer. To complete an announced one, hang up.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartTransferRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: callsTransferDestroy
+      description: Cancel the requester's transfer, if it has not completed.
       parameters:
       - in: path
         name: callId
@@ -2485,10 +2631,30 @@ components:
           type: string
           format: uuid
           nullable: true
-          description: Who answered or placed the call.
+          description: Who has, or last had, the call.
         memberName:
           type: string
           nullable: true
+        transferredFromId:
+          type: string
+          format: uuid
+          nullable: true
+        transferredFromName:
+          type: string
+          nullable: true
+        transfer:
+          allOf:
+          - $ref: '#/components/schemas/Transfer'
+          nullable: true
+        recordingStartedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null unless recording now.
+        recordingCount:
+          type: integer
+          readOnly: true
         pressedDigits:
           type: string
           readOnly: true
@@ -2531,10 +2697,15 @@ components:
       - numberId
       - numberLabel
       - pressedDigits
+      - recordingCount
+      - recordingStartedAt
       - remote
       - routeName
       - startedAt
       - state
+      - transfer
+      - transferredFromId
+      - transferredFromName
       - version
       - voicemail
     CallDetail:
@@ -2586,10 +2757,30 @@ components:
           type: string
           format: uuid
           nullable: true
-          description: Who answered or placed the call.
+          description: Who has, or last had, the call.
         memberName:
           type: string
           nullable: true
+        transferredFromId:
+          type: string
+          format: uuid
+          nullable: true
+        transferredFromName:
+          type: string
+          nullable: true
+        transfer:
+          allOf:
+          - $ref: '#/components/schemas/Transfer'
+          nullable: true
+        recordingStartedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null unless recording now.
+        recordingCount:
+          type: integer
+          readOnly: true
         pressedDigits:
           type: string
           readOnly: true
@@ -2623,6 +2814,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CallStep'
+        recordings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recording'
       required:
       - answeredAt
       - contact
@@ -2636,11 +2831,17 @@ components:
       - numberId
       - numberLabel
       - pressedDigits
+      - recordingCount
+      - recordingStartedAt
+      - recordings
       - remote
       - routeName
       - startedAt
       - state
       - steps
+      - transfer
+      - transferredFromId
+      - transferredFromName
       - version
       - voicemail
     CallLeg:
@@ -2666,11 +2867,12 @@ components:
           - call_ended
           - declined
           - answered_elsewhere
+          - transferred
           - no_answer
           - failed
           - null
           type: string
-          x-spec-enum-id: 6343abe61ab0e3fa
+          x-spec-enum-id: 098eef89f130f50f
           readOnly: true
           nullable: true
         deviceId:
@@ -2718,13 +2920,17 @@ components:
           - placed
           - answered
           - failed
+          - started_transfer
+          - cancelled_transfer
+          - transferred
+          - returned
           - sent_to_voicemail
           - left_voicemail
           - sent_text
           - cannot_text
           - hung_up
           type: string
-          x-spec-enum-id: 3730648def891dcd
+          x-spec-enum-id: 73539bbb55c73548
           readOnly: true
         names:
           type: array
@@ -3838,6 +4044,40 @@ components:
           maxLength: 100000
       required:
       - receipt
+    Recording:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        audioUrl:
+          type: string
+          format: uri
+          readOnly: true
+          nullable: true
+          description: Null until it is saved.
+        durationSec:
+          type: integer
+          readOnly: true
+        createdById:
+          type: string
+          format: uuid
+          nullable: true
+        createdByName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - audioUrl
+      - createdAt
+      - createdById
+      - createdByName
+      - durationSec
+      - id
     ResourceChange:
       type: object
       properties:
@@ -4132,6 +4372,17 @@ components:
       - scheduled-texts.updated
       - timeline.removed
       - timeline.updated
+    StartTransferRequest:
+      type: object
+      properties:
+        targetId:
+          type: string
+          format: uuid
+        isAnnounced:
+          type: boolean
+      required:
+      - isAnnounced
+      - targetId
     StatusRequest:
       type: object
       properties:
@@ -4335,6 +4586,27 @@ components:
       required:
       - conversationId
       - id
+    Transfer:
+      type: object
+      description: A transfer in progress, from the call's `memberId`. The remote
+        party is on hold.
+      properties:
+        state:
+          enum:
+          - ringing
+          - consulting
+          - returning
+          type: string
+          x-spec-enum-id: 89cf11e69c5b1bc2
+        targetId:
+          type: string
+          format: uuid
+        targetName:
+          type: string
+      required:
+      - state
+      - targetId
+      - targetName
     Typing:
       type: object
       properties:

@@ -39,8 +39,6 @@ class CarrierLeg(BaseModel):
     playback_id = models.UUIDField(null=True)
     playback_source = models.TextField(blank=True, help_text="A Prompt, a URL, or empty.")
     started_playback_ids = ArrayField(models.UUIDField(), default=list)
-    recording_id = models.UUIDField(null=True, unique=True)
-    recording_started_at = models.DateTimeField(null=True)
     spoken_audio = models.FileField(upload_to="carrier", blank=True)
 
     class Meta:
@@ -48,7 +46,12 @@ class CarrierLeg(BaseModel):
 
     @property
     def is_recording(self) -> bool:
-        return self.recording_id is not None and self.state != self.State.ENDED
+        return self.recordings.filter(stopped_at=None).exists()
+
+
+class CarrierRecording(BaseModel):
+    leg = models.ForeignKey(CarrierLeg, models.CASCADE, related_name="recordings")
+    stopped_at = models.DateTimeField(null=True)
 
 
 class CarrierNumber(models.Model):

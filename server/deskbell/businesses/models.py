@@ -11,6 +11,8 @@ NAME_MAX_LENGTH = 60
 class Business(BaseModel):
     name = models.CharField(max_length=NAME_MAX_LENGTH)
     time_zone = models.CharField(max_length=64)
+    announce_recording = models.BooleanField(default=True)
+    spam_blocking = models.BooleanField(default=True)
 
 
 class Member(BaseModel):

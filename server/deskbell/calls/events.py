@@ -10,7 +10,9 @@ def publish_call_change(locked: LockedCall) -> None:
     """Send each member their own leg, and the log row to those who may see it."""
     latest_legs = {leg.member: leg for leg in locked.legs if leg.member is not None}
     for member, leg in latest_legs.items():
-        if leg.id in locked.changed_legs or leg.state != Leg.State.ENDED:
+        # After a blind transfer, the transferrer follows its progress through their ended leg.
+        is_transferred = leg.end_reason == Leg.EndReason.TRANSFERRED
+        if leg.id in locked.changed_legs or leg.state != Leg.State.ENDED or is_transferred:
             payload = CallLegSerializer(leg).data
             publish_event("leg.updated", payload, rooms=[get_member_room(member.id)])
 

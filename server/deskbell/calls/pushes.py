@@ -12,6 +12,7 @@ from deskbell.notifications.services import send_push
 
 PUSH_KINDS = {
     Call.State.RINGING: ("call.incoming", "Business call", PushChannel.INCOMING_CALLS),
+    Call.State.ACTIVE: ("call.incoming", "Business call", PushChannel.INCOMING_CALLS),
     Call.State.MISSED: ("call.missed", "Missed business call", PushChannel.MISSED_CALLS),
     Call.State.VOICEMAIL: ("call.voicemail", "New voicemail", PushChannel.MISSED_CALLS),
 }
@@ -42,6 +43,10 @@ def _send_call_push(
     call: Call, member_ids: Iterable[UUID], *, ttl_seconds: int | None = None
 ) -> None:
     push_type, description, channel = PUSH_KINDS[Call.State(call.state)]
+    if call.transfer and call.member:
+        is_returning = call.transfer["state"] == Call.TransferState.RETURNING
+        sender_name = call.member.display_name
+        description = "Transfer not answered" if is_returning else f"Transfer from {sender_name}"
     message = PushMessage(
         title=call.get_remote_name(),
         body=f"{description} · {call.number.label}",

@@ -1,10 +1,12 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, prefetch_related_objects
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, Leg
+from deskbell.contacts.models import prefetch_contacts
 from deskbell.phone_numbers.selectors import list_assigned_number_ids, list_member_ids_with_access
 
 MAX_UNSEEN_COUNT = 100
@@ -14,12 +16,14 @@ class CallFilter(models.TextChoices):
     ALL = "all"
     MISSED = "missed"
     VOICEMAIL = "voicemail"
+    RECORDED = "recorded"
 
 
 FILTER_CONDITIONS = {
     CallFilter.ALL: Q(),
     CallFilter.MISSED: Q(state__in=Call.UNANSWERED_STATES),
     CallFilter.VOICEMAIL: Q(state=Call.State.VOICEMAIL),
+    CallFilter.RECORDED: Q(recording_count__gt=0),
 }
 
 
@@ -37,6 +41,12 @@ def list_visible_calls(member: Member) -> QuerySet[Call]:
 def list_viewer_ids(call: Call) -> set[UUID]:
     """Return the ids of the members who may see `call`."""
     return {*list_member_ids_with_access(call.number), *call.participant_ids}
+
+
+def prefetch_names(calls: Sequence[Call]) -> None:
+    """Load the contacts and transferrers that CallSerializer names."""
+    prefetch_contacts(calls)
+    prefetch_related_objects([c for c in calls if c.transferred_from_id], "transferred_from")
 
 
 def filter_calls(

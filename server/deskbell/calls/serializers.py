@@ -2,7 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
-from deskbell.calls.models import Call, CallStep, Leg, Voicemail
+from deskbell.businesses.fields import BusinessRelatedField
+from deskbell.businesses.models import Member
+from deskbell.calls.models import Call, CallStep, Leg, Recording, Voicemail
 from deskbell.calls.selectors import CallFilter
 from deskbell.contacts.serializers import ContactSummarySerializer
 from deskbell.core.fields import MediaUrlField, PhoneNumberField
@@ -18,13 +20,43 @@ class VoicemailSerializer(VoicemailSummarySerializer):
     audio_url = MediaUrlField(source="audio")
 
 
+class TransferSerializer(serializers.Serializer[Any]):
+    """A transfer in progress, from the call's `memberId`. The remote party is on hold."""
+
+    state = serializers.ChoiceField(Call.TransferState.choices)
+    target_id = serializers.UUIDField()
+    target_name = serializers.CharField()
+
+
+class RecordingSerializer(serializers.ModelSerializer[Recording]):
+    audio_url = MediaUrlField(source="audio", allow_null=True, help_text="Null until it is saved.")
+    created_by_id = serializers.UUIDField(allow_null=True)
+    created_by_name = serializers.CharField(source="created_by.display_name", allow_null=True)
+
+    class Meta:
+        model = Recording
+        fields = read_only_fields = [
+            "id",
+            "audio_url",
+            "duration_sec",
+            "created_by_id",
+            "created_by_name",
+            "created_at",
+        ]
+
+
 class CallSerializer(serializers.ModelSerializer[Call]):
     contact = ContactSummarySerializer(allow_null=True)
     number_id = serializers.UUIDField()
     number_label = serializers.CharField(source="number.label")
     number_e164 = serializers.CharField(source="number.e164")
-    member_id = serializers.UUIDField(allow_null=True, help_text="Who answered or placed the call.")
+    member_id = serializers.UUIDField(allow_null=True, help_text="Who has, or last had, the call.")
     member_name = serializers.CharField(source="member.display_name", allow_null=True)
+    transferred_from_id = serializers.UUIDField(allow_null=True)
+    transferred_from_name = serializers.CharField(
+        source="transferred_from.display_name", allow_null=True
+    )
+    transfer = TransferSerializer(allow_null=True)
     started_at = serializers.DateTimeField(source="created_at")
     voicemail = VoicemailSummarySerializer(allow_null=True)
 
@@ -42,6 +74,11 @@ class CallSerializer(serializers.ModelSerializer[Call]):
             "number_e164",
             "member_id",
             "member_name",
+            "transferred_from_id",
+            "transferred_from_name",
+            "transfer",
+            "recording_started_at",
+            "recording_count",
             "pressed_digits",
             "route_name",
             "started_at",
@@ -61,9 +98,10 @@ class CallStepSerializer(serializers.ModelSerializer[CallStep]):
 class CallDetailSerializer(CallSerializer):
     voicemail = VoicemailSerializer(allow_null=True)
     steps = CallStepSerializer(many=True)
+    recordings = RecordingSerializer(many=True)
 
     class Meta(CallSerializer.Meta):
-        fields = read_only_fields = [*CallSerializer.Meta.fields, "steps"]
+        fields = read_only_fields = [*CallSerializer.Meta.fields, "steps", "recordings"]
 
 
 class CallLegSerializer(serializers.ModelSerializer[Leg]):
@@ -101,3 +139,8 @@ class PlaceCallSerializer(serializers.Serializer[Any]):
 
 class DtmfSerializer(serializers.Serializer[Any]):
     digit = serializers.RegexField(r"^[0-9*#]$")
+
+
+class StartTransferSerializer(serializers.Serializer[Any]):
+    target_id = BusinessRelatedField(source="target", queryset=Member.objects.all())
+    is_announced = serializers.BooleanField()

@@ -7,7 +7,7 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound, ValidationError
 
 from deskbell.businesses.models import Member
-from deskbell.calls.models import Call, CallStep, Leg
+from deskbell.calls.models import Call, CallStep, Leg, RoutingState
 from deskbell.calls.routing.legs import claim_call, handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.transactions import change_call
@@ -33,7 +33,7 @@ def place_call(
     with transaction.atomic():
         _lock_member(member)
         if Call.objects.filter(pk=call_id).exists():
-            return _get_latest_leg(call_id, member)
+            return get_latest_leg(call_id, member)
         _check_not_busy(member)
         Call.objects.create(
             id=call_id,
@@ -49,7 +49,7 @@ def place_call(
             locked.add_step(CallStep.Kind.PLACED, member.display_name)
             claim_call(locked, leg, device_id=device_id)
     _stop_ringing(member)
-    return _get_latest_leg(call_id, member)
+    return get_latest_leg(call_id, member)
 
 
 def answer_call(*, call_id: UUID, member: Member, device_id: UUID) -> Leg:
@@ -57,26 +57,26 @@ def answer_call(*, call_id: UUID, member: Member, device_id: UUID) -> Leg:
     with transaction.atomic():
         _lock_member(member)
         with change_call(call_id) as locked:
-            if leg := _find_leg(locked, member, Leg.State.RINGING):
+            if leg := locked.find_member_leg(member, Leg.State.RINGING):
                 _check_not_busy(member)
                 claim_call(locked, leg, device_id=device_id)
     if leg:
         _stop_ringing(member)
-    return _get_latest_leg(call_id, member)
+    return get_latest_leg(call_id, member)
 
 
 def decline_call(*, call_id: UUID, member: Member) -> Leg:
     with change_call(call_id) as locked:
-        if leg := _find_leg(locked, member, Leg.State.RINGING):
+        if leg := locked.find_member_leg(member, Leg.State.RINGING):
             handle_leg_end(locked, leg, Leg.EndReason.DECLINED)
-    return _get_latest_leg(call_id, member)
+    return get_latest_leg(call_id, member)
 
 
 def hang_up_call(*, call_id: UUID, member: Member) -> Leg:
     with change_call(call_id) as locked:
-        if leg := _find_leg(locked, member, *Leg.BUSY_STATES):
+        if leg := locked.find_member_leg(member, *Leg.BUSY_STATES):
             handle_leg_end(locked, leg, Leg.EndReason.HUNG_UP)
-    return _get_latest_leg(call_id, member)
+    return get_latest_leg(call_id, member)
 
 
 def send_dtmf(*, call: Call, member: Member, digit: str) -> None:
@@ -108,15 +108,26 @@ def _stop_ringing(member: Member) -> None:
     """Let the other calls that ring for `member`, who is now busy, move on."""
     for call_id in member.legs.filter(state=Leg.State.RINGING).values_list("call_id", flat=True):
         with change_call(call_id) as locked:
-            if leg := _find_leg(locked, member, Leg.State.RINGING):
+            if leg := locked.find_member_leg(member, Leg.State.RINGING):
                 handle_leg_end(locked, leg, Leg.EndReason.NO_ANSWER)
 
 
-def _find_leg(locked: LockedCall, member: Member, *states: Leg.State) -> Leg | None:
-    return next((leg for leg in locked.list_member_legs(*states) if leg.member == member), None)
+def get_connected_leg(locked: LockedCall, member: Member) -> Leg:
+    leg = locked.find_member_leg(member, Leg.State.CONNECTED)
+    if leg is None:
+        raise ConflictError("You’re no longer on this call.", code="call_ended")
+    return leg
 
 
-def _get_latest_leg(call_id: UUID, member: Member) -> Leg:
+def get_talking_leg(locked: LockedCall, member: Member) -> Leg:
+    """Return the leg of `member` if it is bridged to the remote party."""
+    leg = get_connected_leg(locked, member)
+    if locked.routing.phase != RoutingState.Phase.CONNECTED:
+        raise ConflictError("You can do this once you’re talking to them.", code="not_connected")
+    return leg
+
+
+def get_latest_leg(call_id: UUID, member: Member) -> Leg:
     leg = list_legs(member).filter(call_id=call_id).last()
     if leg is None:
         raise NotFound("You aren’t part of this call.")

@@ -4,7 +4,8 @@ from celery import shared_task
 from django.db.models import Q
 from django.utils import timezone
 
-from deskbell.calls.models import Call, Leg, QueuedCommand, RoutingState
+from deskbell.calls.models import Call, Leg, QueuedCommand, Recording, RoutingState
+from deskbell.calls.recordings import store_recording
 from deskbell.calls.routing.deadlines import handle_deadline
 from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.provider_events import apply_pending_events, hang_up_stray_leg
@@ -38,16 +39,23 @@ def save_voicemail(call_id: UUID) -> None:
 
 
 @shared_task
+def save_recording(recording_id: UUID) -> None:
+    store_recording(recording_id)
+
+
+@shared_task
 def resend_commands(call_id: UUID) -> None:
     send_queued_commands(call_id)
 
 
 @shared_task
 def sweep_calls() -> None:
-    """Pick up the deadlines and commands that a dead process or a provider timeout left behind."""
+    """Pick up what a dead process, a lost event or a provider timeout left behind."""
     now = timezone.now()
     for call_id in RoutingState.objects.filter(deadline_at__lte=now).values_list("pk", flat=True):
         expire_deadline.delay(call_id)
+    for recording_id in Recording.objects.filter(fetch_at__lte=now).values_list("pk", flat=True):
+        save_recording.delay(recording_id)
     overdue_commands = QueuedCommand.objects.filter(retry_at__lte=now)
     for call_id in set(overdue_commands.values_list("call_id", flat=True)):
         resend_commands.delay(call_id)

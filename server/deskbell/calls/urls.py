@@ -1,6 +1,6 @@
 from django.urls import path
 
-from deskbell.calls import views
+from deskbell.calls import control_views, views
 
 urlpatterns = [
     path("calls", views.CallListView.as_view()),
@@ -13,4 +13,10 @@ urlpatterns = [
     path("calls/<uuid:call_id>/hang-up", views.HangUpCallView.as_view()),
     path("calls/<uuid:call_id>/dtmf", views.DtmfView.as_view()),
     path("calls/<uuid:call_id>/voicemail/heard", views.VoicemailHeardView.as_view()),
+    path("calls/<uuid:call_id>/recording", control_views.CurrentRecordingView.as_view()),
+    path(
+        "calls/<uuid:call_id>/recordings/<uuid:recording_id>",
+        control_views.RecordingDetailView.as_view(),
+    ),
+    path("calls/<uuid:call_id>/transfer", control_views.TransferView.as_view()),
 ]

@@ -21,13 +21,12 @@ from deskbell.calls.serializers import (
     PlaceCallSerializer,
 )
 from deskbell.calls.voicemails import mark_voicemail_heard
-from deskbell.contacts.models import prefetch_contacts
 from deskbell.core.pagination import get_page
 from deskbell.core.validation import validate_input
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
 
-def _get_visible_call(request: Request, call_id: UUID) -> Call:
+def get_visible_call(request: Request, call_id: UUID) -> Call:
     return get_object_or_404(selectors.list_visible_calls(get_member(request)), pk=call_id)
 
 
@@ -43,7 +42,7 @@ class CallListView(APIView):
             number_id=query.get("number_id"),
         )
         page = get_page(calls, key_field="created_at", cursor=query.get("cursor"))
-        prefetch_contacts(page.results)
+        selectors.prefetch_names(page.results)
         return Response(CallPageSerializer(page).data)
 
     @extend_schema(request=PlaceCallSerializer, responses={201: CallLegSerializer})
@@ -85,7 +84,7 @@ class CallsSeenView(APIView):
 class CallDetailView(APIView):
     @extend_schema(responses=CallDetailSerializer)
     def get(self, request: Request, call_id: UUID) -> Response:
-        return Response(CallDetailSerializer(_get_visible_call(request, call_id)).data)
+        return Response(CallDetailSerializer(get_visible_call(request, call_id)).data)
 
 
 class AnswerCallView(APIView):
@@ -93,7 +92,7 @@ class AnswerCallView(APIView):
     def post(self, request: Request, call_id: UUID) -> Response:
         """Claim a ringing call. The leg is `connecting` for the one winner, and else `ended`."""
         leg = services.answer_call(
-            call_id=_get_visible_call(request, call_id).id,
+            call_id=get_visible_call(request, call_id).id,
             member=get_member(request),
             device_id=get_device(request).device_id,
         )
@@ -105,7 +104,7 @@ class HangUpCallView(APIView):
     def post(self, request: Request, call_id: UUID) -> Response:
         """End the requester's leg."""
         leg = services.hang_up_call(
-            call_id=_get_visible_call(request, call_id).id, member=get_member(request)
+            call_id=get_visible_call(request, call_id).id, member=get_member(request)
         )
         return Response(CallLegSerializer(leg).data)
 
@@ -115,7 +114,7 @@ class DeclineCallView(APIView):
     def post(self, request: Request, call_id: UUID) -> Response:
         """End the requester's leg, unless one of their devices has answered it."""
         leg = services.decline_call(
-            call_id=_get_visible_call(request, call_id).id, member=get_member(request)
+            call_id=get_visible_call(request, call_id).id, member=get_member(request)
         )
         return Response(CallLegSerializer(leg).data)
 
@@ -123,7 +122,7 @@ class DeclineCallView(APIView):
 class DtmfView(APIView):
     @extend_schema(request=DtmfSerializer, responses={204: None})
     def post(self, request: Request, call_id: UUID) -> Response:
-        call = _get_visible_call(request, call_id)
+        call = get_visible_call(request, call_id)
         body = validate_input(DtmfSerializer, request, request.data)
         services.send_dtmf(call=call, member=get_member(request), digit=body["digit"])
         return Response(status=status.HTTP_204_NO_CONTENT)
@@ -132,5 +131,5 @@ class DtmfView(APIView):
 class VoicemailHeardView(APIView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request, call_id: UUID) -> Response:
-        mark_voicemail_heard(call_id=_get_visible_call(request, call_id).id)
+        mark_voicemail_heard(call_id=get_visible_call(request, call_id).id)
         return Response(status=status.HTTP_204_NO_CONTENT)

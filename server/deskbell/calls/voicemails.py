@@ -1,54 +1,33 @@
-import io
-import logging
-from datetime import timedelta
 from uuid import UUID
 
 from django.utils import timezone
 
 from deskbell.calls.models import Call, CallStep, RoutingState, Voicemail
+from deskbell.calls.provider_audio import AudioNotReadyError, fetch_audio
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.targets import MAX_VOICEMAIL_SECONDS
 from deskbell.calls.routing.transactions import change_call
-from deskbell.core.audio import Audio, UnreadableAudioError, transcode_audio
-from deskbell.telephony.provider import (
-    ProviderRefusedError,
-    ProviderTimeoutError,
-    get_telephony_provider,
-)
-
-logger = logging.getLogger(__name__)
-
-MIN_VOICEMAIL_SECONDS = 1
-# A provider that still refuses a recording this long after the call does not have it.
-RECORDING_TIMEOUT = timedelta(minutes=1)
+from deskbell.core.audio import Audio
 
 
 def store_voicemail(call_id: UUID) -> None:
     """Fetch the call's recording. Returning early leaves the retry to the call's deadline."""
     call = Call.objects.get(pk=call_id)
-    if call.state != Call.State.MISSED or not call.voicemail_recording_id or not call.ended_at:
+    if call.state == Call.State.VOICEMAIL or not call.voicemail_recording_id or not call.ended_at:
         return
-    audio: Audio | None = None
     try:
-        content = get_telephony_provider().fetch_recording(recording_id=call.voicemail_recording_id)
-        audio = transcode_audio(io.BytesIO(content), max_seconds=MAX_VOICEMAIL_SECONDS)
-    except ProviderTimeoutError:
+        audio = fetch_audio(
+            call.voicemail_recording_id, ended_at=call.ended_at, max_seconds=MAX_VOICEMAIL_SECONDS
+        )
+    except AudioNotReadyError:
         return
-    except (ProviderRefusedError, UnreadableAudioError) as error:
-        if isinstance(error, ProviderRefusedError) and (
-            timezone.now() < call.ended_at + RECORDING_TIMEOUT
-        ):
-            return
-        logger.warning("No voicemail for call_id=%s: %s", call_id, error)
 
     with change_call(call_id) as locked:
         locked.set_phase(RoutingState.Phase.FINISHED)
-        if audio is None or locked.call.state == Call.State.VOICEMAIL:
-            return
-        if audio.duration_seconds < MIN_VOICEMAIL_SECONDS:
+        if audio is None:
             # Otherwise a late `recording.ready` would finish the call, and push it, a second time.
             locked.call.voicemail_recording_id = None
-        else:
+        elif locked.call.state != Call.State.VOICEMAIL:
             locked.occurred_at = call.ended_at
             _add_voicemail(locked, audio)
 

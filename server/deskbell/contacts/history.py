@@ -4,8 +4,8 @@ from uuid import UUID
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call
-from deskbell.calls.selectors import list_visible_calls
-from deskbell.contacts.models import Contact, prefetch_contacts
+from deskbell.calls.selectors import list_visible_calls, prefetch_names
+from deskbell.contacts.models import Contact
 from deskbell.core.pagination import PAGE_SIZE, Cursor, get_page
 from deskbell.messaging.models import TimelineEntry
 from deskbell.messaging.selectors import list_visible_conversations
@@ -31,7 +31,7 @@ def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) ->
     # Timelines hold calls too, but an employee may see a call without seeing its conversation.
     calls = list_visible_calls(member).filter(remote__in=phones)
     call_page = get_page(calls, key_field="created_at", cursor=cursor)
-    prefetch_contacts(call_page.results)
+    prefetch_names(call_page.results)
 
     conversations = list_visible_conversations(member).filter(remote__in=phones)
     texts = TimelineEntry.objects.filter(kind=TimelineEntry.Kind.MESSAGE).select_related(

@@ -14,7 +14,7 @@ PREVIEW_LENGTH = 120
 IS_FROM_CUSTOMER = Q(message__origin=Message.Origin.CUSTOMER) | Q(
     call__state__in=Call.UNANSWERED_STATES
 )
-IS_HUMAN_RESPONSE = Q(call__answered_at__isnull=False) | Q(
+IS_HUMAN_RESPONSE = Q(call__answered_at__isnull=False, call__state=Call.State.ENDED) | Q(
     message__origin=Message.Origin.MEMBER, message__failure_reason=None
 )
 IS_PREVIEWED = (

@@ -35,12 +35,14 @@ class LegEndedError(ProviderError):
 
 
 class Prompt(StrEnum):
-    """Audio that the provider supplies. RINGBACK repeats until it is stopped."""
+    """Audio that the provider supplies. RINGBACK and HOLD repeat until they are stopped."""
 
     MENU = "menu"
     VOICEMAIL = "voicemail"
     TEXT_SENT = "text_sent"
+    RECORDING = "recording"
     RINGBACK = "ringback"
+    HOLD = "hold"
 
 
 @dataclass(frozen=True)
@@ -119,6 +121,14 @@ class TelephonyProvider(ABC):
         """Let two answered legs hear each other."""
 
     @abstractmethod
+    def unbridge_leg(self, *, leg_id: UUID) -> None:
+        """Separate the leg from its peer, if it has one. Both stay up."""
+
+    @abstractmethod
+    def transfer_call(self, *, leg_id: UUID, to_leg_id: UUID) -> None:
+        """Bridge the leg to `to_leg_id` in place of any peer of either. Its recording goes on."""
+
+    @abstractmethod
     def send_dtmf(self, *, leg_id: UUID, digit: str) -> None:
         """Play the tone of `digit` to the party on the leg."""
 
@@ -136,7 +146,11 @@ class TelephonyProvider(ABC):
 
     @abstractmethod
     def start_recording(self, *, leg_id: UUID, recording_id: UUID) -> None:
-        """Record until the leg ends. `recording.ready` follows."""
+        """Record both directions until stopped or the leg ends. `recording.ready` follows."""
+
+    @abstractmethod
+    def stop_recording(self, *, leg_id: UUID, recording_id: UUID) -> None:
+        """Stop the recording if it is still running."""
 
     @abstractmethod
     def fetch_recording(self, *, recording_id: UUID) -> bytes:

@@ -1,5 +1,7 @@
 import io
+import math
 import wave
+from array import array
 from functools import lru_cache
 from pathlib import Path
 from typing import IO
@@ -30,11 +32,15 @@ def get_duration_seconds(source: Prompt | str) -> float:
         raise ProviderRefusedError("The phone network could not play this audio.") from error
 
 
-def create_silent_wav(seconds: float) -> bytes:
+def create_tone_wav(seconds: float) -> bytes:
+    """Return audio with a soft chime each second, so that its length can be heard."""
+    times = (index / RECORDING_SAMPLE_RATE for index in range(RECORDING_SAMPLE_RATE))
+    chime = array("h", (int(4000 * math.exp(-6 * t) * math.sin(math.tau * 440 * t)) for t in times))
+    samples = (chime * math.ceil(seconds))[: round(seconds * RECORDING_SAMPLE_RATE)]
     output = io.BytesIO()
     with wave.open(output, "wb") as writer:
         writer.setparams((1, RECORDING_SAMPLE_WIDTH, RECORDING_SAMPLE_RATE, 0, "NONE", ""))
-        writer.writeframes(bytes(RECORDING_SAMPLE_WIDTH * round(seconds * RECORDING_SAMPLE_RATE)))
+        writer.writeframes(samples.tobytes())
     return output.getvalue()
 
 

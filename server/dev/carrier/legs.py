@@ -3,13 +3,13 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Case, QuerySet, When
 from django.utils import timezone
 
 from deskbell.telephony.events import CallEnded, RecordingReady
-from deskbell.telephony.provider import LegEndedError
+from deskbell.telephony.provider import LegEndedError, ProviderRefusedError
 from dev.carrier.events import emit_event
-from dev.models import CarrierLeg
+from dev.models import CarrierLeg, CarrierRecording
 
 
 def filter_live_legs(**conditions: Any) -> QuerySet[CarrierLeg]:
@@ -31,9 +31,25 @@ def end_leg(leg_id: UUID) -> None:
     )
     if not updated_count:
         return
-    leg = CarrierLeg.objects.get(id=leg_id)
-    if leg.peer_id is not None:
-        filter_live_legs(id=leg.peer_id, peer_id=leg_id).update(peer_id=None)
+    filter_live_legs(peer_id=leg_id).update(peer_id=None)
     emit_event(CallEnded, leg_id=leg_id)
-    if leg.recording_id is not None:
-        emit_event(RecordingReady, leg_id=leg_id, recording_id=leg.recording_id)
+    stop_recordings(leg_id=leg_id)
+
+
+def stop_recordings(**conditions: Any) -> None:
+    running_recordings = CarrierRecording.objects.filter(stopped_at=None, **conditions)
+    for recording in running_recordings:
+        if running_recordings.filter(id=recording.id).update(stopped_at=timezone.now()):
+            emit_event(RecordingReady, leg_id=recording.leg_id, recording_id=recording.id)
+
+
+def connect_legs(leg_id: UUID, peer_leg_id: UUID) -> None:
+    """Make two answered legs each other's only peer."""
+    leg_ids = [leg_id, peer_leg_id]
+    legs = CarrierLeg.objects.filter(id__in=leg_ids, state=CarrierLeg.State.ANSWERED)
+    if legs.count() < len(leg_ids):
+        require_live_leg(leg_id)
+        require_live_leg(peer_leg_id)
+        raise ProviderRefusedError("The call has not been answered yet.")
+    filter_live_legs(peer_id__in=leg_ids).update(peer_id=None)
+    legs.update(peer_id=Case(When(id=leg_id, then=peer_leg_id), default=leg_id))

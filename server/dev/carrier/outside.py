@@ -43,7 +43,7 @@ def answer_leg(leg_id: UUID) -> None:
 
 
 def speak_audio(leg_id: UUID, audio: bytes) -> None:
-    """Make `audio` the content of the leg's recording, which is otherwise silence."""
+    """Make `audio` the content of the leg's recording, which is otherwise a chime."""
     leg = get_leg(leg_id)
     leg.spoken_audio.save(str(leg_id), ContentFile(audio), save=False)
     leg.save(update_fields=["spoken_audio"])

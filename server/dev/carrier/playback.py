@@ -27,7 +27,7 @@ def start_playback(*, leg_id: UUID, playback_id: UUID, source: Prompt | str) -> 
     )
     if not updated_count:
         require_live_leg(leg_id)
-    elif source != Prompt.RINGBACK:
+    elif source not in (Prompt.RINGBACK, Prompt.HOLD):
         enqueue_on_commit(finish_playback, leg_id, playback_id, countdown=duration_seconds)
 
 

@@ -1,9 +1,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from django.db.models import Case, F, TextField, Value, When
+from django.db.models import F, Q, TextField, Value
 from django.db.models.functions import Concat
-from django.utils import timezone
 
 from deskbell.telephony.provider import (
     AvailableNumber,
@@ -12,13 +11,26 @@ from deskbell.telephony.provider import (
     ProviderRefusedError,
     TelephonyProvider,
 )
-from dev.carrier.audio import create_silent_wav
+from dev.carrier.audio import create_tone_wav
 from dev.carrier.faults import inject_fault
 from dev.carrier.inventory import is_in_inventory, search_inventory
-from dev.carrier.legs import end_leg, filter_live_legs, require_live_leg
+from dev.carrier.legs import (
+    connect_legs,
+    end_leg,
+    filter_live_legs,
+    require_live_leg,
+    stop_recordings,
+)
 from dev.carrier.playback import clear_playback, start_playback
 from dev.carrier.texts import deliver_text
-from dev.models import CarrierLeg, CarrierMedia, CarrierNumber, CarrierPort, CarrierText
+from dev.models import (
+    CarrierLeg,
+    CarrierMedia,
+    CarrierNumber,
+    CarrierPort,
+    CarrierRecording,
+    CarrierText,
+)
 
 
 class FakeTelephonyProvider(TelephonyProvider):
@@ -95,14 +107,16 @@ class FakeTelephonyProvider(TelephonyProvider):
 
     def bridge_legs(self, *, leg_id: UUID, peer_leg_id: UUID) -> None:
         with inject_fault("bridge_legs", leg_id=leg_id):
-            legs = CarrierLeg.objects.filter(
-                id__in=[leg_id, peer_leg_id], state=CarrierLeg.State.ANSWERED
-            )
-            if legs.count() < 2:
-                require_live_leg(leg_id)
-                require_live_leg(peer_leg_id)
-                raise ProviderRefusedError("The call has not been answered yet.")
-            legs.update(peer_id=Case(When(id=leg_id, then=peer_leg_id), default=leg_id))
+            connect_legs(leg_id, peer_leg_id)
+
+    def unbridge_leg(self, *, leg_id: UUID) -> None:
+        with inject_fault("unbridge_leg", leg_id=leg_id):
+            require_live_leg(leg_id)
+            filter_live_legs().filter(Q(id=leg_id) | Q(peer_id=leg_id)).update(peer_id=None)
+
+    def transfer_call(self, *, leg_id: UUID, to_leg_id: UUID) -> None:
+        with inject_fault("transfer_call", leg_id=leg_id):
+            connect_legs(leg_id, to_leg_id)
 
     def send_dtmf(self, *, leg_id: UUID, digit: str) -> None:
         with inject_fault("send_dtmf", leg_id=leg_id):
@@ -124,16 +138,20 @@ class FakeTelephonyProvider(TelephonyProvider):
 
     def start_recording(self, *, leg_id: UUID, recording_id: UUID) -> None:
         with inject_fault("start_recording", leg_id=leg_id):
-            legs = filter_live_legs(id=leg_id, recording_id=None)
-            if not legs.update(recording_id=recording_id, recording_started_at=timezone.now()):
-                require_live_leg(leg_id)
+            require_live_leg(leg_id)
+            CarrierRecording.objects.get_or_create(id=recording_id, leg_id=leg_id)
+
+    def stop_recording(self, *, leg_id: UUID, recording_id: UUID) -> None:
+        with inject_fault("stop_recording", leg_id=leg_id):
+            stop_recordings(id=recording_id)
 
     def fetch_recording(self, *, recording_id: UUID) -> bytes:
-        leg = CarrierLeg.objects.filter(recording_id=recording_id).first()
-        if leg is None or leg.ended_at is None or leg.recording_started_at is None:
+        recording = CarrierRecording.objects.filter(id=recording_id).first()
+        if recording is None or recording.stopped_at is None:
             raise ProviderRefusedError("This recording is not available.")
+        leg = recording.leg
         with inject_fault("fetch_recording", phone_numbers=[leg.from_number, leg.to_number]):
             if leg.spoken_audio:
                 with leg.spoken_audio.open("rb") as file:
                     return bytes(file.read())
-            return create_silent_wav((leg.ended_at - leg.recording_started_at).total_seconds())
+            return create_tone_wav((recording.stopped_at - recording.created_at).total_seconds())

@@ -44,3 +44,11 @@ def employee_phone(worker, employee):
 @pytest.fixture
 def teammate_phone(worker, teammate):
     return MemberPhone(worker, teammate)
+
+
+@pytest.fixture
+def caller(call_target, employee, employee_phone, teammate):
+    """A caller who is talking to `employee`."""
+    caller = call_target(employee)
+    employee_phone.answer_call(caller.get_call())
+    return caller

@@ -21,6 +21,11 @@ class Caller:
     def get_carrier_leg(self):
         return outside.get_leg(self.leg_id)
 
+    def get_peer(self):
+        """Return the member whom the carrier has bridged to the caller, if any."""
+        peer_id = self.get_carrier_leg().peer_id
+        return peer_id and Leg.objects.get(pk=peer_id).member
+
     def list_ringing_members(self):
         legs = self.get_call().legs.filter(member__isnull=False, state=Leg.State.RINGING)
         return [leg.member for leg in legs]
@@ -53,12 +58,17 @@ class MemberPhone:
 
     def __init__(self, worker, member):
         self.worker = worker
+        self.member = member
         self.client = create_client(member.user)
 
-    def post_request(self, path, body=None):
-        response = self.client.post(path, body)
+    def send_request(self, method, path, body=None):
+        response = getattr(self.client, method)(path, body)
         self.worker.run_jobs()
+        assert response.status_code != 500
         return response
+
+    def post_request(self, path, body=None):
+        return self.send_request("post", path, body)
 
     def claim_call(self, call):
         return self.post_request(f"/calls/{call.id}/answer")
@@ -77,3 +87,16 @@ class MemberPhone:
 
     def hang_up_call(self, call):
         return self.post_request(f"/calls/{call.id}/hang-up")
+
+    def transfer_call(self, call, target, *, is_announced):
+        body = {"targetId": target.id, "isAnnounced": is_announced}
+        return self.post_request(f"/calls/{call.id}/transfer", body)
+
+    def cancel_transfer(self, call):
+        return self.send_request("delete", f"/calls/{call.id}/transfer")
+
+    def start_recording(self, call):
+        return self.send_request("put", f"/calls/{call.id}/recording")
+
+    def stop_recording(self, call):
+        return self.send_request("delete", f"/calls/{call.id}/recording")

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from django.db import connection
@@ -13,6 +14,11 @@ CALL_REQUESTS = [
     ("post", "/decline"),
     ("post", "/hang-up"),
     ("post", "/dtmf"),
+    ("put", "/recording"),
+    ("delete", "/recording"),
+    ("delete", f"/recordings/{uuid4()}"),
+    ("post", "/transfer"),
+    ("delete", "/transfer"),
     ("post", "/voicemail/heard"),
 ]
 

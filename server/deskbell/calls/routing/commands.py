@@ -79,6 +79,51 @@ class StartRecording(LegCommand, frozen=True):
         provider.start_recording(leg_id=self.leg_id, recording_id=self.recording_id)
 
 
-Command = AnswerLeg | DialLeg | HangUpLeg | BridgeLegs | PlayAudio | StopPlayback | StartRecording
+class StartCallRecording(StartRecording, frozen=True):
+    """Unlike a voicemail, a conversation goes on without its recording."""
+
+    is_essential = False
+
+    type: Literal["start_call_recording"] = "start_call_recording"  # type: ignore[assignment]
+
+
+class StopRecording(LegCommand, frozen=True):
+    """Essential, because a caller must not stay recorded after the indicator has gone out."""
+
+    type: Literal["stop_recording"] = "stop_recording"
+    recording_id: UUID
+
+    def send(self, provider: TelephonyProvider) -> None:
+        provider.stop_recording(leg_id=self.leg_id, recording_id=self.recording_id)
+
+
+class UnbridgeLeg(LegCommand, frozen=True):
+    type: Literal["unbridge_leg"] = "unbridge_leg"
+
+    def send(self, provider: TelephonyProvider) -> None:
+        provider.unbridge_leg(leg_id=self.leg_id)
+
+
+class TransferCall(LegCommand, frozen=True):
+    type: Literal["transfer_call"] = "transfer_call"
+    remote_leg_id: UUID
+
+    def send(self, provider: TelephonyProvider) -> None:
+        provider.transfer_call(leg_id=self.remote_leg_id, to_leg_id=self.leg_id)
+
+
+Command = (
+    AnswerLeg
+    | DialLeg
+    | HangUpLeg
+    | BridgeLegs
+    | UnbridgeLeg
+    | TransferCall
+    | PlayAudio
+    | StopPlayback
+    | StartRecording
+    | StartCallRecording
+    | StopRecording
+)
 
 COMMAND_ADAPTER: TypeAdapter[Command] = TypeAdapter(Annotated[Command, Field(discriminator="type")])

@@ -1,7 +1,8 @@
 """What happens when the deadline of a call's current phase passes."""
 
 from deskbell.calls.models import CallStep, Leg, RoutingState
-from deskbell.calls.routing.legs import end_call, handle_leg_end
+from deskbell.calls.routing.ending import end_call
+from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.menus import handle_menu_timeout
 from deskbell.calls.routing.targets import record_voicemail, route_to_no_answer_target
@@ -13,6 +14,9 @@ def handle_deadline(locked: LockedCall) -> None:
     match locked.routing.phase:
         case RoutingState.Phase.MENU:
             handle_menu_timeout(locked)
+        case RoutingState.Phase.RINGING if locked.call.transfer:
+            (leg,) = locked.list_member_legs(Leg.State.RINGING)
+            handle_leg_end(locked, leg, Leg.EndReason.NO_ANSWER)
         case RoutingState.Phase.RINGING:
             for leg in locked.list_member_legs(Leg.State.RINGING):
                 locked.end_leg(leg, Leg.EndReason.NO_ANSWER)

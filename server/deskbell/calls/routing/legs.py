@@ -4,25 +4,20 @@ from uuid import UUID
 
 from deskbell.calls.models import Call, CallStep, Leg, RoutingState
 from deskbell.calls.routing.commands import BridgeLegs, DialLeg
+from deskbell.calls.routing.ending import end_call
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.targets import route_to_no_answer_target
+from deskbell.calls.routing.transfers import handle_transfer_answer, handle_transfer_leg_end
 from deskbell.telephony.provider import Prompt
 
 CONNECT_SECONDS = 10
 OUTBOUND_RING_SECONDS = 60
-RECORDING_READY_SECONDS = 10
-
-END_STEP_KINDS = {
-    Leg.EndReason.HUNG_UP: CallStep.Kind.HUNG_UP,
-    Leg.EndReason.DECLINED: CallStep.Kind.DECLINED,
-    Leg.EndReason.NO_ANSWER: CallStep.Kind.NO_ANSWER,
-    Leg.EndReason.FAILED: CallStep.Kind.FAILED,
-}
 
 
 def claim_call(locked: LockedCall, leg: Leg, *, device_id: UUID) -> None:
     """Give the call to the member of `leg`, and wait for their device to connect its media."""
-    locked.call.member = leg.member
+    if not locked.call.transfer:
+        locked.call.member = leg.member
     leg.device_id = device_id
     locked.set_leg_state(leg, Leg.State.CONNECTING)
     for other_leg in locked.list_member_legs(Leg.State.RINGING):
@@ -37,12 +32,14 @@ def handle_leg_answer(locked: LockedCall, leg: Leg) -> None:
     is_outbound = locked.call.direction == Call.Direction.OUT
     if leg.state == Leg.State.CONNECTING:
         locked.set_leg_state(leg, Leg.State.CONNECTED)
-        if is_outbound:
+        if locked.call.transfer:
+            handle_transfer_answer(locked, leg)
+        elif is_outbound:
             _dial_remote_party(locked)
         else:
             locked.answer_caller()
             _bridge_call(locked, answering_leg=leg)
-    elif is_outbound and leg.state == Leg.State.RINGING:
+    elif is_outbound and leg.member is None and leg.state == Leg.State.RINGING:
         locked.set_leg_state(leg, Leg.State.CONNECTED)
         _bridge_call(locked, answering_leg=leg)
 
@@ -50,11 +47,14 @@ def handle_leg_answer(locked: LockedCall, leg: Leg) -> None:
 def handle_leg_end(locked: LockedCall, leg: Leg, reason: Leg.EndReason) -> None:
     if leg.state == Leg.State.ENDED:
         return
+    if locked.call.transfer and leg.member is not None:
+        handle_transfer_leg_end(locked, leg, reason)
+        return
     is_inbound = locked.call.direction == Call.Direction.IN
     is_outbound_ringing = not is_inbound and leg.state == Leg.State.RINGING
     if is_outbound_ringing and reason == Leg.EndReason.HUNG_UP:
         reason = Leg.EndReason.NO_ANSWER
-    locked.add_step(END_STEP_KINDS[reason], *_get_names(leg))
+    locked.add_end_step(leg, reason)
     locked.end_leg(leg, reason)
 
     if leg.member is None or not is_inbound or locked.call.state == Call.State.ACTIVE:
@@ -62,30 +62,6 @@ def handle_leg_end(locked: LockedCall, leg: Leg, reason: Leg.EndReason) -> None:
     elif not locked.list_member_legs(Leg.State.RINGING):
         locked.call.member = None
         route_to_no_answer_target(locked)
-
-
-def end_call(locked: LockedCall, reason: Leg.EndReason | None = None) -> None:
-    """End every leg that is still up, with `reason` or else CALL_ENDED."""
-    call = locked.call
-    if call.ended_at is not None:
-        return
-    for leg in locked.legs:
-        locked.end_leg(leg, reason or Leg.EndReason.CALL_ENDED)
-    call.ended_at = locked.occurred_at
-    if locked.routing.phase == RoutingState.Phase.TEXT_SENT_PROMPT:
-        call.state = Call.State.TEXTED
-    elif call.direction == Call.Direction.IN and call.answered_at is None:
-        call.state = Call.State.MISSED
-        call.member = None
-    else:
-        call.state = Call.State.ENDED
-
-    if locked.routing.phase == RoutingState.Phase.VOICEMAIL_RECORDING:
-        locked.set_phase(
-            RoutingState.Phase.VOICEMAIL_SAVING, timeout_seconds=RECORDING_READY_SECONDS
-        )
-    else:
-        locked.set_phase(RoutingState.Phase.FINISHED)
 
 
 def _dial_remote_party(locked: LockedCall) -> None:
@@ -104,9 +80,5 @@ def _bridge_call(locked: LockedCall, *, answering_leg: Leg) -> None:
     locked.queue_command(BridgeLegs(leg_id=member_leg.id, peer_leg_id=locked.get_remote_leg().id))
     locked.call.state = Call.State.ACTIVE
     locked.call.answered_at = locked.occurred_at
-    locked.add_step(CallStep.Kind.ANSWERED, *_get_names(answering_leg))
+    locked.add_step(CallStep.Kind.ANSWERED, *answering_leg.list_names())
     locked.set_phase(RoutingState.Phase.CONNECTED)
-
-
-def _get_names(leg: Leg) -> list[str]:
-    return [leg.member.display_name] if leg.member else []

@@ -12,6 +12,13 @@ from deskbell.telephony.provider import Prompt
 # The sweep sends a command that is still queued after this long.
 COMMAND_RETRY_DELAY = timedelta(seconds=2)
 
+END_STEP_KINDS = {
+    Leg.EndReason.HUNG_UP: CallStep.Kind.HUNG_UP,
+    Leg.EndReason.DECLINED: CallStep.Kind.DECLINED,
+    Leg.EndReason.NO_ANSWER: CallStep.Kind.NO_ANSWER,
+    Leg.EndReason.FAILED: CallStep.Kind.FAILED,
+}
+
 
 class LockedCall:
     """A call under its row lock, with the changes made to it. `save_changes` writes them."""
@@ -36,6 +43,9 @@ class LockedCall:
 
     def list_member_legs(self, *states: Leg.State) -> list[Leg]:
         return [leg for leg in self.legs if leg.member is not None and leg.state in states]
+
+    def find_member_leg(self, member: Member | None, *states: Leg.State) -> Leg | None:
+        return next((leg for leg in self.list_member_legs(*states) if leg.member == member), None)
 
     def add_leg(self, leg: Leg) -> None:
         leg.call = self.call
@@ -69,6 +79,9 @@ class LockedCall:
             )
         )
 
+    def add_end_step(self, leg: Leg, reason: Leg.EndReason) -> None:
+        self.add_step(END_STEP_KINDS[reason], *leg.list_names())
+
     def set_phase(self, phase: RoutingState.Phase, *, timeout_seconds: float | None = None) -> None:
         self.routing.phase = phase
         self.has_new_deadline = timeout_seconds is not None
@@ -87,19 +100,29 @@ class LockedCall:
             self.set_leg_state(leg, Leg.State.CONNECTED)
 
     def play_audio(self, source: Prompt | str) -> None:
-        """Play `source` to the party who started the call, in place of what they hear now."""
+        """Play `source` to the party who is waiting, in place of what they hear now."""
         self.stop_playback()
         self.routing.playback_id = uuid4()
         self.queue_command(
-            PlayAudio(leg_id=self.legs[0].id, playback_id=self.routing.playback_id, source=source)
+            PlayAudio(
+                leg_id=self._get_waiting_leg().id,
+                playback_id=self.routing.playback_id,
+                source=source,
+            )
         )
 
     def stop_playback(self) -> None:
         if self.routing.playback_id is not None:
             self.queue_command(
-                StopPlayback(leg_id=self.legs[0].id, playback_id=self.routing.playback_id)
+                StopPlayback(
+                    leg_id=self._get_waiting_leg().id, playback_id=self.routing.playback_id
+                )
             )
             self.routing.playback_id = None
+
+    def _get_waiting_leg(self) -> Leg:
+        """Return the leg that started the call until it is answered, and then the remote one."""
+        return self.legs[0] if self.call.answered_at is None else self.get_remote_leg()
 
     def save_changes(self) -> None:
         self.call.version += 1

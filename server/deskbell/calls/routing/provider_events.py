@@ -5,15 +5,19 @@ from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
+from celery import signature
 from django.db import transaction
 from django.utils import timezone
 
 from deskbell.calls.models import Call, CallStep, Leg, RoutingState
-from deskbell.calls.routing.legs import end_call, handle_leg_answer, handle_leg_end
+from deskbell.calls.routing.ending import end_call
+from deskbell.calls.routing.legs import handle_leg_answer, handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.menus import handle_digit, handle_greeting_end
+from deskbell.calls.routing.recording import mark_recording_stopped
 from deskbell.calls.routing.targets import record_voicemail, route_to_target
 from deskbell.calls.routing.transactions import change_call
+from deskbell.core.jobs import enqueue_on_commit
 from deskbell.core.phone_numbers import normalize_remote_party
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.telephony import events
@@ -121,5 +125,12 @@ def _apply_event(locked: LockedCall, event: events.Event) -> None:
                 end_call(locked)
         case events.RecordingReady() if event.recording_id == locked.call.voicemail_recording_id:
             handle_leg_end(locked, locked.get_remote_leg(), Leg.EndReason.HUNG_UP)
-            if locked.call.state == Call.State.MISSED:
+            if locked.call.state != Call.State.VOICEMAIL:
                 locked.set_phase(Phase.VOICEMAIL_SAVING, timeout_seconds=0)
+        case events.RecordingReady():
+            mark_recording_stopped(locked, event.recording_id)
+            recordings = locked.call.recordings.filter(pk=event.recording_id, audio="")
+            if recordings.update(fetch_at=timezone.now()):
+                # By name, since the task's module imports this one.
+                task = signature("deskbell.calls.tasks.save_recording")
+                enqueue_on_commit(task, event.recording_id)

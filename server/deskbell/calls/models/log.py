@@ -7,7 +7,6 @@ from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
 from deskbell.contacts.models import RemotePartyMixin
 from deskbell.core.models import BaseModel
 from deskbell.phone_numbers.models import PhoneNumber
-from deskbell.receptionist.models import Menu, RingGroup
 
 
 class Call(BaseModel, RemotePartyMixin):
@@ -25,6 +24,11 @@ class Call(BaseModel, RemotePartyMixin):
         VOICEMAIL = "voicemail"
         # The caller chose a menu key that sends them a text.
         TEXTED = "texted"
+
+    class TransferState(models.TextChoices):
+        RINGING = "ringing"
+        CONSULTING = "consulting"
+        RETURNING = "returning"
 
     UNANSWERED_STATES = (State.MISSED, State.VOICEMAIL)
 
@@ -47,6 +51,11 @@ class Call(BaseModel, RemotePartyMixin):
         blank=True,
         help_text="The name of what `pressedDigits` chose, or else of the first group or member.",
     )
+    transferred_from = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
+    # The `state`, `target_id` and `target_name` of a transfer in progress.
+    transfer = models.JSONField(null=True)
+    recording_started_at = models.DateTimeField(null=True, help_text="Null unless recording now.")
+    recording_count = models.PositiveSmallIntegerField(default=0)
     voicemail_recording_id = models.UUIDField(null=True)
     answered_at = models.DateTimeField(null=True)
     ended_at = models.DateTimeField(null=True)
@@ -65,6 +74,11 @@ class Call(BaseModel, RemotePartyMixin):
                 condition=Q(state__in=["missed", "voicemail"]),
                 name="call_unanswered",
             ),
+            models.Index(
+                fields=["business", "-created_at", "-id"],
+                condition=Q(recording_count__gt=0),
+                name="call_recorded",
+            ),
             GinIndex(fields=["participant_ids"], name="call_participants"),
         ]
 
@@ -73,76 +87,6 @@ class Call(BaseModel, RemotePartyMixin):
         if self.answered_at is None or self.ended_at is None:
             return 0
         return max(0, round((self.ended_at - self.answered_at).total_seconds()))
-
-
-class RoutingState(models.Model):
-    """Where an unfinished call stands. The row is deleted when its phase becomes FINISHED."""
-
-    class Phase(models.TextChoices):
-        MENU = "menu"
-        RINGING = "ringing"
-        CONNECTING = "connecting"
-        DIALING = "dialing"
-        CONNECTED = "connected"
-        VOICEMAIL_PROMPT = "voicemail_prompt"
-        VOICEMAIL_RECORDING = "voicemail_recording"
-        VOICEMAIL_SAVING = "voicemail_saving"
-        TEXT_SENT_PROMPT = "text_sent_prompt"
-        FINISHED = "finished"
-
-    call = models.OneToOneField(Call, models.CASCADE, primary_key=True, related_name="routing")
-    phase = models.CharField(max_length=32, choices=Phase, default=Phase.FINISHED)
-    deadline_at = models.DateTimeField(null=True, db_index=True)
-    hop_count = models.PositiveSmallIntegerField(default=0)
-    menu = models.ForeignKey(Menu, models.SET_NULL, null=True, related_name="+")
-    group = models.ForeignKey(RingGroup, models.SET_NULL, null=True, related_name="+")
-    digits = models.CharField(max_length=4, blank=True)
-    has_replayed_greeting = models.BooleanField(default=False)
-    dtmf_sequence = models.PositiveIntegerField(default=0)
-    playback_id = models.UUIDField(null=True)
-
-
-class Leg(BaseModel):
-    """One party's part in a call: a member's, or the remote party's when `member` is null.
-
-    A member's leg rings through the socket and push, and reaches the provider only once the
-    member has claimed the call.
-    """
-
-    class State(models.TextChoices):
-        RINGING = "ringing"
-        CONNECTING = "connecting"
-        CONNECTED = "connected"
-        ENDED = "ended"
-
-    class EndReason(models.TextChoices):
-        HUNG_UP = "hung_up"
-        CALL_ENDED = "call_ended"
-        DECLINED = "declined"
-        ANSWERED_ELSEWHERE = "answered_elsewhere"
-        NO_ANSWER = "no_answer"
-        FAILED = "failed"
-
-    BUSY_STATES = (State.CONNECTING, State.CONNECTED)
-
-    call = models.ForeignKey(Call, models.CASCADE, related_name="legs")
-    member = models.ForeignKey(Member, models.CASCADE, null=True, related_name="legs")
-    # Counts a call's legs from 0, which is the leg of the party who started the call.
-    position = models.PositiveSmallIntegerField(default=0)
-    state = models.CharField(max_length=16, choices=State)
-    end_reason = models.CharField(max_length=32, choices=EndReason, null=True)  # noqa: DJ001
-    device_id = models.UUIDField(null=True, help_text="The device that took or placed the call.")
-
-    class Meta:
-        ordering = ["position"]
-        indexes = [models.Index(fields=["member"], condition=~Q(state="ended"), name="leg_live")]
-        constraints = [
-            models.UniqueConstraint(
-                fields=["member"],
-                condition=Q(state__in=["connecting", "connected"]),
-                name="leg_one_call_per_member",
-            )
-        ]
 
 
 class CallStep(models.Model):
@@ -162,6 +106,10 @@ class CallStep(models.Model):
         PLACED = "placed"
         ANSWERED = "answered"
         FAILED = "failed"
+        STARTED_TRANSFER = "started_transfer"
+        CANCELLED_TRANSFER = "cancelled_transfer"
+        TRANSFERRED = "transferred"
+        RETURNED = "returned"
         SENT_TO_VOICEMAIL = "sent_to_voicemail"
         LEFT_VOICEMAIL = "left_voicemail"
         SENT_TEXT = "sent_text"
@@ -177,29 +125,6 @@ class CallStep(models.Model):
     )
     digits = models.CharField(max_length=4, blank=True)
     occurred_at = models.DateTimeField()
-
-    class Meta:
-        ordering = ["id"]
-
-
-class Voicemail(BaseModel):
-    call = models.OneToOneField(Call, models.CASCADE, related_name="voicemail")
-    audio = models.FileField(upload_to="voicemails")
-    duration_sec = models.PositiveSmallIntegerField()
-    heard_at = models.DateTimeField(null=True)
-
-    @property
-    def is_heard(self) -> bool:
-        return self.heard_at is not None
-
-
-class QueuedCommand(models.Model):
-    """A provider command, stored with the change that caused it and deleted once it is sent."""
-
-    call = models.ForeignKey(Call, models.CASCADE, related_name="queued_commands")
-    payload = models.JSONField()
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    retry_at = models.DateTimeField()
 
     class Meta:
         ordering = ["id"]

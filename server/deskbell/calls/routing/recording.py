@@ -1,0 +1,47 @@
+"""Starts and stops a call's recording. It runs on the remote leg, so it outlasts a transfer."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from django.utils import timezone
+
+from deskbell.businesses.models import Member
+from deskbell.calls.models import Leg, Recording
+from deskbell.calls.routing.commands import PlayAudio, StartCallRecording, StopRecording
+from deskbell.calls.routing.locked_call import LockedCall
+from deskbell.telephony.provider import Prompt
+
+# How long a finished recording waits for `recording.ready` before it is fetched anyway.
+RECORDING_READY_SECONDS = 10
+
+
+def start_recording(locked: LockedCall, member: Member) -> None:
+    call = locked.call
+    if call.recording_started_at is not None:
+        return
+    recording = Recording.objects.create(call=call, created_by=member)
+    call.recording_started_at = recording.created_at
+    remote_leg = locked.get_remote_leg()
+    locked.queue_command(StartCallRecording(leg_id=remote_leg.id, recording_id=recording.id))
+    if call.business.announce_recording:
+        for leg in [remote_leg, *locked.list_member_legs(Leg.State.CONNECTED)]:
+            locked.queue_command(
+                PlayAudio(leg_id=leg.id, playback_id=uuid4(), source=Prompt.RECORDING)
+            )
+
+
+def stop_recording(locked: LockedCall) -> None:
+    if locked.call.recording_started_at is not None:
+        recording_id = locked.call.recordings.get(stopped_at=None).id
+        mark_recording_stopped(locked, recording_id)
+        locked.queue_command(
+            StopRecording(leg_id=locked.get_remote_leg().id, recording_id=recording_id)
+        )
+
+
+def mark_recording_stopped(locked: LockedCall, recording_id: UUID) -> None:
+    now = timezone.now()
+    if locked.call.recordings.filter(pk=recording_id, stopped_at=None).update(
+        stopped_at=now, fetch_at=now + timedelta(seconds=RECORDING_READY_SECONDS)
+    ):
+        locked.call.recording_started_at = None
