@@ -121,6 +121,25 @@ def test_bridge_connects_both_legs(provider, far_end, leg_id, app_leg_id):
     assert far_end.get_leg(app_leg_id).peer_id == leg_id
 
 
+def test_unbridge_separates_both_legs(provider, far_end, leg_id, app_leg_id):
+    provider.bridge_legs(leg_id=app_leg_id, peer_leg_id=leg_id)
+
+    provider.unbridge_leg(leg_id=leg_id)
+
+    assert [far_end.get_leg(id_).peer_id for id_ in (leg_id, app_leg_id)] == [None, None]
+
+
+def test_transfer_replaces_the_former_peer(provider, far_end, leg_id, app_leg_id):
+    provider.bridge_legs(leg_id=app_leg_id, peer_leg_id=leg_id)
+    target_leg_id = uuid4()
+    provider.dial_leg(leg_id=target_leg_id, from_number=BUSINESS, to_number=None)
+    far_end.answer_leg(target_leg_id)
+
+    provider.transfer_call(leg_id=leg_id, to_leg_id=target_leg_id)
+
+    assert [far_end.get_leg(id_).peer_id for id_ in (leg_id, app_leg_id)] == [target_leg_id, None]
+
+
 def test_leg_stays_up_when_its_peer_hangs_up(provider, far_end, leg_id, app_leg_id):
     provider.bridge_legs(leg_id=app_leg_id, peer_leg_id=leg_id)
 
@@ -203,6 +222,16 @@ def test_recording_lasts_until_the_leg_ends(provider, far_end, worker, leg_id):
 
     audio = transcode_audio(io.BytesIO(content), max_seconds=60)
     assert audio.duration_seconds == pytest.approx(7, abs=0.1)
+
+
+def test_repeated_stop_reports_the_recording_once(provider, leg_id):
+    recording_id = uuid4()
+    provider.start_recording(leg_id=leg_id, recording_id=recording_id)
+
+    provider.stop_recording(leg_id=leg_id, recording_id=recording_id)
+    provider.stop_recording(leg_id=leg_id, recording_id=recording_id)
+
+    assert list_event_legs("recording.ready") == [leg_id]
 
 
 def test_unfinished_recording_is_refused(provider, leg_id):
