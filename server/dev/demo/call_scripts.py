@@ -32,15 +32,17 @@ class CallScript:
     talk_seconds: int = 0
     voicemail_name: str | None = None
     is_outbound: bool = False
+    recording_name: str | None = None
+    transfer_extension: str | None = None
 
 
 CALL_SCRIPTS = [
-    CallScript(12, DANA, MAIN_LINE, "1", MAYA, 252),
+    CallScript(12, DANA, MAIN_LINE, "1", MAYA, 252, recording_name="water-heater"),
     CallScript(39, NEW_CUSTOMER, MAIN_LINE, "1"),
     CallScript(63, OMAR, REPAIRS_LINE, voicemail_name="quote"),
     CallScript(94, LAKESIDE_CAFE, MAIN_LINE, "", THEO, 115, is_outbound=True),
     CallScript(171, PRIVATE_CALLER, MAIN_LINE, "2", JUNE, 74),
-    CallScript(288, PRIYA, MAIN_LINE, THEO, THEO, 440),
+    CallScript(288, PRIYA, MAIN_LINE, "1", MAYA, 440, transfer_extension=THEO),
     CallScript(452, GUS, MAIN_LINE, "", MAYA, 49, is_outbound=True),
     CallScript(497, GUS, REPAIRS_LINE),
     CallScript(655, DANA, MAIN_LINE, "", MAYA, 188, is_outbound=True),

@@ -90,7 +90,30 @@ class CallBuilder:
         self._add_step(Kind.ANSWERED, *answering_names, after_seconds=ANSWER_SECONDS)
         self.call.state = Call.State.ENDED
         self.call.answered_at = self.current_time
+        if self.script.recording_name:
+            self._add_recording(self.script.recording_name)
+        if self.script.transfer_extension and self.call.member:
+            self._add_transfer(self.call.member, self.members[self.script.transfer_extension])
+        self.current_time = self.call.answered_at
         self._add_step(Kind.HUNG_UP, after_seconds=self.script.talk_seconds)
+
+    def _add_recording(self, audio_name: str) -> None:
+        audio = load_audio(audio_name)
+        self.call.recording_count = 1
+        self.call.recordings.create(
+            created_by=self.call.member,
+            created_at=self.current_time,
+            stopped_at=self.current_time + timedelta(seconds=audio.duration_seconds),
+            audio=audio.file,
+            duration_sec=round(audio.duration_seconds),
+        )
+
+    def _add_transfer(self, member: Member, target: Member) -> None:
+        names = [member.display_name, target.display_name]
+        self._add_step(Kind.STARTED_TRANSFER, *names, after_seconds=self.script.talk_seconds // 3)
+        self._add_step(Kind.TRANSFERRED, target.display_name, after_seconds=ANSWER_SECONDS)
+        self.call.transferred_from, self.call.member = member, target
+        self.call.participant_ids = sorted({*self.call.participant_ids, target.id})
 
     def _add_voicemail(self, audio_name: str, target: Target) -> None:
         if target is not None:
