@@ -5,6 +5,7 @@ import type { Schemas } from './types';
 export type CallDetail = Schemas['CallDetail'];
 export type CallLeg = Schemas['CallLeg'];
 export type CallPage = Schemas['CallPage'];
+export type Recording = Schemas['Recording'];
 export type CallStep = Schemas['CallStep'];
 export type CallFilter = NonNullable<
   NonNullable<paths['/calls']['get']['parameters']['query']>['filter']
@@ -43,6 +44,10 @@ export function markCallsSeen(): Promise<void> {
 
 export function markVoicemailHeard(callId: string): Promise<void> {
   return api.post('/calls/{callId}/voicemail/heard', { path: { callId } });
+}
+
+export function deleteRecording(callId: string, recordingId: string): Promise<void> {
+  return api.delete('/calls/{callId}/recordings/{recordingId}', { path: { callId, recordingId } });
 }
 
 export function listLiveLegs(): Promise<CallLeg[]> {

@@ -9,7 +9,13 @@ import { pressButton, renderApp } from '@/test/render-app';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 function buildCallDetail(overrides = {}) {
-  return buildCall({ state: 'missed', startedAt: '2027-01-10T09:00:00Z', steps: [], ...overrides });
+  return buildCall({
+    state: 'missed',
+    startedAt: '2027-01-10T09:00:00Z',
+    steps: [],
+    recordings: [],
+    ...overrides,
+  });
 }
 
 function renderCallDetail(overrides, responses = {}) {

@@ -26,6 +26,7 @@ import { spacing } from '@/src/theme';
 import { describeDirection, formatCallLength, getCallBadge } from '../lib/call-summary';
 import { CallActions } from './CallActions';
 import { CallTimeline } from './CallTimeline';
+import { RecordingSection } from './RecordingSection';
 
 const AVATAR_SIZE = 56;
 
@@ -46,6 +47,9 @@ export function CallDetailScreen(): ReactElement {
             <CallHeading call={call} />
             <CallActions call={call} />
             <VoicemailSection call={call} />
+            {call.recordings.map((recording) => (
+              <RecordingSection key={recording.id} call={call} recording={recording} />
+            ))}
             <CallTimeline call={call} />
             <CallFacts call={call} />
           </>
@@ -103,6 +107,7 @@ function CallFacts({ call }: { call: CallDetail }): ReactElement {
   const copyPhoneNumber = useCopyPhoneNumber();
   const { phoneNumber } = describeRemoteParty(call);
   const isIncoming = call.direction === 'in';
+  const memberLabel = isIncoming ? 'Answered by' : 'Placed by';
   return (
     <ListGroup label="Business call">
       {phoneNumber !== null && (
@@ -121,8 +126,14 @@ function CallFacts({ call }: { call: CallDetail }): ReactElement {
       )}
       <FactRow label="Line" value={call.numberLabel} />
       <FactRow label={isIncoming ? 'To' : 'From'} value={formatPhoneNumber(call.numberE164)} />
+      {!!call.transferredFromName && (
+        <FactRow label="Transferred from" value={call.transferredFromName} />
+      )}
       {!!call.memberName && (
-        <FactRow label={isIncoming ? 'Answered by' : 'Placed by'} value={call.memberName} />
+        <FactRow
+          label={call.transferredFromName ? 'Taken by' : memberLabel}
+          value={call.memberName}
+        />
       )}
     </ListGroup>
   );

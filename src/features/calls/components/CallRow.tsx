@@ -49,14 +49,21 @@ export function CallRow({ call }: { call: Call }): ReactElement {
       }
       subtitle={
         <View style={styles.subtitle}>
-          <Icon
-            name={getDirectionIcon(call)}
-            size={14}
-            color={isMissed ? 'error' : 'textSecondary'}
-          />
-          <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.summary}>
-            {summary}
-          </Text>
+          <View style={styles.summary}>
+            <Icon
+              name={getDirectionIcon(call)}
+              size={14}
+              color={isMissed ? 'error' : 'textSecondary'}
+            />
+            <Text
+              variant="detail"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.summaryText}
+            >
+              {summary}
+            </Text>
+          </View>
           {badge && <Badge {...badge} />}
         </View>
       }
@@ -67,6 +74,20 @@ export function CallRow({ call }: { call: Call }): ReactElement {
 
 const styles = StyleSheet.create({
   time: { flexShrink: 0, marginStart: 'auto' },
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: spacing.xl },
-  summary: { flex: 1 },
+  // A badge that does not fit beside the summary wraps, instead of truncating it.
+  subtitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  summary: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: spacing.xl,
+  },
+  summaryText: { flexShrink: 1 },
 });

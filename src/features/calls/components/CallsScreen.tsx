@@ -19,6 +19,7 @@ const FILTER_OPTIONS: { value: CallFilter; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'missed', label: 'Missed' },
   { value: 'voicemail', label: 'Voicemail' },
+  { value: 'recorded', label: 'Recorded' },
 ];
 
 export function CallsScreen(): ReactElement {

@@ -34,6 +34,15 @@ export function EmptyCallLog({ filter, numbers }: EmptyCallLogProps): ReactEleme
       />
     );
   }
+  if (filter === 'recorded') {
+    return (
+      <EmptyState
+        icon="record-circle-outline"
+        title="No recorded calls"
+        message="Tap Record during a call, and you can play it here afterwards."
+      />
+    );
+  }
   const dialedNumber =
     numbers.length === 1 ? formatPhoneNumber(firstNumber.e164) : 'your business numbers';
   return (

@@ -12,6 +12,7 @@ const FILTER_PREDICATES: Record<CallFilter, (call: Call) => boolean> = {
   all: () => true,
   missed: isUnanswered,
   voicemail: (call) => call.state === 'voicemail',
+  recorded: (call) => call.recordingCount > 0,
 };
 
 export function applyCallToLog(log: CallLog, params: CallLogParams, call: Call): CallLog {

@@ -44,6 +44,17 @@ export function describeStep(step: CallStep, direction: Call['direction']): Step
       return { icon: 'phone-check', text: `${subject} answered` };
     case 'failed':
       return { icon: 'phone-alert', text: 'The call couldn’t connect' };
+    case 'started_transfer':
+      return {
+        icon: 'phone-forward-outline',
+        text: `${step.names[0]} started a transfer to ${step.names[1]}`,
+      };
+    case 'cancelled_transfer':
+      return { icon: 'phone-cancel', text: 'The transfer was cancelled' };
+    case 'transferred':
+      return { icon: 'phone-forward', text: `Transferred to ${names}` };
+    case 'returned':
+      return { icon: 'phone-return', text: `Returned to ${names}` };
     case 'sent_to_voicemail':
       return { icon: 'voicemail', text: 'Went to voicemail' };
     case 'left_voicemail':

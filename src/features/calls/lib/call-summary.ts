@@ -11,12 +11,19 @@ interface CallBadge {
   dot?: boolean;
 }
 
+const RECORDED_BADGE: CallBadge = {
+  label: 'Recorded',
+  tone: 'primary',
+  icon: 'record-circle-outline',
+};
+
 export function describeDirection(call: Call): string {
   return call.direction === 'in' ? 'Incoming' : 'Outgoing';
 }
 
 export function getDirectionIcon(call: Call): IconName {
   if (call.state === 'missed') return 'phone-missed';
+  if (call.transferredFromName) return 'phone-forward-outline';
   return call.direction === 'in' ? 'phone-incoming-outline' : 'phone-outgoing-outline';
 }
 
@@ -33,6 +40,7 @@ export function getCallBadge(call: Call): CallBadge | null {
     case 'texted':
       return { label: 'Texted', tone: 'primary', icon: 'message-text-outline' };
     case 'ended':
+      if (call.recordingCount > 0) return RECORDED_BADGE;
       return call.answeredAt === null ? { label: 'No answer', tone: 'neutral' } : null;
   }
 }
@@ -43,10 +51,17 @@ export function formatCallLength(call: Call): string | null {
   return call.answeredAt && call.endedAt ? formatDuration(call.durationSec) : null;
 }
 
+/** Formats as "Maya", or "Maya to Theo" after a transfer. */
+function formatMemberNames({ transferredFromName, memberName }: Call): string {
+  return [transferredFromName, memberName]
+    .flatMap((name) => (name ? getFirstName(name) : []))
+    .join(' to ');
+}
+
 /** Formats as "Main line · Maya · 4:12". A missed call names its route in place of a member. */
 export function summarizeCall(call: Call): string {
   const length = formatCallLength(call);
   const routeName = length ? null : call.routeName;
-  const handler = call.memberName ? getFirstName(call.memberName) : routeName;
+  const handler = call.memberName ? formatMemberNames(call) : routeName;
   return [call.numberLabel, handler, length].filter(Boolean).join(' · ');
 }
