@@ -194,6 +194,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /blocked-numbers:
+    get:
+      operationId: blockedNumbersRetrieve
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - blocked-numbers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedNumberPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: blockedNumbersCreate
+      description: Mark `remotes` as spam for the whole business.
+      tags:
+      - blocked-numbers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RemoteListRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /blocked-numbers/status:
+    get:
+      operationId: blockedNumbersStatusRetrieve
+      parameters:
+      - in: query
+        name: remote
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - blocked-numbers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /blocked-numbers/unblock:
+    post:
+      operationId: blockedNumbersUnblockCreate
+      tags:
+      - blocked-numbers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RemoteListRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /business:
+    get:
+      operationId: businessRetrieve
+      tags:
+      - business
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: businessPartialUpdate
+      tags:
+      - business
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCallSettingsChangesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /businesses:
     post:
       operationId: businessesCreate
@@ -246,6 +387,12 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
       tags:
       - calls
       security:
@@ -637,6 +784,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /calls/snapshot:
+    get:
+      operationId: callsSnapshotRetrieve
+      description: List the newest 200 calls, for offline use. `nextCursor` is null
+        if that is all.
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /calls/summary:
     get:
       operationId: callsSummaryRetrieve
@@ -858,6 +1027,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /contacts/snapshot:
+    get:
+      operationId: contactsSnapshotRetrieve
+      description: List the first 3,000 contacts, for offline use. `nextCursor` is
+        null if that is all.
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /conversations:
     get:
       operationId: conversationsList
@@ -876,8 +1067,9 @@ paths:
           - needs_reply
           - mine
           - done
+          - spam
           type: string
-          x-spec-enum-id: d7b5a9c4b45c66ba
+          x-spec-enum-id: 2e706e2ac9983af5
           default: open
           minLength: 1
       - in: query
@@ -2565,6 +2757,76 @@ components:
       - e164
       - locality
       - monthlyPrice
+    Block:
+      type: object
+      properties:
+        reason:
+          enum:
+          - marked
+          - reported
+          type: string
+          x-spec-enum-id: 7c8ded8b87d869a4
+        reportCount:
+          type: integer
+      required:
+      - reason
+      - reportCount
+    BlockStatus:
+      type: object
+      properties:
+        block:
+          allOf:
+          - $ref: '#/components/schemas/Block'
+          nullable: true
+          description: It applies while `spamBlocking` is on.
+      required:
+      - block
+    BlockedNumber:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        remote:
+          type: string
+          readOnly: true
+          description: E.164, or a short code or sender name as it was given.
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/ContactSummary'
+          nullable: true
+        reason:
+          enum:
+          - marked
+          - reported
+          type: string
+          x-spec-enum-id: 7c8ded8b87d869a4
+        reportCount:
+          type: integer
+        markedByName:
+          type: string
+          nullable: true
+      required:
+      - contact
+      - id
+      - markedByName
+      - reason
+      - remote
+      - reportCount
+    BlockedNumberPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockedNumber'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Business:
       type: object
       properties:
@@ -2608,8 +2870,9 @@ components:
           - missed
           - voicemail
           - texted
+          - blocked
           type: string
-          x-spec-enum-id: 154087eb63d0a2bf
+          x-spec-enum-id: ca0582db11113093
           readOnly: true
         remote:
           type: string
@@ -2655,6 +2918,20 @@ components:
         recordingCount:
           type: integer
           readOnly: true
+        blockReason:
+          enum:
+          - marked
+          - reported
+          - null
+          type: string
+          x-spec-enum-id: 7c8ded8b87d869a4
+          readOnly: true
+          nullable: true
+        reportCount:
+          type: integer
+          readOnly: true
+          description: The spam reports that the number of a blocked call had at the
+            time.
         pressedDigits:
           type: string
           readOnly: true
@@ -2686,6 +2963,7 @@ components:
           nullable: true
       required:
       - answeredAt
+      - blockReason
       - contact
       - direction
       - durationSec
@@ -2700,6 +2978,7 @@ components:
       - recordingCount
       - recordingStartedAt
       - remote
+      - reportCount
       - routeName
       - startedAt
       - state
@@ -2734,8 +3013,9 @@ components:
           - missed
           - voicemail
           - texted
+          - blocked
           type: string
-          x-spec-enum-id: 154087eb63d0a2bf
+          x-spec-enum-id: ca0582db11113093
           readOnly: true
         remote:
           type: string
@@ -2781,6 +3061,20 @@ components:
         recordingCount:
           type: integer
           readOnly: true
+        blockReason:
+          enum:
+          - marked
+          - reported
+          - null
+          type: string
+          x-spec-enum-id: 7c8ded8b87d869a4
+          readOnly: true
+          nullable: true
+        reportCount:
+          type: integer
+          readOnly: true
+          description: The spam reports that the number of a blocked call had at the
+            time.
         pressedDigits:
           type: string
           readOnly: true
@@ -2820,6 +3114,7 @@ components:
             $ref: '#/components/schemas/Recording'
       required:
       - answeredAt
+      - blockReason
       - contact
       - direction
       - durationSec
@@ -2835,6 +3130,7 @@ components:
       - recordingStartedAt
       - recordings
       - remote
+      - reportCount
       - routeName
       - startedAt
       - state
@@ -2902,12 +3198,36 @@ components:
       required:
       - nextCursor
       - results
+    CallSettings:
+      type: object
+      properties:
+        spamBlocking:
+          type: boolean
+          readOnly: true
+        announceRecording:
+          type: boolean
+          readOnly: true
+        voicemailGreeting:
+          allOf:
+          - $ref: '#/components/schemas/Greeting'
+          nullable: true
+          description: Null is the standard one.
+        blockedCallCount:
+          type: integer
+          readOnly: true
+          description: In the current month.
+      required:
+      - announceRecording
+      - blockedCallCount
+      - spamBlocking
+      - voicemailGreeting
     CallStep:
       type: object
       properties:
         kind:
           enum:
           - called
+          - blocked
           - heard_menu
           - pressed_key
           - dialed_extension
@@ -2930,7 +3250,7 @@ components:
           - cannot_text
           - hung_up
           type: string
-          x-spec-enum-id: 73539bbb55c73548
+          x-spec-enum-id: a9866b490e6accc4
           readOnly: true
         names:
           type: array
@@ -3087,6 +3407,10 @@ components:
         isDone:
           type: boolean
           readOnly: true
+        isSpam:
+          type: boolean
+          readOnly: true
+          description: The business blocks the remote party.
         assigneeId:
           type: string
           format: uuid
@@ -3117,6 +3441,7 @@ components:
       - inboundCount
       - isDone
       - isOptedOut
+      - isSpam
       - lastActivityAt
       - nextScheduledAt
       - numberId
@@ -3822,6 +4147,17 @@ components:
       required:
       - numberId
       - to
+    PatchedCallSettingsChangesRequest:
+      type: object
+      properties:
+        spamBlocking:
+          type: boolean
+        announceRecording:
+          type: boolean
+        voicemailGreetingId:
+          type: string
+          format: uuid
+          nullable: true
     PatchedMemberChangesRequest:
       type: object
       properties:
@@ -4078,6 +4414,17 @@ components:
       - createdByName
       - durationSec
       - id
+    RemoteListRequest:
+      type: object
+      properties:
+        remotes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 50
+      required:
+      - remotes
     ResourceChange:
       type: object
       properties:
@@ -4092,8 +4439,10 @@ components:
           - contacts
           - call-summary
           - saved-replies
+          - blocked-numbers
+          - business
           type: string
-          x-spec-enum-id: 5a9f75666df0bb3a
+          x-spec-enum-id: 6d104fdab4710cbc
       required:
       - resource
     RingGroup:
@@ -4463,8 +4812,9 @@ components:
           - missed
           - voicemail
           - texted
+          - blocked
           type: string
-          x-spec-enum-id: 154087eb63d0a2bf
+          x-spec-enum-id: ca0582db11113093
           readOnly: true
         isAnswered:
           type: boolean

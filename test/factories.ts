@@ -1,3 +1,4 @@
+import type { CallSettings } from '@/src/api/call-settings';
 export function buildMember(overrides = {}) {
   return {
     id: 'member-maya',
@@ -79,6 +80,8 @@ export function buildCall(overrides = {}) {
     transfer: null,
     recordingStartedAt: null,
     recordingCount: 0,
+    blockReason: null,
+    reportCount: 0,
     pressedDigits: '',
     routeName: '',
     startedAt: new Date().toISOString(),
@@ -99,6 +102,13 @@ export function buildLeg(overrides = {}) {
     call: buildCall(),
     ...overrides,
   };
+}
+
+/** A leg on this device, of a call that was answered 4:12 ago. */
+export function buildConnectedLeg(callOverrides = {}) {
+  const answeredAt = new Date(Date.now() - 252_000).toISOString();
+  const call = buildCall({ state: 'active', answeredAt, ...callOverrides });
+  return buildLeg({ state: 'connected', deviceId: 'device-1', call });
 }
 
 export function buildMenu(overrides = {}) {
@@ -174,10 +184,21 @@ export function buildConversation(overrides = {}) {
     firstUnreadAt: null,
     activityCount: 1,
     isDone: false,
+    isSpam: false,
     assigneeId: null,
     waitingSince: null,
     nextScheduledAt: null,
     hasTextToReview: false,
+    ...overrides,
+  };
+}
+
+export function buildCallSettings(overrides: Partial<CallSettings> = {}): CallSettings {
+  return {
+    spamBlocking: true,
+    announceRecording: true,
+    voicemailGreeting: null,
+    blockedCallCount: 0,
     ...overrides,
   };
 }

@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { RootProviders } from '@/src/providers/RootProviders';
 
-import { buildSession } from './factories';
+import { buildCallSettings, buildSession } from './factories';
 import { fakeServer } from './fake-server';
 import { createFakeServices } from './fake-services';
 import { flushUpdates } from './flush-updates';
@@ -25,7 +25,11 @@ function getDefaultResponses(session) {
     'GET /members': session?.member ? [session.member] : [],
     'GET /numbers': [],
     'GET /saved-replies': [],
+    'GET /business': buildCallSettings(),
+    'GET /blocked-numbers/status': { block: null },
     'GET /calls': { results: [], nextCursor: null },
+    'GET /calls/snapshot': { results: [], nextCursor: null },
+    'GET /contacts/snapshot': { results: [], nextCursor: null },
     'GET /calls/live': [],
     'GET /contacts': { results: [], nextCursor: null },
     'GET /calls/summary': { unseenCount: 0 },

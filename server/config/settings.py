@@ -37,6 +37,7 @@ INSTALLED_APPS = [
     "deskbell.calls",
     "deskbell.messaging",
     "deskbell.saved_replies",
+    "deskbell.spam",
     "deskbell.notifications",
     "deskbell.realtime",
 ]
@@ -110,6 +111,7 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.messaging.tasks.release_scheduled_texts": 2,
         "deskbell.messaging.tasks.delete_unsent_uploads": 60 * 60,
         "deskbell.receptionist.tasks.delete_unused_greetings": 60 * 60,
+        "deskbell.spam.tasks.sync_spam_reports": 60 * 60,
         "deskbell.notifications.tasks.check_push_receipts": 15 * 60,
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,
         "deskbell.phone_numbers.tasks.resend_unconfirmed_ports": 60,

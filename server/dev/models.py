@@ -130,3 +130,8 @@ class DeferredEvent(models.Model):
 
     stream_id = models.UUIDField()
     payload = models.JSONField()
+
+
+class CarrierSpamReport(models.Model):
+    caller_id = models.TextField(primary_key=True)
+    report_count = models.PositiveIntegerField()

@@ -114,6 +114,7 @@ const FILTER_PREDICATES: Record<InboxFilter, FilterPredicate> = {
   needs_reply: ({ isDone, waitingSince }) => !isDone && waitingSince !== null,
   mine: ({ isDone, assigneeId }, memberId) => !isDone && assigneeId === memberId,
   done: ({ isDone }) => isDone,
+  spam: ({ isSpam }) => isSpam,
 };
 
 function applyConversationToInbox(
@@ -127,6 +128,7 @@ function applyConversationToInbox(
     isListed:
       conversation.lastActivityAt !== null &&
       (numberId === undefined || numberId === conversation.numberId) &&
+      (filter === 'spam' || !conversation.isSpam) &&
       FILTER_PREDICATES[filter](conversation, memberId),
     getTimestamp: (row) => (isSortedByWait ? row.waitingSince : row.lastActivityAt),
     isAscending: isSortedByWait,

@@ -13,6 +13,9 @@ class Business(BaseModel):
     time_zone = models.CharField(max_length=64)
     announce_recording = models.BooleanField(default=True)
     spam_blocking = models.BooleanField(default=True)
+    voicemail_greeting = models.OneToOneField(
+        "receptionist.Greeting", models.SET_NULL, null=True, related_name="voicemail_business"
+    )
 
 
 class Member(BaseModel):

@@ -1,8 +1,9 @@
 from django.urls import path
 
-from deskbell.businesses import onboarding_views, views
+from deskbell.businesses import call_settings_views, onboarding_views, views
 
 urlpatterns = [
+    path("business", call_settings_views.CallSettingsView.as_view()),
     path("businesses", onboarding_views.CreateBusinessView.as_view()),
     path(
         "invitations/<uuid:invitation_id>/accept", onboarding_views.AcceptInvitationView.as_view()

@@ -6,7 +6,7 @@ from deskbell.businesses.fields import BusinessRelatedField
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, CallStep, Leg, Recording, Voicemail
 from deskbell.calls.selectors import CallFilter
-from deskbell.contacts.serializers import ContactSummarySerializer
+from deskbell.contacts.serializers import ContactSummarySerializer, SearchQuerySerializer
 from deskbell.core.fields import MediaUrlField, PhoneNumberField
 from deskbell.core.pagination import CursorField
 
@@ -79,6 +79,8 @@ class CallSerializer(serializers.ModelSerializer[Call]):
             "transfer",
             "recording_started_at",
             "recording_count",
+            "block_reason",
+            "report_count",
             "pressed_digits",
             "route_name",
             "started_at",
@@ -119,7 +121,7 @@ class CallPageSerializer(serializers.Serializer[Any]):
     next_cursor = CursorField(allow_null=True)
 
 
-class CallQuerySerializer(serializers.Serializer[Any]):
+class CallQuerySerializer(SearchQuerySerializer):
     filter = serializers.ChoiceField(CallFilter.choices, default=CallFilter.ALL.value)
     number_id = serializers.UUIDField(required=False)
     cursor = CursorField(required=False)

@@ -49,6 +49,7 @@ def _can_receive_auto_reply(conversation: Conversation) -> bool:
     return (
         conversation.can_reply
         and not conversation.is_opted_out
+        and not conversation.is_spam
         and conversation.number.state == PhoneNumber.State.ACTIVE
         and not list_held_numbers().filter(e164=conversation.remote).exists()
         and not possible_opt_outs.exists()

@@ -9,7 +9,7 @@ from deskbell.messaging.unread import count_inbound_item
 
 def record_call(call: Call, *, has_new_voicemail: bool) -> None:
     """Add a finished `call` to its conversation's timeline, or update it there."""
-    if call.remote == PRIVATE_CALLER:
+    if call.remote == PRIVATE_CALLER or call.state == Call.State.BLOCKED:
         return
     with change_conversation(call.number, call.remote) as locked:
         entry = TimelineEntry.objects.filter(pk=call.id).first() or TimelineEntry(

@@ -48,6 +48,7 @@ def _receive_message(event: SmsReceived) -> None:
         return
     remote = normalize_remote_party(event.from_number) or UNKNOWN_SENDER
     with change_conversation(number, remote) as locked:
+        locked.refresh_spam_state()
         can_reply = locked.conversation.can_reply
         intent = classify_consent(event.body) if can_reply else ConsentIntent.NONE
         message = Message(
@@ -75,7 +76,8 @@ def _receive_message(event: SmsReceived) -> None:
         elif intent == ConsentIntent.NONE:
             queue_auto_reply(locked, AutoReply.Kind.AWAY, occurred_at=event.occurred_at)
         hold_scheduled_texts(locked, ScheduledText.ReviewReason.CUSTOMER_WROTE)
-    send_message_push(locked, message)
+    if not locked.conversation.is_spam:
+        send_message_push(locked, message)
 
 
 def _apply_status(event: SmsStatus) -> None:

@@ -29,6 +29,7 @@ class InboxFilter(models.TextChoices):
     NEEDS_REPLY = "needs_reply"
     MINE = "mine"
     DONE = "done"
+    SPAM = "spam"
 
 
 def list_visible_conversations(member: Member) -> QuerySet[Conversation]:
@@ -54,10 +55,11 @@ def list_inbox(member: Member) -> QuerySet[Conversation]:
 def get_filter_condition(member: Member, inbox_filter: InboxFilter) -> Q:
     return {
         InboxFilter.OPEN: IS_OPEN,
-        InboxFilter.UNREAD: Q(unread_state__isnull=False),
+        InboxFilter.UNREAD: Q(unread_state__isnull=False, is_spam=False),
         InboxFilter.NEEDS_REPLY: NEEDS_REPLY,
         InboxFilter.MINE: IS_OPEN & Q(assignee=member),
-        InboxFilter.DONE: Q(is_done=True),
+        InboxFilter.DONE: Q(is_done=True, is_spam=False),
+        InboxFilter.SPAM: Q(is_spam=True),
     }[inbox_filter]
 
 

@@ -53,6 +53,7 @@ class ConversationSerializer(serializers.ModelSerializer[Conversation]):
             "first_unread_at",
             "activity_count",
             "is_done",
+            "is_spam",
             "assignee_id",
             "waiting_since",
             "next_scheduled_at",

@@ -19,6 +19,7 @@ from deskbell.messaging.models import Conversation, TimelineEntry
 from deskbell.messaging.summaries import refresh_schedule_summary, refresh_summary
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.phone_numbers.selectors import list_member_ids_with_access
+from deskbell.spam.blocking import enforce_block
 
 
 class LockedConversation:
@@ -33,6 +34,10 @@ class LockedConversation:
     @cached_property
     def member_ids(self) -> set[UUID]:
         return list_member_ids_with_access(self.conversation.number)
+
+    def refresh_spam_state(self) -> None:
+        block = enforce_block(self.conversation.business_id, self.conversation.remote)
+        self.conversation.is_spam = block is not None
 
     def save_entry(self, entry: TimelineEntry) -> None:
         entry.conversation = self.conversation
@@ -85,5 +90,6 @@ def _create_conversation(number: PhoneNumber, remote: str) -> Conversation:
     with suppress(InvalidPhoneNumberError):
         conversation.can_reply = is_allowed_destination(normalize_phone_number(remote))
     conversation.is_opted_out = is_opted_out(conversation)
+    conversation.is_spam = enforce_block(number.business_id, remote) is not None
     conversation.save(force_insert=True)
     return conversation

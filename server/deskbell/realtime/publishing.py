@@ -29,6 +29,8 @@ class Resource(models.TextChoices):
     CONTACTS = "contacts"
     CALL_SUMMARY = "call-summary"
     SAVED_REPLIES = "saved-replies"
+    BLOCKED_NUMBERS = "blocked-numbers"
+    BUSINESS = "business"
 
 
 def get_business_room(business_id: UUID) -> str:

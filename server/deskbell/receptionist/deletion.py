@@ -26,8 +26,11 @@ def delete_target(*, target: Menu | RingGroup) -> None:
 
 @transaction.atomic
 def delete_greeting(*, greeting: Greeting) -> None:
-    lock_business(greeting.business_id)
-    _check_unused(greeting.name, [menu.name for menu in greeting.menus.order_by("created_at")])
+    business = lock_business(greeting.business_id)
+    usages = [menu.name for menu in greeting.menus.order_by("created_at")]
+    if business.voicemail_greeting_id == greeting.id:
+        usages.append("Voicemail")
+    _check_unused(greeting.name, usages)
     greeting.delete()
     publish_resource_change(greeting.business_id, Resource.GREETINGS)
 

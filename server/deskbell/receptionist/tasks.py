@@ -11,6 +11,7 @@ UNUSED_GREETING_LIFETIME = timedelta(days=1)
 
 @shared_task
 def delete_unused_greetings() -> None:
-    """Delete the greetings that a new recording replaced, or that no menu ever used."""
+    """Delete the greetings that a new recording replaced, or that nothing ever used."""
     created_before = timezone.now() - UNUSED_GREETING_LIFETIME
-    Greeting.objects.filter(menus=None, created_at__lt=created_before).delete()
+    unused_greetings = Greeting.objects.filter(menus=None, voicemail_business=None)
+    unused_greetings.filter(created_at__lt=created_before).delete()

@@ -39,6 +39,7 @@ class Prompt(StrEnum):
 
     MENU = "menu"
     VOICEMAIL = "voicemail"
+    BEEP = "beep"
     TEXT_SENT = "text_sent"
     RECORDING = "recording"
     RINGBACK = "ringback"
@@ -49,6 +50,12 @@ class Prompt(StrEnum):
 class AvailableNumber:
     e164: str
     locality: str
+
+
+@dataclass(frozen=True)
+class ReportedNumber:
+    caller_id: str
+    report_count: int
 
 
 @dataclass(frozen=True)
@@ -84,6 +91,10 @@ class TelephonyProvider(ABC):
     @abstractmethod
     def submit_port(self, *, submission: PortSubmission) -> None:
         """Start moving a number from its current carrier."""
+
+    @abstractmethod
+    def list_spam_reports(self) -> list[ReportedNumber]:
+        """Return the complete current list of numbers reported as spam."""
 
     @abstractmethod
     def send_sms(

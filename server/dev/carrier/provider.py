@@ -9,6 +9,7 @@ from deskbell.telephony.provider import (
     PortSubmission,
     Prompt,
     ProviderRefusedError,
+    ReportedNumber,
     TelephonyProvider,
 )
 from dev.carrier.audio import create_tone_wav
@@ -22,6 +23,7 @@ from dev.carrier.legs import (
     stop_recordings,
 )
 from dev.carrier.playback import clear_playback, start_playback
+from dev.carrier.spam import list_reported_numbers
 from dev.carrier.texts import deliver_text
 from dev.models import (
     CarrierLeg,
@@ -61,6 +63,10 @@ class FakeTelephonyProvider(TelephonyProvider):
                 holder_name=submission.holder_name,
             )
             CarrierPort.objects.bulk_create([port], ignore_conflicts=True)
+
+    def list_spam_reports(self) -> list[ReportedNumber]:
+        with inject_fault("list_spam_reports"):
+            return list_reported_numbers()
 
     def send_sms(
         self,

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from deskbell.core.phone_numbers import PRIVATE_CALLER
+from dev.carrier.spam import SPAM_CALLER
 from dev.demo.business import JUNE, MAIN_LINE, MAYA, REPAIRS_LINE, THEO
 from dev.demo.contacts import (
     ANA,
@@ -21,7 +22,7 @@ from dev.demo.contacts import (
 
 @dataclass(frozen=True)
 class CallScript:
-    """An incoming call with neither `extension` nor `voicemail_name` is a missed call."""
+    """An incoming call with neither `extension` nor `voicemail_name` is missed or blocked."""
 
     business_minutes_ago: int
     remote: str
@@ -41,6 +42,7 @@ CALL_SCRIPTS = [
     CallScript(39, NEW_CUSTOMER, MAIN_LINE, "1"),
     CallScript(63, OMAR, REPAIRS_LINE, voicemail_name="quote"),
     CallScript(94, LAKESIDE_CAFE, MAIN_LINE, "", THEO, 115, is_outbound=True),
+    CallScript(128, SPAM_CALLER, MAIN_LINE),
     CallScript(171, PRIVATE_CALLER, MAIN_LINE, "2", JUNE, 74),
     CallScript(288, PRIYA, MAIN_LINE, "1", MAYA, 440, transfer_extension=THEO),
     CallScript(452, GUS, MAIN_LINE, "", MAYA, 49, is_outbound=True),

@@ -8,6 +8,7 @@ from deskbell.calls.routing.targets import MEMBER_RING_SECONDS
 from deskbell.messaging.call_entries import record_call
 from deskbell.messaging.models import UnreadState
 from deskbell.receptionist.models import Menu, RingGroup, Target, get_target_name
+from deskbell.spam.blocking import enforce_block
 from dev.demo.audio import load_audio
 from dev.demo.call_scripts import CallScript
 
@@ -55,6 +56,11 @@ class CallBuilder:
 
     def _add_incoming_steps(self) -> None:
         self._add_step(Kind.CALLED, self.call.number.label)
+        if block := enforce_block(self.call.business_id, self.call.remote):
+            self.call.state = Call.State.BLOCKED
+            self.call.block_reason, self.call.report_count = block.reason, block.report_count
+            self._add_step(Kind.BLOCKED)
+            return
         target = self.call.number.target
         if isinstance(target, Menu):
             target = self._add_menu_entry(target)

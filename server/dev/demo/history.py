@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from django.utils import timezone
 
 from deskbell.businesses.models import Business
+from deskbell.spam.tasks import sync_spam_reports
 from dev.demo.call_scripts import CALL_SCRIPTS, CallScript
 from dev.demo.calls import CallBuilder
 from dev.demo.teamwork import create_teamwork_entry, schedule_reminder
@@ -19,6 +20,7 @@ CLOSING_HOUR = 18
 
 
 def create_history(business: Business) -> None:
+    sync_spam_reports()
     local_now = timezone.now().astimezone(ZoneInfo(business.time_zone))
     scripts: list[CallScript | TextScript | TeamworkScript] = [
         *CALL_SCRIPTS,

@@ -7,6 +7,7 @@ from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
 from deskbell.contacts.models import RemotePartyMixin
 from deskbell.core.models import BaseModel
 from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.spam.models import BlockReason
 
 
 class Call(BaseModel, RemotePartyMixin):
@@ -24,6 +25,7 @@ class Call(BaseModel, RemotePartyMixin):
         VOICEMAIL = "voicemail"
         # The caller chose a menu key that sends them a text.
         TEXTED = "texted"
+        BLOCKED = "blocked"
 
     class TransferState(models.TextChoices):
         RINGING = "ringing"
@@ -57,6 +59,10 @@ class Call(BaseModel, RemotePartyMixin):
     recording_started_at = models.DateTimeField(null=True, help_text="Null unless recording now.")
     recording_count = models.PositiveSmallIntegerField(default=0)
     voicemail_recording_id = models.UUIDField(null=True)
+    block_reason = models.CharField(max_length=16, choices=BlockReason, null=True)  # noqa: DJ001
+    report_count = models.PositiveIntegerField(
+        default=0, help_text="The spam reports that the number of a blocked call had at the time."
+    )
     answered_at = models.DateTimeField(null=True)
     ended_at = models.DateTimeField(null=True)
     version = models.PositiveIntegerField(
@@ -94,6 +100,7 @@ class CallStep(models.Model):
 
     class Kind(models.TextChoices):
         CALLED = "called"
+        BLOCKED = "blocked"
         HEARD_MENU = "heard_menu"
         PRESSED_KEY = "pressed_key"
         DIALED_EXTENSION = "dialed_extension"

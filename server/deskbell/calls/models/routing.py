@@ -17,6 +17,7 @@ class RoutingState(models.Model):
         DIALING = "dialing"
         CONNECTED = "connected"
         CONSULTING = "consulting"
+        VOICEMAIL_GREETING = "voicemail_greeting"
         VOICEMAIL_PROMPT = "voicemail_prompt"
         VOICEMAIL_RECORDING = "voicemail_recording"
         VOICEMAIL_SAVING = "voicemail_saving"

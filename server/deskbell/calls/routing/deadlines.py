@@ -5,7 +5,7 @@ from deskbell.calls.routing.ending import end_call
 from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.menus import handle_menu_timeout
-from deskbell.calls.routing.targets import record_voicemail, route_to_no_answer_target
+from deskbell.calls.routing.targets import play_beep, record_voicemail, route_to_no_answer_target
 
 VOICEMAIL_RETRY_SECONDS = 15
 
@@ -27,6 +27,8 @@ def handle_deadline(locked: LockedCall) -> None:
             handle_leg_end(locked, leg, Leg.EndReason.FAILED)
         case RoutingState.Phase.DIALING:
             handle_leg_end(locked, locked.get_remote_leg(), Leg.EndReason.NO_ANSWER)
+        case RoutingState.Phase.VOICEMAIL_GREETING:
+            play_beep(locked)
         case RoutingState.Phase.VOICEMAIL_PROMPT:
             record_voicemail(locked)
         case RoutingState.Phase.VOICEMAIL_RECORDING | RoutingState.Phase.TEXT_SENT_PROMPT:

@@ -15,11 +15,13 @@ from deskbell.calls.routing.legs import handle_leg_answer, handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.menus import handle_digit, handle_greeting_end
 from deskbell.calls.routing.recording import mark_recording_stopped
-from deskbell.calls.routing.targets import record_voicemail, route_to_target
+from deskbell.calls.routing.spam import reject_blocked_call
+from deskbell.calls.routing.targets import play_beep, record_voicemail, route_to_target
 from deskbell.calls.routing.transactions import change_call
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.core.phone_numbers import normalize_remote_party
 from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.spam.blocking import enforce_block
 from deskbell.telephony import events
 from deskbell.telephony.models import ProviderEvent
 from deskbell.telephony.provider import ProviderError, get_telephony_provider
@@ -106,7 +108,10 @@ def _apply_event(locked: LockedCall, event: events.Event) -> None:
         case events.CallIncoming() if not locked.legs:
             locked.add_leg(Leg(id=event.leg_id, member=None, state=Leg.State.RINGING))
             locked.add_step(CallStep.Kind.CALLED, locked.call.number.label)
-            route_to_target(locked, locked.call.number.target)
+            if block := enforce_block(locked.call.business_id, locked.call.remote):
+                reject_blocked_call(locked, block)
+            else:
+                route_to_target(locked, locked.call.number.target)
         case events.CallAnswered():
             handle_leg_answer(locked, locked.get_leg(event.leg_id))
         case events.CallEnded():
@@ -119,6 +124,8 @@ def _apply_event(locked: LockedCall, event: events.Event) -> None:
             routing.playback_id = None
             if routing.phase == Phase.MENU:
                 handle_greeting_end(locked)
+            elif routing.phase == Phase.VOICEMAIL_GREETING:
+                play_beep(locked)
             elif routing.phase == Phase.VOICEMAIL_PROMPT:
                 record_voicemail(locked)
             elif routing.phase == Phase.TEXT_SENT_PROMPT:

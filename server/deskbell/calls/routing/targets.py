@@ -8,7 +8,7 @@ from deskbell.calls.models import CallStep, Leg, RoutingState
 from deskbell.calls.routing.commands import StartRecording
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.core.media import sign_media_url
-from deskbell.receptionist.models import Menu, RingGroup, Target, get_target_name
+from deskbell.receptionist.models import Greeting, Menu, RingGroup, Target, get_target_name
 from deskbell.telephony.provider import Prompt
 
 MAX_HOP_COUNT = 10
@@ -54,6 +54,10 @@ def play_greeting(locked: LockedCall, menu: Menu) -> None:
 def play_prompt(locked: LockedCall, prompt: Prompt, *, phase: RoutingState.Phase) -> None:
     locked.play_audio(prompt)
     locked.set_phase(phase, timeout_seconds=MAX_PROMPT_SECONDS + PLAYBACK_GRACE_SECONDS)
+
+
+def play_beep(locked: LockedCall) -> None:
+    play_prompt(locked, Prompt.BEEP, phase=RoutingState.Phase.VOICEMAIL_PROMPT)
 
 
 def record_voicemail(locked: LockedCall) -> None:
@@ -111,4 +115,11 @@ def _select_available_members(locked: LockedCall, members: Sequence[Member]) -> 
 def _send_to_voicemail(locked: LockedCall) -> None:
     locked.add_step(CallStep.Kind.SENT_TO_VOICEMAIL)
     locked.answer_caller()
-    play_prompt(locked, Prompt.VOICEMAIL, phase=RoutingState.Phase.VOICEMAIL_PROMPT)
+    if greeting := Greeting.objects.filter(voicemail_business=locked.call.business_id).first():
+        locked.play_audio(sign_media_url(greeting.audio))
+        locked.set_phase(
+            RoutingState.Phase.VOICEMAIL_GREETING,
+            timeout_seconds=greeting.duration_sec + PLAYBACK_GRACE_SECONDS,
+        )
+    else:
+        play_prompt(locked, Prompt.VOICEMAIL, phase=RoutingState.Phase.VOICEMAIL_PROMPT)

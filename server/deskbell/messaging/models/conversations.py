@@ -11,8 +11,8 @@ from deskbell.phone_numbers.models import PhoneNumber
 
 # The remote party is a short code or a sender name.
 IS_NOT_E164 = ~Q(remote__startswith="+")
-IS_OPEN = Q(is_done=False)
-NEEDS_REPLY = Q(is_done=False, waiting_since__isnull=False)
+IS_OPEN = Q(is_done=False, is_spam=False)
+NEEDS_REPLY = IS_OPEN & Q(waiting_since__isnull=False)
 
 
 class Conversation(BaseModel, RemotePartyMixin):
@@ -33,6 +33,7 @@ class Conversation(BaseModel, RemotePartyMixin):
     )
     is_opted_out = models.BooleanField(default=False)
     is_done = models.BooleanField(default=False)
+    is_spam = models.BooleanField(default=False, help_text="The business blocks the remote party.")
     assignee = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
     # Kept here, since a failed auto-reply can be deleted from the timeline.
     auto_replied_at = models.DateTimeField(null=True)
@@ -73,6 +74,11 @@ class Conversation(BaseModel, RemotePartyMixin):
                 fields=["business", "waiting_since", "id"],
                 condition=NEEDS_REPLY,
                 name="inbox_needs_reply",
+            ),
+            models.Index(
+                fields=["business", "-last_activity_at", "-id"],
+                condition=Q(is_spam=True),
+                name="inbox_spam",
             ),
             models.Index(fields=["business"], condition=IS_NOT_E164, name="conversation_not_e164"),
             GinIndex(

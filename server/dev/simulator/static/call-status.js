@@ -4,10 +4,21 @@ const PLAYBACK_TEXTS = {
   greeting: 'You hear the greeting',
   menu: 'You hear the standard greeting',
   voicemail: 'You hear the voicemail prompt',
+  beep: 'You hear the beep',
   text_sent: 'You hear “We’ve sent you a text. Goodbye.”',
   ringback: 'Ringing…',
+  hold: 'On hold. You hear music',
+  recording: 'You hear that the call is being recorded',
 };
 const nameFormat = new Intl.ListFormat('en-US');
+
+/**
+ * The carrier also records a call with a member, which continues while the caller is on hold.
+ * @param {OutsideCall} call
+ */
+export function isLeavingVoicemail({ isRecording, connectedName, playback }) {
+  return isRecording && connectedName === null && playback?.kind !== 'hold';
+}
 
 /**
  * @param {OutsideCall} call
@@ -15,7 +26,14 @@ const nameFormat = new Intl.ListFormat('en-US');
  */
 export function getCallStatus(call) {
   if (call.state === 'ended') return { text: 'Call ended', tone: 'ended' };
-  if (call.isRecording) return { text: 'Recording your voicemail', tone: 'recording' };
+  if (isLeavingVoicemail(call)) return { text: 'Recording your voicemail', tone: 'recording' };
+  if (call.playback?.kind === 'hold') return { text: PLAYBACK_TEXTS.hold };
+  if (call.playback?.kind === 'recording') {
+    return { text: PLAYBACK_TEXTS.recording, tone: 'recording' };
+  }
+  if (call.isRecording && call.isBridged) {
+    return { text: `Talking to ${call.connectedName} · Recorded`, tone: 'recording' };
+  }
   if (call.connectedName) {
     return call.isBridged
       ? { text: `Talking to ${call.connectedName}`, tone: 'connected' }

@@ -2,13 +2,14 @@
 import { callApi } from './api.js';
 import { showCall } from './call-screen.js';
 import { createElement, createRowText, getElement, renderList, runAction } from './dom.js';
-import { CUSTOMER_NUMBER, setUpPresets, SHORT_CODE } from './presets.js';
+import { CUSTOMER_NUMBER, setUpPresets, SHORT_CODE, SPAM_NUMBER } from './presets.js';
 
 export const NO_NUMBERS_TEXT = 'No business has a number yet. Buy one in the app.';
 const CALLER_ID_PRESETS = {
   Customer: CUSTOMER_NUMBER,
   Private: 'anonymous',
   'Short code': SHORT_CODE,
+  'Spam caller': SPAM_NUMBER,
 };
 
 const form = getElement('dial-form', HTMLFormElement);

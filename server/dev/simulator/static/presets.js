@@ -1,6 +1,7 @@
 import { createElement } from './dom.js';
 
 export const CUSTOMER_NUMBER = '(202) 555-0143';
+export const SPAM_NUMBER = '(813) 555-0166';
 export const SHORT_CODE = '72975';
 
 /**

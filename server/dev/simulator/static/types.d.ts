@@ -2,7 +2,8 @@
 
 export interface Playback {
   id: string;
-  kind: 'greeting' | 'menu' | 'voicemail' | 'text_sent' | 'ringback';
+  kind:
+    'greeting' | 'menu' | 'voicemail' | 'beep' | 'text_sent' | 'ringback' | 'hold' | 'recording';
   url: string;
 }
 

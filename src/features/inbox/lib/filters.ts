@@ -53,4 +53,12 @@ export const INBOX_FILTERS: Record<InboxFilter, FilterDefinition> = {
         'Swipe a conversation left when it’s handled. It reopens if the customer texts or you miss their call.',
     },
   },
+  spam: {
+    label: 'Spam',
+    emptyState: {
+      icon: 'shield-check-outline',
+      title: 'No spam',
+      message: 'Texts from blocked numbers are kept here, without notifying anyone.',
+    },
+  },
 };
