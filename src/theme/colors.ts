@@ -6,6 +6,7 @@ const fixedColors = {
   accent: '#F5B83D',
   onAccent: '#0F1F24',
   online: '#1BA96C',
+  recording: '#D3343A',
   switchThumb: '#FFFFFF',
   scrim: 'rgba(4, 16, 20, 0.6)',
   photoBackdrop: '#000000',
@@ -87,6 +88,7 @@ export const tones = {
   warning: { foreground: 'warning', background: 'warningContainer' },
   error: { foreground: 'error', background: 'errorContainer' },
   accent: { foreground: 'onAccent', background: 'accent' },
+  recording: { foreground: 'onBrand', background: 'recording' },
   inverse: { foreground: 'onInverseSurface', background: 'inverseSurface' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 

@@ -39,6 +39,7 @@ export function Badge({ label, tone = 'primary', icon, size = 'regular', dot, st
         variant={isLarge ? 'detail' : 'micro'}
         weight="bold"
         color={foreground}
+        tabular={isLarge}
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScale.compact}
         style={styles.label}

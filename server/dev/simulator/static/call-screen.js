@@ -1,6 +1,6 @@
 /** @import { OutsideCall } from './types' */
 import { callApi } from './api.js';
-import { describeDigits, getCallStatus } from './call-status.js';
+import { describeDigits, getCallStatus, isLeavingVoicemail } from './call-status.js';
 import { createElement, getElement, renderList, runAction } from './dom.js';
 import { getMode, setMode } from './mode.js';
 import { setPlayback } from './speaker.js';
@@ -117,7 +117,7 @@ function renderCall(call) {
   renderList(getElement('menu-options'), call.menuOptions, ({ key, name }) =>
     createElement('li', {}, createElement('b', {}, key), ` ${name}`),
   );
-  getElement('voicemail-actions').hidden = !call.isRecording || voicemail.isMicrophoneOn();
+  getElement('voicemail-actions').hidden = !isLeavingVoicemail(call) || voicemail.isMicrophoneOn();
   getElement('keypad').hidden = !isLive;
   getElement('hang-up-button').hidden = !isLive;
   getElement('new-call-button').hidden = isLive;

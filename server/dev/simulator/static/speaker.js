@@ -14,7 +14,7 @@ export function setPlayback(playback) {
   audio.pause();
   if (!playback) return;
   audio.src = playback.url;
-  audio.loop = playback.kind === 'ringback';
+  audio.loop = playback.kind === 'ringback' || playback.kind === 'hold';
   // play() rejects when the next playback interrupts it. The status line names the audio anyway.
   audio.play().catch(() => {});
 }

@@ -1,95 +1,82 @@
 import { useState, type ReactElement } from 'react';
 
 import type { CallLeg } from '@/src/api/calls';
-import { useSession } from '@/src/shared/hooks/useSession';
-import { IconButton } from '@/src/shared/ui/IconButton';
-import { Text } from '@/src/shared/ui/Text';
+import type { Call } from '@/src/api/types';
+import { getFirstName } from '@/src/shared/lib/names';
 
-import { useCallControls } from '../hooks/useCallControls';
-import { useCallStatus } from '../hooks/useCallStatus';
 import { describeBusinessNumber } from '../lib/call-text';
-import { closeLeg } from '../lib/live-call-store';
+import { MuteButton, SpeakerButton } from './AudioButtons';
 import { CallButton } from './CallButton';
-import { CallDetailLine, CallLayout, CallStatusLine } from './CallLayout';
-import { ControlRow, Keypad } from './Keypad';
+import { CallKeypad } from './CallKeypad';
+import { CallDetailLine, CallLayout } from './CallLayout';
+import { CallStatus } from './CallStatus';
+import { HangUpButton } from './HangUpButton';
+import { ControlRow } from './Keypad';
+import { RecordButton } from './RecordButton';
+import { ResumedCallNotice } from './ResumedCallNotice';
+import { TransferSheet } from './TransferSheet';
 
-const MAX_VISIBLE_DIGIT_COUNT = 16;
+interface ActiveCallProps {
+  leg: CallLeg;
+  /** True when the member has the caller back after a transfer that did not complete. */
+  isResumed: boolean;
+  onOpenMemo: () => void;
+}
 
-export function ActiveCall({ leg }: { leg: CallLeg }): ReactElement {
+export function ActiveCall({ leg, isResumed, onOpenMemo }: ActiveCallProps): ReactElement {
   const { call } = leg;
-  const { deviceId } = useSession();
-  const controls = useCallControls(call.id);
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const [isTransferSheetOpen, setIsTransferSheetOpen] = useState(false);
+  const isBridged = call.state === 'active' && call.transfer === null;
 
-  const hangUpButton = (
-    <CallButton
-      variant="hangUp"
-      icon="phone-hangup"
-      label="Hang up"
-      hideLabel
-      onPress={() => closeLeg(leg, deviceId, 'hung_up')}
-    />
-  );
+  if (isKeypadOpen) return <CallKeypad leg={leg} onClose={() => setIsKeypadOpen(false)} />;
 
-  if (isKeypadOpen) {
-    const keypad = (
-      <Keypad variant="call" onKeyPress={controls.sendDigit}>
-        <ControlRow>
-          {null}
-          {hangUpButton}
-          <IconButton
-            icon="keyboard-close"
-            label="Hide keypad"
-            color="onBrand"
-            onPress={() => setIsKeypadOpen(false)}
-          />
-        </ControlRow>
-      </Keypad>
-    );
-    return (
-      <CallLayout call={call} avatar="hidden" controls={keypad}>
-        <CallStatus leg={leg} />
-        <Text variant="keypad" color="accent" numberOfLines={1} ellipsizeMode="head" tabular>
-          {controls.sentDigits.slice(-MAX_VISIBLE_DIGIT_COUNT)}
-        </Text>
-      </CallLayout>
-    );
-  }
-
-  const buttons = (
+  const controls = (
     <>
       <ControlRow>
-        <CallButton
-          icon="microphone-off"
-          label="Mute"
-          checked={controls.isMuted}
-          onPress={controls.toggleMute}
-        />
+        <MuteButton callId={call.id} />
         <CallButton
           icon="dialpad"
           label="Keypad"
-          disabled={call.state !== 'active'}
+          disabled={!isBridged}
           onPress={() => setIsKeypadOpen(true)}
         />
-        <CallButton
-          icon="volume-high"
-          label="Speaker"
-          checked={controls.isSpeakerOn}
-          onPress={controls.toggleSpeaker}
-        />
+        <SpeakerButton callId={call.id} />
       </ControlRow>
-      {hangUpButton}
+      <ControlRow>
+        <RecordButton call={call} disabled={!isBridged} />
+        <CallButton
+          icon="phone-forward"
+          label="Transfer"
+          disabled={!isBridged}
+          onPress={() => setIsTransferSheetOpen(true)}
+        />
+        <CallButton icon="note-edit-outline" label="Memo" onPress={onOpenMemo} />
+      </ControlRow>
+      <HangUpButton leg={leg} />
     </>
   );
   return (
-    <CallLayout call={call} controls={buttons}>
-      <CallDetailLine>{describeBusinessNumber(call)}</CallDetailLine>
-      <CallStatus leg={leg} />
-    </CallLayout>
+    <>
+      <CallLayout call={call} isDense controls={controls}>
+        {isResumed ? (
+          <ResumedCallNotice call={call} />
+        ) : (
+          <CallDetailLine>{describeOrigin(call)}</CallDetailLine>
+        )}
+        <CallStatus leg={leg} />
+      </CallLayout>
+      <TransferSheet
+        call={call}
+        visible={isTransferSheetOpen}
+        onClose={() => setIsTransferSheetOpen(false)}
+      />
+    </>
   );
 }
 
-/** A separate component, so that the timer's ticks render only this line. */
-function CallStatus({ leg }: { leg: CallLeg }): ReactElement {
-  return <CallStatusLine>{useCallStatus(leg)}</CallStatusLine>;
+function describeOrigin(call: Call): string {
+  return call.transferredFromName === null
+    ? describeBusinessNumber(call)
+    : `Transferred by ${getFirstName(call.transferredFromName)}`;
 }

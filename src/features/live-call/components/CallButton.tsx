@@ -9,11 +9,20 @@ import { callColors, maxFontScale, opacity, radius, spacing, useColors } from '@
 
 import { useCallMetrics } from '../hooks/useCallMetrics';
 
+const VARIANT_COLORS = {
+  control: { background: callColors.control, foreground: 'onBrand' },
+  active: { background: callColors.controlActive, foreground: 'brand' },
+  stopRecording: { background: callColors.controlActive, foreground: 'recording' },
+  answer: { background: callColors.answer, foreground: 'onBrand' },
+  hangUp: { background: callColors.hangUp, foreground: 'onBrand' },
+} as const;
+
 interface CallButtonProps {
   icon: IconName;
   label: string;
+  'aria-label'?: string;
   onPress: () => void;
-  variant?: 'control' | 'answer' | 'hangUp';
+  variant?: keyof typeof VARIANT_COLORS;
   /** Makes the button a switch. */
   checked?: boolean;
   hideLabel?: boolean;
@@ -24,6 +33,7 @@ interface CallButtonProps {
 export function CallButton({
   icon,
   label,
+  'aria-label': ariaLabel = label,
   onPress,
   variant = 'control',
   checked,
@@ -33,12 +43,12 @@ export function CallButton({
 }: CallButtonProps): ReactElement {
   const colors = useColors();
   const size = useCallMetrics().controlSize;
-  const backgroundColor = callColors[checked ? 'controlActive' : variant];
+  const { background, foreground } = VARIANT_COLORS[checked ? 'active' : variant];
 
   return (
     <Touchable
       role={checked === undefined ? 'button' : 'switch'}
-      aria-label={label}
+      aria-label={ariaLabel}
       aria-checked={checked}
       aria-busy={loading}
       disabled={disabled || loading}
@@ -48,11 +58,11 @@ export function CallButton({
       }}
       style={[styles.button, disabled && styles.disabled]}
     >
-      <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      <View style={[styles.circle, { width: size, height: size, backgroundColor: background }]}>
         {loading ? (
-          <ActivityIndicator color={colors.onBrand} />
+          <ActivityIndicator color={colors[foreground]} />
         ) : (
-          <Icon name={icon} size={30} color={checked ? 'brand' : 'onBrand'} />
+          <Icon name={icon} size={30} color={foreground} />
         )}
       </View>
       {!hideLabel && (

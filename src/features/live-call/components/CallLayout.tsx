@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Call } from '@/src/api/types';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
@@ -10,9 +10,13 @@ import { spacing } from '@/src/theme';
 import { useCallMetrics } from '../hooks/useCallMetrics';
 import { RingingHalo } from './RingingHalo';
 
+const MIN_DENSE_AVATAR_HEIGHT = 660;
+
 interface CallLayoutProps {
   call: Call;
   avatar?: 'static' | 'pulsing' | 'hidden';
+  /** Hides the avatar and shrinks the name on a short phone, so that the status stays in view. */
+  isDense?: boolean;
   /** Lines under the remote party's name. */
   children: ReactNode;
   /** Stay at the bottom while the rest scrolls under large text. */
@@ -22,26 +26,36 @@ interface CallLayoutProps {
 export function CallLayout({
   call,
   avatar = 'static',
+  isDense = false,
   children,
   controls,
 }: CallLayoutProps): ReactElement {
-  const { avatarSize, blockGap } = useCallMetrics();
+  const { avatarSize, controlGap, blockGap } = useCallMetrics();
+  const isCondensed = useWindowDimensions().height < MIN_DENSE_AVATAR_HEIGHT && isDense;
 
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.identity}>
-        {avatar !== 'hidden' && (
+        {avatar !== 'hidden' && !isCondensed && (
           <View style={{ marginVertical: avatarSize * 0.3 }}>
             {avatar === 'pulsing' && <RingingHalo />}
             <RemotePartyAvatar source={call} size={avatarSize} />
           </View>
         )}
-        <Text role="heading" variant="display" color="onBrand" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isCondensed ? 'title' : 'display'}
+          color="onBrand"
+          align="center"
+          numberOfLines={2}
+        >
           {describeRemoteParty(call).name}
         </Text>
         {children}
       </ScrollView>
-      <View style={[styles.controls, { gap: blockGap, paddingBottom: blockGap }]}>{controls}</View>
+      <View style={[styles.controls, { gap: controlGap, paddingBottom: blockGap }]}>
+        {controls}
+      </View>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { CallLeg } from '@/src/api/calls';
-import { useSession } from '@/src/shared/hooks/useSession';
+import { useCurrentMember, useSession } from '@/src/shared/hooks/useSession';
 import { formatDuration } from '@/src/shared/lib/duration';
 
 import { describeOutcome } from '../lib/call-text';
@@ -10,7 +10,7 @@ import { CallDetailLine, CallLayout, CallStatusLine } from './CallLayout';
 
 export function EndedCall({ leg }: { leg: CallLeg }): ReactElement {
   const { deviceId } = useSession();
-  const outcome = describeOutcome(leg, deviceId);
+  const outcome = describeOutcome(leg, deviceId, useCurrentMember().id);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(outcome);

@@ -12,7 +12,8 @@ import { describeBusinessNumber, describeMenuChoice } from '../lib/call-text';
 import { applyLegUpdate, closeLeg } from '../lib/live-call-store';
 import { CallButton } from './CallButton';
 import { CallDetailLine, CallLayout } from './CallLayout';
-import { ControlRow } from './Keypad';
+import { IncomingTransferCard } from './IncomingTransferCard';
+import { ControlRow, EmptyColumn } from './Keypad';
 
 export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
   const { call } = leg;
@@ -36,7 +37,7 @@ export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
         disabled={answerMutation.isPending}
         onPress={() => closeLeg(leg, deviceId, 'declined')}
       />
-      {null}
+      <EmptyColumn />
       <CallButton
         variant="answer"
         icon="phone"
@@ -48,12 +49,13 @@ export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
   );
 
   return (
-    <CallLayout call={call} avatar="pulsing" controls={controls}>
+    <CallLayout call={call} avatar="pulsing" isDense={call.transfer !== null} controls={controls}>
       {!!detail && <CallDetailLine>{detail}</CallDetailLine>}
       <CallDetailLine>{describeBusinessNumber(call)}</CallDetailLine>
-      {!!call.pressedDigits && (
+      {!!call.pressedDigits && !call.transfer && (
         <CallDetailLine>{describeMenuChoice(call.pressedDigits, call.routeName)}</CallDetailLine>
       )}
+      {call.transfer && <IncomingTransferCard call={call} />}
     </CallLayout>
   );
 }

@@ -76,7 +76,7 @@ export function Keypad({ variant, onKeyPress, children }: KeypadProps): ReactEle
   );
 }
 
-/** Centres each child in a column of equal width. A `null` child leaves its column empty. */
+/** Centres each child in a column of equal width. */
 export function ControlRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
@@ -86,6 +86,10 @@ export function ControlRow({ children }: { children: ReactNode }): ReactElement 
       ))}
     </View>
   );
+}
+
+export function EmptyColumn(): null {
+  return null;
 }
 
 const useStyles = createStyleHook((colors) => ({

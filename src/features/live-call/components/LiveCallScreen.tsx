@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBar } from '@/src/shared/components/ConnectionBar';
 import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
+import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { Badge } from '@/src/shared/ui/Badge';
 import { IconButton } from '@/src/shared/ui/IconButton';
@@ -13,9 +14,11 @@ import { callColors, sizes, spacing } from '@/src/theme';
 
 import { useCurrentLeg } from '../hooks/useCurrentLeg';
 import { useLiveCallStore } from '../lib/live-call-store';
-import { ActiveCall } from './ActiveCall';
+import { isAwaitingBlindTransfer } from '../lib/transfers';
+import { ConnectedCall } from './ConnectedCall';
 import { EndedCall } from './EndedCall';
 import { IncomingCall } from './IncomingCall';
+import { BlindTransfer } from './TransferProgress';
 
 const OUTCOME_DURATION_MS = 2500;
 /** The user who ended the call needs no time to read its outcome. */
@@ -24,20 +27,24 @@ const OWN_OUTCOME_DURATION_MS = 700;
 export function LiveCallScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsScreenFocused();
+  const memberId = useCurrentMember().id;
+  const [isMemoSheetOpen, setIsMemoSheetOpen] = useState(false);
   const currentLeg = useCurrentLeg();
   const [shownLegId, setShownLegId] = useState(currentLeg?.id);
   if (currentLeg && currentLeg.id !== shownLegId) setShownLegId(currentLeg.id);
   const leg = useLiveCallStore((state) => (shownLegId ? state.legs[shownLegId] : undefined));
 
   const isOver = currentLeg === undefined;
+  const blindTransfer = leg && isAwaitingBlindTransfer(leg, memberId) ? leg.call.transfer : null;
+  const shouldClose = isOver && isScreenFocused && !blindTransfer && !isMemoSheetOpen;
   const isEndedByUser = leg?.endReason === 'hung_up' || leg?.endReason === 'declined';
 
   useEffect(() => {
-    if (!isOver || !isScreenFocused) return;
+    if (!shouldClose) return;
     const durationMs = isEndedByUser ? OWN_OUTCOME_DURATION_MS : OUTCOME_DURATION_MS;
     const timer = setTimeout(navigateBack, durationMs);
     return () => clearTimeout(timer);
-  }, [isOver, isEndedByUser, isScreenFocused]);
+  }, [shouldClose, isEndedByUser]);
 
   return (
     <LinearGradient
@@ -65,12 +72,22 @@ export function LiveCallScreen(): ReactElement {
         </View>
       </View>
       <ConnectionBar />
-      {leg && isOver && <EndedCall leg={leg} />}
+      {leg &&
+        isOver &&
+        (blindTransfer ? (
+          <BlindTransfer leg={leg} transfer={blindTransfer} />
+        ) : (
+          <EndedCall leg={leg} />
+        ))}
       {currentLeg &&
         (currentLeg.state === 'ringing' ? (
           <IncomingCall key={currentLeg.id} leg={currentLeg} />
         ) : (
-          <ActiveCall key={currentLeg.id} leg={currentLeg} />
+          <ConnectedCall
+            key={currentLeg.id}
+            leg={currentLeg}
+            onOpenMemo={() => setIsMemoSheetOpen(true)}
+          />
         ))}
     </LinearGradient>
   );

@@ -17,11 +17,20 @@ export function ReturnToCallBar(): ReactElement | null {
 
 function CallStrip({ leg }: { leg: CallLeg }): ReactElement {
   const status = useCallStatus(leg);
+  const isRinging = leg.state === 'ringing';
+  const isRecording = !isRinging && leg.call.recordingStartedAt !== null;
+  const callIcon = isRinging ? 'phone-ring' : 'phone-in-talk';
+  const labelParts = [
+    'Return to call',
+    status,
+    isRecording && 'Recording',
+    describeRemoteParty(leg.call).name,
+  ];
   return (
     <StatusStrip
-      tone="accent"
-      icon={leg.state === 'ringing' ? 'phone-ring' : 'phone-in-talk'}
-      label={`Return to call · ${status} · ${describeRemoteParty(leg.call).name}`}
+      tone={isRecording ? 'recording' : 'accent'}
+      icon={isRecording ? 'record-circle-outline' : callIcon}
+      label={labelParts.filter(Boolean).join(' · ')}
       onPress={() => router.navigate('/live-call')}
     />
   );

@@ -1,19 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { unavailableVoiceClient } from '@/src/services/device/unavailable';
-import { buildCall, buildLeg } from '@/test/factories';
+import { buildConnectedLeg } from '@/test/factories';
 import { buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
 import { emitSocketEvent } from '@/test/fake-socket';
 import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
 const HANG_UP_ROUTE = 'POST /calls/call-1/hang-up';
-
-function buildConnectedLeg(callOverrides = {}) {
-  const answeredAt = new Date(Date.now() - 252_000).toISOString();
-  const call = buildCall({ state: 'active', answeredAt, ...callOverrides });
-  return buildLeg({ state: 'connected', deviceId: 'device-1', call });
-}
 
 function renderActiveCall({ call, responses, services } = {}) {
   return renderApp('/dialpad', {

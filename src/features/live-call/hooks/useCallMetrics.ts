@@ -7,12 +7,14 @@ const REGULAR_METRICS = {
   controlSize: sizes.callControl,
   avatarSize: 112,
   rowGap: spacing.md,
+  controlGap: spacing.xl,
   blockGap: spacing.xxxl,
 };
 const COMPACT_METRICS = {
   controlSize: 60,
   avatarSize: 80,
   rowGap: spacing.sm,
+  controlGap: spacing.md,
   blockGap: spacing.lg,
 };
 

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { buildCall, buildLeg } from '@/test/factories';
 
 import { mergeCall, mergeLeg, selectCurrentLeg } from './legs';
+import { isAwaitingBlindTransfer } from './transfers';
 
 const LIFECYCLES = [
   [{ state: 'ringing' }, { state: 'ended', endReason: 'answered_elsewhere' }],
@@ -52,6 +53,47 @@ test('any order and repetition of leg updates gives the same screen state', () =
       expect(selectCurrentLeg(legs, 'device-1')).toEqual(
         selectCurrentLeg(expectedLegs, 'device-1'),
       );
+    }),
+    { seed: 1 },
+  );
+});
+
+const TRANSFER = { state: 'ringing', targetId: 'member-june', targetName: 'June Okafor' };
+const BLIND_LEG = { state: 'ended', deviceId: 'device-1', endReason: 'transferred' };
+const TRANSFER_OUTCOMES = [
+  { leg: BLIND_LEG, call: { memberId: 'member-june', transferredFromId: 'member-maya' } },
+  { leg: { id: 'leg-2' }, call: { transfer: { ...TRANSFER, state: 'returning' } } },
+  { leg: BLIND_LEG, call: { state: 'ended', recordingStartedAt: null } },
+];
+
+function buildBlindTransferHistory(outcome) {
+  const connectedLeg = { state: 'connected', deviceId: 'device-1' };
+  const baseCall = buildCall({ memberId: 'member-maya', recordingStartedAt: '2027-01-10T09:00Z' });
+  return [
+    { leg: connectedLeg, call: { recordingStartedAt: null } },
+    { leg: connectedLeg },
+    { leg: BLIND_LEG, call: { transfer: TRANSFER } },
+    outcome,
+  ].map(({ leg, call }, version) => buildLeg({ ...leg, call: { ...baseCall, ...call, version } }));
+}
+
+const transferDeliveryArbitrary = fc.constantFrom(...TRANSFER_OUTCOMES).chain((outcome) => {
+  const history = buildBlindTransferHistory(outcome);
+  const updates = [...history, ...history];
+  return fc.tuple(
+    fc.constant(history.at(-1)),
+    fc.shuffledSubarray(updates, { minLength: updates.length }),
+  );
+});
+
+test('any order and repetition of a blind transfer’s updates gives its outcome', () => {
+  fc.assert(
+    fc.property(transferDeliveryArbitrary, ([expectedLeg, deliveredUpdates]) => {
+      const legs = deliveredUpdates.reduce(mergeLeg, {});
+      const shownLeg = selectCurrentLeg(legs, 'device-1') ?? legs['leg-1'];
+
+      expect(shownLeg).toEqual(expectedLeg);
+      expect(isAwaitingBlindTransfer(shownLeg, 'member-maya')).toBe(false);
     }),
     { seed: 1 },
   );
