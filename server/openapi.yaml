@@ -577,6 +577,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/memos:
+    get:
+      operationId: callsMemosRetrieve
+      description: List a call's memos, newest first.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /calls/{callId}/recording:
     put:
       operationId: callsRecordingUpdate
@@ -990,6 +1023,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/HistoryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{contactId}/memos:
+    get:
+      operationId: contactsMemosRetrieve
+      description: List a contact's memos, newest first.
+      parameters:
+      - in: path
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoPage'
           description: ''
         default:
           description: Error
@@ -2042,6 +2108,96 @@ paths:
               schema:
                 $ref: '#/components/schemas/NextExtension'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /memos:
+    post:
+      operationId: memosCreate
+      description: Add a memo to a contact or a call. A call with an unknown number
+        gains a contact.
+      tags:
+      - memos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemoCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /memos/{memoId}:
+    put:
+      operationId: memosUpdate
+      parameters:
+      - in: path
+        name: memoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemoUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: memosDestroy
+      parameters:
+      - in: path
+        name: memoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: operationId
+        schema:
+          type: string
+          format: uuid
+        description: The idempotency key.
+        required: true
+      tags:
+      - memos
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -3879,6 +4035,111 @@ components:
       required:
       - displayName
       - email
+    Memo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        callId:
+          type: string
+          format: uuid
+          nullable: true
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+          nullable: true
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - authorId
+      - authorName
+      - callId
+      - contactId
+      - createdAt
+      - editedAt
+      - id
+      - text
+    MemoCreateRequest:
+      type: object
+      properties:
+        operationId:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        callId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+          default: ''
+          description: Names the contact created for an unknown number.
+          maxLength: 60
+      required:
+      - id
+      - operationId
+      - text
+    MemoPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Memo'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    MemoResult:
+      type: object
+      properties:
+        memo:
+          allOf:
+          - $ref: '#/components/schemas/Memo'
+          nullable: true
+          description: Null on a replay after its deletion.
+      required:
+      - memo
+    MemoUpdateRequest:
+      type: object
+      properties:
+        operationId:
+          type: string
+          format: uuid
+          description: The idempotency key.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - operationId
+      - text
     Menu:
       type: object
       properties:
@@ -4437,12 +4698,13 @@ components:
           - ring-groups
           - greetings
           - contacts
+          - memos
           - call-summary
           - saved-replies
           - blocked-numbers
           - business
           type: string
-          x-spec-enum-id: 6d104fdab4710cbc
+          x-spec-enum-id: ff82f984791eb8bf
       required:
       - resource
     RingGroup:

@@ -6,8 +6,12 @@ import { TimelineSync } from '@/src/features/conversation/components/TimelineSyn
 import { InboxController } from '@/src/features/inbox/components/InboxController';
 import { LiveCallController } from '@/src/features/live-call/components/LiveCallController';
 import { ReturnToCallBar } from '@/src/features/live-call/components/ReturnToCallBar';
+import { MemoController } from '@/src/features/memos/components/MemoController';
+import { MemoPrompt } from '@/src/features/memos/components/MemoPrompt';
+import { RejectedMemosBar } from '@/src/features/memos/components/RejectedMemosBar';
 import { ScheduleCacheUpdater } from '@/src/features/scheduled-texts/components/ScheduleCacheUpdater';
 import { NotificationTapHandler } from '@/src/features/shell/components/NotificationTapHandler';
+import { SnapshotSync } from '@/src/features/shell/components/SnapshotSync';
 import { RealtimeProvider } from '@/src/providers/RealtimeProvider';
 import { usePushRegistration } from '@/src/providers/usePushRegistration';
 import { ConnectionBar } from '@/src/shared/components/ConnectionBar';
@@ -28,6 +32,8 @@ export default function AppLayout(): ReactElement {
           <>
             <ConnectionBar />
             <ReturnToCallBar />
+            <RejectedMemosBar />
+            <MemoPrompt />
           </>
         }
       >
@@ -41,10 +47,12 @@ export default function AppLayout(): ReactElement {
         </Stack>
       </ScreenBannerProvider>
       <CallCacheUpdater />
+      <SnapshotSync />
       <TimelineSync />
       <ScheduleCacheUpdater />
       <LiveCallController />
       <InboxController />
+      <MemoController />
       <NotificationTapHandler />
     </RealtimeProvider>
   );

@@ -37,6 +37,7 @@ INSTALLED_APPS = [
     "deskbell.calls",
     "deskbell.messaging",
     "deskbell.saved_replies",
+    "deskbell.memos",
     "deskbell.spam",
     "deskbell.notifications",
     "deskbell.realtime",

@@ -11,6 +11,7 @@ urlpatterns = [
     path("", include("deskbell.calls.urls")),
     path("", include("deskbell.messaging.urls")),
     path("", include("deskbell.saved_replies.urls")),
+    path("", include("deskbell.memos.urls")),
     path("", include("deskbell.spam.urls")),
 ]
 

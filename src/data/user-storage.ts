@@ -5,6 +5,10 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 interface UserStoreOptions<State> {
   /** Selects the part of the state that is saved. The default is all of it. */
   partialize?: (state: State) => Partial<State>;
+  /** Combines the saved state, if any, with the initial one. The default is a shallow merge. */
+  merge?: (savedState: unknown, initialState: State) => State;
+  /** The format version of the saved state. The default is 0. */
+  version?: number;
   /** Counts the texts that signing out would discard, for the sign-out warning. */
   countUnsentTexts?: (state: State) => number;
 }
@@ -49,10 +53,15 @@ const stateStorage: StateStorage = {
 export function createUserStore<State extends object>(
   name: string,
   initializer: StateCreator<State, [['zustand/persist', unknown]]>,
-  { partialize = (state) => state, countUnsentTexts }: UserStoreOptions<State> = {},
+  { partialize = (state) => state, countUnsentTexts, ...options }: UserStoreOptions<State> = {},
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
-    persist(initializer, { name, partialize, storage: createJSONStorage(() => stateStorage) }),
+    persist(initializer, {
+      ...options,
+      name,
+      partialize,
+      storage: createJSONStorage(() => stateStorage),
+    }),
   );
   registeredStores.set(name, {
     reset: () => store.setState(store.getInitialState(), true),

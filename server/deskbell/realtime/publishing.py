@@ -27,6 +27,7 @@ class Resource(models.TextChoices):
     RING_GROUPS = "ring-groups"
     GREETINGS = "greetings"
     CONTACTS = "contacts"
+    MEMOS = "memos"
     CALL_SUMMARY = "call-summary"
     SAVED_REPLIES = "saved-replies"
     BLOCKED_NUMBERS = "blocked-numbers"

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Contact } from '@/src/api/contacts';
+import { getDetailOrSavedRow, useContactSnapshot } from '@/src/data/snapshots';
+import { MemoSection } from '@/src/features/memos/components/MemoSection';
+import { getContactSubject } from '@/src/features/memos/lib/memo-subject';
 import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { SectionedList } from '@/src/shared/components/SectionedList';
@@ -31,7 +34,11 @@ export function ContactDetailScreen(): ReactElement {
   const contactQuery = useContact(id);
   const historyQuery = useContactHistory(id);
   const now = useNow();
-  if (!contactQuery.data) {
+  const savedContact = useContactSnapshot((snapshot) =>
+    snapshot.rows?.find((row) => row.id === id),
+  );
+  const contact = getDetailOrSavedRow(contactQuery, savedContact);
+  if (!contact) {
     return <EditorPlaceholder title="Contact" query={contactQuery} notFound={DELETED_STATE} />;
   }
 
@@ -53,7 +60,7 @@ export function ContactDetailScreen(): ReactElement {
         query={historyQuery}
         getSectionLabel={(item) => formatDay(item.occurredAt, now)}
         renderRow={(item) => <HistoryRow item={item} />}
-        ListHeaderComponent={<ContactHeading contact={contactQuery.data} />}
+        ListHeaderComponent={<ContactHeading contact={contact} />}
         ListEmptyComponent={
           <View style={styles.emptyHistory}>
             <Section label="History">
@@ -81,6 +88,9 @@ function ContactHeading({ contact }: { contact: Contact }): ReactElement {
         )}
       </View>
       <ContactPhones phones={contact.phones} />
+      <View style={styles.memos}>
+        <MemoSection subject={getContactSubject(contact)} />
+      </View>
     </>
   );
 }
@@ -101,5 +111,6 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'center', paddingVertical: spacing.xl },
   name: { alignSelf: 'stretch', marginTop: spacing.md },
   company: { alignSelf: 'stretch' },
+  memos: { paddingTop: spacing.md },
   emptyHistory: { paddingTop: spacing.md },
 });

@@ -102,7 +102,7 @@ export function ContactForm({
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
       message:
-        'This deletes the contact for your whole team. Calls and texts stay, under the number.',
+        'This deletes the contact and its memos for your whole team. Calls and texts stay, under the number.',
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -1,0 +1,46 @@
+import type { Call } from '@/src/api/types';
+import { createUserStore } from '@/src/data/user-storage';
+
+import type { MemoValues } from './memo-form';
+
+interface DraftState {
+  /** Keyed by the id of the edited memo, or of a new memo's call or contact. */
+  drafts: Record<string, MemoValues | undefined>;
+  /** The ended calls that the prompt offers, newest first. */
+  promptedCalls: Call[];
+}
+
+function listCallsWithDrafts({ drafts, promptedCalls }: DraftState): Call[] {
+  return promptedCalls.filter(({ id }) => drafts[id]);
+}
+
+export const useMemoDraftStore = createUserStore<DraftState>(
+  'memo-drafts',
+  () => ({ drafts: {}, promptedCalls: [] }),
+  { partialize: (state) => ({ ...state, promptedCalls: listCallsWithDrafts(state) }) },
+);
+
+export function useHasDraft(draftId: string): boolean {
+  return useMemoDraftStore(({ drafts }) => drafts[draftId] !== undefined);
+}
+
+export function getDraft(draftId: string): MemoValues | undefined {
+  return useMemoDraftStore.getState().drafts[draftId];
+}
+
+export function setDraft(draftId: string, values: MemoValues | undefined): void {
+  useMemoDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draftId]: values } }));
+}
+
+/** Replaces earlier prompts, except those with a draft. */
+export function addPrompt(call: Call): void {
+  useMemoDraftStore.setState((state) => ({
+    promptedCalls: [call, ...listCallsWithDrafts(state).filter(({ id }) => id !== call.id)],
+  }));
+}
+
+export function removePrompt(callId: string): void {
+  useMemoDraftStore.setState(({ promptedCalls }) => ({
+    promptedCalls: promptedCalls.filter(({ id }) => id !== callId),
+  }));
+}
