@@ -8,7 +8,8 @@ from django.db.models import Model, Q, QuerySet
 from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
 from rest_framework import serializers
 
-PAGE_SIZE = 30
+# About two phone screens of rows. The time of a list request is mostly per row.
+PAGE_SIZE = 20
 
 Row = TypeVar("Row", bound=Model)
 

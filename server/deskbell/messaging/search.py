@@ -11,11 +11,10 @@ from deskbell.contacts.models import Contact, prefetch_contacts
 from deskbell.core.pagination import Cursor, Page, get_page
 from deskbell.core.search import build_word_condition, extract_search_digits, normalize_search_text
 from deskbell.messaging.models import IS_NOT_E164, Conversation, Message, TimelineEntry
-from deskbell.messaging.selectors import list_inbox
+from deskbell.messaging.selectors import list_conversations_with_unread_state, list_inbox
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
 MAX_CONVERSATION_COUNT = 20
-SEARCH_PAGE_SIZE = 20
 # A shorter query has no trigram, so no index could serve it.
 MIN_TEXT_QUERY_LENGTH = 3
 
@@ -41,7 +40,10 @@ def get_search_page(
     if len(query) >= MIN_TEXT_QUERY_LENGTH:
         page = _find_messages(list(numbers.values_list("id", flat=True)), query, cursor)
 
-    message_conversations = inbox.in_bulk({message.conversation_id for message in page.results})
+    # A conversation whose only texts are automatic is not in `inbox`.
+    message_conversations = list_conversations_with_unread_state(member).in_bulk(
+        {message.conversation_id for message in page.results}
+    )
     for message in page.results:
         message.conversation = message_conversations[message.conversation_id]
     prefetch_contacts([*conversations, *message_conversations.values()])
@@ -80,4 +82,4 @@ def _find_messages(number_ids: list[UUID], query: str, cursor: Cursor | None) ->
         .only("conversation_id", "created_at", "body")
         .annotate(actor_id=actor_id)
     )
-    return get_page(messages, key_field="created_at", cursor=cursor, size=SEARCH_PAGE_SIZE)
+    return get_page(messages, key_field="created_at", cursor=cursor)

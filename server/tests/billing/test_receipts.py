@@ -3,7 +3,13 @@ import pytest
 from deskbell.billing.models import Payment, Subscription
 from deskbell.billing.store import InvalidReceiptError, StoreUnavailableError
 from dev.store import DECLINE_REASON, FakeBillingService
-from tests.phone_numbers.actions import buy_number, create_receipt, get_offer, pay, send_receipt
+from tests.phone_numbers.actions import (
+    buy_number,
+    create_receipt,
+    get_offer,
+    pay_for_slot,
+    send_receipt,
+)
 from tests.support.api import get_error
 
 
@@ -20,20 +26,20 @@ def test_first_offer_is_the_first_slot_at_the_configured_price(owner_client, set
 
 
 def test_approved_receipt_records_a_paid_payment(owner_client):
-    pay(owner_client)
+    pay_for_slot(owner_client)
 
     payment = Payment.objects.get()
     assert (payment.state, payment.amount, payment.subscription.slot) == ("paid", 499, 1)
 
 
 def test_free_paid_slot_is_offered_as_paid(owner_client):
-    pay(owner_client)
+    pay_for_slot(owner_client)
 
     assert get_offer(owner_client)["isPaid"]
 
 
 def test_next_slot_is_offered_after_a_purchase(owner_client):
-    pay(owner_client)
+    pay_for_slot(owner_client)
     buy_number(owner_client)
 
     offer = get_offer(owner_client)
@@ -43,7 +49,7 @@ def test_next_slot_is_offered_after_a_purchase(owner_client):
 def test_offer_states_the_slot_limit(owner_client, settings):
     settings.NUMBER_SLOT_COUNT = 2
     for e164 in ["+14155550101", "+14155550102"]:
-        pay(owner_client)
+        pay_for_slot(owner_client)
         buy_number(owner_client, e164)
 
     response = owner_client.get("/billing/offer")

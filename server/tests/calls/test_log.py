@@ -6,6 +6,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from deskbell.core.pagination import PAGE_SIZE
 from tests.factories import CallFactory, PhoneNumberFactory
 
 CALL_REQUESTS = [
@@ -39,7 +40,7 @@ def test_log_is_newest_first(number, owner_client):
 
 
 def test_pages_hold_each_call_once_when_start_times_are_equal(number, owner_client):
-    calls = CallFactory.create_batch(45, number=number)
+    calls = CallFactory.create_batch(PAGE_SIZE + 5, number=number)
 
     first_page = owner_client.get("/calls").json()
     second_page = owner_client.get("/calls", {"cursor": first_page["nextCursor"]}).json()

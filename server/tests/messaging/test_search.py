@@ -1,6 +1,7 @@
 import pytest
 
-from deskbell.messaging.search import MAX_CONVERSATION_COUNT, SEARCH_PAGE_SIZE
+from deskbell.core.pagination import PAGE_SIZE
+from deskbell.messaging.search import MAX_CONVERSATION_COUNT
 from deskbell.messaging.search_serializers import MAX_QUERY_LENGTH
 from tests.factories import PhoneNumberFactory
 from tests.messaging.phones import Customer
@@ -91,7 +92,7 @@ def test_match_names_its_entry_author_and_conversation(owner, owner_messenger, o
 
 
 def test_pages_hold_each_match_once_newest_first(customer, owner_client):
-    bodies = [f"Order {index}" for index in range(SEARCH_PAGE_SIZE + 2)]
+    bodies = [f"Order {index}" for index in range(PAGE_SIZE + 2)]
     for body in bodies:
         customer.send_text(body)
 
@@ -104,7 +105,7 @@ def test_pages_hold_each_match_once_newest_first(customer, owner_client):
 
 
 def test_only_the_first_page_lists_conversations(worker, number, owner_client):
-    for _ in range(SEARCH_PAGE_SIZE + 1):
+    for _ in range(PAGE_SIZE + 1):
         Customer(worker, number, REMOTE).send_text("Call 0147")
 
     cursor = get_search_page(owner_client, "0147")["nextCursor"]
@@ -208,3 +209,9 @@ def test_query_count_does_not_depend_on_the_match_count(worker, number, owner_cl
         Customer(worker, number, f"+1312555010{index}").send_text("Unit 312")
 
     assert count_queries(owner_client, path) == query_count
+
+
+def test_text_of_a_conversation_outside_the_inbox_is_found(owner_messenger, owner_client):
+    owner_messenger.post_request("/opt-out")
+
+    assert len(list_matching_bodies(owner_client, "resubscribe")) == 1

@@ -22,7 +22,7 @@ def send_receipt(client, receipt):
     return client.post("/billing/receipts", {"receipt": receipt})
 
 
-def pay(client):
+def pay_for_slot(client):
     assert send_receipt(client, create_receipt(get_offer(client)["sku"])).status_code == 204
 
 

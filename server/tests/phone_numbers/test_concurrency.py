@@ -8,7 +8,7 @@ from tests.phone_numbers.actions import (
     buy_number,
     create_receipt,
     get_offer,
-    pay,
+    pay_for_slot,
     send_receipt,
     submit_port,
 )
@@ -29,7 +29,7 @@ def test_replayed_receipt_pays_for_one_slot(owner_client):
 
 
 def test_double_tap_buys_one_number(owner_client):
-    pay(owner_client)
+    pay_for_slot(owner_client)
     request = partial(buy_number, owner_client)
 
     assert send_concurrently(request, request) == [201, 201]
@@ -37,7 +37,7 @@ def test_double_tap_buys_one_number(owner_client):
 
 
 def test_one_slot_buys_one_of_two_numbers(owner_client):
-    pay(owner_client)
+    pay_for_slot(owner_client)
 
     statuses = send_concurrently(
         partial(buy_number, owner_client, "+14155550101"),
@@ -50,7 +50,7 @@ def test_one_slot_buys_one_of_two_numbers(owner_client):
 def test_loser_of_a_race_keeps_a_paid_slot(owner_client, other_business_client):
     clients = [owner_client, other_business_client]
     for client in clients:
-        pay(client)
+        pay_for_slot(client)
 
     statuses = send_concurrently(*(partial(buy_number, client) for client in clients))
 

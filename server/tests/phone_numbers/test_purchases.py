@@ -6,13 +6,13 @@ from deskbell.phone_numbers.tasks import release_expired_orders
 from dev.carrier.faults import REFUSAL_REASON, set_fault
 from dev.carrier.provider import FakeTelephonyProvider
 from dev.models import CarrierNumber
-from tests.phone_numbers.actions import E164, buy_number, get_offer, pay
+from tests.phone_numbers.actions import E164, buy_number, get_offer, pay_for_slot
 from tests.support.api import get_error
 
 
 @pytest.fixture
 def paid_client(owner_client):
-    pay(owner_client)
+    pay_for_slot(owner_client)
     return owner_client
 
 
@@ -76,7 +76,7 @@ def test_provider_failure_creates_no_number_and_keeps_the_slot(paid_client, faul
 
 def test_number_of_another_business_is_refused(paid_client, other_business_client):
     buy_number(paid_client)
-    pay(other_business_client)
+    pay_for_slot(other_business_client)
 
     assert get_error(buy_number(other_business_client))["code"] == "number_taken"
     assert get_offer(other_business_client)["isPaid"]
