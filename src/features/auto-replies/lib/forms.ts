@@ -1,6 +1,6 @@
 import { boolean, object } from 'yup';
 
-import { optionalTextBodySchema, textBodySchema } from './text-body';
+import { optionalTextBodySchema, textBodySchema } from '@/src/features/conversation/lib/text-body';
 
 const autoReplySchema = object({
   isEnabled: boolean().required(),

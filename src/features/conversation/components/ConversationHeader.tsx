@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '@/src/api/conversations';
 import { AssignSheet } from '@/src/features/inbox/components/AssignSheet';
 import { useDoneActions } from '@/src/features/inbox/hooks/useDoneActions';
 import { useRowLabels } from '@/src/features/inbox/hooks/useRowLabels';
+import { SpamConversationBanner } from '@/src/features/spam/components/SpamConversationBanner';
+import { useSpamActions } from '@/src/features/spam/hooks/useSpamActions';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
 import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
@@ -21,10 +23,9 @@ import { createStyleHook, maxFontScale, sizes, spacing } from '@/src/theme';
 
 import type { ConversationActions } from '../hooks/useConversationActions';
 import { useHasTeammates } from '../hooks/useHasTeammates';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 const AVATAR_SIZE = 40;
-/** On a narrower screen, the name needs the avatar's space. */
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 interface ConversationHeaderProps {
   conversation: Conversation;
@@ -46,9 +47,11 @@ export function ConversationHeader({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false);
   const { markDone, reopen } = useDoneActions();
+  const { markSpam, unblock } = useSpamActions();
   const hasTeammates = useHasTeammates();
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
-  const { contact, remote, isDone, assigneeId } = conversation;
+  // On a narrow screen, the name needs the avatar's space.
+  const hasAvatar = !useIsNarrowScreen();
+  const { contact, remote, isDone, isSpam, assigneeId } = conversation;
   const assigneeName = useRowLabels().getMemberName(assigneeId);
   const isInInbox = conversation.lastActivityAt !== null;
   const { name, detail, phoneNumber } = describeRemoteParty(conversation);
@@ -124,6 +127,7 @@ export function ConversationHeader({
         />
       </View>
       <ScreenBanners />
+      {isSpam && <SpamConversationBanner onUnblock={() => unblock({ name, remotes: [remote] })} />}
       <ActionSheet
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
@@ -156,6 +160,13 @@ export function ConversationHeader({
             isDestructive: true,
             isHidden: conversation.isOptedOut || !conversation.canReply,
             onPress: confirmOptOut,
+          },
+          {
+            label: 'Mark spam',
+            icon: 'cancel',
+            isDestructive: true,
+            isHidden: isSpam,
+            onPress: () => markSpam({ name, remotes: [remote] }),
           },
         ]}
       />

@@ -9,6 +9,7 @@ import { hasNumberAccess } from '@/src/shared/lib/member-status';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { createStyleHook, spacing } from '@/src/theme';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { completeMention, listMentionedIds, suggestMembers } from '../lib/mentions';
 import { getNoteDraft, setNoteDraft, useNoteDraft } from '../lib/note-draft-store';
 import { addOutboxNote } from '../lib/outbox-store';
@@ -35,6 +36,7 @@ export function NoteComposer({
   autoFocus,
   onSend,
 }: NoteComposerProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   const styles = useStyles();
   const inputRef = useRef<ComposerInputRef>(null);
   const draft = useNoteDraft(conversation.id);
@@ -98,7 +100,7 @@ export function NoteComposer({
           mode="note"
           autoFocus={autoFocus}
           value={draft}
-          placeholder="Only your team sees this"
+          placeholder={isNarrowScreen ? 'Team only' : 'Only your team sees this'}
           onChangeText={(text) => setNoteDraft(conversation.id, text)}
           onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
         />

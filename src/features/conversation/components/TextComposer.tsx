@@ -10,6 +10,7 @@ import { playTapHaptic } from '@/src/shared/lib/haptics';
 import { spacing } from '@/src/theme';
 
 import { useHasTeammates } from '../hooks/useHasTeammates';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useTypingPing } from '../hooks/useTyping';
 import {
   EMPTY_DRAFT,
@@ -45,6 +46,7 @@ export function TextComposer({
   autoFocus,
   onSend,
 }: TextComposerProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   const { id: conversationId } = conversation;
   const inputRef = useRef<ComposerInputRef>(null);
   const draft = useDraft(conversationId);
@@ -126,7 +128,7 @@ export function TextComposer({
           mode="text"
           autoFocus={autoFocus}
           value={draft.text}
-          placeholder={`Text from ${lineLabel}`}
+          placeholder={`${isNarrowScreen ? 'From' : 'Text from'} ${lineLabel}`}
           accessory={renderAccessory()}
           onChangeText={updateText}
         />

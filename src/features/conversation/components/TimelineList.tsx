@@ -128,7 +128,7 @@ export function TimelineList({
             <View onLayout={keepEndVisible}>{footer}</View>
           )
         }
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, rows.length === 0 && styles.footerOnly]}
       />
       {!isAtLatest && (
         <JumpToLatestButton newCount={inboundCount - seenInboundCount} onPress={onJumpToLatest} />
@@ -157,5 +157,7 @@ function PageLoader({ label, isLoading, onPress }: PageLoaderProps): ReactElemen
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingBottom: spacing.xs },
+  // `startRenderingFromBottom` aligns nothing in a list without rows.
+  footerOnly: { flexGrow: 1, justifyContent: 'flex-end' },
   pageLoader: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });

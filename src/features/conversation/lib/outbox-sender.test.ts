@@ -1,7 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 
 import { fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
+import { buildOutboundEntry } from '@/test/timeline-factories';
 
 import { startOutboxSender } from './outbox-sender';
 import { addOutboxText, updateOutboxItem, useOutboxStore } from './outbox-store';
@@ -22,4 +24,17 @@ test.each([
   stopSender();
 
   expect(useOutboxStore.getState().items).toMatchObject([{ failure }]);
+});
+
+test('a text leaves the outbox when the server responds with its replacement', async () => {
+  fakeServer.on('POST /conversations/conversation-1/messages', buildOutboundEntry('On our way'));
+  addOutboxText('conversation-1', { text: 'On our way', photos: [] });
+
+  const stopSender = startOutboxSender({
+    queryClient: new QueryClient(),
+    services: createFakeServices(),
+  });
+
+  await waitFor(() => expect(useOutboxStore.getState().items).toEqual([]));
+  stopSender();
 });

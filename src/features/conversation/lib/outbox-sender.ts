@@ -51,7 +51,10 @@ async function submitItem(context: SenderContext, item: OutboxItem): Promise<voi
   const entry = await (item.kind === 'text'
     ? submitText(context.services, item)
     : addNote(item.conversationId, { id: item.id, ...item.note }));
-  if (entry) await receiveEntry(context, entry);
+  if (!entry) return;
+  await receiveEntry(context, entry);
+  // After a lost response, a teammate's retry may have replaced the text with one of another id.
+  if (entry.id !== item.id) removeOutboxItems(context.services, [item.id]);
 }
 
 function describeFailure({ kind }: OutboxItem): string {

@@ -8,15 +8,15 @@ import type { Greeting } from '@/src/api/greetings';
 import { createMenu, deleteMenu, MENUS_QUERY_KEY, updateMenu, type Menu } from '@/src/api/menus';
 import { NUMBERS_QUERY_KEY } from '@/src/api/numbers';
 import type { PhoneNumber } from '@/src/api/types';
+import { EditorScreen } from '@/src/shared/forms/EditorScreen';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useBusiness } from '@/src/shared/hooks/useSession';
 
-import { useEditorActions } from '../hooks/useEditorActions';
 import { useTargetDirectory } from '../hooks/useTargetDirectory';
+import { useTargetEditorActions } from '../hooks/useTargetEditorActions';
 import { menuSchema } from '../lib/forms';
 import { buildGreetingScript, type MenuDraft } from '../lib/menu-draft';
 import { useGreetingListener } from '../lib/screen-results';
-import { EditorScreen } from './EditorScreen';
 import { GreetingCard } from './GreetingCard';
 import { MenuFallbackSection } from './MenuFallbackSection';
 import { MenuKeysSection } from './MenuKeysSection';
@@ -63,7 +63,7 @@ export function MenuEditor({ menu, initialDraft, numbers }: MenuEditorProps) {
     return savedMenu;
   }
 
-  const actions = useEditorActions({
+  const actions = useTargetEditorActions({
     form,
     isDirty,
     targetType: 'menu',

@@ -12,6 +12,7 @@ import {
 } from '@/src/api/ring-groups';
 import type { Member } from '@/src/api/types';
 import { MemberChecklist } from '@/src/shared/components/MemberChecklist';
+import { EditorScreen } from '@/src/shared/forms/EditorScreen';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { RowError } from '@/src/shared/forms/RowError';
 import { Stepper } from '@/src/shared/forms/Stepper';
@@ -19,11 +20,10 @@ import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
-import { useEditorActions } from '../hooks/useEditorActions';
 import { useTargetDescription } from '../hooks/useTargetDescription';
+import { useTargetEditorActions } from '../hooks/useTargetEditorActions';
 import { RING_SEC_RANGE, ringGroupSchema } from '../lib/forms';
 import { VOICEMAIL_TARGET } from '../lib/targets';
-import { EditorScreen } from './EditorScreen';
 import { TargetSheet } from './TargetSheet';
 
 const NEW_GROUP: RingGroupInput = {
@@ -51,7 +51,7 @@ export function RingGroupEditor({ group, members }: RingGroupEditorProps) {
   const ringSec = useController({ control, name: 'ringSec' });
   const noAnswerTarget = useController({ control, name: 'noAnswerTarget' });
   const { action, icon } = useTargetDescription(noAnswerTarget.field.value);
-  const actions = useEditorActions({
+  const actions = useTargetEditorActions({
     form,
     isDirty,
     targetType: 'group',

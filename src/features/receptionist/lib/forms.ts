@@ -1,6 +1,6 @@
 import { array, boolean, number, object, string } from 'yup';
 
-import { textBodySchema } from '@/src/features/auto-replies/lib/text-body';
+import { textBodySchema } from '@/src/features/conversation/lib/text-body';
 import { createNameSchema } from '@/src/shared/lib/field-schemas';
 
 import { keyTargetSchema, targetSchema } from './targets';

@@ -1,14 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import type { SavedReply, SavedReplyInput } from '@/src/api/saved-replies';
-import { FormFooter } from '@/src/shared/forms/FormFooter';
+import {
+  createSavedReply,
+  deleteSavedReply,
+  SAVED_REPLIES_QUERY_KEY,
+  updateSavedReply,
+  type SavedReply,
+  type SavedReplyInput,
+} from '@/src/api/saved-replies';
+import { EditorScreen } from '@/src/shared/forms/EditorScreen';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
-import { Screen } from '@/src/shared/layout/Screen';
-import { Button } from '@/src/shared/ui/Button';
+import { useEditorActions, type Row } from '@/src/shared/hooks/useEditorActions';
 
-import { useReplyActions } from '../hooks/useReplyActions';
 import { replySchema } from '../lib/reply-form';
 import { ReplyBodyField } from './ReplyBodyField';
 import { ReplyPreview } from './ReplyPreview';
@@ -19,6 +24,10 @@ interface ReplyEditorProps {
   initialValues: SavedReplyInput;
 }
 
+function toRow({ id, title }: SavedReply): Row {
+  return { id, name: `“${title}”` };
+}
+
 export function ReplyEditor({ reply, initialValues }: ReplyEditorProps): ReactElement {
   const form = useForm<SavedReplyInput>({
     resolver: yupResolver(replySchema),
@@ -26,20 +35,24 @@ export function ReplyEditor({ reply, initialValues }: ReplyEditorProps): ReactEl
   });
   const { control } = form;
   const template = useWatch({ control, name: 'body' });
-  const { submitForm, isSaving, confirmDeletion, isDeleting } = useReplyActions(form, reply?.id);
+  const { isDirty } = useFormState({ control });
+  const actions = useEditorActions({
+    form,
+    isDirty,
+    queryKey: SAVED_REPLIES_QUERY_KEY,
+    saveRow: async (values) =>
+      toRow(await (reply ? updateSavedReply(reply.id, values) : createSavedReply(values))),
+    deleteRow: deleteSavedReply,
+    deletionWarning: 'It will be deleted for your whole team.',
+  });
 
   return (
-    <Screen
+    <EditorScreen
+      noun="reply"
       title={reply ? 'Edit saved reply' : 'New saved reply'}
-      footer={
-        <FormFooter
-          control={control}
-          label="Save reply"
-          loading={isSaving}
-          disabled={isDeleting}
-          onPress={submitForm}
-        />
-      }
+      row={reply && toRow(reply)}
+      control={control}
+      actions={actions}
     >
       <FormTextField
         control={control}
@@ -51,16 +64,6 @@ export function ReplyEditor({ reply, initialValues }: ReplyEditorProps): ReactEl
       />
       <ReplyBodyField control={control} />
       <ReplyPreview template={template} />
-      {reply && (
-        <Button
-          label="Delete reply"
-          variant="destructiveTonal"
-          icon="trash-can-outline"
-          loading={isDeleting}
-          disabled={isSaving}
-          onPress={() => confirmDeletion(reply)}
-        />
-      )}
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { getErrorMessage } from '@/src/api/errors';
@@ -10,21 +9,20 @@ import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
 
-import { sendCreatedTarget } from '../lib/screen-results';
-
-interface Row {
+export interface Row {
   id: string;
   name: string;
 }
 
-interface EditorOptions<Values extends FieldValues> {
+export interface EditorOptions<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   isDirty: boolean;
-  targetType: 'menu' | 'group';
   /** The cached list that holds the edited row. */
   queryKey: QueryKey;
   saveRow: (values: Values) => Promise<Row>;
   deleteRow: (id: string) => Promise<void>;
+  deletionWarning?: string;
+  onSaved?: (row: Row) => void;
 }
 
 export interface EditorActions {
@@ -34,16 +32,16 @@ export interface EditorActions {
   isDeleting: boolean;
 }
 
-/** Saving, deleting and leaving, which the menu and ring group editors do alike. */
+/** Saving, deleting and leaving, for a screen that edits one row of a list. */
 export function useEditorActions<Values extends FieldValues>({
   form,
   isDirty,
-  targetType,
   queryKey,
   saveRow,
   deleteRow,
+  deletionWarning = 'This can’t be undone.',
+  onSaved,
 }: EditorOptions<Values>): EditorActions {
-  const { resultId } = useLocalSearchParams<{ resultId?: string }>();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -82,7 +80,7 @@ export function useEditorActions<Values extends FieldValues>({
     // A callback given to `mutate` is skipped once the editor has unmounted.
     saving.mutate(values, {
       onSuccess: (row) => {
-        sendCreatedTarget(resultId, { type: targetType, id: row.id });
+        onSaved?.(row);
         closeEditor(`${row.name} saved`);
       },
     });
@@ -91,7 +89,7 @@ export function useEditorActions<Values extends FieldValues>({
   async function confirmDeletion(row: Row): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete ${row.name}?`,
-      message: 'This can’t be undone.',
+      message: deletionWarning,
       confirmLabel: 'Delete',
       destructive: true,
     });

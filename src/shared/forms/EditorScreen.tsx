@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
 
-import { FormFooter } from '@/src/shared/forms/FormFooter';
+import type { EditorActions, Row } from '@/src/shared/hooks/useEditorActions';
 import { Screen } from '@/src/shared/layout/Screen';
 import { Button } from '@/src/shared/ui/Button';
 
-import type { EditorActions } from '../hooks/useEditorActions';
+import { FormFooter } from './FormFooter';
 
 interface EditorScreenProps<Values extends FieldValues> {
   /** Completes the title and button labels: "ring group" gives "Save ring group". */
   noun: string;
+  /** Defaults to the row's name, or "New" and the noun. */
+  title?: string;
   /** Undefined while creating. */
-  row: { id: string; name: string } | undefined;
+  row: Row | undefined;
   control: Control<Values>;
   actions: EditorActions;
   children: ReactNode;
@@ -19,6 +21,7 @@ interface EditorScreenProps<Values extends FieldValues> {
 
 export function EditorScreen<Values extends FieldValues>({
   noun,
+  title,
   row,
   control,
   actions,
@@ -26,7 +29,7 @@ export function EditorScreen<Values extends FieldValues>({
 }: EditorScreenProps<Values>) {
   return (
     <Screen
-      title={row?.name ?? `New ${noun}`}
+      title={title ?? row?.name ?? `New ${noun}`}
       footer={
         <FormFooter
           control={control}

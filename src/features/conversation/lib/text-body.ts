@@ -1,6 +1,6 @@
 import { string } from 'yup';
 
-import { MAX_TEXT_LENGTH } from '@/src/features/conversation/lib/text-length';
+import { MAX_TEXT_LENGTH } from './text-length';
 
 export const optionalTextBodySchema = string()
   .trim()
