@@ -12,7 +12,13 @@ from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.core.search import normalize_search_text
-from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
+from deskbell.messaging.models import (
+    Attachment,
+    Conversation,
+    Message,
+    ScheduledText,
+    TimelineEntry,
+)
 from deskbell.messaging.transactions import LockedConversation
 
 # A delivery receipt outranks a failure: whatever else was reported, the customer has the text.
@@ -35,7 +41,12 @@ def find_repeated_entry(
 ) -> TimelineEntry | None:
     """Return the entry that an earlier request of `member` created under `entry_id`."""
     entry = TimelineEntry.objects.filter(pk=entry_id).first()
-    if entry and (entry.conversation_id != locked.conversation.id or entry.actor_id != member.id):
+    if entry:
+        is_id_in_use = entry.conversation != locked.conversation or entry.actor_id != member.id
+    else:
+        # A scheduled text needs its id for the entry that replaces it.
+        is_id_in_use = ScheduledText.objects.filter(pk=entry_id).exists()
+    if is_id_in_use:
         raise ConflictError("This couldn’t be saved. Try again.", code="id_in_use")
     return entry
 

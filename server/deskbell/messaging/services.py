@@ -14,6 +14,13 @@ from deskbell.messaging.teamwork import reopen_if_done
 from deskbell.messaging.transactions import LockedConversation, change_conversation
 from deskbell.phone_numbers.models import PhoneNumber
 
+# An earlier attempt at a text that failed for one of these may have reached the customer.
+UNKNOWN_OUTCOME_REASONS = {
+    Message.FailureReason.UNCONFIRMED,
+    Message.FailureReason.OPTED_OUT,
+    Message.FailureReason.NUMBER_INACTIVE,
+}
+
 
 def open_conversation(*, number: PhoneNumber, remote: str) -> UUID:
     """Return the id of the conversation with `remote`. A new one is not in the inbox yet."""
@@ -34,11 +41,13 @@ def send_message(
     body: str,
     attachment_ids: Sequence[UUID],
 ) -> TimelineEntry:
-    """Queue a text, or return the one that `message_id` already queued."""
+    """Queue a text, or return the one that `message_id` already queued or its replacement."""
     check_can_reply(conversation)
     with change_conversation(conversation.number, conversation.remote) as locked:
         if entry := find_repeated_entry(locked, entry_id=message_id, member=member):
             return entry
+        if replacement := _find_replacement(locked, message_id):
+            return replacement
         reopen_if_done(locked, actor=member)
         return queue_message(
             locked,
@@ -50,19 +59,18 @@ def send_message(
 
 def retry_message(*, conversation: Conversation, message_id: UUID, member: Member) -> TimelineEntry:
     """Replace a failed text with one new text, however many members tap Retry."""
-    replacement_id = uuid5(message_id, "retry")
     with change_conversation(conversation.number, conversation.remote) as locked:
-        if replacement := conversation.entries.filter(pk=replacement_id).first():
+        if replacement := _find_replacement(locked, message_id):
             return replacement
         failed_message = _get_failed_message(locked, message_id)
         attachments = failed_message.list_attachments()
         failed_message.attachments.update(message=None)
-        is_unconfirmed = failed_message.failure_reason == Message.FailureReason.UNCONFIRMED
+        is_outcome_unknown = failed_message.failure_reason in UNKNOWN_OUTCOME_REASONS
         message = Message(
-            id=replacement_id,
+            id=_derive_replacement_id(message_id),
             origin=failed_message.origin,
             body=failed_message.body,
-            send_key=failed_message.send_key if is_unconfirmed else uuid4(),
+            send_key=failed_message.send_key if is_outcome_unknown else uuid4(),
         )
         locked.remove_entry(failed_message.entry)
         author = member if message.origin == Message.Origin.MEMBER else None
@@ -72,6 +80,14 @@ def retry_message(*, conversation: Conversation, message_id: UUID, member: Membe
 def delete_failed_message(*, conversation: Conversation, message_id: UUID) -> None:
     with change_conversation(conversation.number, conversation.remote) as locked:
         locked.remove_entry(_get_failed_message(locked, message_id).entry)
+
+
+def _derive_replacement_id(message_id: UUID) -> UUID:
+    return uuid5(message_id, "retry")
+
+
+def _find_replacement(locked: LockedConversation, message_id: UUID) -> TimelineEntry | None:
+    return locked.conversation.entries.filter(pk=_derive_replacement_id(message_id)).first()
 
 
 def _get_failed_message(locked: LockedConversation, message_id: UUID) -> Message:

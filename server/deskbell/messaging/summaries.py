@@ -36,6 +36,9 @@ def refresh_summary(conversation: Conversation) -> None:
     entry = entries.filter(IS_PREVIEWED).select_related("message").first()
     conversation.preview = _build_preview(entry) if entry else None
     conversation.waiting_since = _find_wait_start(entries) if conversation.can_reply else None
+    if entry is None and conversation.assignee_id:
+        # With nothing to preview, the assignment alone puts the conversation in the inbox.
+        entry = entries.filter(kind=TimelineEntry.Kind.ASSIGNED).first()
     if entry:
         conversation.last_activity_at = entry.occurred_at
     else:

@@ -78,3 +78,21 @@ def test_typing_reaches_teammates_but_not_the_typist(
 
     assert get_socket_payloads(owner, "conversation.typing")[0]["memberId"] == str(employee.id)
     assert get_socket_payloads(employee, "conversation.typing") == []
+
+
+def test_assigned_conversation_without_texts_is_in_mine(
+    owner_messenger, employee, employee_messenger
+):
+    assign_member(owner_messenger, employee)
+
+    assert len(employee_messenger.list_inbox(filter="mine")) == 1
+
+
+def test_conversation_without_texts_leaves_the_inbox_when_unassigned(
+    owner_messenger, employee, employee_messenger
+):
+    assign_member(owner_messenger, employee)
+
+    owner_messenger.client.put(f"{owner_messenger.path}/assignee", {"assigneeId": None})
+
+    assert owner_messenger.list_inbox() == []

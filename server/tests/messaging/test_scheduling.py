@@ -191,3 +191,14 @@ def test_send_now_sends_once(worker, text_path, customer, employee_messenger):
     release_after(worker, HOUR_SECONDS)
 
     assert customer.list_received_bodies() == ["Reminder"]
+
+
+@pytest.mark.parametrize("path", ["/messages", "/notes"])
+def test_reused_id_cannot_block_the_release(worker, customer, employee_messenger, path):
+    text_id = uuid4()
+    schedule_text(employee_messenger, id=text_id)
+    employee_messenger.post_request(path, {"id": text_id, "body": "Hello"})
+
+    release_after(worker, HOUR_SECONDS)
+
+    assert customer.list_received_bodies() == ["Reminder"]

@@ -215,3 +215,26 @@ def test_delivered_text_cannot_be_retried(owner_messenger):
     response = owner_messenger.post_request(f"/messages/{message_id}/retry")
 
     assert get_error(response)["code"] == "not_failed"
+
+
+def test_retry_of_a_text_cancelled_after_a_timeout_sends_it_once(customer, owner_messenger):
+    set_outcome(CUSTOMER, "no_receipt")
+    set_fault("send_sms", "stall_after")
+    message_id = owner_messenger.send_text("Once").json()["id"]
+    customer.send_text("STOP")
+    set_fault("send_sms", None)
+    customer.send_text("START")
+
+    response = owner_messenger.post_request(f"/messages/{message_id}/retry")
+
+    assert (response.status_code, customer.list_received_bodies().count("Once")) == (200, 1)
+
+
+def test_repeated_request_after_a_teammates_retry_yields_one_text(
+    failed_path, owner_messenger, employee_messenger
+):
+    employee_messenger.post_request(f"{failed_path}/retry")
+
+    owner_messenger.send_text("Hello", id=failed_path.removeprefix("/messages/"))
+
+    assert get_outcome(owner_messenger) == ("delivered", None)

@@ -4,6 +4,7 @@ from django.core.management.base import BaseCommand
 from django.db import transaction
 
 from deskbell.businesses.models import Member
+from dev.demo.auto_replies import create_auto_replies
 from dev.demo.business import OWNER_EMAIL, create_business
 from dev.demo.contacts import create_contacts
 from dev.demo.history import create_history
@@ -20,3 +21,5 @@ class Command(BaseCommand):
             create_contacts(business)
             create_saved_replies(business)
             create_history(business)
+            # After the history, whose missed calls would otherwise queue replies.
+            create_auto_replies(business)
