@@ -28,8 +28,6 @@ function getDefaultResponses(session) {
     'GET /business': buildCallSettings(),
     'GET /blocked-numbers/status': { block: null },
     'GET /calls': { results: [], nextCursor: null },
-    'GET /calls/snapshot': { results: [], nextCursor: null },
-    'GET /contacts/snapshot': { results: [], nextCursor: null },
     'GET /calls/live': [],
     'GET /contacts': { results: [], nextCursor: null },
     'GET /calls/summary': { unseenCount: 0 },

@@ -14,11 +14,14 @@ export type CallFilter = NonNullable<
 export interface CallLogParams {
   filter: CallFilter;
   numberId?: string;
+  query?: string;
 }
 
 export const CALLS_QUERY_KEY = ['calls'];
 /** Each log's key is this prefix followed by its `CallLogParams`. */
 export const CALL_LOG_QUERY_KEY = ['calls', 'log'];
+/** Like `CALL_LOG_QUERY_KEY`, for the logs that have a `query`, which are not persisted. */
+export const CALL_SEARCH_QUERY_KEY = ['calls', 'search'];
 export const CALL_SUMMARY_QUERY_KEY = ['call-summary'];
 export const LIVE_LEGS_QUERY_KEY = ['calls', 'live'];
 
@@ -28,6 +31,10 @@ export function getCallQueryKey(callId: string): string[] {
 
 export function listCalls(params: CallLogParams, cursor: string | undefined): Promise<CallPage> {
   return api.get('/calls', { query: { ...params, cursor } });
+}
+
+export function getCallSnapshot(): Promise<CallPage> {
+  return api.get('/calls/snapshot');
 }
 
 export function getCall(callId: string): Promise<CallDetail> {

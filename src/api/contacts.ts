@@ -25,6 +25,10 @@ export function listContacts(query: string, cursor: string | undefined): Promise
   return api.get('/contacts', { query: { query: query || undefined, cursor } });
 }
 
+export function getContactSnapshot(): Promise<ContactPage> {
+  return api.get('/contacts/snapshot');
+}
+
 export function getContact(contactId: string): Promise<Contact> {
   return api.get('/contacts/{contactId}', { path: { contactId } });
 }

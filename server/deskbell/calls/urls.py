@@ -5,6 +5,7 @@ from deskbell.calls import control_views, views
 urlpatterns = [
     path("calls", views.CallListView.as_view()),
     path("calls/live", views.LiveCallsView.as_view()),
+    path("calls/snapshot", views.CallSnapshotView.as_view()),
     path("calls/summary", views.CallSummaryView.as_view()),
     path("calls/seen", views.CallsSeenView.as_view()),
     path("calls/<uuid:call_id>", views.CallDetailView.as_view()),

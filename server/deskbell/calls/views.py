@@ -11,6 +11,7 @@ from deskbell.accounts.authentication import get_device
 from deskbell.businesses.permissions import get_member
 from deskbell.calls import selectors, services
 from deskbell.calls.models import Call
+from deskbell.calls.search import search_calls
 from deskbell.calls.serializers import (
     CallDetailSerializer,
     CallLegSerializer,
@@ -25,6 +26,8 @@ from deskbell.core.pagination import get_page
 from deskbell.core.validation import validate_input
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
+SNAPSHOT_SIZE = 200
+
 
 def get_visible_call(request: Request, call_id: UUID) -> Call:
     return get_object_or_404(selectors.list_visible_calls(get_member(request)), pk=call_id)
@@ -36,11 +39,13 @@ class CallListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(CallQuerySerializer, request, request.query_params)
+        member = get_member(request)
         calls = selectors.filter_calls(
-            selectors.list_visible_calls(get_member(request)),
+            selectors.list_visible_calls(member),
             call_filter=query["filter"],
             number_id=query.get("number_id"),
         )
+        calls = search_calls(calls, business_id=member.business_id, query=query["query"])
         page = get_page(calls, key_field="created_at", cursor=query.get("cursor"))
         selectors.prefetch_names(page.results)
         return Response(CallPageSerializer(page).data)
@@ -57,6 +62,16 @@ class CallListView(APIView):
             remote=body["to"],
         )
         return Response(CallLegSerializer(leg).data, status=status.HTTP_201_CREATED)
+
+
+class CallSnapshotView(APIView):
+    @extend_schema(responses=CallPageSerializer)
+    def get(self, request: Request) -> Response:
+        """List the newest 200 calls, for offline use. `nextCursor` is null if that is all."""
+        calls = selectors.list_visible_calls(get_member(request))
+        page = get_page(calls, key_field="created_at", cursor=None, size=SNAPSHOT_SIZE)
+        selectors.prefetch_names(page.results)
+        return Response(CallPageSerializer(page).data)
 
 
 class LiveCallsView(APIView):

@@ -30,13 +30,16 @@ class ContactPageSerializer(serializers.Serializer[Any]):
     next_cursor = TextCursorField(allow_null=True)
 
 
-class ContactQuerySerializer(serializers.Serializer[Any]):
+class SearchQuerySerializer(serializers.Serializer[Any]):
     query = serializers.CharField(
         default="",
         allow_blank=True,
         max_length=MAX_QUERY_LENGTH,
         error_messages={"max_length": "Search for {max_length} characters or fewer."},
     )
+
+
+class ContactQuerySerializer(SearchQuerySerializer):
     cursor = TextCursorField(required=False)
 
 

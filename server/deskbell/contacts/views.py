@@ -24,6 +24,8 @@ from deskbell.contacts.serializers import (
 from deskbell.core.pagination import get_page
 from deskbell.core.validation import validate_input
 
+SNAPSHOT_SIZE = 3000
+
 
 def _get_contact(request: Request, contact_id: UUID) -> Contact:
     contacts = selectors.list_contacts(get_member(request).business_id)
@@ -55,6 +57,17 @@ class ContactListView(APIView):
             ContactSerializer(_get_contact(request, contact.id)).data,
             status=status.HTTP_201_CREATED,
         )
+
+
+class ContactSnapshotView(APIView):
+    @extend_schema(responses=ContactPageSerializer)
+    def get(self, request: Request) -> Response:
+        """List the first 3,000 contacts, for offline use. `nextCursor` is null if that is all."""
+        contacts = selectors.list_contacts(get_member(request).business_id)
+        page = get_page(
+            contacts, key_field="sort_key", cursor=None, size=SNAPSHOT_SIZE, is_ascending=True
+        )
+        return Response(ContactPageSerializer(page).data)
 
 
 class ContactDetailView(APIView):

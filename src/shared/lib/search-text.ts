@@ -2,3 +2,24 @@
 export function normalizeSearchText(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').replaceAll('’', "'").toLowerCase();
 }
+
+interface SearchTarget {
+  name?: string;
+  company?: string;
+  phones: string[];
+}
+
+/** Matches as the server does: every word of `query` in the name or company, or its digits in a phone. */
+export function createSearchMatcher(query: string): (target: SearchTarget) => boolean {
+  const normalizedQuery = normalizeSearchText(query).trim();
+  if (normalizedQuery === '') return () => true;
+  const words = normalizedQuery.split(/\s+/);
+  const phoneText = normalizedQuery.replace(/^tel:/, '');
+  const digits = /\p{L}/u.test(phoneText) ? '' : phoneText.replace(/\D/g, '');
+
+  return ({ name = '', company = '', phones }) => {
+    if (digits !== '' && phones.some((phone) => phone.includes(digits))) return true;
+    const text = normalizeSearchText(`${name} ${company}`);
+    return words.every((word) => text.includes(word));
+  };
+}

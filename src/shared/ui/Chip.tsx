@@ -13,6 +13,8 @@ interface ChipProps {
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
+  /** Shows only `icon`. `label` remains the accessible name. */
+  hideLabel?: boolean;
   disabled?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
 }
@@ -22,6 +24,7 @@ export function Chip({
   onPress,
   selected = false,
   icon,
+  hideLabel,
   disabled,
   role = 'radio',
 }: ChipProps) {
@@ -39,11 +42,13 @@ export function Chip({
       }}
       style={[styles.touchTarget, disabled && styles.disabled]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="detail" weight="bold" color={color} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+      <View style={[styles.chip, selected && styles.selected, hideLabel && styles.iconOnly]}>
+        {icon && <Icon name={icon} size={hideLabel ? 20 : 16} color={color} />}
+        {!hideLabel && (
+          <Text variant="detail" weight="bold" color={color} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -82,6 +87,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  iconOnly: { paddingHorizontal: 0 },
   disabled: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
   row: {

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import {
   CALL_LOG_QUERY_KEY,
+  CALL_SEARCH_QUERY_KEY,
   CALL_SUMMARY_QUERY_KEY,
   CALLS_QUERY_KEY,
   getCallQueryKey,
@@ -16,9 +17,11 @@ import { applyCallToLog, isUnanswered, type CallLog } from '../lib/call-log';
 export function CallCacheUpdater(): null {
   const queryClient = useQueryClient();
   useSocketEvent('call.updated', (call) => {
-    patchQueries<CallLog>(queryClient, CALL_LOG_QUERY_KEY, (log, queryKey) =>
-      applyCallToLog(log, queryKey.at(-1) as CallLogParams, call),
-    );
+    for (const prefix of [CALL_LOG_QUERY_KEY, CALL_SEARCH_QUERY_KEY]) {
+      patchQueries<CallLog>(queryClient, prefix, (log, queryKey) =>
+        applyCallToLog(log, queryKey.at(-1) as CallLogParams, call),
+      );
+    }
     void restartQuery(queryClient, getCallQueryKey(call.id));
     if (isUnanswered(call)) void restartQuery(queryClient, CALL_SUMMARY_QUERY_KEY);
   });

@@ -32,6 +32,9 @@ test.each([
   ['Pressed 1 for Bookings', { kind: 'pressed_key', digits: '1', names: ['Bookings'] }],
   ['Dialed extension 201 for Theo', { kind: 'dialed_extension', digits: '201', names: ['Theo'] }],
   ['Rang Maya, June and Theo', { kind: 'rang', names: ['Maya', 'June', 'Theo'] }],
+  ['Maya started a transfer to Theo', { kind: 'started_transfer', names: ['Maya', 'Theo'] }],
+  ['Transferred to Theo', { kind: 'transferred', names: ['Theo'] }],
+  ['Returned to Maya', { kind: 'returned', names: ['Maya'] }],
   ['The caller hung up', { kind: 'hung_up', names: [] }],
 ])('shows the step "%s" with its offset', async (expectedText, step) => {
   await renderCallDetail({ steps: [{ digits: '', occurredAt: '2027-01-10T09:01:06Z', ...step }] });
@@ -97,4 +100,16 @@ test('follows a call that is still going on', async () => {
   await emitSocketEvent('call.updated', answeredCall);
 
   expect(screen.getByText('Theo Brooks')).toBeOnTheScreen();
+});
+
+test('the More menu marks the caller as spam', async () => {
+  await renderCallDetail({}, { 'POST /blocked-numbers': undefined });
+
+  await pressButton('More');
+  await pressButton('Mark spam');
+  await pressButton('Yes, mark spam');
+
+  expect(fakeServer.getRequests('POST /blocked-numbers')[0].body).toEqual({
+    remotes: ['+12025550143'],
+  });
 });

@@ -1,11 +1,16 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCall, getCallQueryKey, markVoicemailHeard, type CallDetail } from '@/src/api/calls';
-import { QueryContent } from '@/src/shared/components/QueryContent';
-import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
+import type { Call } from '@/src/api/types';
+import { getDetailOrSavedRow } from '@/src/data/snapshots';
+import { CallMemos } from '@/src/features/memos/components/CallMemos';
+import { BlockedCallBanner } from '@/src/features/spam/components/BlockedCallBanner';
+import { getLoadFailure, QueryContent } from '@/src/shared/components/QueryContent';
+import { Banner } from '@/src/shared/feedback/Banner';
+import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
 import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { Screen } from '@/src/shared/layout/Screen';
@@ -21,10 +26,14 @@ import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { Section } from '@/src/shared/ui/Section';
 import { Text } from '@/src/shared/ui/Text';
+import { useIsConnected } from '@/src/stores/connection-store';
 import { spacing } from '@/src/theme';
 
+import { useSavedCall } from '../hooks/useSavedCall';
 import { describeDirection, formatCallLength, getCallBadge } from '../lib/call-summary';
 import { CallActions } from './CallActions';
+import { CallAvatar } from './CallAvatar';
+import { CallMenu } from './CallMenu';
 import { CallTimeline } from './CallTimeline';
 import { RecordingSection } from './RecordingSection';
 
@@ -33,25 +42,29 @@ const AVATAR_SIZE = 56;
 export function CallDetailScreen(): ReactElement {
   const { id: callId } = useLocalSearchParams<{ id: string }>();
   const query = useQuery({ queryKey: getCallQueryKey(callId), queryFn: () => getCall(callId) });
-  const badge = query.data && getCallBadge(query.data);
+  const call = getDetailOrSavedRow(query, useSavedCall(callId));
+  const badge = call && getCallBadge(call);
 
   return (
     <Screen
       title="Call"
-      headerRight={badge && <Badge {...badge} size="large" />}
+      headerRight={
+        <View style={styles.headerRight}>
+          {badge && <Badge {...badge} size="large" />}
+          {!!call?.remote && <CallMenu call={call} />}
+        </View>
+      }
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
-        {(call) => (
+      <QueryContent query={{ ...query, data: call }}>
+        {(row) => (
           <>
-            <CallHeading call={call} />
-            <CallActions call={call} />
-            <VoicemailSection call={call} />
-            {call.recordings.map((recording) => (
-              <RecordingSection key={recording.id} call={call} recording={recording} />
-            ))}
-            <CallTimeline call={call} />
-            <CallFacts call={call} />
+            <CallHeading call={row} />
+            <BlockedCallBanner call={row} />
+            <CallActions call={row} />
+            <CallActivity query={query} />
+            <CallMemos call={row} />
+            <CallFacts call={row} />
           </>
         )}
       </QueryContent>
@@ -59,7 +72,33 @@ export function CallDetailScreen(): ReactElement {
   );
 }
 
-function CallHeading({ call }: { call: CallDetail }): ReactElement {
+/** The audio and the steps, which a saved row lacks. */
+function CallActivity({ query }: { query: UseQueryResult<CallDetail> }): ReactElement {
+  const isConnected = useIsConnected();
+  const { data: call } = query;
+  if (!call) {
+    return isConnected && !getLoadFailure(query) ? (
+      <ListSkeleton />
+    ) : (
+      <Banner
+        tone="primary"
+        icon="cloud-off-outline"
+        message="Connect to play any voicemail or recording, and to see how the call went."
+      />
+    );
+  }
+  return (
+    <>
+      <VoicemailSection call={call} />
+      {call.recordings.map((recording) => (
+        <RecordingSection key={recording.id} call={call} recording={recording} />
+      ))}
+      <CallTimeline call={call} />
+    </>
+  );
+}
+
+function CallHeading({ call }: { call: Call }): ReactElement {
   const now = useNow();
   const facts = [
     describeDirection(call),
@@ -68,7 +107,7 @@ function CallHeading({ call }: { call: CallDetail }): ReactElement {
   ];
   return (
     <View style={styles.heading}>
-      <RemotePartyAvatar source={call} size={AVATAR_SIZE} />
+      <CallAvatar call={call} size={AVATAR_SIZE} />
       <View style={styles.headingTexts}>
         <Text role="heading" variant="title">
           {describeRemoteParty(call).name}
@@ -103,7 +142,7 @@ function VoicemailSection({ call }: { call: CallDetail }): ReactElement | null {
   );
 }
 
-function CallFacts({ call }: { call: CallDetail }): ReactElement {
+function CallFacts({ call }: { call: Call }): ReactElement {
   const copyPhoneNumber = useCopyPhoneNumber();
   const { phoneNumber } = describeRemoteParty(call);
   const isIncoming = call.direction === 'in';
@@ -140,6 +179,7 @@ function CallFacts({ call }: { call: CallDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  headerRight: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headingTexts: { flex: 1 },
 });

@@ -8,11 +8,17 @@ import { formatDay } from '@/src/shared/lib/date-time';
 
 import { CallRow } from './CallRow';
 
-export function CallList({ query }: { query: UseInfiniteQueryResult<Call[]> }): ReactElement {
+interface CallListProps {
+  query: UseInfiniteQueryResult<Call[]>;
+  header: ReactElement | null;
+}
+
+export function CallList({ query, header }: CallListProps): ReactElement {
   const now = useNow();
   return (
     <SectionedList
       query={query}
+      ListHeaderComponent={header}
       nextPageName="older calls"
       rows={query.data ?? []}
       getSectionLabel={(call) => formatDay(call.startedAt, now)}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Call } from '@/src/api/types';
-import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
 import { formatTime } from '@/src/shared/lib/date-time';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { Badge } from '@/src/shared/ui/Badge';
@@ -18,6 +17,7 @@ import {
   getDirectionIcon,
   summarizeCall,
 } from '../lib/call-summary';
+import { CallAvatar } from './CallAvatar';
 
 export function CallRow({ call }: { call: Call }): ReactElement {
   const { name } = describeRemoteParty(call);
@@ -25,15 +25,16 @@ export function CallRow({ call }: { call: Call }): ReactElement {
   const summary = summarizeCall(call);
   const time = formatTime(call.startedAt);
   const isMissed = call.state === 'missed';
+  const isBlocked = call.state === 'blocked';
   const isUnheard = call.voicemail?.isHeard === false;
   const status = isUnheard ? 'New voicemail' : badge?.label;
 
   return (
     <ListRow
       aria-label={[name, describeDirection(call), status, summary, time].filter(Boolean).join(', ')}
-      leading={<RemotePartyAvatar source={call} />}
+      leading={<CallAvatar call={call} />}
       title={name}
-      titleColor={isMissed ? 'error' : 'text'}
+      titleColor={isMissed ? 'error' : isBlocked ? 'textSecondary' : 'text'}
       titleWeight={isUnheard ? 'extraBold' : undefined}
       numberOfLines={1}
       titleAccessory={
@@ -50,11 +51,13 @@ export function CallRow({ call }: { call: Call }): ReactElement {
       subtitle={
         <View style={styles.subtitle}>
           <View style={styles.summary}>
-            <Icon
-              name={getDirectionIcon(call)}
-              size={14}
-              color={isMissed ? 'error' : 'textSecondary'}
-            />
+            {!isBlocked && (
+              <Icon
+                name={getDirectionIcon(call)}
+                size={14}
+                color={isMissed ? 'error' : 'textSecondary'}
+              />
+            )}
             <Text
               variant="detail"
               color="textSecondary"

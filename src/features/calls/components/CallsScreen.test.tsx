@@ -22,6 +22,12 @@ test.each([
     'Incoming, New voicemail, Main line · 0:38',
   ],
   [{ state: 'active', memberName: 'Theo Brooks' }, 'Incoming, In progress, Main line · Theo'],
+  [{ state: 'ended', recordingCount: 1 }, 'Incoming, Recorded, Main line'],
+  [
+    { state: 'active', memberName: 'Theo Brooks', transferredFromName: 'Maya Chen' },
+    'Main line · Maya to Theo',
+  ],
+  [{ state: 'blocked', blockReason: 'reported' }, 'Blocked, Main line · Reported as spam'],
   [{ state: 'ended', direction: 'out' }, 'Outgoing, No answer, Main line'],
 ])('a call with %j is listed as "%s"', async (overrides, expectedLabel) => {
   await renderCalls(buildPage([buildCall(overrides)]));

@@ -1,50 +1,60 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { CallFilter } from '@/src/api/calls';
 import { NumberFilterHeader } from '@/src/shared/components/NumberFilterHeader';
 import { QueryContent } from '@/src/shared/components/QueryContent';
+import { SnapshotNotice } from '@/src/shared/components/SnapshotNotice';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
+import { useDebouncedValue } from '@/src/shared/hooks/useDebouncedValue';
 import { useNumberFilter } from '@/src/shared/hooks/useNumberFilter';
+import { useRefreshControl } from '@/src/shared/hooks/useRefreshControl';
 import { Screen } from '@/src/shared/layout/Screen';
-import { Chip, ChipRow } from '@/src/shared/ui/Chip';
 import { FloatingButton } from '@/src/shared/ui/FloatingButton';
+import { sizes, spacing } from '@/src/theme';
 
 import { useCallLog } from '../hooks/useCallLog';
 import { useMarkCallsSeen } from '../hooks/useUnseenCalls';
 import { CallList } from './CallList';
+import { CallLogControls } from './CallLogControls';
 import { EmptyCallLog } from './EmptyCallLog';
 
-const FILTER_OPTIONS: { value: CallFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  { value: 'missed', label: 'Missed' },
-  { value: 'voicemail', label: 'Voicemail' },
-  { value: 'recorded', label: 'Recorded' },
-];
+const SEARCH_DEBOUNCE_MS = 250;
 
 export function CallsScreen(): ReactElement {
-  const [filter, setFilter] = useState<CallFilter>('all');
+  const [selectedFilter, setSelectedFilter] = useState<CallFilter>('all');
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
+  const trimmedText = searchText?.trim() || undefined;
+  const debouncedText = useDebouncedValue(trimmedText, SEARCH_DEBOUNCE_MS);
+  // Clearing the text takes effect at once.
+  const query = trimmedText && debouncedText;
+  // The search field hides the chips, so a hidden filter does not narrow its results.
+  const filter = isSearching ? 'all' : selectedFilter;
   const numberFilter = useNumberFilter();
   const { numbersQuery, selectedNumber, includedNumbers } = numberFilter;
-  const logQuery = useCallLog({ filter, numberId: selectedNumber?.id });
+  const logQuery = useCallLog({ filter, numberId: selectedNumber?.id, query });
   const hasCalls = Boolean(logQuery.data?.length);
-  const hasFilters = hasCalls || includedNumbers.length > 0 || filter !== 'all';
+  const hasControls = hasCalls || isSearching || includedNumbers.length > 0 || filter !== 'all';
   const skeleton = <ListSkeleton avatar rowCount={6} />;
+  const notice = logQuery.partialRowCount ? (
+    <SnapshotNotice scope={`the newest ${logQuery.partialRowCount} calls`} />
+  ) : null;
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([logQuery.refetch(), numbersQuery.refetch()]),
+  );
   useMarkCallsSeen();
 
   const header = (
     <NumberFilterHeader title="Calls" pickerTitle="Show calls for" numberFilter={numberFilter}>
-      {hasFilters && (
-        <ChipRow>
-          {FILTER_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              selected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ChipRow>
+      {hasControls && (
+        <CallLogControls
+          filter={filter}
+          onFilterChange={setSelectedFilter}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+        />
       )}
     </NumberFilterHeader>
   );
@@ -52,27 +62,49 @@ export function CallsScreen(): ReactElement {
   return (
     <Screen
       header={header}
-      scroll={!hasCalls}
-      onRefresh={() => Promise.all([logQuery.refetch(), numbersQuery.refetch()])}
+      // A change of `scroll` would remount the header, and the search field would lose its focus.
+      scroll={false}
       floatingButton={
-        <FloatingButton
-          icon="dialpad"
-          label="Dialpad"
-          onPress={() => router.navigate('/dialpad')}
-        />
+        !isSearching && (
+          <FloatingButton
+            icon="dialpad"
+            label="Dialpad"
+            onPress={() => router.navigate('/dialpad')}
+          />
+        )
       }
     >
-      <QueryContent query={logQuery} skeleton={skeleton}>
-        {() =>
-          hasCalls ? (
-            <CallList key={`${filter}:${selectedNumber?.id}`} query={logQuery} />
-          ) : (
-            <QueryContent query={numbersQuery} skeleton={skeleton}>
-              {() => <EmptyCallLog filter={filter} numbers={includedNumbers} />}
-            </QueryContent>
-          )
-        }
-      </QueryContent>
+      {hasCalls ? (
+        <CallList
+          key={`${filter}:${selectedNumber?.id}:${query}`}
+          query={logQuery}
+          header={notice}
+        />
+      ) : (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.state}
+        >
+          {notice}
+          <QueryContent query={logQuery} skeleton={skeleton}>
+            {() => (
+              <QueryContent query={numbersQuery} skeleton={skeleton}>
+                {() => <EmptyCallLog filter={filter} query={query} numbers={includedNumbers} />}
+              </QueryContent>
+            )}
+          </QueryContent>
+        </ScrollView>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: sizes.floatingButtonClearance,
+  },
+});

@@ -8,11 +8,21 @@ import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 
 interface EmptyCallLogProps {
   filter: CallFilter;
+  query?: string;
   /** The numbers that the log covers. */
   numbers: PhoneNumber[];
 }
 
-export function EmptyCallLog({ filter, numbers }: EmptyCallLogProps): ReactElement {
+export function EmptyCallLog({ filter, query, numbers }: EmptyCallLogProps): ReactElement {
+  if (query) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="No matching calls"
+        message="Try another name or company, or any part of a number."
+      />
+    );
+  }
   const [firstNumber] = numbers;
   if (!firstNumber) return <NoNumbersState />;
 

@@ -21,6 +21,8 @@ export function describeStep(step: CallStep, direction: Call['direction']): Step
   switch (step.kind) {
     case 'called':
       return { icon: 'phone-incoming', text: `Called ${names}` };
+    case 'blocked':
+      return { icon: 'shield-check-outline', text: 'Blocked without ringing' };
     case 'heard_menu':
       return { icon: 'room-service-outline', text: `Heard the greeting for ${names}` };
     case 'pressed_key':

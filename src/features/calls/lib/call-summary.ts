@@ -17,6 +17,8 @@ const RECORDED_BADGE: CallBadge = {
   icon: 'record-circle-outline',
 };
 
+const BLOCK_REASON_LABELS = { marked: 'Marked as spam', reported: 'Reported as spam' };
+
 export function describeDirection(call: Call): string {
   return call.direction === 'in' ? 'Incoming' : 'Outgoing';
 }
@@ -39,6 +41,8 @@ export function getCallBadge(call: Call): CallBadge | null {
       return { label: 'Voicemail', tone: 'warning', icon: 'voicemail' };
     case 'texted':
       return { label: 'Texted', tone: 'primary', icon: 'message-text-outline' };
+    case 'blocked':
+      return { label: 'Blocked', tone: 'neutral' };
     case 'ended':
       if (call.recordingCount > 0) return RECORDED_BADGE;
       return call.answeredAt === null ? { label: 'No answer', tone: 'neutral' } : null;
@@ -60,6 +64,7 @@ function formatMemberNames({ transferredFromName, memberName }: Call): string {
 
 /** Formats as "Main line · Maya · 4:12". A missed call names its route in place of a member. */
 export function summarizeCall(call: Call): string {
+  if (call.blockReason) return `${call.numberLabel} · ${BLOCK_REASON_LABELS[call.blockReason]}`;
   const length = formatCallLength(call);
   const routeName = length ? null : call.routeName;
   const handler = call.memberName ? formatMemberNames(call) : routeName;

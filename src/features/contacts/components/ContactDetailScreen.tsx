@@ -6,6 +6,7 @@ import type { Contact } from '@/src/api/contacts';
 import { getDetailOrSavedRow, useContactSnapshot } from '@/src/data/snapshots';
 import { MemoSection } from '@/src/features/memos/components/MemoSection';
 import { getContactSubject } from '@/src/features/memos/lib/memo-subject';
+import { ContactSpamSection } from '@/src/features/spam/components/ContactSpamSection';
 import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { SectionedList } from '@/src/shared/components/SectionedList';
@@ -88,6 +89,7 @@ function ContactHeading({ contact }: { contact: Contact }): ReactElement {
         )}
       </View>
       <ContactPhones phones={contact.phones} />
+      <ContactSpamSection contact={contact} />
       <View style={styles.memos}>
         <MemoSection subject={getContactSubject(contact)} />
       </View>

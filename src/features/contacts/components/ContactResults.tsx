@@ -1,19 +1,20 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Contact } from '@/src/api/contacts';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { SectionedList } from '@/src/shared/components/SectionedList';
+import { SnapshotNotice } from '@/src/shared/components/SnapshotNotice';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
+import type { ListQuery } from '@/src/shared/hooks/useOfflineFallback';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { spacing } from '@/src/theme';
 
-import { summarizeContact } from '../lib/contact-text';
+import { formatContactCount, summarizeContact } from '../lib/contact-text';
 
 interface ContactResultsProps {
-  query: UseInfiniteQueryResult<Contact[]>;
+  query: ListQuery<Contact>;
   emptyState: ReactNode;
   onSelect: (contact: Contact) => void;
 }
@@ -31,11 +32,15 @@ export function ContactResults({ query, emptyState, onSelect }: ContactResultsPr
   );
   // Offline, the previous result would pass for the result of a search that cannot run.
   const contacts = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const notice = query.partialRowCount ? (
+    <SnapshotNotice scope={`the first ${formatContactCount(query.partialRowCount)}`} />
+  ) : null;
   if (contacts?.length) {
     return (
       <SectionedList
         rows={contacts}
         query={query}
+        ListHeaderComponent={notice}
         getSectionLabel={(contact) => contact.section}
         renderRow={renderRow}
       />
@@ -43,6 +48,7 @@ export function ContactResults({ query, emptyState, onSelect }: ContactResultsPr
   }
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
+      {notice}
       <QueryContent
         query={{ ...query, data: contacts }}
         skeleton={<ListSkeleton avatar rowCount={6} />}

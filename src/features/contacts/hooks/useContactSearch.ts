@@ -1,11 +1,10 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { getContactListQueryKey, listContacts, type Contact } from '@/src/api/contacts';
+import { useContactSnapshot } from '@/src/data/snapshots';
 import { useDebouncedValue } from '@/src/shared/hooks/useDebouncedValue';
+import { useOfflineFallback, type ListQuery } from '@/src/shared/hooks/useOfflineFallback';
+import { createSearchMatcher } from '@/src/shared/lib/search-text';
 
 const DEBOUNCE_MS = 150;
 
@@ -13,11 +12,11 @@ const DEBOUNCE_MS = 150;
  * Lists alphabetically the contacts whose name, company or number matches `text`, or all of them
  * when it is blank. The previous result remains while the next one loads.
  */
-export function useContactSearch(text: string): UseInfiniteQueryResult<Contact[]> {
+export function useContactSearch(text: string): ListQuery<Contact> {
   const debouncedText = useDebouncedValue(text.trim(), DEBOUNCE_MS);
   // Clearing the text takes effect at once.
   const query = text.trim() && debouncedText;
-  return useInfiniteQuery({
+  const serverQuery = useInfiniteQuery({
     queryKey: getContactListQueryKey(query),
     queryFn: ({ pageParam }) => listContacts(query, pageParam),
     initialPageParam: undefined as string | undefined,
@@ -25,4 +24,5 @@ export function useContactSearch(text: string): UseInfiniteQueryResult<Contact[]
     select: ({ pages }) => pages.flatMap((page) => page.results),
     placeholderData: keepPreviousData,
   });
+  return useOfflineFallback(serverQuery, useContactSnapshot(), createSearchMatcher(query));
 }
