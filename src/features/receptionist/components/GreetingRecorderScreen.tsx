@@ -20,7 +20,7 @@ import { sendGreeting } from '../lib/screen-results';
 import { RecordingControls } from './RecordingControls';
 import { RecordingReview } from './RecordingReview';
 
-const GREETING_NAME = 'Welcome greeting';
+const DEFAULT_GREETING_NAME = 'Welcome greeting';
 
 function getUploadErrorMessage(error: Error): string {
   return isNoConnectionError(error)
@@ -29,7 +29,11 @@ function getUploadErrorMessage(error: Error): string {
 }
 
 export function GreetingRecorderScreen() {
-  const { resultId, script } = useLocalSearchParams<{ resultId?: string; script?: string }>();
+  const { resultId, script, name } = useLocalSearchParams<{
+    resultId?: string;
+    script?: string;
+    name?: string;
+  }>();
   const { files } = useServices();
   const recorder = useGreetingRecorder();
   const { recording, isRecording } = recorder;
@@ -40,7 +44,7 @@ export function GreetingRecorderScreen() {
   const upload = useMutation({
     mutationFn: async ({ uri }: Recording) => {
       const body = new FormData();
-      body.append('name', GREETING_NAME);
+      body.append('name', name ?? DEFAULT_GREETING_NAME);
       await files.appendFile(body, 'audio', { uri, name: 'greeting.m4a', type: 'audio/mp4' });
       return createGreeting(body);
     },

@@ -22,6 +22,7 @@ import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
 import { AppearanceRow } from './AppearanceRow';
+import { CallsGroup } from './CallsGroup';
 import { OwnNumbersGroup } from './OwnNumbersGroup';
 import { PermissionsGroup } from './PermissionsGroup';
 
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactElement {
         />
         <AppearanceRow />
       </ListGroup>
+      <CallsGroup />
       <ListGroup label="Texting">
         <SavedRepliesRow />
         {isOwner && <AutoRepliesRow />}

@@ -1,0 +1,1 @@
+export { VoicemailGreetingScreen as default } from '@/src/features/settings/components/VoicemailGreetingScreen';

@@ -1,0 +1,1 @@
+export { BlockedNumbersScreen as default } from '@/src/features/spam/components/BlockedNumbersScreen';
