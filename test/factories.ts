@@ -202,3 +202,17 @@ export function buildCallSettings(overrides: Partial<CallSettings> = {}): CallSe
     ...overrides,
   };
 }
+
+export function buildMemo(overrides = {}) {
+  return {
+    id: 'memo-1',
+    contactId: 'contact-1',
+    callId: null,
+    authorId: buildMember().id,
+    authorName: 'Maya Chen',
+    text: 'Prefers afternoons.',
+    createdAt: '2027-01-05T17:00:00Z',
+    editedAt: null,
+    ...overrides,
+  };
+}

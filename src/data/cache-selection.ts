@@ -8,6 +8,7 @@ import {
   INBOX_SUMMARY_QUERY_KEY,
 } from '@/src/api/conversations';
 import { MEMBERS_QUERY_KEY } from '@/src/api/members';
+import { MEMOS_QUERY_KEY } from '@/src/api/memos';
 import { NUMBERS_QUERY_KEY } from '@/src/api/numbers';
 import { SAVED_REPLIES_QUERY_KEY } from '@/src/api/saved-replies';
 import { getScheduleQueryKey } from '@/src/api/scheduled-texts';
@@ -16,6 +17,7 @@ import { SESSION_QUERY_KEY } from '@/src/api/session';
 type DehydratedQuery = DehydratedState['queries'][number];
 
 export const MAX_CONVERSATION_COUNT = 20;
+const MAX_MEMO_LIST_COUNT = 50;
 /** In UTF-16 code units of at most 3 bytes each. Android cannot read a row over 2 MB. */
 export const MAX_CACHE_LENGTH = 400_000;
 
@@ -38,6 +40,7 @@ export const PERSISTED_QUERY_KEYS: QueryKey[] = [
   ['conversations', 'detail'],
   ['timeline'],
   ['scheduled-texts'],
+  MEMOS_QUERY_KEY,
 ];
 
 function isLatestTimeline({ queryKey }: DehydratedQuery): boolean {
@@ -67,7 +70,7 @@ function prepareQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
-/** Selects the lists and the recent conversations that fit in `MAX_CACHE_LENGTH`. */
+/** Selects the lists and the recent conversations and memos that fit in `MAX_CACHE_LENGTH`. */
 export function selectPersistedQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
   const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   const findQueries = (prefix: QueryKey): DehydratedQuery[] =>
@@ -82,8 +85,10 @@ export function selectPersistedQueries(queries: DehydratedQuery[]): DehydratedQu
       ...findQueries(getScheduleQueryKey(String(timeline.queryKey[1]))),
     ]);
 
+  const memoQueries = findQueries(MEMOS_QUERY_KEY).slice(0, MAX_MEMO_LIST_COUNT);
+
   let remainingLength = MAX_CACHE_LENGTH;
-  return [...LIST_QUERY_KEYS.flatMap(findQueries), ...conversationQueries]
+  return [...LIST_QUERY_KEYS.flatMap(findQueries), ...conversationQueries, ...memoQueries]
     .map(prepareQuery)
     .filter((query) => {
       const { length } = JSON.stringify(query);

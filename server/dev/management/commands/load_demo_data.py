@@ -8,6 +8,7 @@ from dev.demo.auto_replies import create_auto_replies
 from dev.demo.business import OWNER_EMAIL, create_business
 from dev.demo.contacts import create_contacts
 from dev.demo.history import create_history
+from dev.demo.memos import create_memos
 from dev.demo.saved_replies import create_saved_replies
 
 
@@ -21,5 +22,6 @@ class Command(BaseCommand):
             create_contacts(business)
             create_saved_replies(business)
             create_history(business)
+            create_memos(business)
             # After the history, whose missed calls would otherwise queue replies.
             create_auto_replies(business)

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { getUnsentTextCount } from '@/src/data/user-storage';
 import { AutoRepliesRow } from '@/src/features/auto-replies/components/AutoRepliesRow';
+import { getUnsyncedMemoCount } from '@/src/features/memos/lib/queue-store';
 import { SavedRepliesRow } from '@/src/features/saved-replies/components/SavedRepliesRow';
 import { ProfileCard } from '@/src/features/team/components/ProfileCard';
 import { SetupList } from '@/src/features/team/components/SetupList';
@@ -26,11 +27,15 @@ import { CallsGroup } from './CallsGroup';
 import { OwnNumbersGroup } from './OwnNumbersGroup';
 import { PermissionsGroup } from './PermissionsGroup';
 
-function getSignOutWarning(unsentTextCount: number): string {
-  const callWarning = 'Business calls will stop ringing on this phone.';
-  if (unsentTextCount === 0) return callWarning;
-  const subject = unsentTextCount === 1 ? '1 text hasn’t' : `${unsentTextCount} texts haven’t`;
-  return `${subject} been sent and will be deleted, along with your drafts. ${callWarning}`;
+function getSignOutWarning(textCount: number, memoCount: number): string {
+  const texts = textCount === 1 ? '1 text hasn’t' : `${textCount} texts haven’t`;
+  const memos = memoCount === 1 ? '1 memo hasn’t' : `${memoCount} memos haven’t`;
+  const sentences = [
+    textCount > 0 && `${texts} been sent and will be deleted, along with your drafts.`,
+    memoCount > 0 && `${memos} synced and will be lost.`,
+    'Business calls will stop ringing on this phone.',
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function SettingsScreen(): ReactElement {
@@ -47,7 +52,7 @@ export function SettingsScreen(): ReactElement {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      message: getSignOutWarning(getUnsentTextCount()),
+      message: getSignOutWarning(getUnsentTextCount(), getUnsyncedMemoCount()),
       confirmLabel: 'Yes, sign out',
       destructive: true,
     });
