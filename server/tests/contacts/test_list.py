@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from django.utils.http import urlsafe_base64_encode
 
+from deskbell.core.pagination import PAGE_SIZE
 from tests.support.api import get_error
 
 
@@ -52,7 +53,8 @@ def test_pages_cover_equal_names_with_fixed_query_count(
     owner_client, django_assert_max_num_queries
 ):
     entries = [
-        {"name": "Ana K", "company": "", "phones": [f"+151055501{index:02}"]} for index in range(45)
+        {"name": "Ana K", "company": "", "phones": [f"+151055501{index:02}"]}
+        for index in range(PAGE_SIZE + 5)
     ]
     owner_client.post("/contacts/import", {"entries": entries})
 
