@@ -54,8 +54,16 @@ test('a blind transfer of a caller with a long name', async ({ openPhone }) => {
   const phone = await openPhone(maya);
   const call = await placeCall(lineNumber);
   await answerCall(phone);
+  await getButton(phone, 'Memo').click();
+  await phone.getByRole('textbox').last().fill('Quoted $480 for the water heater valve.');
+  await captureScreen(phone, 'live-memo-sheet');
+  await getButton(phone, 'Save memo').click();
   await getButton(phone, 'Record').click();
   await captureScreen(phone, 'live-long-name');
+  await getButton(phone, 'Keypad').click();
+  await getButton(phone, '4').click();
+  await captureScreen(phone, 'live-recording-keypad');
+  await getButton(phone, 'Hide keypad').click();
 
   await transferToJune(phone, 'Transfer now');
   await expect(phone.getByText('Transferring to June…')).toBeVisible();

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { CallLeg } from '@/src/api/calls';
 import type { Call } from '@/src/api/types';
+import { MemoSheet } from '@/src/features/memos/components/MemoSheet';
 import { getFirstName } from '@/src/shared/lib/names';
 
 import { describeBusinessNumber } from '../lib/call-text';
@@ -20,13 +21,13 @@ interface ActiveCallProps {
   leg: CallLeg;
   /** True when the member has the caller back after a transfer that did not complete. */
   isResumed: boolean;
-  onOpenMemo: () => void;
 }
 
-export function ActiveCall({ leg, isResumed, onOpenMemo }: ActiveCallProps): ReactElement {
+export function ActiveCall({ leg, isResumed }: ActiveCallProps): ReactElement {
   const { call } = leg;
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   const [isTransferSheetOpen, setIsTransferSheetOpen] = useState(false);
+  const [isMemoSheetOpen, setIsMemoSheetOpen] = useState(false);
   const isBridged = call.state === 'active' && call.transfer === null;
 
   if (isKeypadOpen) return <CallKeypad leg={leg} onClose={() => setIsKeypadOpen(false)} />;
@@ -51,7 +52,11 @@ export function ActiveCall({ leg, isResumed, onOpenMemo }: ActiveCallProps): Rea
           disabled={!isBridged}
           onPress={() => setIsTransferSheetOpen(true)}
         />
-        <CallButton icon="note-edit-outline" label="Memo" onPress={onOpenMemo} />
+        <CallButton
+          icon="note-edit-outline"
+          label="Memo"
+          onPress={() => setIsMemoSheetOpen(true)}
+        />
       </ControlRow>
       <HangUpButton leg={leg} />
     </>
@@ -66,6 +71,7 @@ export function ActiveCall({ leg, isResumed, onOpenMemo }: ActiveCallProps): Rea
         )}
         <CallStatus leg={leg} />
       </CallLayout>
+      <MemoSheet call={call} visible={isMemoSheetOpen} onClose={() => setIsMemoSheetOpen(false)} />
       <TransferSheet
         call={call}
         visible={isTransferSheetOpen}

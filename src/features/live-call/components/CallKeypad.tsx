@@ -24,7 +24,7 @@ export function CallKeypad({ leg, onClose }: { leg: CallLeg; onClose: () => void
     </Keypad>
   );
   return (
-    <CallLayout call={leg.call} avatar="hidden" controls={keypad}>
+    <CallLayout call={leg.call} avatar="hidden" isDense controls={keypad}>
       <CallStatus leg={leg} />
       <Text variant="keypad" color="accent" numberOfLines={1} ellipsizeMode="head" tabular>
         {sentDigits.slice(-MAX_VISIBLE_DIGIT_COUNT)}

@@ -37,7 +37,7 @@ export function CallLayout({
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.identity}>
         {avatar !== 'hidden' && !isCondensed && (
-          <View style={{ marginVertical: avatarSize * 0.3 }}>
+          <View style={{ marginVertical: avatarSize * (avatar === 'pulsing' ? 0.3 : 0.15) }}>
             {avatar === 'pulsing' && <RingingHalo />}
             <RemotePartyAvatar source={call} size={avatarSize} />
           </View>

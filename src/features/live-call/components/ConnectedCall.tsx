@@ -7,13 +7,8 @@ import { isTransferring } from '../lib/transfers';
 import { ActiveCall } from './ActiveCall';
 import { AnnouncedTransfer, TransferConsultation } from './TransferProgress';
 
-interface ConnectedCallProps {
-  leg: CallLeg;
-  onOpenMemo: () => void;
-}
-
 /** Selects the screen for a leg on this device, by the member's role in any transfer. */
-export function ConnectedCall({ leg, onOpenMemo }: ConnectedCallProps): ReactElement {
+export function ConnectedCall({ leg }: { leg: CallLeg }): ReactElement {
   const { transfer } = leg.call;
   const isTransferrer = isTransferring(leg.call, useCurrentMember().id);
   const [hasStartedTransfer, setHasStartedTransfer] = useState(false);
@@ -21,5 +16,5 @@ export function ConnectedCall({ leg, onOpenMemo }: ConnectedCallProps): ReactEle
 
   if (transfer && isTransferrer) return <AnnouncedTransfer leg={leg} transfer={transfer} />;
   if (transfer?.state === 'consulting') return <TransferConsultation leg={leg} />;
-  return <ActiveCall leg={leg} isResumed={hasStartedTransfer} onOpenMemo={onOpenMemo} />;
+  return <ActiveCall leg={leg} isResumed={hasStartedTransfer} />;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { answerCall, type CallLeg } from '@/src/api/calls';
 import { getErrorMessage } from '@/src/api/errors';
+import { LastMemo } from '@/src/features/memos/components/LastMemo';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useEnsureMicrophone } from '@/src/shared/hooks/useEnsureMicrophone';
 import { useSession } from '@/src/shared/hooks/useSession';
@@ -56,6 +57,7 @@ export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
         <CallDetailLine>{describeMenuChoice(call.pressedDigits, call.routeName)}</CallDetailLine>
       )}
       {call.transfer && <IncomingTransferCard call={call} />}
+      <LastMemo call={call} />
     </CallLayout>
   );
 }

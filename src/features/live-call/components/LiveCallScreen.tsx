@@ -28,7 +28,6 @@ export function LiveCallScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsScreenFocused();
   const memberId = useCurrentMember().id;
-  const [isMemoSheetOpen, setIsMemoSheetOpen] = useState(false);
   const currentLeg = useCurrentLeg();
   const [shownLegId, setShownLegId] = useState(currentLeg?.id);
   if (currentLeg && currentLeg.id !== shownLegId) setShownLegId(currentLeg.id);
@@ -36,7 +35,7 @@ export function LiveCallScreen(): ReactElement {
 
   const isOver = currentLeg === undefined;
   const blindTransfer = leg && isAwaitingBlindTransfer(leg, memberId) ? leg.call.transfer : null;
-  const shouldClose = isOver && isScreenFocused && !blindTransfer && !isMemoSheetOpen;
+  const shouldClose = isOver && isScreenFocused && !blindTransfer;
   const isEndedByUser = leg?.endReason === 'hung_up' || leg?.endReason === 'declined';
 
   useEffect(() => {
@@ -83,11 +82,7 @@ export function LiveCallScreen(): ReactElement {
         (currentLeg.state === 'ringing' ? (
           <IncomingCall key={currentLeg.id} leg={currentLeg} />
         ) : (
-          <ConnectedCall
-            key={currentLeg.id}
-            leg={currentLeg}
-            onOpenMemo={() => setIsMemoSheetOpen(true)}
-          />
+          <ConnectedCall key={currentLeg.id} leg={currentLeg} />
         ))}
     </LinearGradient>
   );

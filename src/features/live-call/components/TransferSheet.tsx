@@ -16,7 +16,6 @@ import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { getFirstName } from '@/src/shared/lib/names';
 import { Button } from '@/src/shared/ui/Button';
 
-import { getShortRemoteName } from '../lib/call-text';
 import { applyLegUpdate } from '../lib/live-call-store';
 import { canReceiveTransfer, searchTeammates } from '../lib/transfers';
 import { TeammatePicker } from './TeammatePicker';
@@ -78,7 +77,7 @@ export function TransferSheet({ call, visible, onClose }: TransferSheetProps): R
     <Sheet
       visible={visible}
       onClose={closeSheet}
-      title={`Transfer ${getShortRemoteName(call)}`}
+      title={`Transfer ${call.contact ? getFirstName(call.contact.name) : 'call'}`}
       footer={hasTeammates && footer}
     >
       <QueryContent query={membersQuery} skeleton={<ListSkeleton rowCount={3} />}>
