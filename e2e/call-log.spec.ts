@@ -13,14 +13,15 @@ import { buyNumber } from './support/numbers';
 import { restartOffline, waitUntilCached } from './support/offline';
 import { CUSTOMER_NUMBER } from './support/simulator';
 
-const DANA = { name: 'Dana Whitfield', company: 'Lakeside Café', phones: ['+14155550118'] };
+const DANA_NUMBER = '+14155550118';
+const DANA = { name: 'Dana Whitfield', company: 'Lakeside Café', phones: [DANA_NUMBER] };
 const PAGE_SIZE = 30;
 
 async function createLogWithDana() {
   const { token } = await createBusiness();
   const number = await buyNumber(token);
   await createContact(token, DANA);
-  await createUnansweredCall(token, number.id, DANA.phones[0]);
+  await createUnansweredCall(token, number.id, DANA_NUMBER);
   return { token, number };
 }
 

@@ -19,6 +19,16 @@ test('recordings, search and offline use of the call log', async ({ openPhone })
   await expect(getButton(phone, 'Play recording').first()).toBeVisible();
   await captureScreen(phone, 'call-log-recording');
 
+  await phone.goto('/calls');
+  await getButton(phone, /, Blocked,/)
+    .first()
+    .click();
+  await expect(getButton(phone, 'Unblock')).toBeVisible();
+  await captureScreen(phone, 'call-log-blocked');
+  await getButton(phone, 'More').click();
+  await expect(phone.getByRole('dialog').getByText('Unblock')).toBeVisible();
+  await captureScreen(phone, 'call-log-menu');
+
   // The demo log fits in a snapshot, so the saved one is marked as partial.
   await phone.evaluate(() => {
     const key = Object.keys(localStorage).find((name) => name.endsWith('.call-snapshot'))!;

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Call } from '@/src/api/types';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
 import { IconTile } from '@/src/shared/ui/IconTile';
-import { sizes } from '@/src/theme';
+import { createStyleHook, radius, sizes } from '@/src/theme';
+
+/** The neutral tile has the color of the page background. */
+const OUTLINE_WIDTH = 1;
 
 interface CallAvatarProps {
   call: Call;
@@ -11,9 +15,16 @@ interface CallAvatarProps {
 }
 
 export function CallAvatar({ call, size = sizes.avatar }: CallAvatarProps): ReactElement {
+  const styles = useStyles();
   return call.state === 'blocked' ? (
-    <IconTile round icon="shield-check-outline" tone="neutral" size={size} />
+    <View style={styles.outline}>
+      <IconTile round icon="shield-check-outline" tone="neutral" size={size - 2 * OUTLINE_WIDTH} />
+    </View>
   ) : (
     <RemotePartyAvatar source={call} size={size} />
   );
 }
+
+const useStyles = createStyleHook((colors) => ({
+  outline: { borderWidth: OUTLINE_WIDTH, borderColor: colors.border, borderRadius: radius.round },
+}));

@@ -107,6 +107,7 @@ test('the More menu marks the caller as spam', async () => {
 
   await pressButton('More');
   await pressButton('Mark spam');
+  await screen.findByRole('button', { name: 'Yes, mark spam' });
   await pressButton('Yes, mark spam');
 
   expect(fakeServer.getRequests('POST /blocked-numbers')[0].body).toEqual({
