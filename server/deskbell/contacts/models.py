@@ -2,12 +2,17 @@ from collections.abc import Sequence
 from functools import cached_property
 from uuid import UUID
 
-from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
+from django.db.models.functions import Substr
 
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
 from deskbell.core.models import BaseModel
 from deskbell.core.phone_numbers import format_remote_party
+
+# The trigram index is on this expression. On `e164` itself, PostgreSQL would also choose it for
+# equality lookups, which the unique index serves far faster.
+PHONE_DIGITS = Substr("e164", 2)
 
 
 class Contact(BaseModel):
@@ -42,9 +47,7 @@ class ContactPhone(models.Model):
         constraints = [
             models.UniqueConstraint(fields=["business", "e164"], name="contactphone_one_contact")
         ]
-        indexes = [
-            GinIndex(fields=["e164"], opclasses=["gin_trgm_ops"], name="contactphone_search")
-        ]
+        indexes = [GinIndex(OpClass(PHONE_DIGITS, "gin_trgm_ops"), name="contactphone_search")]
 
 
 class RemotePartyMixin:
