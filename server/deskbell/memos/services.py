@@ -34,9 +34,10 @@ def create_memo(
         return
     if Memo.objects.filter(pk=memo_id).exists():
         raise ConflictError("This memo has already been saved.", code="duplicate_id")
+    contact = None
     if call_id is not None:
         contact = _get_or_create_call_contact(member, call_id, contact_name)
-    else:
+    elif contact_id is not None:
         contact = Contact.objects.filter(business_id=member.business_id, pk=contact_id).first()
         if contact is None:
             raise NotFound("This contact was deleted.")

@@ -42,7 +42,7 @@ class ContactMemoListView(APIView):
     def get(self, request: Request, contact_id: UUID) -> Response:
         """List a contact's memos, newest first."""
         business_id = get_member(request).business_id
-        get_object_or_404(Contact.objects.values("id"), business_id=business_id, pk=contact_id)
+        get_object_or_404(Contact, business_id=business_id, pk=contact_id)
         memos = selectors.list_memos(business_id).filter(contact_id=contact_id)
         return _build_page_response(request, memos)
 
@@ -52,7 +52,7 @@ class CallMemoListView(APIView):
     def get(self, request: Request, call_id: UUID) -> Response:
         """List a call's memos, newest first."""
         member = get_member(request)
-        get_object_or_404(list_visible_calls(member).values("id"), pk=call_id)
+        get_object_or_404(list_visible_calls(member).select_related(None).only("id"), pk=call_id)
         memos = selectors.list_memos(member.business_id).filter(call_id=call_id)
         return _build_page_response(request, memos)
 

@@ -1,8 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { MEMOS_QUERY_KEY } from '@/src/api/memos';
 import { useLiveCallStore } from '@/src/features/live-call/lib/live-call-store';
 import { useSession } from '@/src/shared/hooks/useSession';
+import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 import { useIsConnected } from '@/src/stores/connection-store';
 
 import { addPrompt, getDraft } from '../lib/draft-store';
@@ -16,6 +18,11 @@ export function MemoController(): null {
 
   // Restarting on reconnection skips the remaining retry delay.
   useEffect(() => startQueueSender(queryClient), [queryClient, isConnected]);
+
+  // Deleting a contact also deletes the memos on its calls.
+  useSocketEvent('resource.changed', ({ resource }) => {
+    if (resource === 'contacts') void queryClient.invalidateQueries({ queryKey: MEMOS_QUERY_KEY });
+  });
 
   useEffect(
     () =>

@@ -87,7 +87,7 @@ function MemoForm({ subject, memo, visible, onClose, onSaved }: MemoEditorProps)
       visible={visible}
       onClose={requestClose}
       title={memo ? 'Edit memo' : 'New memo'}
-      subtitle={`${subject.partyName} · Only your team sees this`}
+      subtitle={`${subject.partyName} · Team only`}
       footer={<Button label="Save memo" onPress={handleSubmit(saveMemo)} />}
     >
       <FormTextField

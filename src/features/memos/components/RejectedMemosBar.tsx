@@ -42,7 +42,7 @@ function RejectedChanges({ changes }: { changes: RejectedChange[] }): ReactEleme
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title="Unsaved memos"
-        subtitle="They stay on this phone until you discard them."
+        subtitle="Kept here until you discard them."
       >
         {changes.map((change) => (
           <RejectedChangeCard key={change.operationId} change={change} />
