@@ -1,10 +1,15 @@
-import { callApi } from './support/api';
+import type { Page } from '@playwright/test';
+
+import type { Schemas } from '../src/api/types';
+import { callApi, type Account } from './support/api';
 import { answerCall, getButton, getCallScreen } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { getCall, hangUp, placeCall, waitForCall } from './support/simulator';
 import { createTransferTeam, transferToJune } from './support/transfers';
 
-async function answerCustomerCall(openPhone) {
+type OpenPhone = (options: { token: string; path?: string }) => Promise<Page>;
+
+async function answerCustomerCall(openPhone: OpenPhone) {
   const { maya, june, lineNumber } = await createTransferTeam();
   const mayaPhone = await openPhone(maya);
   const call = await placeCall(lineNumber);
@@ -12,9 +17,9 @@ async function answerCustomerCall(openPhone) {
   return { maya, june, mayaPhone, call };
 }
 
-async function openCallDetail(openPhone, { token }) {
-  const { results } = await callApi('GET', '/calls', { token });
-  return openPhone({ token, path: `/calls/${results[0].id}` });
+async function openCallDetail(openPhone: OpenPhone, { token }: Account) {
+  const { results } = await callApi<Schemas['CallPage']>('GET', '/calls', { token });
+  return openPhone({ token, path: `/calls/${results[0]?.id}` });
 }
 
 test('acceptance 8: a 10-second recording plays on Call Detail', async ({ openPhone }) => {

@@ -47,7 +47,7 @@ export function CallLayout({
           variant={isCondensed ? 'title' : 'display'}
           color="onBrand"
           align="center"
-          numberOfLines={2}
+          numberOfLines={avatar === 'hidden' ? 1 : 2}
         >
           {describeRemoteParty(call).name}
         </Text>
