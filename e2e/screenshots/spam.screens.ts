@@ -72,9 +72,10 @@ test('inbox and conversation', async ({ openPhone }) => {
 test('loading and error', async ({ openPhone }) => {
   const { token } = await createBusiness();
   const phone = await openPhone({ token, path: '/settings' });
-  const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<void>();
+  let releaseResponse = () => {};
+  const responseRelease = new Promise<void>((resolve) => (releaseResponse = resolve));
   await phone.route(`${E2E_API_URL}/blocked-numbers`, async (route) => {
-    await isReleased;
+    await responseRelease;
     await route.fulfill({ status: 500 });
   });
   await pressButton(phone, 'Blocked numbers');

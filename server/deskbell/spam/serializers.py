@@ -2,6 +2,7 @@ import re
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from deskbell.businesses.permissions import get_member
 from deskbell.calls.models import Call
@@ -27,12 +28,13 @@ class RemoteField(serializers.CharField):
     """A phone number, a short code, or any other sender that has reached the business."""
 
     default_error_messages = {
-        "invalid": INVALID_PHONE_NUMBER,
+        **dict.fromkeys(["invalid", "null"], INVALID_PHONE_NUMBER),
         **dict.fromkeys(["blank", "private"], PRIVATE_CALLER_MESSAGE),
     }
 
-    def to_internal_value(self, data: Any) -> str:
-        remote = normalize_remote_party(super().to_internal_value(data))
+    def run_validation(self, data: Any = empty) -> str:
+        # CharField's validators must first reject the characters that PostgreSQL cannot store.
+        remote = normalize_remote_party(super().run_validation(data))
         if remote in (PRIVATE_CALLER, UNKNOWN_SENDER):
             self.fail("private")
         try:
@@ -44,8 +46,7 @@ class RemoteField(serializers.CharField):
 
     def _has_history(self, remote: str) -> bool:
         lookup = {"business_id": get_member(self.context["request"]).business_id, "remote": remote}
-        # PostgreSQL rejects NUL, and CharField checks for it only after this conversion.
-        return "\x00" not in remote and (
+        return (
             Conversation.objects.filter(**lookup).exists() or Call.objects.filter(**lookup).exists()
         )
 

@@ -59,7 +59,7 @@ class CallBuilder:
         if block := enforce_block(self.call.business_id, self.call.remote):
             self.call.state = Call.State.BLOCKED
             self.call.block_reason, self.call.report_count = block.reason, block.report_count
-            self._add_step(Kind.BLOCKED)
+            self._add_step(Kind.BLOCKED, after_seconds=1)
             return
         target = self.call.number.target
         if isinstance(target, Menu):

@@ -65,7 +65,7 @@ def test_private_caller_cannot_be_marked(mark_spam, remote):
     assert get_error(mark_spam(remote))["detail"].startswith("Private callers can’t be blocked")
 
 
-@pytest.mark.parametrize("remote", ["555-01", "Never texted", "a\x00b"])
+@pytest.mark.parametrize("remote", ["555-01", "Never texted", None])
 def test_invalid_number_is_refused(mark_spam, remote):
     assert get_error(mark_spam(remote))["detail"] == "Enter a valid phone number"
 

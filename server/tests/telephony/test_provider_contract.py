@@ -240,3 +240,10 @@ def test_unfinished_recording_is_refused(provider, leg_id):
 
     with pytest.raises(ProviderRefusedError):
         provider.fetch_recording(recording_id=recording_id)
+
+
+def test_spam_list_has_a_caller_id_and_reports_for_each_number(provider):
+    numbers = provider.list_spam_reports()
+
+    assert numbers
+    assert all(number.caller_id and number.report_count > 0 for number in numbers)

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { CallSettingsChanges } from '@/src/api/call-settings';
 import { getErrorMessage } from '@/src/api/errors';
+import { getLoadFailure } from '@/src/shared/components/QueryContent';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
@@ -55,12 +56,13 @@ function OwnerRows(): ReactElement {
   }
 
   if (!query.data) {
+    const failure = getLoadFailure(query);
     return (
       <ListRow
         leading={<IconTile icon="shield-check-outline" tone="neutral" />}
         title="Spam, recording and voicemail"
-        subtitle={query.isError ? 'Couldn’t load. Tap to try again.' : 'Loading…'}
-        onPress={query.isError ? query.refetch : undefined}
+        subtitle={failure ? `${failure.title}. Tap to try again.` : 'Loading…'}
+        onPress={failure ? query.refetch : undefined}
       />
     );
   }
