@@ -697,7 +697,6 @@ paths:
   /calls/{callId}/transfer:
     post:
       operationId: callsTransferCreate
-      description: Start a transfer. To complete an announced one, hang up.
       parameters:
       - in: path
         name: callId
@@ -731,6 +730,35 @@ paths:
     delete:
       operationId: callsTransferDestroy
       description: Cancel the requester's transfer, if it has not completed.
+      parameters:
+      - in: path
+        name: callId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLeg'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /calls/{callId}/transfer/complete:
+    post:
+      operationId: callsTransferCompleteCreate
+      description: Hand the caller over. The leg stays connected if the transfer has
+        already returned.
       parameters:
       - in: path
         name: callId

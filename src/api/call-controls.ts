@@ -19,3 +19,7 @@ export function startTransfer(callId: string, body: TransferRequest): Promise<Ca
 export function cancelTransfer(callId: string): Promise<CallLeg> {
   return api.delete('/calls/{callId}/transfer', { path: { callId } });
 }
+
+export function completeTransfer(callId: string): Promise<CallLeg> {
+  return api.post('/calls/{callId}/transfer/complete', { path: { callId } });
+}

@@ -47,7 +47,6 @@ class RecordingDetailView(APIView):
 class TransferView(APIView):
     @extend_schema(request=StartTransferSerializer, responses=CallLegSerializer)
     def post(self, request: Request, call_id: UUID) -> Response:
-        """Start a transfer. To complete an announced one, hang up."""
         call = get_visible_call(request, call_id)
         body = validate_input(StartTransferSerializer, request, request.data)
         leg = transfer_services.transfer_call(call_id=call.id, member=get_member(request), **body)
@@ -57,6 +56,16 @@ class TransferView(APIView):
     def delete(self, request: Request, call_id: UUID) -> Response:
         """Cancel the requester's transfer, if it has not completed."""
         leg = transfer_services.cancel_call_transfer(
+            call_id=get_visible_call(request, call_id).id, member=get_member(request)
+        )
+        return Response(CallLegSerializer(leg).data)
+
+
+class CompleteTransferView(APIView):
+    @extend_schema(request=None, responses=CallLegSerializer)
+    def post(self, request: Request, call_id: UUID) -> Response:
+        """Hand the caller over. The leg stays connected if the transfer has already returned."""
+        leg = transfer_services.complete_call_transfer(
             call_id=get_visible_call(request, call_id).id, member=get_member(request)
         )
         return Response(CallLegSerializer(leg).data)

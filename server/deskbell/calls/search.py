@@ -22,5 +22,5 @@ def search_calls(calls: QuerySet[Call], *, business_id: UUID, query: str) -> Que
     is_inline = len(first_remotes) <= MAX_INLINE_REMOTE_COUNT
     condition = Q(remote__in=first_remotes if is_inline else remotes)
     if digits := extract_search_digits(query):
-        condition |= Q(remote__contains=digits)
+        condition |= Q(remote__icontains=digits)
     return calls.filter(condition)

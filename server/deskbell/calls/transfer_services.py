@@ -1,9 +1,10 @@
-"""What a member can do with a transfer. To complete one, the transferrer hangs up."""
+"""What a member can do with a transfer."""
 
 from uuid import UUID
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Leg
+from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.transactions import change_call
 from deskbell.calls.routing.transfers import cancel_transfer, start_transfer
 from deskbell.calls.services import get_latest_leg, get_talking_leg
@@ -26,6 +27,15 @@ def cancel_call_transfer(*, call_id: UUID, member: Member) -> Leg:
     with change_call(call_id) as locked:
         if locked.call.transfer and locked.call.member == member:
             cancel_transfer(locked)
+    return get_latest_leg(call_id, member)
+
+
+def complete_call_transfer(*, call_id: UUID, member: Member) -> Leg:
+    """Leave the call to the target. Unlike a hang-up, it never ends a call that has come back."""
+    with change_call(call_id) as locked:
+        leg = locked.find_member_leg(member, Leg.State.CONNECTED)
+        if leg and locked.call.transfer and locked.call.member == member:
+            handle_leg_end(locked, leg, Leg.EndReason.HUNG_UP)
     return get_latest_leg(call_id, member)
 
 

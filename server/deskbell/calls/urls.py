@@ -20,4 +20,5 @@ urlpatterns = [
         control_views.RecordingDetailView.as_view(),
     ),
     path("calls/<uuid:call_id>/transfer", control_views.TransferView.as_view()),
+    path("calls/<uuid:call_id>/transfer/complete", control_views.CompleteTransferView.as_view()),
 ]

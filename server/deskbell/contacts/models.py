@@ -2,17 +2,13 @@ from collections.abc import Sequence
 from functools import cached_property
 from uuid import UUID
 
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models.functions import Substr
 
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
 from deskbell.core.models import BaseModel
 from deskbell.core.phone_numbers import format_remote_party
-
-# The trigram index is on this expression. On `e164` itself, PostgreSQL would also choose it for
-# equality lookups, which the unique index serves far faster.
-PHONE_DIGITS = Substr("e164", 2)
+from deskbell.core.search import build_substring_index
 
 
 class Contact(BaseModel):
@@ -47,7 +43,7 @@ class ContactPhone(models.Model):
         constraints = [
             models.UniqueConstraint(fields=["business", "e164"], name="contactphone_one_contact")
         ]
-        indexes = [GinIndex(OpClass(PHONE_DIGITS, "gin_trgm_ops"), name="contactphone_search")]
+        indexes = [build_substring_index("e164", name="contactphone_search")]
 
 
 class RemotePartyMixin:

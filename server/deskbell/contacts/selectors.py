@@ -3,7 +3,7 @@ from uuid import UUID
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Exists, OuterRef, QuerySet
 
-from deskbell.contacts.models import PHONE_DIGITS, Contact, ContactPhone
+from deskbell.contacts.models import Contact, ContactPhone
 from deskbell.core.search import build_word_condition, extract_search_digits
 
 TRIGRAM_LENGTH = 3
@@ -24,9 +24,7 @@ def search_contacts(business_id: UUID, query: str) -> QuerySet[Contact]:
     digits = extract_search_digits(query)
     if not digits:
         return contacts.filter(has_words)
-    phone_matches = ContactPhone.objects.alias(digits=PHONE_DIGITS).filter(
-        business_id=business_id, digits__contains=digits
-    )
+    phone_matches = ContactPhone.objects.filter(business_id=business_id, e164__icontains=digits)
     if len(digits) < TRIGRAM_LENGTH:
         # So many numbers match that a scan in list order fills a page soonest.
         return contacts.filter(has_words | Exists(phone_matches.filter(contact=OuterRef("pk"))))

@@ -59,7 +59,7 @@ def _find_conversations(
         phones__business_id=member.business_id,
     )
     digits = extract_search_digits(query)
-    has_remote = Q(remote__contains=digits) if digits else IS_NOT_E164 & Q(remote__icontains=query)
+    has_remote = Q(remote__icontains=digits) if digits else IS_NOT_E164 & Q(remote__icontains=query)
     newest_first = inbox.order_by("-last_activity_at", "-id")
     # Separate queries let each use its own index, which an OR across tables would not.
     matches = {

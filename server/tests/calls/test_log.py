@@ -20,6 +20,7 @@ CALL_REQUESTS = [
     ("delete", f"/recordings/{uuid4()}"),
     ("post", "/transfer"),
     ("delete", "/transfer"),
+    ("post", "/transfer/complete"),
     ("post", "/voicemail/heard"),
 ]
 

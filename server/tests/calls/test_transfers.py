@@ -128,6 +128,22 @@ def test_cancel_gives_the_caller_back(request, caller, employee, employee_phone,
     assert (caller.get_peer(), caller.list_ringing_members()) == (employee, [])
 
 
+def test_complete_hands_the_caller_over(caller, consulting_call, employee_phone, teammate):
+    employee_phone.post_request(f"/calls/{consulting_call.id}/transfer/complete")
+
+    assert caller.get_peer() == teammate
+
+
+def test_complete_just_after_the_target_hung_up_keeps_the_caller(
+    caller, consulting_call, employee, employee_phone, teammate_phone
+):
+    teammate_phone.hang_up_call(consulting_call)
+
+    employee_phone.post_request(f"/calls/{consulting_call.id}/transfer/complete")
+
+    assert caller.get_peer() == employee
+
+
 def test_target_cannot_cancel(caller, consulting_call, teammate_phone):
     teammate_phone.cancel_transfer(consulting_call)
 

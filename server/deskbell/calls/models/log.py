@@ -6,6 +6,7 @@ from django.db.models import Q
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
 from deskbell.contacts.models import RemotePartyMixin
 from deskbell.core.models import BaseModel
+from deskbell.core.search import build_substring_index
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.spam.models import BlockReason
 
@@ -86,6 +87,7 @@ class Call(BaseModel, RemotePartyMixin):
                 name="call_recorded",
             ),
             GinIndex(fields=["participant_ids"], name="call_participants"),
+            build_substring_index("remote", name="call_search"),
         ]
 
     @property

@@ -1,12 +1,12 @@
 from datetime import datetime
 
-from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
 
 from deskbell.businesses.models import Business, Member
 from deskbell.contacts.models import RemotePartyMixin
 from deskbell.core.models import BaseModel
+from deskbell.core.search import build_substring_index
 from deskbell.phone_numbers.models import PhoneNumber
 
 # The remote party is a short code or a sender name.
@@ -81,12 +81,7 @@ class Conversation(BaseModel, RemotePartyMixin):
                 name="inbox_spam",
             ),
             models.Index(fields=["business"], condition=IS_NOT_E164, name="conversation_not_e164"),
-            GinIndex(
-                fields=["remote"],
-                opclasses=["gin_trgm_ops"],
-                fastupdate=False,
-                name="conversation_search",
-            ),
+            build_substring_index("remote", name="conversation_search"),
         ]
 
     @property

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { cancelTransfer } from '@/src/api/call-controls';
+import { cancelTransfer, completeTransfer } from '@/src/api/call-controls';
 import type { CallLeg } from '@/src/api/calls';
 import type { Call, Schemas } from '@/src/api/types';
-import { useSession } from '@/src/shared/hooks/useSession';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { getFirstName } from '@/src/shared/lib/names';
 
 import { useLegMutation } from '../hooks/useLegMutation';
 import { useTransferSteps } from '../hooks/useTransferSteps';
 import { getShortRemoteName, getTransferrerName } from '../lib/call-text';
-import { closeLeg } from '../lib/live-call-store';
 import { MuteButton, SpeakerButton } from './AudioButtons';
 import { CallButton } from './CallButton';
 import { CallLayout } from './CallLayout';
@@ -27,7 +25,7 @@ interface TransferProps {
 /** The transferrer's screen while their leg is connected and the caller is on hold. */
 export function AnnouncedTransfer({ leg, transfer }: TransferProps): ReactElement {
   const { call } = leg;
-  const { deviceId } = useSession();
+  const completion = useLegMutation(() => completeTransfer(call.id));
   const targetName = getFirstName(transfer.targetName);
   const controls = (
     <>
@@ -42,7 +40,8 @@ export function AnnouncedTransfer({ leg, transfer }: TransferProps): ReactElemen
           icon="phone-forward"
           label="Complete"
           aria-label="Complete transfer"
-          onPress={() => closeLeg(leg, deviceId, 'transferred')}
+          loading={completion.isPending}
+          onPress={completion.mutate}
         />
       </ControlRow>
     </>
