@@ -34,7 +34,7 @@ def place_call(
         _lock_member(member)
         if Call.objects.filter(pk=call_id).exists():
             return get_latest_leg(call_id, member)
-        _check_not_busy(member)
+        check_not_busy(member)
         Call.objects.create(
             id=call_id,
             business_id=member.business_id,
@@ -58,7 +58,7 @@ def answer_call(*, call_id: UUID, member: Member, device_id: UUID) -> Leg:
         _lock_member(member)
         with change_call(call_id) as locked:
             if leg := locked.find_member_leg(member, Leg.State.RINGING):
-                _check_not_busy(member)
+                check_not_busy(member)
                 claim_call(locked, leg, device_id=device_id)
     if leg:
         _stop_ringing(member)
@@ -80,6 +80,8 @@ def hang_up_call(*, call_id: UUID, member: Member) -> Leg:
 
 
 def send_dtmf(*, call: Call, member: Member, digit: str) -> None:
+    if call.transfer:
+        raise ConflictError("The keypad is off while they’re on hold.", code="not_connected")
     connected_legs = {leg.member_id: leg for leg in call.legs.filter(state=Leg.State.CONNECTED)}
     with use_provider_in_request() as provider:
         if member.id not in connected_legs or None not in connected_legs:
@@ -99,7 +101,7 @@ def _lock_member(member: Member) -> None:
     Member.objects.select_for_update(no_key=True).values("id").get(pk=member.pk)
 
 
-def _check_not_busy(member: Member) -> None:
+def check_not_busy(member: Member) -> None:
     if member.legs.filter(state__in=Leg.BUSY_STATES).exists():
         raise ConflictError("Finish your current call first.", code="already_on_call")
 

@@ -7,7 +7,7 @@ from deskbell.calls.models import Leg
 from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.transactions import change_call
 from deskbell.calls.routing.transfers import cancel_transfer, start_transfer
-from deskbell.calls.services import get_latest_leg, get_talking_leg
+from deskbell.calls.services import check_not_busy, get_latest_leg, get_talking_leg
 from deskbell.core.errors import ConflictError
 
 
@@ -26,6 +26,8 @@ def cancel_call_transfer(*, call_id: UUID, member: Member) -> Leg:
     """Take the caller back. After a blind transfer, the call rings for `member` again."""
     with change_call(call_id) as locked:
         if locked.call.transfer and locked.call.member == member:
+            if not locked.find_member_leg(member, *Leg.BUSY_STATES):
+                check_not_busy(member)
             cancel_transfer(locked)
     return get_latest_leg(call_id, member)
 

@@ -129,3 +129,13 @@ def test_number_of_another_business_cannot_be_used(other_business_client, number
 
 def test_id_of_someone_elses_call_returns_nothing(place_call, call_target, owner):
     assert place_call(id=call_target(owner).get_call().id).status_code == 404
+
+
+def test_transfer_bridges_the_customer_to_the_target(
+    active_call, customer_leg, employee_phone, teammate, teammate_phone
+):
+    employee_phone.transfer_call(active_call, teammate, is_announced=False)
+
+    teammate_phone.answer_call(active_call)
+
+    assert outside.get_leg(customer_leg.id).peer_id == teammate.legs.get().id

@@ -1,8 +1,10 @@
+from unittest.mock import Mock
+
 import pytest
 from django.core.files.storage import default_storage
 
 from deskbell.calls.models import Recording
-from deskbell.calls.tasks import sweep_calls
+from deskbell.calls.tasks import resend_commands, sweep_calls
 from dev.carrier import outside
 from dev.carrier.faults import set_fault
 from tests.support.api import get_error
@@ -99,6 +101,47 @@ def test_refused_recording_clears_the_indicator_and_the_call_goes_on(caller, emp
 
     call = caller.get_call()
     assert (call.state, call.recording_started_at) == ("active", None)
+
+
+def test_start_that_keeps_timing_out_leaves_no_recording_running(worker, caller, employee_phone):
+    set_fault("start_recording", "stall_after")
+    employee_phone.start_recording(caller.get_call())
+
+    for _ in range(2):
+        worker.advance_clock(15)
+        sweep_calls()
+        worker.run_jobs()
+
+    call = caller.get_call()
+    assert (call.state, call.recording_started_at) == ("active", None)
+    assert not caller.get_carrier_leg().is_recording
+
+
+def test_failed_start_keeps_the_announcement_of_a_later_recording(
+    worker, caller, employee_phone, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr("deskbell.calls.routing.transactions.send_queued_commands", Mock())
+        employee_phone.start_recording(caller.get_call())
+        employee_phone.stop_recording(caller.get_call())
+        employee_phone.start_recording(caller.get_call())
+    set_fault("start_recording", "refuse")
+    resend_commands(caller.get_call().id)
+    set_fault("start_recording", None)
+
+    resend_commands(caller.get_call().id)
+
+    assert list_playback_sources(caller) == ["recording", "recording"]
+
+
+@pytest.mark.parametrize("fault", ["refuse", "stall"])
+def test_hang_up_does_not_wait_for_the_recording_to_stop(caller, employee_phone, fault):
+    employee_phone.start_recording(caller.get_call())
+    set_fault("stop_recording", fault)
+
+    employee_phone.hang_up_call(caller.get_call())
+
+    assert caller.get_carrier_leg().state == "ended"
 
 
 def test_recording_is_saved_without_a_ready_event(worker, record_seconds, caller, employee_phone):

@@ -199,3 +199,28 @@ def test_member_of_another_business_is_refused(caller, employee_phone, other_bus
     )
 
     assert get_error(response)["code"] == "does_not_exist"
+
+
+def test_cancel_from_another_call_leaves_the_target_ringing(
+    caller, blind_call, call_target, employee, employee_phone, teammate
+):
+    employee_phone.answer_call(call_target(employee).get_call())
+
+    response = employee_phone.cancel_transfer(blind_call)
+
+    assert caller.list_ringing_members() == [teammate]
+    assert get_error(response)["code"] == "already_on_call"
+
+
+def test_return_that_leaves_no_voicemail_is_a_missed_call(worker, caller, blind_call):
+    worker.advance_clock(60)
+
+    caller.hang_up()
+
+    assert caller.get_call().state == "missed"
+
+
+def test_keypad_sends_no_tone_to_a_caller_on_hold(caller, consulting_call, teammate_phone):
+    teammate_phone.post_request(f"/calls/{consulting_call.id}/dtmf", {"digit": "1"})
+
+    assert caller.get_carrier_leg().received_digits == ""

@@ -31,12 +31,17 @@ def start_recording(locked: LockedCall, member: Member) -> None:
 
 
 def stop_recording(locked: LockedCall) -> None:
-    if locked.call.recording_started_at is not None:
-        recording_id = locked.call.recordings.get(stopped_at=None).id
+    if recording_id := find_running_recording_id(locked):
         mark_recording_stopped(locked, recording_id)
         locked.queue_command(
             StopRecording(leg_id=locked.get_remote_leg().id, recording_id=recording_id)
         )
+
+
+def find_running_recording_id(locked: LockedCall) -> UUID | None:
+    if locked.call.recording_started_at is None:
+        return None
+    return locked.call.recordings.get(stopped_at=None).id
 
 
 def mark_recording_stopped(locked: LockedCall, recording_id: UUID) -> None:

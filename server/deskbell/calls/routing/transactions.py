@@ -12,18 +12,16 @@ from django.db import transaction
 from django.utils import timezone
 
 from deskbell.calls.events import publish_call_change
-from deskbell.calls.models import Call, Leg, QueuedCommand, RoutingState
+from deskbell.calls.models import Call, QueuedCommand, RoutingState
 from deskbell.calls.pushes import send_call_pushes
-from deskbell.calls.routing.commands import COMMAND_ADAPTER, Command, StartCallRecording
-from deskbell.calls.routing.legs import handle_leg_end
+from deskbell.calls.routing.commands import COMMAND_ADAPTER, StartCallRecording
+from deskbell.calls.routing.failures import handle_command_failure
 from deskbell.calls.routing.locked_call import COMMAND_RETRY_DELAY, LockedCall
-from deskbell.calls.routing.recording import mark_recording_stopped
 from deskbell.core.database import hold_advisory_lock
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.messaging.call_entries import record_call
 from deskbell.telephony.provider import (
     LegEndedError,
-    Prompt,
     ProviderError,
     ProviderTimeoutError,
     get_telephony_provider,
@@ -84,18 +82,10 @@ def send_queued_commands(call_id: UUID) -> None:
                     queued_command.save(update_fields=["attempt_count"])
                     break
                 if command.is_essential or isinstance(command, StartCallRecording):
+                    has_timed_out = queued_command.attempt_count > 1
                     # The remaining commands go out with those of this change, or with the sweep.
                     with change_call(call_id) as locked:
                         queued_command.delete()
-                        _handle_failure(locked, command)
+                        handle_command_failure(locked, command, has_timed_out=has_timed_out)
                     break
             queued_command.delete()
-
-
-def _handle_failure(locked: LockedCall, command: Command) -> None:
-    if isinstance(command, StartCallRecording):
-        mark_recording_stopped(locked, command.recording_id)
-        # The queued announcement would tell both parties of a recording that does not exist.
-        locked.call.queued_commands.filter(payload__source=Prompt.RECORDING).delete()
-    else:
-        handle_leg_end(locked, locked.get_leg(command.leg_id), Leg.EndReason.FAILED)

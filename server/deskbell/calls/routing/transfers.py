@@ -55,6 +55,24 @@ def handle_transfer_leg_end(locked: LockedCall, leg: Leg, reason: Leg.EndReason)
         _complete_transfer(locked, target_leg)
 
 
+def handle_hold_failure(locked: LockedCall) -> None:
+    """Abort the transfer, since the provider did not put the caller on hold."""
+    for leg in locked.list_member_legs(Leg.State.RINGING, *Leg.BUSY_STATES):
+        if leg.member != locked.call.member:
+            handle_transfer_leg_end(locked, leg, Leg.EndReason.FAILED)
+
+
+def handle_bridge_failure(locked: LockedCall, leg: Leg) -> None:
+    """Take a voicemail, since the provider did not bridge the held caller to `leg`."""
+    last_step = locked.call.steps.last()
+    if last_step and last_step.kind == CallStep.Kind.TRANSFERRED:
+        locked.call.member, locked.call.transferred_from = locked.call.transferred_from, None
+        last_step.delete()
+    locked.add_end_step(leg, Leg.EndReason.FAILED)
+    locked.end_leg(leg, Leg.EndReason.FAILED)
+    _send_to_voicemail(locked)
+
+
 def cancel_transfer(locked: LockedCall) -> None:
     if _get_state(locked) == State.RETURNING:
         return
