@@ -9,9 +9,13 @@ type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
   refetch: () => unknown;
 };
 
+export function isQueryOffline(query: Query<unknown>): boolean {
+  return query.isPaused || isNoConnectionError(query.error);
+}
+
 /** Describes why `query` has no data, or returns null while it is still loading. */
 export function getLoadFailure(query: Query<unknown>): { title: string; message: string } | null {
-  if (query.isPaused || isNoConnectionError(query.error)) {
+  if (isQueryOffline(query)) {
     return { title: NO_CONNECTION_MESSAGE, message: 'Check your connection and try again.' };
   }
   return query.error && { title: 'We couldn’t load this', message: getErrorMessage(query.error) };

@@ -4,14 +4,12 @@ interface ErrorStateProps {
   title?: string;
   message?: string;
   onRetry: () => void;
-  retrying?: boolean;
 }
 
 export function ErrorState({
   title = 'We couldn’t load this',
   message = 'Check your connection and try again.',
   onRetry,
-  retrying,
 }: ErrorStateProps) {
   return (
     <EmptyState
@@ -19,7 +17,7 @@ export function ErrorState({
       tone="error"
       title={title}
       message={message}
-      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry, loading: retrying }}
+      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
     />
   );
 }

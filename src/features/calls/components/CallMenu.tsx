@@ -10,7 +10,7 @@ import { IconButton } from '@/src/shared/ui/IconButton';
 /** Call Detail's "More" button, for a `call` whose caller ID is not withheld. */
 export function CallMenu({ call }: { call: Call }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { markSpam, unblock } = useSpamActions();
+  const { markSpam, unblockRemotes } = useSpamActions();
   const target = { name: describeRemoteParty(call).name, remotes: [call.remote] };
   const isBlocked = Boolean(useBlockedRemotes(target.remotes)?.length);
 
@@ -28,7 +28,11 @@ export function CallMenu({ call }: { call: Call }): ReactElement {
         onClose={() => setIsOpen(false)}
         actions={[
           isBlocked
-            ? { label: 'Unblock', icon: 'shield-off-outline', onPress: () => unblock(target) }
+            ? {
+                label: 'Unblock',
+                icon: 'shield-off-outline',
+                onPress: () => unblockRemotes(target),
+              }
             : {
                 label: 'Mark spam',
                 icon: 'cancel',

@@ -47,7 +47,7 @@ export function ConversationHeader({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false);
   const { markDone, reopen } = useDoneActions();
-  const { markSpam, unblock } = useSpamActions();
+  const { markSpam, unblockRemotes } = useSpamActions();
   const hasTeammates = useHasTeammates();
   // On a narrow screen, the name needs the avatar's space.
   const hasAvatar = !useIsNarrowScreen();
@@ -127,7 +127,9 @@ export function ConversationHeader({
         />
       </View>
       <ScreenBanners />
-      {isSpam && <SpamConversationBanner onUnblock={() => unblock({ name, remotes: [remote] })} />}
+      {isSpam && (
+        <SpamConversationBanner onUnblock={() => unblockRemotes({ name, remotes: [remote] })} />
+      )}
       <ActionSheet
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

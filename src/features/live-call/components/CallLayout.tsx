@@ -5,7 +5,7 @@ import type { Call } from '@/src/api/types';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { Text } from '@/src/shared/ui/Text';
-import { spacing } from '@/src/theme';
+import { ColorSchemeOverride, spacing } from '@/src/theme';
 
 import { useCallMetrics } from '../hooks/useCallMetrics';
 import { RingingHalo } from './RingingHalo';
@@ -39,7 +39,10 @@ export function CallLayout({
         {avatar !== 'hidden' && !isCondensed && (
           <View style={{ marginVertical: avatarSize * (avatar === 'pulsing' ? 0.3 : 0.15) }}>
             {avatar === 'pulsing' && <RingingHalo />}
-            <RemotePartyAvatar source={call} size={avatarSize} />
+            {/* The dark scheme's avatar colours lack contrast with the gradient. */}
+            <ColorSchemeOverride value="light">
+              <RemotePartyAvatar source={call} size={avatarSize} />
+            </ColorSchemeOverride>
           </View>
         )}
         <Text

@@ -33,9 +33,9 @@ export function LiveCallScreen(): ReactElement {
   if (currentLeg && currentLeg.id !== shownLegId) setShownLegId(currentLeg.id);
   const leg = useLiveCallStore((state) => (shownLegId ? state.legs[shownLegId] : undefined));
 
-  const isOver = currentLeg === undefined;
+  const hasEnded = currentLeg === undefined;
   const blindTransfer = leg && isAwaitingBlindTransfer(leg, memberId) ? leg.call.transfer : null;
-  const shouldClose = isOver && isScreenFocused && !blindTransfer;
+  const shouldClose = hasEnded && isScreenFocused && !blindTransfer;
   const isEndedByUser = leg?.endReason === 'hung_up' || leg?.endReason === 'declined';
 
   useEffect(() => {
@@ -54,8 +54,8 @@ export function LiveCallScreen(): ReactElement {
       {isScreenFocused && <StatusBar style="light" />}
       <View style={styles.header}>
         <IconButton
-          icon={isOver ? 'close' : 'chevron-down'}
-          label={isOver ? 'Close' : 'Minimize'}
+          icon={hasEnded ? 'close' : 'chevron-down'}
+          label={hasEnded ? 'Close' : 'Minimize'}
           color="onBrand"
           onPress={navigateBack}
         />
@@ -72,7 +72,7 @@ export function LiveCallScreen(): ReactElement {
       </View>
       <ConnectionBar />
       {leg &&
-        isOver &&
+        hasEnded &&
         (blindTransfer ? (
           <BlindTransfer leg={leg} transfer={blindTransfer} />
         ) : (

@@ -107,6 +107,23 @@ describe('the transfer sheet', () => {
 });
 
 describe('an announced transfer', () => {
+  test.each([
+    [
+      'consulting',
+      null,
+      { memberId: JUNE.id, memberName: 'June Okafor' },
+      'Transferred to June Okafor',
+    ],
+    ['ringing', 'ringing', {}, 'Transferring to June…'],
+  ])('Complete while %s shows its outcome', async (state, nextState, fields, expectedText) => {
+    const endedLeg = buildBlindLeg(nextState, { ...fields, version: 2 });
+    await renderCall(buildTransferLeg(state), { 'POST /calls/call-1/transfer/complete': endedLeg });
+
+    await pressButton('Complete transfer');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('Complete leaves a call up that has just come back', async () => {
     await renderCall(buildTransferLeg('consulting'), {
       'POST /calls/call-1/transfer/complete': buildTransferLeg(null, { version: 2 }),

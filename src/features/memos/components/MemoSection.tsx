@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Memo } from '@/src/api/memos';
+import { isQueryOffline } from '@/src/shared/components/QueryContent';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Section } from '@/src/shared/ui/Section';
@@ -22,6 +23,8 @@ export function MemoSection({ subject }: { subject: MemoSubject }): ReactElement
   const [editor, setEditor] = useState<{ visible: boolean; memo?: Memo }>({ visible: false });
   const shownMemos = isExpanded ? memos : memos.slice(0, COLLAPSED_MEMO_COUNT);
   const hasHiddenMemos = shownMemos.length < memos.length;
+  const isOffline = isQueryOffline(query);
+  const reloadAction = { label: 'Reload memos', onPress: () => query.refetch() };
 
   return (
     <Section label="Memos">
@@ -29,18 +32,16 @@ export function MemoSection({ subject }: { subject: MemoSubject }): ReactElement
         {shownMemos.map((memo) => (
           <MemoCard key={memo.id} memo={memo} onEdit={() => setEditor({ visible: true, memo })} />
         ))}
-        {!query.data && query.isPaused && (
+        {!query.data && isOffline && (
           <Banner
             tone="primary"
             icon="cloud-off-outline"
             message="Earlier memos load when you’re back online. You can still add one."
+            action={query.isPaused ? undefined : reloadAction}
           />
         )}
-        {!query.data && query.isError && (
-          <Banner
-            message="We couldn’t load the memos."
-            action={{ label: 'Reload memos', onPress: () => query.refetch() }}
-          />
+        {!query.data && !isOffline && query.isError && (
+          <Banner message="We couldn’t load the memos." action={reloadAction} />
         )}
         {(hasHiddenMemos || query.hasNextPage) && (
           <Button

@@ -11,6 +11,7 @@ import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake
 import { emitSocketEvent } from '@/test/fake-socket';
 import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
+import { setDraft } from '../lib/draft-store';
 import { enqueueChange } from '../lib/queue-store';
 
 const CONTACT = { id: 'contact-1', name: 'Dana Whitfield', company: '', phones: ['+12025550143'] };
@@ -115,6 +116,41 @@ test('signing out warns about unsynced memos', async () => {
   await pressButton('Sign out');
 
   expect(screen.getByText(/1 memo hasn’t synced/)).toBeOnTheScreen();
+});
+
+test('signing out warns about a memo draft', async () => {
+  await renderApp('/settings');
+  act(() => setDraft(CONTACT.id, { text: 'Bring a ladder.', contactName: '' }));
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/1 memo hasn’t synced/)).toBeOnTheScreen();
+});
+
+test('memos that fail to load for lack of a connection are reported as offline', async () => {
+  await renderContact({ responses: { [LIST_ROUTE]: buildNetworkFailure() } });
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByText(/^Earlier memos load when you’re back online/)).toBeOnTheScreen();
+  expect(screen.queryByText('We couldn’t load the memos.')).toBeNull();
+});
+
+test('adding a memo on Call Detail removes the prompt for that call', async () => {
+  const leg = buildConnectedLeg();
+  await renderApp('/calls/call-1', {
+    responses: {
+      'GET /calls/call-1': { ...leg.call, steps: [], recordings: [] },
+      [CREATE_ROUTE]: buildNetworkFailure(),
+    },
+  });
+  await emitSocketEvent('leg.updated', leg);
+  await endLeg(leg);
+  expect(screen.getByText(PROMPT_TEXT)).toBeOnTheScreen();
+
+  await addMemo('Bring a ladder.');
+
+  expect(screen.queryByText(PROMPT_TEXT)).toBeNull();
 });
 
 test('the prompt follows an answered call and times out', async () => {

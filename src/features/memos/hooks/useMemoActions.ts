@@ -4,6 +4,7 @@ import type { Memo } from '@/src/api/memos';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 
+import { removePrompt } from '../lib/draft-store';
 import type { MemoValues } from '../lib/memo-form';
 import type { MemoSubject } from '../lib/memo-subject';
 import { enqueueChange } from '../lib/queue-store';
@@ -32,6 +33,7 @@ export function useMemoActions({ kind, id, contactId, partyName }: MemoSubject):
         editedAt: null,
       };
       enqueueChange({ kind: 'create', memo, partyName, contactName });
+      if (kind === 'call') removePrompt(id);
     },
     editMemo(memo, text) {
       if (text === memo.text) return;

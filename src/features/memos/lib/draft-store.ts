@@ -28,6 +28,10 @@ export function getDraft(draftId: string): MemoValues | undefined {
   return useMemoDraftStore.getState().drafts[draftId];
 }
 
+export function listDraftIds(): string[] {
+  return Object.keys(useMemoDraftStore.getState().drafts).filter((draftId) => getDraft(draftId));
+}
+
 export function setDraft(draftId: string, values: MemoValues | undefined): void {
   useMemoDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draftId]: values } }));
 }

@@ -29,7 +29,7 @@ export function applyPendingChanges(
 ): ListedMemo[] {
   return changes
     .filter(
-      ({ kind, memo }) => kind !== 'create' || listScopes(memo).some((s) => s.id === scope.id),
+      ({ kind, memo }) => kind !== 'create' || listScopes(memo).some(({ id }) => id === scope.id),
     )
     .reduce((list, { kind, memo }) => applyChange(list, kind, { ...memo, isPending: true }), memos);
 }

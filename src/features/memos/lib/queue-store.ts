@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import type { Memo } from '@/src/api/memos';
 import { createUserStore } from '@/src/data/user-storage';
 
+import { listDraftIds } from './draft-store';
+
 const FORMAT_VERSION = 1;
 
 export interface MemoChange {
@@ -54,7 +56,9 @@ export function rejectChange(change: MemoChange, reason: string): void {
   }));
 }
 
+/** Counts each memo that has a pending change, a rejected change or a draft. */
 export function getUnsyncedMemoCount(): number {
   const { pending, rejected } = useMemoQueueStore.getState();
-  return new Set([...pending, ...rejected].map(({ memo }) => memo.id)).size;
+  const changedMemoIds = [...pending, ...rejected].map(({ memo }) => memo.id);
+  return new Set([...changedMemoIds, ...listDraftIds()]).size;
 }

@@ -13,9 +13,9 @@ import { spacing } from '@/src/theme';
 import { formatPrice } from '../lib/price';
 
 const BENEFITS = [
-  'One line for your whole team',
+  'Calls and texts for your whole team',
   'Receptionist, extensions and voicemail',
-  'Your personal number stays private',
+  'Recording and spam blocking',
 ];
 
 export function OfferSummary({ offer }: { offer: Offer }): ReactElement {

@@ -31,12 +31,12 @@ export function CallsGroup(): ReactElement {
 
 function OwnerRows(): ReactElement {
   const query = useCallSettings();
-  const update = useUpdateCallSettings();
+  const updateMutation = useUpdateCallSettings();
   const confirm = useConfirm();
   const showToast = useToast();
 
   function saveChanges(changes: CallSettingsChanges): void {
-    update.mutate(changes, {
+    updateMutation.mutate(changes, {
       onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
     });
   }
@@ -69,7 +69,7 @@ function OwnerRows(): ReactElement {
 
   const { spamBlocking, announceRecording, blockedCallCount, voicemailGreeting } = {
     ...query.data,
-    ...(update.isPending && update.variables),
+    ...(updateMutation.isPending && updateMutation.variables),
   };
   return (
     <>

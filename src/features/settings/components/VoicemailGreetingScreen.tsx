@@ -25,8 +25,10 @@ export function VoicemailGreetingScreen(): ReactElement {
   const business = useBusiness();
   const confirm = useConfirm();
   const query = useCallSettings();
-  const update = useUpdateCallSettings();
-  const resultId = useGreetingListener(({ id }) => update.mutate({ voicemailGreetingId: id }));
+  const updateMutation = useUpdateCallSettings();
+  const resultId = useGreetingListener(({ id }) =>
+    updateMutation.mutate({ voicemailGreetingId: id }),
+  );
 
   function openRecorder(): void {
     const script = `You’ve reached ${business.name}. We can’t take your call right now. Leave your name, number and a short message after the beep, and we’ll call you back.`;
@@ -41,11 +43,11 @@ export function VoicemailGreetingScreen(): ReactElement {
       confirmLabel: 'Use standard',
       destructive: true,
     });
-    if (isConfirmed) update.mutate({ voicemailGreetingId: null });
+    if (isConfirmed) updateMutation.mutate({ voicemailGreetingId: null });
   }
 
   function renderGreeting(greeting: Greeting | null): ReactElement {
-    if (update.isPending) return <ListSkeleton rowCount={1} />;
+    if (updateMutation.isPending) return <ListSkeleton rowCount={1} />;
     if (!greeting) {
       return (
         <EmptyState
@@ -77,12 +79,15 @@ export function VoicemailGreetingScreen(): ReactElement {
 
   return (
     <Screen title="Voicemail greeting" onRefresh={query.refetch}>
-      {update.isError && (
+      {updateMutation.isError && (
         <Banner
           tone="error"
           title="Your greeting wasn’t changed"
-          message={getErrorMessage(update.error)}
-          action={{ label: 'Try again', onPress: () => update.mutate(update.variables) }}
+          message={getErrorMessage(updateMutation.error)}
+          action={{
+            label: 'Try again',
+            onPress: () => updateMutation.mutate(updateMutation.variables),
+          }}
         />
       )}
       <QueryContent query={query} skeleton={<ListSkeleton rowCount={1} />}>

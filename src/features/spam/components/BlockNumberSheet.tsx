@@ -22,7 +22,7 @@ export function BlockNumberSheet({ visible, onClose }: BlockNumberSheetProps): R
   const queryClient = useQueryClient();
   const showToast = useToast();
   const form = useForm({ resolver: yupResolver(blockFormSchema), defaultValues: { remote: '' } });
-  const block = useMutation({
+  const blockMutation = useMutation({
     mutationFn: (remote: string) => blockNumbers([remote]),
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: BLOCKED_NUMBERS_QUERY_KEY });
@@ -35,7 +35,10 @@ export function BlockNumberSheet({ visible, onClose }: BlockNumberSheetProps): R
       form.setError('remote', { message: getErrorMessage(error) });
     },
   });
-  const submitForm = form.handleSubmit(({ remote }) => block.mutate(remote), playErrorHaptic);
+  const submitForm = form.handleSubmit(
+    ({ remote }) => blockMutation.mutate(remote),
+    playErrorHaptic,
+  );
 
   return (
     <Sheet
@@ -44,7 +47,11 @@ export function BlockNumberSheet({ visible, onClose }: BlockNumberSheetProps): R
       title="Block a number"
       subtitle="On all of your business numbers"
       footer={
-        <Button label="Block number" loading={block.isPending} onPress={() => void submitForm()} />
+        <Button
+          label="Block number"
+          loading={blockMutation.isPending}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <FormTextField

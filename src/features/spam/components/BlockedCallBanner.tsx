@@ -18,7 +18,7 @@ export function BlockedCallBanner({ call }: { call: BlockedCall }): ReactElement
 }
 
 function ReasonBanner({ call, block }: { call: BlockedCall; block: Block }): ReactElement {
-  const { unblock } = useSpamActions();
+  const { unblockRemotes } = useSpamActions();
   const remotes = [call.remote];
   const isUnblocked = useBlockedRemotes(remotes)?.length === 0;
   const { name } = describeRemoteParty(call);
@@ -34,7 +34,7 @@ function ReasonBanner({ call, block }: { call: BlockedCall; block: Block }): Rea
       icon="shield-check-outline"
       title={describeBlock(block)}
       message="Deskbell blocked this call, so nobody’s phone rang."
-      action={{ label: 'Unblock', onPress: () => unblock({ name, remotes }) }}
+      action={{ label: 'Unblock', onPress: () => unblockRemotes({ name, remotes }) }}
     />
   );
 }

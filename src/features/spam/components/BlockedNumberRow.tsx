@@ -11,7 +11,7 @@ import { describeBlock } from '../lib/block-reason';
 
 interface BlockedNumberRowProps {
   number: BlockedNumber;
-  onUnblock: SpamActions['unblock'];
+  onUnblock: SpamActions['unblockRemotes'];
 }
 
 export function BlockedNumberRow({ number, onUnblock }: BlockedNumberRowProps): ReactElement {

@@ -16,7 +16,7 @@ import { BlockNumberSheet } from './BlockNumberSheet';
 
 export function BlockedNumbersScreen(): ReactElement {
   const query = useBlockedNumbers();
-  const { unblock } = useSpamActions();
+  const { unblockRemotes } = useSpamActions();
   const isBlockingOff = useCallSettings().data?.spamBlocking === false;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const numbers = query.data ?? [];
@@ -43,7 +43,7 @@ export function BlockedNumbersScreen(): ReactElement {
             query={query}
             rows={numbers}
             getSectionLabel={() => 'For your whole team'}
-            renderRow={(number) => <BlockedNumberRow number={number} onUnblock={unblock} />}
+            renderRow={(number) => <BlockedNumberRow number={number} onUnblock={unblockRemotes} />}
           />
         ) : (
           <QueryContent query={query} skeleton={<ListSkeleton avatar={false} />}>

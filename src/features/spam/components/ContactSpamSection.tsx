@@ -12,7 +12,7 @@ import { useSpamActions } from '../hooks/useSpamActions';
 
 export function ContactSpamSection({ contact }: { contact: Contact }): ReactElement {
   const { name, phones } = contact;
-  const { markSpam, unblock } = useSpamActions();
+  const { markSpam, unblockRemotes } = useSpamActions();
   const blockedPhones = useBlockedRemotes(phones) ?? [];
   return (
     <View style={styles.section}>
@@ -21,7 +21,10 @@ export function ContactSpamSection({ contact }: { contact: Contact }): ReactElem
           icon="shield-check-outline"
           title="On your blocked list"
           message={blockedPhones.map(formatPhoneNumber).join(', ')}
-          action={{ label: 'Unblock', onPress: () => unblock({ name, remotes: blockedPhones }) }}
+          action={{
+            label: 'Unblock',
+            onPress: () => unblockRemotes({ name, remotes: blockedPhones }),
+          }}
         />
       )}
       {blockedPhones.length < phones.length && (

@@ -14,7 +14,7 @@ export interface SpamTarget {
 
 export interface SpamActions {
   markSpam: (target: SpamTarget) => Promise<void>;
-  unblock: (target: SpamTarget) => Promise<void>;
+  unblockRemotes: (target: SpamTarget) => Promise<void>;
 }
 
 const MARK_MESSAGE =
@@ -47,7 +47,7 @@ export function useSpamActions(): SpamActions {
     if (isConfirmed) mutate({ remotes, isBlocked: true });
   }
 
-  async function unblock({ name, remotes }: SpamTarget): Promise<void> {
+  async function unblockRemotes({ name, remotes }: SpamTarget): Promise<void> {
     const isConfirmed = await confirm({
       title: `Unblock ${name}?`,
       message: 'Their calls will ring your team, and their texts go to your inbox.',
@@ -56,5 +56,5 @@ export function useSpamActions(): SpamActions {
     if (isConfirmed) mutate({ remotes, isBlocked: false });
   }
 
-  return { markSpam, unblock };
+  return { markSpam, unblockRemotes };
 }
