@@ -139,7 +139,7 @@ test.describe('scrolling', () => {
     await phone.route('**/timeline?cursor=*', (route) => pageRelease.then(() => route.continue()));
     await phone.reload();
     await expect(getTimelineText(phone, 'Text 150')).toBeInViewport();
-    const oldestText = getTimelineText(phone, 'Text 121');
+    const oldestText = getTimelineText(phone, 'Text 131');
     await expect(async () => {
       await scrollTimeline(phone, -5000);
       await expect(phone.getByRole('progressbar')).toBeInViewport({ ratio: 1, timeout: 1000 });
@@ -148,7 +148,7 @@ test.describe('scrolling', () => {
 
     releasePage();
 
-    await expect(getTimelineText(phone, 'Text 120')).toBeAttached();
+    await expect(getTimelineText(phone, 'Text 130')).toBeAttached();
     await expect.poll(() => oldestText.boundingBox()).toEqual(initialBox);
   });
 
