@@ -46,6 +46,12 @@ test('team states', async ({ openPhone }) => {
   await phone.getByText('It’s just you so far').waitFor();
   await captureScreen(phone, 'team-empty');
 
+  // The offline cache would otherwise show the team in place of these two states.
+  await phone.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('cache'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
   await phone.route(`${E2E_API_URL}/members`, () => {});
   await phone.reload();
   await phone.getByText('None yet').first().waitFor();
