@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Deskbell API
-  version: 0.1.0
+  version: 0.2.0
 paths:
   /attachments:
     post:
@@ -4731,8 +4731,10 @@ components:
           - saved-replies
           - blocked-numbers
           - business
+          - billing
+          - schedule
           type: string
-          x-spec-enum-id: ff82f984791eb8bf
+          x-spec-enum-id: 3a8227c3f545df75
       required:
       - resource
     RingGroup:

@@ -32,6 +32,8 @@ class Resource(models.TextChoices):
     SAVED_REPLIES = "saved-replies"
     BLOCKED_NUMBERS = "blocked-numbers"
     BUSINESS = "business"
+    BILLING = "billing"
+    SCHEDULE = "schedule"
 
 
 def get_business_room(business_id: UUID) -> str:

@@ -1,0 +1,4 @@
+from deskbell.phone_numbers.models.numbers import NumberOrder, PhoneNumber
+from deskbell.phone_numbers.models.ports import PortRequest
+
+__all__ = ["NumberOrder", "PhoneNumber", "PortRequest"]

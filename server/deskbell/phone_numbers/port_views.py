@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from deskbell.businesses.permissions import IsOwner, get_member
+from deskbell.core.validation import validate_input
+from deskbell.phone_numbers.ports import submit_port
+from deskbell.phone_numbers.selectors import list_submitted_ports
+from deskbell.phone_numbers.serializers import (
+    PortSerializer,
+    PortSubmissionSerializer,
+)
+
+
+class PortListView(APIView):
+    permission_classes = [IsOwner]
+
+    @extend_schema(responses=PortSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        ports = list_submitted_ports(get_member(request).business_id).order_by("created_at")
+        return Response(PortSerializer(ports, many=True).data)
+
+    @extend_schema(request=PortSubmissionSerializer, responses={201: PortSerializer})
+    def post(self, request: Request) -> Response:
+        body = validate_input(PortSubmissionSerializer, request, request.data)
+        port = submit_port(business_id=get_member(request).business_id, **body)
+        return Response(PortSerializer(port).data, status=status.HTTP_201_CREATED)
+
+
+class PortDetailView(APIView):
+    permission_classes = [IsOwner]
+
+    @extend_schema(responses=PortSerializer)
+    def get(self, request: Request, port_id: UUID) -> Response:
+        port = get_object_or_404(list_submitted_ports(get_member(request).business_id), pk=port_id)
+        return Response(PortSerializer(port).data)
