@@ -33,7 +33,10 @@ def parse_sku(sku: str) -> int | None:
 
 
 def find_free_subscription(business_id: UUID) -> Subscription | None:
-    subscriptions = Subscription.objects.filter(business_id=business_id, number=None)
+    """Return the lowest slot that is paid for and holds no number."""
+    subscriptions = Subscription.objects.filter(
+        business_id=business_id, number=None, state__in=Subscription.USABLE_STATES
+    )
     return subscriptions.order_by("slot").first()
 
 
