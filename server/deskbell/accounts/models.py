@@ -29,6 +29,8 @@ class DeviceToken(Token):
     device_id = models.UUIDField(default=uuid.uuid4, unique=True)
     expires_at = models.DateTimeField()
     push_token = models.CharField(max_length=255, null=True, unique=True)  # noqa: DJ001
+    # The row outlives a revocation by removal, so that the device can be told the cause.
+    is_member_removed = models.BooleanField(default=False)
 
 
 class SignInCode(BaseModel):

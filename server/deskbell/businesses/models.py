@@ -18,8 +18,17 @@ class Business(BaseModel):
     )
 
 
+class CurrentMemberManager(models.Manager["Member"]):
+    def get_queryset(self) -> models.QuerySet["Member"]:
+        return super().get_queryset().filter(removed_at=None)
+
+
 class Member(BaseModel):
-    """A person in a business. Until `user` is set, the row is an invitation to `email`."""
+    """A person in a business. Until `user` is set, the row is an invitation to `email`.
+
+    A removed member's row stays, without `user` or `email`, so that history keeps their name.
+    `objects` and reverse relations omit it; foreign keys and joins still reach it.
+    """
 
     class Role(models.TextChoices):
         OWNER = "owner"
@@ -48,11 +57,24 @@ class Member(BaseModel):
         max_length=16, choices=StatusSource, default=StatusSource.MANUAL
     )
     calls_seen_at = models.DateTimeField(default=timezone.now)
+    removed_at = models.DateTimeField(null=True)
+
+    objects = CurrentMemberManager()
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["business", "extension"], name="member_extension_key"),
-            models.UniqueConstraint(fields=["business", "email"], name="member_email_key"),
+            models.UniqueConstraint(
+                fields=["business", "extension"],
+                condition=Q(removed_at=None),
+                name="member_extension_key",
+            ),
+            models.UniqueConstraint(
+                fields=["business", "email"], condition=Q(removed_at=None), name="member_email_key"
+            ),
+            models.CheckConstraint(
+                condition=Q(removed_at=None) | Q(user=None, email="", role="employee"),
+                name="member_removed_has_no_account",
+            ),
             models.UniqueConstraint(
                 fields=["business"], condition=Q(role="owner"), name="member_one_owner"
             ),
@@ -61,6 +83,10 @@ class Member(BaseModel):
     @property
     def is_owner(self) -> bool:
         return self.role == self.Role.OWNER
+
+    @property
+    def is_removed(self) -> bool:
+        return self.removed_at is not None
 
     @property
     def invite_state(self) -> InviteState:
