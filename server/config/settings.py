@@ -91,6 +91,7 @@ CELERY_TASK_DEFAULT_QUEUE = "default"
 # Call events, text events and pushes each have a queue, so that no other backlog delays them.
 CELERY_TASK_ROUTES = {
     "deskbell.calls.tasks.apply_leg_events": {"queue": "calls"},
+    "deskbell.calls.tasks.end_removed_member_legs": {"queue": "calls"},
     "deskbell.calls.tasks.expire_deadline": {"queue": "calls"},
     "deskbell.calls.tasks.resend_commands": {"queue": "calls"},
     "deskbell.calls.tasks.sweep_calls": {"queue": "calls"},
@@ -108,6 +109,8 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.telephony.tasks.sweep_provider_events": 2,
         "deskbell.calls.tasks.sweep_calls": 2,
         "deskbell.calls.tasks.reconcile_legs": 30,
+        "deskbell.calls.tasks.end_removed_member_legs": 10,
+        "deskbell.messaging.tasks.release_removed_member_conversations": 60,
         "deskbell.messaging.tasks.sweep_messages": 2,
         "deskbell.messaging.tasks.release_scheduled_texts": 2,
         "deskbell.messaging.tasks.delete_unsent_uploads": 60 * 60,

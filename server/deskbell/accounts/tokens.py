@@ -2,6 +2,7 @@ import hashlib
 import secrets
 from datetime import timedelta
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from deskbell.accounts.models import DeviceToken, User
@@ -26,18 +27,28 @@ def issue_token(*, user: User) -> str:
     return token
 
 
+def list_valid_devices() -> QuerySet[DeviceToken]:
+    return DeviceToken.objects.filter(expires_at__gt=timezone.now(), is_member_removed=False)
+
+
 def authenticate_token(token: str) -> DeviceToken | None:
-    """Return the device of an unexpired `token`, with its user, member and business loaded."""
+    """Return the device of a valid `token`, with its user, member and business loaded."""
     now = timezone.now()
     try:
-        device = DeviceToken.objects.select_related("user__member__business").get(
-            key=_hash_token(token), expires_at__gt=now
+        device = (
+            list_valid_devices()
+            .select_related("user__member__business")
+            .get(key=_hash_token(token))
         )
     except DeviceToken.DoesNotExist:
         return None
     if device.expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
-        DeviceToken.objects.filter(pk=device.pk).update(expires_at=now + TOKEN_LIFETIME)
+        list_valid_devices().filter(pk=device.pk).update(expires_at=now + TOKEN_LIFETIME)
     return device
+
+
+def is_removed_member_token(token: str) -> bool:
+    return DeviceToken.objects.filter(key=_hash_token(token), is_member_removed=True).exists()
 
 
 def _hash_token(token: str) -> str:

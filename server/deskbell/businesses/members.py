@@ -22,6 +22,8 @@ from deskbell.realtime.publishing import Resource, publish_resource_change
 from deskbell.receptionist.key_clashes import check_key_clashes
 
 SECONDS_PER_HOUR = 60 * 60
+# The lists that change when a member leaves the team.
+TEAM_RESOURCES = (Resource.MEMBERS, Resource.NUMBERS, Resource.MENUS, Resource.RING_GROUPS)
 
 
 @transaction.atomic
@@ -57,7 +59,7 @@ def update_member(
     numbers: Sequence[PhoneNumber] | None = None,
 ) -> None:
     """Apply the arguments that are not None. A new `email` moves the invitation there."""
-    member = _lock_member(member)
+    member = lock_member(member)
     is_new_email = email not in (None, member.email)
     if is_new_email:
         _check_is_pending(member)
@@ -77,15 +79,13 @@ def resend_invitation(*, member: Member) -> None:
 
 @transaction.atomic
 def cancel_invitation(*, member: Member) -> None:
-    member = _lock_member(member)
+    member = lock_member(member)
     _check_is_pending(member)
     member.delete()
-    publish_resource_change(
-        member.business_id, Resource.MEMBERS, Resource.NUMBERS, Resource.MENUS, Resource.RING_GROUPS
-    )
+    publish_resource_change(member.business_id, *TEAM_RESOURCES)
 
 
-def _lock_member(member: Member) -> Member:
+def lock_member(member: Member) -> Member:
     """Lock the business and the row of `member`, and return the row's current state."""
     lock_business(member.business_id)
     return get_object_or_404(Member.objects.select_for_update(no_key=True), pk=member.pk)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Exists, OuterRef, QuerySet
+from django.shortcuts import get_object_or_404
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Leg
@@ -22,5 +23,5 @@ def list_members(business_id: UUID) -> QuerySet[Member]:
 
 
 def reload_member(member: Member) -> Member:
-    """Return the stored state of `member`, annotated for MemberSerializer."""
-    return list_members(member.business_id).get(pk=member.pk)
+    """Return the stored state of `member`, annotated for MemberSerializer. 404 once removed."""
+    return get_object_or_404(list_members(member.business_id), pk=member.pk)

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from rest_framework.exceptions import NotFound, ValidationError
 
@@ -98,7 +99,7 @@ def mark_calls_seen(*, member: Member) -> None:
 
 def _lock_member(member: Member) -> None:
     """Serialize the member's attempts to join a call. Always taken before a call's lock."""
-    Member.objects.select_for_update(no_key=True).values("id").get(pk=member.pk)
+    get_object_or_404(Member.objects.select_for_update(no_key=True).only("id"), pk=member.pk)
 
 
 def check_not_busy(member: Member) -> None:

@@ -77,3 +77,18 @@ def reconcile_legs() -> None:
                 handle_leg_end(locked, locked.get_leg(leg.id), Leg.EndReason.HUNG_UP)
     for leg in Leg.objects.filter(pk__in=active_leg_ids, state=Leg.State.ENDED):
         hang_up_stray_leg(leg.id)
+
+
+@shared_task
+def end_removed_member_legs() -> None:
+    """Runs after a removal, and as a sweep for a leg that began to ring during one."""
+    legs = Leg.objects.exclude(state=Leg.State.ENDED).filter(member__removed_at__isnull=False)
+    for leg_id, call_id in legs.values_list("id", "call_id"):
+        with change_call(call_id) as locked:
+            leg = locked.get_leg(leg_id)
+            # A call with no participant sends its missed-call push to everyone on the number.
+            call = locked.call
+            call.participant_ids = [id for id in call.participant_ids if id != leg.member_id]
+            is_ringing = leg.state == Leg.State.RINGING
+            reason = Leg.EndReason.NO_ANSWER if is_ringing else Leg.EndReason.HUNG_UP
+            handle_leg_end(locked, leg, reason)

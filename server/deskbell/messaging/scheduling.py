@@ -106,6 +106,17 @@ def hold_scheduled_texts(locked: LockedConversation, reason: ReviewReason) -> No
     _request_review(locked, texts, reason)
 
 
+def hold_removed_member_texts() -> None:
+    """Hand the scheduled texts of removed members to the team for review."""
+    texts = ScheduledText.objects.filter(
+        state=ScheduledText.State.SCHEDULED, author__removed_at__isnull=False
+    )
+    conversations = Conversation.objects.filter(pk__in=texts.values("conversation"))
+    for conversation in conversations.select_related("number"):
+        with change_conversation(conversation.number, conversation.remote) as locked:
+            _request_review(locked, texts.filter(conversation=conversation), ReviewReason.NO_ACCESS)
+
+
 def _get_text(locked: LockedConversation, text_id: UUID) -> ScheduledText:
     if text := locked.conversation.scheduled_texts.filter(pk=text_id).first():
         return text

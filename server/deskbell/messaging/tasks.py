@@ -7,9 +7,16 @@ from django.utils import timezone
 from deskbell.messaging.attachments import fetch_pending_attachment
 from deskbell.messaging.models import Attachment, Conversation, Message
 from deskbell.messaging.provider_events import apply_pending_event
-from deskbell.messaging.scheduling import list_due_texts, release_due_texts
+from deskbell.messaging.scheduling import (
+    hold_removed_member_texts,
+    list_due_texts,
+    release_due_texts,
+)
 from deskbell.messaging.sending import send_next_due_message
-from deskbell.messaging.teamwork import unassign_inaccessible_conversations
+from deskbell.messaging.teamwork import (
+    unassign_inaccessible_conversations,
+    unassign_removed_members,
+)
 
 UNSENT_UPLOAD_LIFETIME = timedelta(days=1)
 
@@ -50,6 +57,13 @@ def release_scheduled_texts() -> None:
 @shared_task
 def release_assignments(member_id: UUID) -> None:
     unassign_inaccessible_conversations(member_id)
+
+
+@shared_task
+def release_removed_member_conversations() -> None:
+    """Runs after a removal, and as a sweep."""
+    unassign_removed_members()
+    hold_removed_member_texts()
 
 
 @shared_task

@@ -71,6 +71,16 @@ def unassign_inaccessible_conversations(member_id: UUID) -> None:
         assign_conversation(conversation=conversation, member=None, assignee=None)
 
 
+def unassign_removed_members() -> None:
+    conversations = Conversation.objects.filter(assignee__removed_at__isnull=False)
+    for conversation in conversations.select_related("number"):
+        with change_conversation(conversation.number, conversation.remote) as locked:
+            # A teammate may have taken the conversation since the query.
+            if locked.conversation.assignee_id == conversation.assignee_id:
+                locked.conversation.assignee = None
+                _add_line(locked, TimelineEntry.Kind.UNASSIGNED, actor=None)
+
+
 def publish_typing(*, conversation: Conversation, member: Member) -> None:
     teammate_ids = list_member_ids_with_access(conversation.number) - {member.id}
     publish_event(

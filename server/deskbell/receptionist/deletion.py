@@ -4,6 +4,7 @@ from django.db import transaction
 from django.db.models import Q
 
 from deskbell.businesses.locks import lock_business
+from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
 from deskbell.core.phone_numbers import format_remote_party
 from deskbell.phone_numbers.models import PhoneNumber
@@ -15,13 +16,12 @@ from deskbell.receptionist.models import Greeting, Menu, MenuOption, RingGroup
 @transaction.atomic
 def delete_target(*, target: Menu | RingGroup) -> None:
     lock_business(target.business_id)
-    is_menu = isinstance(target, Menu)
-    routes_to_target = Q(target_menu=target.pk) if is_menu else Q(target_group=target.pk)
-    _check_unused(target.name, _list_usages(target, routes_to_target))
+    _check_unused(target.name, describe_routes(target))
     # Only released numbers match here. They keep their rows for the call history.
-    PhoneNumber.objects.filter(routes_to_target).update(target_menu=None, target_group=None)
+    PhoneNumber.objects.filter(_match_routes(target)).update(target_menu=None, target_group=None)
     target.delete()
-    publish_resource_change(target.business_id, Resource.MENUS if is_menu else Resource.RING_GROUPS)
+    resource = Resource.MENUS if isinstance(target, Menu) else Resource.RING_GROUPS
+    publish_resource_change(target.business_id, resource)
 
 
 @transaction.atomic
@@ -35,8 +35,9 @@ def delete_greeting(*, greeting: Greeting) -> None:
     publish_resource_change(greeting.business_id, Resource.GREETINGS)
 
 
-def _list_usages(target: Menu | RingGroup, routes_to_target: Q) -> list[str]:
+def describe_routes(target: Member | Menu | RingGroup) -> list[str]:
     """Describe each route to `target`, except for a menu's routes to itself."""
+    routes_to_target = _match_routes(target)
     numbers = list_business_numbers(target.business_id).filter(routes_to_target)
     options = MenuOption.objects.filter(routes_to_target).exclude(menu_id=target.pk)
     menus = Menu.objects.filter(routes_to_target).exclude(pk=target.pk)
@@ -47,6 +48,12 @@ def _list_usages(target: Menu | RingGroup, routes_to_target: Q) -> list[str]:
         *(f"{menu.name}, when no key is pressed" for menu in menus.order_by("created_at")),
         *(f"{group.name}, when nobody answers" for group in groups.order_by("created_at")),
     ]
+
+
+def _match_routes(target: Member | Menu | RingGroup) -> Q:
+    if isinstance(target, Member):
+        return Q(target_member=target.pk)
+    return Q(target_menu=target.pk) if isinstance(target, Menu) else Q(target_group=target.pk)
 
 
 def _check_unused(name: str, usages: list[str]) -> None:

@@ -3,7 +3,7 @@ from typing import NotRequired, TypedDict
 
 from django.db import transaction
 
-from deskbell.businesses.locks import lock_business
+from deskbell.businesses.locks import check_rows_exist, lock_business
 from deskbell.businesses.models import Member
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.phone_numbers.selectors import list_business_numbers
@@ -32,6 +32,7 @@ def save_menu(
 ) -> None:
     """Create or replace `menu`. With `numbers` as None, every number keeps its route."""
     lock_business(menu.business_id)
+    check_rows_exist(menu, greeting, target, *(option["target"] for option in options))
     menu.name = name
     menu.greeting = greeting
     menu.timeout_sec = timeout_sec

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
-from deskbell.businesses.locks import lock_business
+from deskbell.businesses.locks import check_rows_exist, lock_business
 from deskbell.businesses.models import Member
 from deskbell.realtime.publishing import Resource, publish_resource_change
 from deskbell.receptionist.models import RingGroup, Target
@@ -17,6 +17,7 @@ def save_ring_group(
     if target == group:
         raise ValidationError({"no_answer_target": "Choose somewhere other than this group"})
     lock_business(group.business_id)
+    check_rows_exist(group, target, *members)
     group.name = name
     group.ring_sec = ring_sec
     group.target = target

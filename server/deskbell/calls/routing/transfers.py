@@ -87,7 +87,7 @@ def _return_call(locked: LockedCall) -> None:
     transferrer = locked.call.member
     if transferrer_leg := _find_transferrer_leg(locked):
         _resume_call(locked, transferrer_leg)
-    elif transferrer is None or _is_on_another_call(locked, transferrer):
+    elif transferrer is None or transferrer.is_removed or _is_on_another_call(locked, transferrer):
         _send_to_voicemail(locked)
     else:
         locked.add_step(CallStep.Kind.RANG, transferrer.display_name)
