@@ -118,7 +118,7 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.spam.tasks.sync_spam_reports": 60 * 60,
         "deskbell.notifications.tasks.check_push_receipts": 15 * 60,
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,
-        "deskbell.phone_numbers.tasks.resend_unconfirmed_ports": 60,
+        "deskbell.phone_numbers.port_tasks.resend_unconfirmed_ports": 60,
     }.items()
 }
 

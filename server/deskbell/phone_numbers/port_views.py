@@ -9,12 +9,12 @@ from rest_framework.views import APIView
 
 from deskbell.businesses.permissions import IsOwner, get_member
 from deskbell.core.validation import validate_input
-from deskbell.phone_numbers.ports import submit_port
-from deskbell.phone_numbers.selectors import list_submitted_ports
-from deskbell.phone_numbers.serializers import (
+from deskbell.phone_numbers.port_serializers import (
     PortSerializer,
     PortSubmissionSerializer,
 )
+from deskbell.phone_numbers.ports import submit_port
+from deskbell.phone_numbers.selectors import list_submitted_ports
 
 
 class PortListView(APIView):

@@ -7,7 +7,7 @@ from deskbell.businesses.fields import BusinessRelatedField, NameField
 from deskbell.businesses.models import Member
 from deskbell.core.fields import PhoneNumberField
 from deskbell.core.phone_numbers import is_allowed_destination
-from deskbell.phone_numbers.models import PhoneNumber, PortRequest
+from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.phone_numbers.search import InvalidSearchError, SearchQuery, parse_search_query
 from deskbell.receptionist.targets import TargetSerializer
 
@@ -49,26 +49,3 @@ class NumberSearchSerializer(serializers.Serializer[Any]):
 class AvailableNumberSerializer(PriceSerializer):
     e164 = serializers.CharField()
     locality = serializers.CharField()
-
-
-class PortSubmissionSerializer(NumberOrderSerializer):
-    carrier = NameField(blank_message="Enter your current carrier")
-    account_number = NameField(blank_message="Enter your account number")
-    pin = NameField(blank_message="Enter your transfer PIN", write_only=True)
-    holder_name = NameField(blank_message="Enter the account holder’s name")
-
-
-class PortSerializer(serializers.ModelSerializer[PortRequest]):
-    class Meta:
-        model = PortRequest
-        fields = read_only_fields = [
-            "id",
-            "e164",
-            "carrier",
-            "account_number",
-            "holder_name",
-            "state",
-            "reject_reason",
-            "created_at",
-            "updated_at",
-        ]

@@ -1,8 +1,8 @@
 import pytest
 
 from deskbell.phone_numbers.models import PortRequest
+from deskbell.phone_numbers.port_tasks import PORT_RESEND_DELAY, resend_unconfirmed_ports
 from deskbell.phone_numbers.ports import build_submission
-from deskbell.phone_numbers.tasks import PORT_RESEND_DELAY, resend_unconfirmed_ports
 from dev.carrier.faults import REFUSAL_REASON, set_fault
 from dev.models import CarrierPort
 from tests.phone_numbers.actions import PORT_BODY, submit_port
