@@ -10,6 +10,8 @@
     <link rel="stylesheet" href="/simulator/static/page.css" />
     <link rel="stylesheet" href="/simulator/static/phone.css" />
     <link rel="stylesheet" href="/simulator/static/messenger.css" />
+    <link rel="stylesheet" href="/simulator/static/ports.css" />
+    <link rel="stylesheet" href="/simulator/static/store.css" />
     <script type="module" src="/simulator/static/main.js"></script>
   </head>
   <body>
@@ -18,7 +20,7 @@
         <img src="/simulator/assets/logo.svg" alt="" width="44" height="44" />
         <div>
           <h1>Phone simulator</h1>
-          <p class="detail">Be the customer on the other end</p>
+          <p class="detail">Be the customer, the carrier or the store</p>
         </div>
       </div>
     </header>
@@ -43,7 +45,7 @@
         </section>
 
         <section class="phone-section" aria-labelledby="phone-heading">
-          <h2 id="phone-heading">Your phone</h2>
+          <h2 id="phone-heading">Outside Deskbell</h2>
           <div class="mode-switch" role="tablist" aria-labelledby="phone-heading">
             <button id="call-tab" role="tab" aria-controls="call-panel">
               <svg aria-hidden="true"><use href="/simulator/static/icons.svg#call" /></svg>
@@ -52,6 +54,14 @@
             <button id="text-tab" role="tab" aria-controls="text-panel">
               <svg aria-hidden="true"><use href="/simulator/static/icons.svg#text" /></svg>
               Text
+            </button>
+            <button id="ports-tab" role="tab" aria-controls="ports-panel">
+              <svg aria-hidden="true"><use href="/simulator/static/icons.svg#ports" /></svg>
+              Ports
+            </button>
+            <button id="store-tab" role="tab" aria-controls="store-panel">
+              <svg aria-hidden="true"><use href="/simulator/static/icons.svg#store" /></svg>
+              Store
             </button>
           </div>
           <div id="call-panel" role="tabpanel" aria-labelledby="call-tab">
@@ -153,6 +163,12 @@
               </select>
             </label>
           </div>
+
+          <div id="ports-panel" role="tabpanel" aria-labelledby="ports-tab" hidden>
+            <ul id="ports" class="stack" aria-label="Open ports"></ul>
+          </div>
+
+          <div id="store-panel" role="tabpanel" aria-labelledby="store-tab" hidden></div>
         </section>
 
         <div class="panels">

@@ -8,6 +8,7 @@ import { renderFaults, setUpFaultForm } from './faults.js';
 import { setUpModeSwitch } from './mode.js';
 import { renderPushes, renderSignInCodes } from './notifications.js';
 import { renderOutboundCalls } from './outbound-calls.js';
+import { refreshStore } from './store.js';
 import { refreshThread, renderRecipients, setUpThread } from './thread.js';
 
 const CALL_POLL_INTERVAL_MS = 250;
@@ -52,3 +53,4 @@ setUpFaultForm();
 void pollServer(refreshCall, CALL_POLL_INTERVAL_MS);
 void pollServer(refreshThread, THREAD_POLL_INTERVAL_MS);
 void pollServer(refreshOverview, OVERVIEW_POLL_INTERVAL_MS);
+void pollServer(refreshStore, OVERVIEW_POLL_INTERVAL_MS);

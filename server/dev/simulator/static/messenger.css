@@ -1,6 +1,6 @@
 .mode-switch {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(4, 1fr);
   margin-bottom: 12px;
   padding: 4px;
   border: 1px solid var(--border);
@@ -12,7 +12,7 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 8px;
+  gap: 6px;
   min-height: 44px;
   border-radius: var(--radius-round);
   background: none;
@@ -23,6 +23,12 @@
 .mode-switch [aria-selected='true'] {
   background: var(--primary);
   color: var(--on-primary);
+}
+
+@media (width < 380px) {
+  .mode-switch svg {
+    display: none;
+  }
 }
 
 .messenger {

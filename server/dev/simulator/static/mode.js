@@ -1,9 +1,9 @@
 import { getElement } from './dom.js';
 
-/** @typedef {'call' | 'text'} Mode */
+/** @typedef {'call' | 'text' | 'ports' | 'store'} Mode */
 
 /** @type {Mode[]} */
-const MODES = ['call', 'text'];
+const MODES = ['call', 'text', 'ports', 'store'];
 const MODE_STORAGE_KEY = 'simulator.mode';
 
 export function setUpModeSwitch() {
@@ -13,7 +13,7 @@ export function setUpModeSwitch() {
 
 /** @returns {Mode} */
 export function getMode() {
-  return sessionStorage.getItem(MODE_STORAGE_KEY) === 'text' ? 'text' : 'call';
+  return MODES.find((mode) => mode === sessionStorage.getItem(MODE_STORAGE_KEY)) ?? 'call';
 }
 
 /** @param {Mode} selectedMode */

@@ -168,7 +168,7 @@ h2 {
 }
 
 @media (width < 800px) {
-  .columns:has(#call-screen:not([hidden]), #text-panel:not([hidden])) .hint-section {
+  .columns:has(#call-screen:not([hidden]), #call-panel[hidden]) .hint-section {
     display: none;
   }
 
