@@ -32,6 +32,7 @@ export function buildBusiness(overrides = {}) {
     id: 'business-harbor',
     name: 'Harbor Plumbing',
     timeZone: 'America/Los_Angeles',
+    checklistState: 'completed',
     ...overrides,
   };
 }

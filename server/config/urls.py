@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("deskbell.saved_replies.urls")),
     path("", include("deskbell.memos.urls")),
     path("", include("deskbell.spam.urls")),
+    path("", include("deskbell.checklist.urls")),
 ]
 
 handler404 = "deskbell.core.views.respond_not_found"

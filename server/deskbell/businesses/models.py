@@ -9,12 +9,20 @@ NAME_MAX_LENGTH = 60
 
 
 class Business(BaseModel):
+    class ChecklistState(models.TextChoices):
+        OPEN = "open"
+        DISMISSED = "dismissed"
+        COMPLETED = "completed"
+
     name = models.CharField(max_length=NAME_MAX_LENGTH)
     time_zone = models.CharField(max_length=64)
     announce_recording = models.BooleanField(default=True)
     spam_blocking = models.BooleanField(default=True)
     voicemail_greeting = models.OneToOneField(
         "receptionist.Greeting", models.SET_NULL, null=True, related_name="voicemail_business"
+    )
+    checklist_state = models.CharField(
+        max_length=16, choices=ChecklistState, default=ChecklistState.OPEN
     )
 
 

@@ -16,7 +16,8 @@ from deskbell.phone_numbers.selectors import list_held_numbers
 class BusinessSerializer(serializers.ModelSerializer[Business]):
     class Meta:
         model = Business
-        fields = ["id", "name", "time_zone"]
+        fields = ["id", "name", "time_zone", "checklist_state"]
+        read_only_fields = ["checklist_state"]
 
 
 class MemberSerializer(serializers.ModelSerializer[Member]):

@@ -32,6 +32,7 @@ class Resource(models.TextChoices):
     SAVED_REPLIES = "saved-replies"
     BLOCKED_NUMBERS = "blocked-numbers"
     BUSINESS = "business"
+    SESSION = "session"
     BILLING = "billing"
     SCHEDULE = "schedule"
 

@@ -22,7 +22,11 @@ MAYA, THEO, JUNE, SAM = "801", "802", "803", "804"
 
 
 def create_business() -> Business:
-    business = Business.objects.create(name="Harbor Plumbing", time_zone="America/Los_Angeles")
+    business = Business.objects.create(
+        name="Harbor Plumbing",
+        time_zone="America/Los_Angeles",
+        checklist_state=Business.ChecklistState.COMPLETED,
+    )
     maya = _create_member(business, "Maya Chen", MAYA, role=Member.Role.OWNER)
     theo = _create_member(business, "Theo Brandt", THEO)
     june = _create_member(business, "June Okafor", JUNE)
