@@ -335,6 +335,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /business/profile:
+    patch:
+      operationId: businessProfilePartialUpdate
+      tags:
+      - business
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBusinessProfileRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /businesses:
     post:
       operationId: businessesCreate
@@ -880,6 +905,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CallSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /checklist:
+    get:
+      operationId: checklistRetrieve
+      description: The first-run checklist. Once a response has every step done, `state`
+        stays completed.
+      tags:
+      - checklist
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: checklistUpdate
+      description: Dismiss or reopen the checklist. A completed one does not change.
+      tags:
+      - checklist
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistDismissalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
           description: ''
         default:
           description: Error
@@ -2744,6 +2817,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /session/profile:
+    put:
+      operationId: sessionProfileUpdate
+      tags:
+      - session
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OwnProfileRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /session/push-token:
     put:
       operationId: sessionPushTokenUpdate
@@ -3024,7 +3123,16 @@ components:
         timeZone:
           type: string
           maxLength: 64
+        checklistState:
+          enum:
+          - open
+          - dismissed
+          - completed
+          type: string
+          x-spec-enum-id: f93e6decc401ad20
+          readOnly: true
       required:
+      - checklistState
       - id
       - name
       - timeZone
@@ -3464,6 +3572,86 @@ components:
             up to 100.
       required:
       - unseenCount
+    Checklist:
+      type: object
+      properties:
+        state:
+          enum:
+          - open
+          - dismissed
+          - completed
+          type: string
+          x-spec-enum-id: f93e6decc401ad20
+        progress:
+          $ref: '#/components/schemas/ChecklistProgress'
+      required:
+      - progress
+      - state
+    ChecklistDismissalRequest:
+      type: object
+      properties:
+        isDismissed:
+          type: boolean
+      required:
+      - isDismissed
+    ChecklistPort:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        e164:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - submitted
+          - in_review
+          - approved
+          - completed
+          - rejected
+          type: string
+          x-spec-enum-id: 32465fdae4bc5229
+          readOnly: true
+          default: submitted
+      required:
+      - e164
+      - id
+      - state
+    ChecklistProgress:
+      type: object
+      properties:
+        hasNumber:
+          type: boolean
+          description: An active or suspended one.
+        hasActiveNumber:
+          type: boolean
+        unfinishedPort:
+          allOf:
+          - $ref: '#/components/schemas/ChecklistPort'
+          nullable: true
+        hasTeammate:
+          type: boolean
+          description: An invitation counts.
+        firstMenuId:
+          type: string
+          format: uuid
+          nullable: true
+        hasRoutedMenu:
+          type: boolean
+          description: Callers can reach a menu.
+        hasSentText:
+          type: boolean
+          description: Written by a member.
+      required:
+      - firstMenuId
+      - hasActiveNumber
+      - hasNumber
+      - hasRoutedMenu
+      - hasSentText
+      - hasTeammate
+      - unfinishedPort
     Contact:
       type: object
       properties:
@@ -4436,6 +4624,25 @@ components:
       required:
       - numberId
       - to
+    OwnProfileRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - displayName
+    PatchedBusinessProfileRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        timeZone:
+          type: string
+          minLength: 1
     PatchedCallSettingsChangesRequest:
       type: object
       properties:
@@ -4731,10 +4938,11 @@ components:
           - saved-replies
           - blocked-numbers
           - business
+          - session
           - billing
           - schedule
           type: string
-          x-spec-enum-id: 3a8227c3f545df75
+          x-spec-enum-id: acd12dc86efb5142
       required:
       - resource
     RingGroup:
