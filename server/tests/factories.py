@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import factory
 from factory.django import DjangoModelFactory, FileField
 
@@ -49,6 +51,7 @@ class PhoneNumberFactory(DjangoModelFactory):
     e164 = factory.Sequence(lambda index: f"+120655501{index % 100:02}")
     label = "Main line"
     state = PhoneNumber.State.ACTIVE
+    created_at = datetime(2026, 1, 1, tzinfo=UTC)
 
 
 class GreetingFactory(DjangoModelFactory):

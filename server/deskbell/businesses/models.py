@@ -21,6 +21,8 @@ class Business(BaseModel):
     voicemail_greeting = models.OneToOneField(
         "receptionist.Greeting", models.SET_NULL, null=True, related_name="voicemail_business"
     )
+    # Set when the owner deletes the account. The rows remain until the purge reaches them.
+    deleted_at = models.DateTimeField(null=True, db_index=True)
     checklist_state = models.CharField(
         max_length=16, choices=ChecklistState, default=ChecklistState.OPEN
     )

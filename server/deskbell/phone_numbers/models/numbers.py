@@ -8,7 +8,10 @@ from deskbell.receptionist.models import TargetModel
 
 
 class PhoneNumber(TargetModel):
-    """A business number. `target` is its route."""
+    """One business's holding of `e164`, from `created_at` to `released_at`. `target` is its route.
+
+    A released row stays for its calls and texts, and `assigned_members` keep access to them.
+    """
 
     class State(models.TextChoices):
         PENDING = "pending"
@@ -18,13 +21,14 @@ class PhoneNumber(TargetModel):
         SUSPENDED = "suspended"
 
     business = models.ForeignKey(Business, models.CASCADE, related_name="phone_numbers")
-    e164 = models.CharField(max_length=16)
+    e164 = models.CharField(max_length=16, db_index=True)
     label = models.CharField(max_length=NAME_MAX_LENGTH)
     state = models.CharField(max_length=16, choices=State)
     assigned_members = models.ManyToManyField(Member, related_name="assigned_numbers")
     subscription = models.OneToOneField(
         Subscription, models.RESTRICT, null=True, related_name="number"
     )
+    released_at = models.DateTimeField(null=True)
 
     class Meta(TargetModel.Meta):
         constraints = [
@@ -39,7 +43,8 @@ class NumberOrder(BaseModel):
     """Reserves `e164` for one business while the provider may hold it and no PhoneNumber exists.
 
     A completed purchase deletes its order. After `expires_at`, the sweep clears `business` and
-    releases the number at the provider.
+    releases the number at the provider. A release creates an order that has already expired, so
+    that nobody can buy `e164` until the provider has confirmed it.
     """
 
     business = models.ForeignKey(Business, models.SET_NULL, null=True, related_name="+")
