@@ -97,7 +97,9 @@ def _save_member(member: Member, numbers: Sequence[PhoneNumber] | None) -> None:
     member.save()
     check_key_clashes(member.business_id, field="extension")
     if numbers is not None:
-        member.assigned_numbers.set(numbers)
+        # An assignment to a released number stays, since it gives access to that history.
+        released_numbers = member.assigned_numbers.filter(state=PhoneNumber.State.RELEASED)
+        member.assigned_numbers.set([*numbers, *released_numbers])
         enqueue_on_commit(release_assignments, member.id)
         publish_resource_change(member.business_id, Resource.NUMBERS)
 

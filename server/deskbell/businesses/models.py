@@ -82,7 +82,7 @@ class Member(BaseModel):
                 fields=["business", "email"], condition=Q(removed_at=None), name="member_email_key"
             ),
             models.CheckConstraint(
-                condition=Q(removed_at=None) | Q(user=None, email="", role="employee"),
+                condition=Q(removed_at=None) | Q(user=None, email=""),
                 name="member_removed_has_no_account",
             ),
             models.UniqueConstraint(

@@ -51,15 +51,20 @@ def remove_member(*, member: Member) -> None:
     member = lock_member(member)
     if member.is_owner:
         raise ConflictError("The owner can’t be removed.", code="owner_not_removable")
-    if member.user_id is not None:
-        revoke_removed_member_devices(user_id=member.user_id)
+    deactivate_member(member)
     member.assigned_numbers.clear()
     member.ring_groups.clear()
     for model in (PhoneNumber, MenuOption, Menu, RingGroup):
         model.objects.filter(target_member=member).update(target_member=None)
-    Member.objects.filter(pk=member.pk).update(
-        removed_at=timezone.now(), user=None, email="", status=Member.Status.OFFLINE
-    )
     enqueue_on_commit(end_removed_member_legs)
     enqueue_on_commit(release_removed_member_conversations)
     publish_resource_change(member.business_id, *TEAM_RESOURCES)
+
+
+def deactivate_member(member: Member) -> None:
+    """Sign `member` out everywhere, and free their account, address and extension."""
+    if member.user_id is not None:
+        revoke_removed_member_devices(user_id=member.user_id)
+    Member.objects.filter(pk=member.pk).update(
+        removed_at=timezone.now(), user=None, email="", status=Member.Status.OFFLINE
+    )

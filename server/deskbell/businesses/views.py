@@ -17,7 +17,12 @@ from deskbell.businesses.members import (
 )
 from deskbell.businesses.models import Member
 from deskbell.businesses.permissions import IsOwner, IsOwnerOrReadOnly, get_member
-from deskbell.businesses.selectors import list_members, reload_member
+from deskbell.businesses.removal import preview_removal, remove_member
+from deskbell.businesses.removal_serializers import (
+    RemovalPreviewSerializer,
+    RemovedMemberSerializer,
+)
+from deskbell.businesses.selectors import list_members, list_removed_members, reload_member
 from deskbell.businesses.serializers import (
     MemberChangesSerializer,
     MemberInputSerializer,
@@ -47,6 +52,14 @@ class MemberListView(APIView):
         return Response(MemberSerializer(reload_member(member)).data, status.HTTP_201_CREATED)
 
 
+class RemovedMemberListView(APIView):
+    @extend_schema(responses=RemovedMemberSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """The names behind the ids of former members, which the history still holds."""
+        members = list_removed_members(get_member(request).business_id)
+        return Response(RemovedMemberSerializer(members, many=True).data)
+
+
 class NextExtensionView(APIView):
     permission_classes = [IsOwner]
 
@@ -64,6 +77,22 @@ class MemberDetailView(APIView):
         body = validate_input(MemberChangesSerializer, request, request.data)
         update_member(member=member, **body)
         return Response(MemberSerializer(reload_member(member)).data)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, member_id: UUID) -> Response:
+        """Remove the employee from the team. Their history stays."""
+        remove_member(member=get_teammate(request, member_id))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class RemovalPreviewView(APIView):
+    permission_classes = [IsOwner]
+
+    @extend_schema(responses=RemovalPreviewSerializer)
+    def get(self, request: Request, member_id: UUID) -> Response:
+        """What removing the employee, or cancelling their invitation, would change."""
+        preview = preview_removal(get_teammate(request, member_id))
+        return Response(RemovalPreviewSerializer(preview).data)
 
 
 class MemberInvitationView(APIView):

@@ -12,6 +12,7 @@ from channels.layers import channel_layers
 from redis import RedisError
 
 from deskbell.realtime.publishing import RELAY_GROUP
+from deskbell.realtime.revocation import disconnect_invalid_devices
 
 logger = logging.getLogger(__name__)
 
@@ -22,7 +23,8 @@ async def relay_events(server: socketio.AsyncServer) -> None:
     """Relay until cancelled.
 
     Sockets stay connected while Redis is down, and miss events. The relay therefore sends itself
-    numbered heartbeats, and emits `resync` when it finds that one was lost.
+    numbered heartbeats. When it finds that one was lost, it closes the sockets that were revoked in
+    the meantime and emits `resync` to the others.
     """
     layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     channel = await _subscribe_channel(layer)
@@ -33,6 +35,7 @@ async def relay_events(server: socketio.AsyncServer) -> None:
             message = await layer.receive(channel)
             if message["type"] == "heartbeat":
                 if message["sequence"] > expected_sequence:
+                    await disconnect_invalid_devices(server)
                     await server.emit("resync", {})
                 expected_sequence = message["sequence"] + 1
             else:
