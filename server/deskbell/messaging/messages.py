@@ -20,6 +20,7 @@ from deskbell.messaging.models import (
     TimelineEntry,
 )
 from deskbell.messaging.transactions import LockedConversation
+from deskbell.phone_numbers.models import PhoneNumber
 
 # A delivery receipt outranks a failure: whatever else was reported, the customer has the text.
 STATE_ORDER = [
@@ -31,7 +32,14 @@ STATE_ORDER = [
 TIME_RESOLUTION = timedelta(microseconds=1)
 
 
+def check_not_released(number: PhoneNumber) -> None:
+    if number.state == PhoneNumber.State.RELEASED:
+        message = f"{number.label} was released, so it can’t send texts."
+        raise ConflictError(message, code="number_released")
+
+
 def check_can_reply(conversation: Conversation) -> None:
+    check_not_released(conversation.number)
     if not conversation.can_reply:
         raise ConflictError("This sender can’t receive texts.", code="cannot_reply")
 

@@ -18,7 +18,7 @@ from deskbell.messaging.scheduling import hold_scheduled_texts
 from deskbell.messaging.teamwork import count_customer_activity
 from deskbell.messaging.transactions import change_conversation
 from deskbell.messaging.unread import count_inbound_item
-from deskbell.phone_numbers.selectors import list_held_numbers
+from deskbell.phone_numbers.selectors import find_number_held_at
 from deskbell.telephony.events import SmsReceived, SmsStatus
 from deskbell.telephony.models import ProviderEvent
 
@@ -42,9 +42,9 @@ def apply_pending_event(event_id: str) -> None:
 
 
 def _receive_message(event: SmsReceived) -> None:
-    number = list_held_numbers().filter(e164=normalize_remote_party(event.to_number)).first()
+    number = find_number_held_at(normalize_remote_party(event.to_number), event.occurred_at)
     if number is None:
-        logger.warning("Discarded event_id=%s: no business holds its to_number", event.event_id)
+        logger.warning("Discarded event_id=%s: no business held its to_number", event.event_id)
         return
     remote = normalize_remote_party(event.from_number) or UNKNOWN_SENDER
     with change_conversation(number, remote) as locked:

@@ -8,7 +8,12 @@ from rest_framework.exceptions import NotFound, ValidationError
 from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
 from deskbell.core.phone_numbers import is_allowed_destination
-from deskbell.messaging.messages import check_can_reply, find_repeated_entry, queue_message
+from deskbell.messaging.messages import (
+    check_can_reply,
+    check_not_released,
+    find_repeated_entry,
+    queue_message,
+)
 from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
 from deskbell.messaging.teamwork import reopen_if_done
 from deskbell.messaging.transactions import LockedConversation, change_conversation
@@ -26,6 +31,7 @@ def open_conversation(*, number: PhoneNumber, remote: str) -> UUID:
     """Return the id of the conversation with `remote`. A new one is not in the inbox yet."""
     if conversation := Conversation.objects.filter(number=number, remote=remote).first():
         return conversation.id
+    check_not_released(number)
     if not is_allowed_destination(remote):
         message = "Deskbell can’t text premium-rate numbers or numbers in this region."
         raise ValidationError({"to": message}, code="destination_not_allowed")
@@ -59,6 +65,7 @@ def send_message(
 
 def retry_message(*, conversation: Conversation, message_id: UUID, member: Member) -> TimelineEntry:
     """Replace a failed text with one new text, however many members tap Retry."""
+    check_not_released(conversation.number)
     with change_conversation(conversation.number, conversation.remote) as locked:
         if replacement := _find_replacement(locked, message_id):
             return replacement

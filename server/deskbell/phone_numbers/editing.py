@@ -3,6 +3,7 @@ from django.db import transaction
 from deskbell.businesses.events import publish_member
 from deskbell.businesses.locks import lock_business
 from deskbell.businesses.models import Member
+from deskbell.core.errors import ConflictError
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.messaging.tasks import release_assignments
 from deskbell.phone_numbers.models import PhoneNumber
@@ -16,6 +17,11 @@ def update_number(
     *, number: PhoneNumber, label: str, target: Target, assigned_members: list[Member]
 ) -> None:
     lock_business(number.business_id)
+    number.refresh_from_db(fields=["state"])
+    if number.state == PhoneNumber.State.RELEASED:
+        raise ConflictError(
+            "This number was released, so it can’t be changed.", code="number_released"
+        )
     number.label = label
     number.target = target
     number.save(update_fields=["label", "target_member", "target_group", "target_menu"])

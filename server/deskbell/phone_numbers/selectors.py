@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -7,7 +8,10 @@ from deskbell.phone_numbers.models import PhoneNumber, PortRequest
 
 
 def list_accessible_numbers(member: Member) -> QuerySet[PhoneNumber]:
-    """Return every number of the business for the owner, and the assigned ones for an employee."""
+    """Return every number of the business for the owner, and the assigned ones for an employee.
+
+    Released numbers are included, since their history stays readable.
+    """
     numbers = PhoneNumber.objects.filter(business_id=member.business_id)
     return numbers if member.is_owner else numbers.filter(assigned_members=member)
 
@@ -29,6 +33,16 @@ def list_open_ports() -> QuerySet[PortRequest]:
 
 def list_submitted_ports(business_id: UUID) -> QuerySet[PortRequest]:
     return PortRequest.objects.filter(business_id=business_id, submitted_at__isnull=False)
+
+
+def find_number_held_at(e164: str, occurred_at: datetime) -> PhoneNumber | None:
+    """Return the row that held `e164` at `occurred_at`, so a late event skips a later holder."""
+    return PhoneNumber.objects.filter(
+        Q(released_at__gt=occurred_at) | ~Q(state=PhoneNumber.State.RELEASED),
+        e164=e164,
+        created_at__lte=occurred_at,
+        business__deleted_at=None,
+    ).first()
 
 
 def list_member_ids_with_access(number: PhoneNumber) -> set[UUID]:

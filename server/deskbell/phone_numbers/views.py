@@ -13,6 +13,7 @@ from deskbell.businesses.permissions import IsOwner, IsOwnerOrReadOnly, get_memb
 from deskbell.core.validation import validate_input
 from deskbell.phone_numbers.editing import update_number
 from deskbell.phone_numbers.purchases import buy_number
+from deskbell.phone_numbers.releasing import release_number
 from deskbell.phone_numbers.search import search_available_numbers
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 from deskbell.phone_numbers.serializers import (
@@ -49,6 +50,16 @@ class NumberDetailView(APIView):
         number = get_object_or_404(list_accessible_numbers(get_member(request)), pk=number_id)
         update_number(number=number, **validate_input(PhoneNumberSerializer, request, request.data))
         return Response(PhoneNumberSerializer(number).data)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, number_id: UUID) -> Response:
+        """Release the number. It stays in the list as `released`, for its calls and texts.
+
+        A number that routes to a menu or is being ported gets a 409.
+        """
+        number = get_object_or_404(list_accessible_numbers(get_member(request)), pk=number_id)
+        release_number(number=number)
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class AvailableNumberListView(APIView):

@@ -21,6 +21,7 @@ from deskbell.calls.routing.transactions import change_call
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.core.phone_numbers import normalize_remote_party
 from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import find_number_held_at
 from deskbell.spam.blocking import enforce_block
 from deskbell.telephony import events
 from deskbell.telephony.models import ProviderEvent
@@ -82,10 +83,8 @@ def _get_sort_key(event: events.Event) -> tuple[bool, object, bool, int]:
 
 
 def _create_call(event: events.CallIncoming) -> UUID | None:
-    number = PhoneNumber.objects.filter(
-        e164=normalize_remote_party(event.to_number), state=PhoneNumber.State.ACTIVE
-    ).first()
-    if number is None:
+    number = find_number_held_at(normalize_remote_party(event.to_number), event.occurred_at)
+    if number is None or number.state != PhoneNumber.State.ACTIVE:
         logger.warning("Rejected leg_id=%s: to_number is not an active number", event.leg_id)
         return None
     call = Call.objects.create(
