@@ -2148,6 +2148,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: membersDestroy
+      description: Remove the employee from the team. Their history stays.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /members/{memberId}/invitation:
     post:
       operationId: membersInvitationCreate
@@ -2195,6 +2218,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /members/{memberId}/removal:
+    get:
+      operationId: membersRemovalRetrieve
+      description: What removing the employee, or cancelling their invitation, would
+        change.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RemovalPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /members/next-extension:
     get:
       operationId: membersNextExtensionRetrieve
@@ -2208,6 +2260,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NextExtension'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /members/removed:
+    get:
+      operationId: membersRemovedList
+      description: The names behind the ids of former members, which the history still
+        holds.
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RemovedMember'
           description: ''
         default:
           description: Error
@@ -2483,6 +2559,32 @@ paths:
               schema:
                 $ref: '#/components/schemas/PhoneNumber'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: numbersDestroy
+      description: |-
+        Release the number. It stays in the list as `released`, for its calls and texts.
+
+        A number that routes to a menu or is being ported gets a 409.
+      parameters:
+      - in: path
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - numbers
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -4921,6 +5023,42 @@ components:
           maxItems: 50
       required:
       - remotes
+    RemovalPreview:
+      type: object
+      properties:
+        routes:
+          type: array
+          items:
+            type: string
+          description: Describes each route that will go to voicemail.
+        emptiedGroupNames:
+          type: array
+          items:
+            type: string
+          description: The ring groups with no other member.
+        conversationCount:
+          type: integer
+          description: Open and assigned to the member.
+        scheduledTextCount:
+          type: integer
+      required:
+      - conversationCount
+      - emptiedGroupNames
+      - routes
+      - scheduledTextCount
+    RemovedMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+      required:
+      - displayName
+      - id
     ResourceChange:
       type: object
       properties:
