@@ -64,6 +64,7 @@ class CarrierPort(BaseModel):
     e164 = models.CharField(max_length=16)
     carrier = models.TextField()
     holder_name = models.TextField()
+    state = models.CharField(max_length=16, default="submitted")
 
 
 class CarrierRecipient(models.Model):

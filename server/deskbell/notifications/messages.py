@@ -9,6 +9,7 @@ class PushChannel(StrEnum):
     INCOMING_CALLS = "incoming-calls"
     MISSED_CALLS = "missed-calls"
     MESSAGES = "messages"
+    ACCOUNT = "account"
 
 
 class PushMessage(BaseModel, frozen=True):

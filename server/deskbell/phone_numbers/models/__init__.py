@@ -1,4 +1,4 @@
 from deskbell.phone_numbers.models.numbers import NumberOrder, PhoneNumber
-from deskbell.phone_numbers.models.ports import PortRequest
+from deskbell.phone_numbers.models.ports import PortRequest, PortTimelineEntry
 
-__all__ = ["NumberOrder", "PhoneNumber", "PortRequest"]
+__all__ = ["NumberOrder", "PhoneNumber", "PortRequest", "PortTimelineEntry"]
