@@ -8,6 +8,7 @@ export function buildMember(overrides = {}) {
     extension: '801',
     status: 'online',
     statusSource: 'manual',
+    statusUntil: null,
     inviteState: 'accepted',
     numberIds: ['number-main'],
     isOnCall: false,

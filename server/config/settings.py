@@ -6,6 +6,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
@@ -29,6 +30,7 @@ INSTALLED_APPS = [
     "deskbell.core",
     "deskbell.accounts",
     "deskbell.businesses",
+    "deskbell.availability",
     "deskbell.billing",
     "deskbell.phone_numbers",
     "deskbell.receptionist",
@@ -103,7 +105,7 @@ CELERY_TASK_ROUTES = {
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_DB_REUSE_MAX = 10_000
-CELERY_BEAT_SCHEDULE = {
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     task: {"task": task, "schedule": seconds, "options": {"expires": seconds}}
     for task, seconds in {
         "deskbell.telephony.tasks.sweep_provider_events": 2,
@@ -120,6 +122,12 @@ CELERY_BEAT_SCHEDULE = {
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,
         "deskbell.phone_numbers.port_tasks.resend_unconfirmed_ports": 60,
     }.items()
+}
+# A crontab fires at the start of each minute, where an interval would drift with beat's start time.
+CELERY_BEAT_SCHEDULE["deskbell.availability.tasks.evaluate_schedules"] = {
+    "task": "deskbell.availability.tasks.evaluate_schedules",
+    "schedule": crontab(),
+    "options": {"expires": 60},
 }
 
 MEDIA_ROOT: str = env.str("MEDIA_ROOT")

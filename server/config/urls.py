@@ -4,6 +4,7 @@ urlpatterns = [
     path("", include("deskbell.core.urls")),
     path("", include("deskbell.accounts.urls")),
     path("", include("deskbell.businesses.urls")),
+    path("", include("deskbell.availability.urls")),
     path("", include("deskbell.billing.urls")),
     path("", include("deskbell.phone_numbers.urls")),
     path("", include("deskbell.receptionist.urls")),

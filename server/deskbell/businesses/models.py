@@ -66,6 +66,11 @@ class Member(BaseModel):
     status_source = models.CharField(
         max_length=16, choices=StatusSource, default=StatusSource.MANUAL
     )
+    # Both derive from the schedule. A boundary that keeps the status does not end `status_until`.
+    next_boundary_at = models.DateTimeField(null=True, db_index=True)
+    status_until = models.DateTimeField(
+        null=True, help_text="When the schedule next changes the status, if it ever does."
+    )
     calls_seen_at = models.DateTimeField(default=timezone.now)
     removed_at = models.DateTimeField(null=True)
 

@@ -35,17 +35,12 @@ class MemberSerializer(serializers.ModelSerializer[Member]):
             "extension",
             "status",
             "status_source",
+            "status_until",
             "invite_state",
             "number_ids",
             "is_on_call",
             "created_at",
         ]
-
-
-class StatusSerializer(serializers.Serializer[Member]):
-    status = serializers.ChoiceField(
-        Member.Status.choices, error_messages={"invalid_choice": "Choose online or offline"}
-    )
 
 
 class NewBusinessSerializer(serializers.Serializer[Any]):

@@ -19,5 +19,4 @@ urlpatterns = [
     path("members/<uuid:member_id>/removal", views.RemovalPreviewView.as_view()),
     path("members/<uuid:member_id>/invitation", views.MemberInvitationView.as_view()),
     path("session/profile", profile_views.OwnProfileView.as_view()),
-    path("session/status", views.StatusView.as_view()),
 ]

@@ -7,7 +7,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from deskbell.businesses.availability import set_status
 from deskbell.businesses.extensions import get_next_extension
 from deskbell.businesses.members import (
     cancel_invitation,
@@ -28,7 +27,6 @@ from deskbell.businesses.serializers import (
     MemberInputSerializer,
     MemberSerializer,
     NextExtensionSerializer,
-    StatusSerializer,
 )
 from deskbell.core.validation import validate_input
 
@@ -109,12 +107,3 @@ class MemberInvitationView(APIView):
         """Cancel the invitation, which deletes the pending member."""
         cancel_invitation(member=get_teammate(request, member_id))
         return Response(status=status.HTTP_204_NO_CONTENT)
-
-
-class StatusView(APIView):
-    @extend_schema(request=StatusSerializer, responses=MemberSerializer)
-    def put(self, request: Request) -> Response:
-        body = validate_input(StatusSerializer, request, request.data)
-        member = get_member(request)
-        set_status(member=member, status=body["status"])
-        return Response(MemberSerializer(reload_member(member)).data)
