@@ -149,6 +149,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /billing/invoices:
+    get:
+      operationId: billingInvoicesRetrieve
+      description: List the payments, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - billing
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /billing/offer:
     get:
       operationId: billingOfferRetrieve
@@ -173,8 +200,10 @@ paths:
   /billing/receipts:
     post:
       operationId: billingReceiptsCreate
-      description: Verify a store receipt. A 402 or 409 is final; after a 504, send
-        the receipt again.
+      description: |-
+        Verify a store receipt. After a 504, send the receipt again.
+
+        A 402 or 409 is final, except for `payment_pending`, which the server keeps checking.
       tags:
       - billing
       requestBody:
@@ -188,6 +217,48 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /billing/refresh:
+    post:
+      operationId: billingRefreshCreate
+      description: Have every subscription checked with the store. `resource.changed`
+        reports a change.
+      tags:
+      - billing
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /billing/subscriptions:
+    get:
+      operationId: billingSubscriptionsList
+      description: List the subscriptions that hold a number or that the store may
+        still charge for.
+      tags:
+      - billing
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Subscription'
+          description: ''
         default:
           description: Error
           content:
@@ -2967,6 +3038,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /session/schedule:
+    get:
+      operationId: sessionScheduleRetrieve
+      tags:
+      - session
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: sessionScheduleUpdate
+      description: Replace the whole schedule. The status does not change until the
+        next boundary.
+      tags:
+      - session
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSchedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /session/status:
     put:
       operationId: sessionStatusUpdate
@@ -4196,6 +4314,64 @@ components:
       - displayName
       - extension
       - id
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amount:
+          type: integer
+          readOnly: true
+        currency:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - pending
+          - paid
+          - failed
+          - refunded
+          type: string
+          x-spec-enum-id: 39009a5e2b4d9fd6
+          readOnly: true
+        failureReason:
+          type: string
+          readOnly: true
+        providerRef:
+          type: string
+          readOnly: true
+        e164:
+          type: string
+          readOnly: true
+          description: The number paid for. Empty while the slot was free.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amount
+      - createdAt
+      - currency
+      - e164
+      - failureReason
+      - id
+      - providerRef
+      - state
+    InvoicePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     KeyTarget:
       type: object
       description: A menu key's target, which may also be a text to the caller.
@@ -4298,6 +4474,12 @@ components:
           type: string
           x-spec-enum-id: 36d1165fe79b27ce
           readOnly: true
+        statusUntil:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: When the schedule next changes the status, if it ever does.
         inviteState:
           enum:
           - pending
@@ -4330,6 +4512,7 @@ components:
       - role
       - status
       - statusSource
+      - statusUntil
     MemberInputRequest:
       type: object
       properties:
@@ -4709,9 +4892,13 @@ components:
           type: string
         isPaid:
           type: boolean
+        isPending:
+          type: boolean
+          description: A payment for the slot has not settled yet.
       required:
       - currency
       - isPaid
+      - isPending
       - monthlyPrice
       - sku
     OpenConversationRequest:
@@ -5161,6 +5348,96 @@ components:
       required:
       - body
       - title
+    SavedSchedule:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRow'
+          maxItems: 50
+        member:
+          $ref: '#/components/schemas/Member'
+      required:
+      - member
+      - rows
+    Schedule:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRow'
+          maxItems: 50
+      required:
+      - rows
+    ScheduleRequest:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRowRequest'
+          maxItems: 50
+      required:
+      - rows
+    ScheduleRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        day:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Sunday.
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          description: On the next day if it is not after `start`.
+        state:
+          enum:
+          - online
+          - offline
+          type: string
+          x-spec-enum-id: 18dd9c052fc1ec43
+      required:
+      - day
+      - end
+      - id
+      - start
+      - state
+    ScheduleRowRequest:
+      type: object
+      properties:
+        day:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Sunday.
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          description: On the next day if it is not after `start`.
+        state:
+          enum:
+          - online
+          - offline
+          type: string
+          x-spec-enum-id: 18dd9c052fc1ec43
+      required:
+      - day
+      - end
+      - start
+      - state
     ScheduledText:
       type: object
       properties:
@@ -5381,6 +5658,91 @@ components:
           x-spec-enum-id: 18dd9c052fc1ec43
       required:
       - status
+    SubscribedNumber:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        e164:
+          type: string
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - pending
+          - active
+          - porting
+          - released
+          - suspended
+          type: string
+          x-spec-enum-id: d1250f4e50ffee12
+          readOnly: true
+      required:
+      - e164
+      - id
+      - label
+      - state
+    Subscription:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        slot:
+          type: integer
+          readOnly: true
+        sku:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - pending
+          - active
+          - cancelled
+          - past_due
+          - unpaid
+          - expired
+          - refunded
+          type: string
+          x-spec-enum-id: dd49fd72d05061e6
+          readOnly: true
+        monthlyPrice:
+          type: integer
+          readOnly: true
+        currency:
+          type: string
+          readOnly: true
+        periodEndsAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null until the store reports it.
+        graceEndsAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        number:
+          allOf:
+          - $ref: '#/components/schemas/SubscribedNumber'
+          readOnly: true
+          nullable: true
+      required:
+      - currency
+      - graceEndsAt
+      - id
+      - monthlyPrice
+      - number
+      - periodEndsAt
+      - sku
+      - slot
+      - state
     Target:
       type: object
       properties:
