@@ -117,6 +117,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "deskbell.messaging.tasks.release_scheduled_texts": 2,
         "deskbell.messaging.tasks.delete_unsent_uploads": 60 * 60,
         "deskbell.receptionist.tasks.delete_unused_greetings": 60 * 60,
+        "deskbell.accounts.tasks.sweep_deleted_businesses": 60,
         "deskbell.spam.tasks.sync_spam_reports": 60 * 60,
         "deskbell.notifications.tasks.check_push_receipts": 15 * 60,
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,

@@ -14,6 +14,7 @@ PUBLIC_ENDPOINTS = {
     ("POST", "/auth/verify"),
 }
 USER_ENDPOINTS = {
+    ("DELETE", "/account"),
     ("POST", "/auth/sign-out"),
     ("GET", "/session"),
     ("PUT", "/session/push-token"),
@@ -38,8 +39,6 @@ def test_unauthenticated_request_reaches_only_public_endpoints():
 
 @pytest.mark.usefixtures("worker")
 def test_user_with_no_business_reaches_only_session_and_onboarding_endpoints():
-    user = UserFactory()
-
-    endpoints = list_accessible_endpoints(lambda: create_client(user), refusal_status=403)
+    endpoints = list_accessible_endpoints(lambda: create_client(UserFactory()), refusal_status=403)
 
     assert endpoints == PUBLIC_ENDPOINTS | USER_ENDPOINTS

@@ -36,7 +36,6 @@ def release_number(*, number: PhoneNumber) -> None:
 def mark_released(number: PhoneNumber) -> None:
     """Release the held `number`, whatever its state and route. The caller holds `lock_business`."""
     now = timezone.now()
-    # Order before number: a purchase locks the two in this sequence.
     order, _ = NumberOrder.objects.update_or_create(
         e164=number.e164, defaults={"business": None, "expires_at": now}
     )

@@ -1,0 +1,55 @@
+"""Deletes an account. Access ends in this transaction; a task purges an owner's business."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from deskbell.accounts.devices import sign_out_device
+from deskbell.accounts.models import SignInCode, User
+from deskbell.accounts.tasks import purge_deleted_business
+from deskbell.billing.models import Subscription
+from deskbell.businesses.locks import lock_business
+from deskbell.businesses.models import Member
+from deskbell.businesses.removal import remove_member
+from deskbell.core.jobs import enqueue_on_commit
+from deskbell.phone_numbers.models import NumberOrder, PortRequest
+from deskbell.phone_numbers.releasing import mark_released
+from deskbell.phone_numbers.selectors import list_business_numbers
+
+
+@transaction.atomic
+def delete_account(*, user: User) -> None:
+    """Delete `user`, and an owner's business. An employee's history stays with theirs."""
+    # The same lock as in onboarding, so that `user` cannot create or join a business meanwhile.
+    if not User.objects.select_for_update(no_key=True).filter(pk=user.pk):
+        return
+    for device in user.device_tokens.all():
+        sign_out_device(device=device)
+    if member := Member.objects.filter(user=user).first():
+        if member.is_owner:
+            _delete_business(member.business_id)
+        else:
+            remove_member(member=member)
+    SignInCode.objects.filter(email=user.email).delete()
+    User.objects.filter(pk=user.pk).delete()
+
+
+def _delete_business(business_id: UUID) -> None:
+    """Touch only the tables whose size does not grow with calls and texts."""
+    business = lock_business(business_id)
+    business.deleted_at = timezone.now()
+    business.save(update_fields=["deleted_at"])
+
+    # A purchase in progress then fails, and the sweep releases its number.
+    NumberOrder.objects.filter(business=business).update(business=None)
+    PortRequest.objects.filter(business=business).delete()
+    for number in list_business_numbers(business_id):
+        mark_released(number)
+    Subscription.objects.filter(business=business).delete()
+
+    # `remove_member` refuses an owner.
+    business.members.update(role=Member.Role.EMPLOYEE)
+    for member in business.members.all():
+        remove_member(member=member)
+    enqueue_on_commit(purge_deleted_business, business_id)
