@@ -3,6 +3,30 @@ info:
   title: Deskbell API
   version: 0.2.0
 paths:
+  /account:
+    delete:
+      operationId: accountDestroy
+      description: Delete the account and sign out its devices. An owner's business
+        is deleted with it.
+      parameters:
+      - in: query
+        name: confirmation
+        schema:
+          type: string
+        description: An owner must send DELETE, in any case.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /attachments:
     post:
       operationId: attachmentsCreate
