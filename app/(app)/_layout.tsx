@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CallCacheUpdater } from '@/src/features/calls/components/CallCacheUpdater';
+import { ChecklistSync } from '@/src/features/checklist/components/ChecklistSync';
 import { TimelineSync } from '@/src/features/conversation/components/TimelineSync';
 import { InboxController } from '@/src/features/inbox/components/InboxController';
 import { LiveCallController } from '@/src/features/live-call/components/LiveCallController';
@@ -47,6 +48,7 @@ export default function AppLayout(): ReactElement {
         </Stack>
       </ScreenBannerProvider>
       <CallCacheUpdater />
+      <ChecklistSync />
       <SnapshotSync />
       <TimelineSync />
       <ScheduleCacheUpdater />

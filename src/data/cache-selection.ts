@@ -1,6 +1,7 @@
 import { partialMatchKey, type DehydratedState, type QueryKey } from '@tanstack/react-query';
 
 import { CALL_LOG_QUERY_KEY, CALL_SUMMARY_QUERY_KEY } from '@/src/api/calls';
+import { CHECKLIST_QUERY_KEY } from '@/src/api/checklist';
 import { getContactListQueryKey } from '@/src/api/contacts';
 import {
   getConversationQueryKey,
@@ -26,6 +27,7 @@ const LIST_QUERY_KEYS: QueryKey[] = [
   SESSION_QUERY_KEY,
   MEMBERS_QUERY_KEY,
   NUMBERS_QUERY_KEY,
+  CHECKLIST_QUERY_KEY,
   INBOX_SUMMARY_QUERY_KEY,
   INBOX_QUERY_KEY,
   CALL_SUMMARY_QUERY_KEY,

@@ -1,8 +1,9 @@
+from django.apps.registry import Apps
 from django.db import migrations
 from django.db.models import Exists, OuterRef
 
 
-def complete_checklists(apps, schema_editor):
+def complete_checklists(apps: Apps, _schema_editor: object) -> None:
     """Complete the checklist of each business that has ever done all four steps."""
     business_id = OuterRef("pk")
     employees = apps.get_model("businesses", "Member").objects.filter(

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { CallFilter } from '@/src/api/calls';
+import { ChecklistCard } from '@/src/features/checklist/components/ChecklistCard';
 import { NumberFilterHeader } from '@/src/shared/components/NumberFilterHeader';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { SnapshotNotice } from '@/src/shared/components/SnapshotNotice';
@@ -41,6 +42,7 @@ export function CallsScreen(): ReactElement {
   const notice = logQuery.partialRowCount ? (
     <SnapshotNotice scope={`the newest ${logQuery.partialRowCount} calls`} />
   ) : null;
+  const hasChecklist = filter === 'all' && !isSearching;
   const refreshControl = useRefreshControl(() =>
     Promise.all([logQuery.refetch(), numbersQuery.refetch()]),
   );
@@ -78,7 +80,12 @@ export function CallsScreen(): ReactElement {
         <CallList
           key={`${filter}:${selectedNumber?.id}:${query}`}
           query={logQuery}
-          header={notice}
+          header={
+            <>
+              {hasChecklist && <ChecklistCard style={styles.listChecklist} />}
+              {notice}
+            </>
+          }
         />
       ) : (
         <ScrollView
@@ -86,6 +93,7 @@ export function CallsScreen(): ReactElement {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.state}
         >
+          {hasChecklist && <ChecklistCard />}
           {notice}
           <QueryContent query={logQuery} skeleton={skeleton}>
             {() => (
@@ -101,6 +109,7 @@ export function CallsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  listChecklist: { marginTop: spacing.lg },
   state: {
     flexGrow: 1,
     paddingHorizontal: spacing.gutter,

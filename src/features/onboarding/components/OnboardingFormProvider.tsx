@@ -1,17 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { object, string, type InferType } from 'yup';
+import type { InferType } from 'yup';
 
-import { createNameSchema } from '@/src/shared/lib/field-schemas';
-
+import { businessSchema, ownNameSchema } from '../lib/profile-forms';
 import { getDeviceTimeZone } from '../lib/time-zones';
 
-const onboardingSchema = object({
-  ownerName: createNameSchema('Enter your name'),
-  name: createNameSchema('Enter your business name'),
-  timeZone: string().required('Choose a time zone'),
-});
+const onboardingSchema = businessSchema.shape({ ownerName: ownNameSchema });
 
 export type OnboardingValues = InferType<typeof onboardingSchema>;
 

@@ -11,11 +11,12 @@ import { SelectField } from '@/src/shared/forms/SelectField';
 import { ListGroupItem } from '@/src/shared/ui/ListGroup';
 import { spacing } from '@/src/theme';
 
+import type { BusinessValues } from '../lib/profile-forms';
 import { formatTimeZone, searchTimeZones } from '../lib/time-zones';
-import type { OnboardingValues } from './OnboardingFormProvider';
 
-export function TimeZoneField(): ReactElement {
-  const { field, fieldState } = useController<OnboardingValues>({ name: 'timeZone' });
+/** Edits `timeZone` in the surrounding FormProvider. */
+export function TimeZoneField({ hint }: { hint?: string }): ReactElement {
+  const { field, fieldState } = useController<BusinessValues>({ name: 'timeZone' });
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
   const options = searchTimeZones(query);
@@ -25,7 +26,8 @@ export function TimeZoneField(): ReactElement {
       <SelectField
         label="Time zone"
         icon="earth"
-        value={formatTimeZone(field.value)}
+        value={formatTimeZone(field.value) ?? field.value}
+        hint={hint}
         error={fieldState.error?.message}
         onPress={() => {
           setQuery('');

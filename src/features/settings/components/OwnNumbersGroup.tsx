@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
 import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { useIsOwner } from '@/src/shared/hooks/useSession';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Icon } from '@/src/shared/ui/Icon';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -11,6 +13,7 @@ import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
 export function OwnNumbersGroup(): ReactElement {
+  const isOwner = useIsOwner();
   const numbersQuery = useNumbers();
   const copyPhoneNumber = useCopyPhoneNumber();
 
@@ -33,7 +36,13 @@ export function OwnNumbersGroup(): ReactElement {
             <ListRow
               leading={<IconTile icon="phone-off-outline" tone="neutral" />}
               title="No numbers yet"
-              subtitle="Ask the owner to assign you one so you can make calls."
+              subtitle={
+                isOwner
+                  ? 'Add one so you can call and text.'
+                  : 'Ask the owner to assign you one so you can make calls.'
+              }
+              chevron={isOwner}
+              onPress={isOwner ? () => router.push('/numbers') : undefined}
             />
           )}
         </ListGroup>

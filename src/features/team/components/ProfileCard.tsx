@@ -12,6 +12,7 @@ interface ProfileCardProps {
   member: Member;
   /** Follows the role. */
   detail: string;
+  /** Opens the full profile, which then shows the e-mail address in place of the card. */
   onPress?: () => void;
 }
 
@@ -24,9 +25,11 @@ export function ProfileCard({ member, detail, onPress }: ProfileCardProps): Reac
         <Text variant="detail" color="textSecondary">
           {member.role === 'owner' ? 'Owner' : 'Employee'} · {detail}
         </Text>
-        <Text variant="detail" color="textSecondary" numberOfLines={1}>
-          {member.email}
-        </Text>
+        {!onPress && (
+          <Text variant="detail" color="textSecondary" numberOfLines={1}>
+            {member.email}
+          </Text>
+        )}
       </View>
       {onPress && <Icon name="chevron-right" color="textSecondary" />}
     </Card>

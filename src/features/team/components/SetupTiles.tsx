@@ -4,11 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/src/shared/ui/Card';
 import { IconTile } from '@/src/shared/ui/IconTile';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
 import { useSetupLinks } from '../hooks/useSetupLinks';
-import { SetupList } from './SetupList';
+import { SetupRows } from './SetupRows';
 
 /** The narrowest window, at a font scale of 1, in which three equal tiles fit their titles. */
 const MIN_WINDOW_WIDTH = 360;
@@ -16,7 +17,13 @@ const MIN_WINDOW_WIDTH = 360;
 export function SetupTiles(): ReactElement {
   const links = useSetupLinks();
   const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_WINDOW_WIDTH) return <SetupList />;
+  if (width / fontScale < MIN_WINDOW_WIDTH) {
+    return (
+      <ListGroup>
+        <SetupRows />
+      </ListGroup>
+    );
+  }
 
   return (
     <View style={styles.tiles}>

@@ -2,15 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/src/shared/ui/IconTile';
-import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
 import { useSetupLinks } from '../hooks/useSetupLinks';
 
-export function SetupList({ label }: { label?: string }): ReactElement {
+export function SetupRows(): ReactElement {
   const links = useSetupLinks();
   return (
-    <ListGroup label={label}>
+    <>
       {links.map(({ title, icon, href, summary }) => (
         <ListRow
           key={title}
@@ -21,6 +20,6 @@ export function SetupList({ label }: { label?: string }): ReactElement {
           onPress={() => router.push(href)}
         />
       ))}
-    </ListGroup>
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { BusinessProfileScreen as default } from '@/src/features/settings/components/BusinessProfileScreen';
