@@ -23,6 +23,7 @@ function getDefaultResponses(session) {
     'PUT /session/push-token': undefined,
     'POST /auth/sign-out': undefined,
     'GET /members': session?.member ? [session.member] : [],
+    'GET /members/removed': [],
     'GET /numbers': [],
     'GET /saved-replies': [],
     'GET /business': buildCallSettings(),

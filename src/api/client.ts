@@ -1,7 +1,7 @@
 import { create, isAxiosError } from 'axios';
 
 import { useConnectionStore } from '@/src/stores/connection-store';
-import { setSessionToken, useSessionStore } from '@/src/stores/session-store';
+import { setSessionToken, signOutRemovedMember, useSessionStore } from '@/src/stores/session-store';
 
 import { createApiError, createNoConnectionError } from './errors';
 
@@ -29,11 +29,13 @@ httpClient.interceptors.request.use((config) => {
 
 httpClient.interceptors.response.use(undefined, (error: unknown) => {
   if (!isAxiosError(error)) throw error;
+  const apiError = createApiError(error);
 
   // A late 401 for a previous token must not end the current session.
   const sentHeader = error.config?.headers.Authorization;
   if (error.response?.status === 401 && sentHeader && sentHeader === getAuthorizationHeader()) {
-    setSessionToken(null);
+    if (apiError.code === 'member_removed') signOutRemovedMember();
+    else setSessionToken(null);
   }
-  throw createApiError(error);
+  throw apiError;
 });

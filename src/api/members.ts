@@ -4,10 +4,18 @@ import { api } from './request';
 import { SESSION_QUERY_KEY } from './session';
 import type { Member, Schemas, Session } from './types';
 
+export type MemberName = Schemas['RemovedMember'];
+export type RemovalPreview = Schemas['RemovalPreview'];
+
 export const MEMBERS_QUERY_KEY = ['members'];
+export const REMOVED_MEMBERS_QUERY_KEY = [...MEMBERS_QUERY_KEY, 'removed'];
 
 export function listMembers(): Promise<Member[]> {
   return api.get('/members');
+}
+
+export function listRemovedMembers(): Promise<MemberName[]> {
+  return api.get('/members/removed');
 }
 
 export function getNextExtension(): Promise<Schemas['NextExtension']> {
@@ -23,6 +31,14 @@ export function updateMember(
   body: Schemas['PatchedMemberChangesRequest'],
 ): Promise<Member> {
   return api.patch('/members/{memberId}', { path: { memberId }, body });
+}
+
+export function getRemovalPreview(memberId: string): Promise<RemovalPreview> {
+  return api.get('/members/{memberId}/removal', { path: { memberId } });
+}
+
+export function removeMember(memberId: string): Promise<void> {
+  return api.delete('/members/{memberId}', { path: { memberId } });
 }
 
 export function resendInvitation(memberId: string): Promise<void> {

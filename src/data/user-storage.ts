@@ -24,7 +24,7 @@ const registeredStores = new Map<string, RegisteredStore>();
 /** Items are held in memory, so that a store hydrates synchronously and no write precedes a read. */
 let openStorage: { userId: string; items: Map<string, string | null> } | null = null;
 
-function getStorageKey(userId: string, name = ''): string {
+export function getStorageKey(userId: string, name = ''): string {
   return `deskbell.user.${userId}.${name}`;
 }
 

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
 import { getSession, SESSION_QUERY_KEY } from '@/src/api/session';
-import { openUserStorage } from '@/src/data/user-storage';
+import { openBusinessStorage } from '@/src/data/business-storage';
 import { useServices } from '@/src/services';
 import { SessionContext } from '@/src/shared/hooks/useSession';
 import { useSessionStore } from '@/src/stores/session-store';
@@ -12,20 +12,20 @@ import { StartupScreen } from './StartupScreen';
 
 /** Restores the stored token, and renders `children` once the session is loaded or absent. */
 export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
-  const { tokenStorage } = useServices();
+  const services = useServices();
   const queryClient = useQueryClient();
   const token = useSessionStore((state) => state.token);
   const sessionQuery = useQuery({
     queryKey: SESSION_QUERY_KEY,
     queryFn: async ({ signal }) => {
       const loadedSession = await getSession();
-      await openUserStorage(loadedSession.userId, signal);
+      await openBusinessStorage(loadedSession, services.photoStorage, signal);
       return loadedSession;
     },
     enabled: Boolean(token),
   });
 
-  useEffect(() => maintainSession(tokenStorage, queryClient), [tokenStorage, queryClient]);
+  useEffect(() => maintainSession(services, queryClient), [services, queryClient]);
 
   if (token === undefined) return null;
   const session = token ? sessionQuery.data : null;

@@ -2,16 +2,20 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { SESSION_QUERY_KEY } from '@/src/api/session';
 import type { Session } from '@/src/api/types';
+import { deleteUserData } from '@/src/data/business-storage';
 import { createOfflineCache } from '@/src/data/offline-cache';
 import { closeUserStorage, openUserStorage } from '@/src/data/user-storage';
-import type { TokenStorage } from '@/src/services';
+import type { Services } from '@/src/services';
 import { setSessionToken, useSessionStore } from '@/src/stores/session-store';
 
 /**
  * Restores the stored token with its cached data, and discards both when the token is cleared.
- * Returns the cleanup function.
+ * A removed member also loses their drafts and queues. Returns the cleanup function.
  */
-export function maintainSession(tokenStorage: TokenStorage, queryClient: QueryClient): () => void {
+export function maintainSession(
+  { tokenStorage, photoStorage }: Services,
+  queryClient: QueryClient,
+): () => void {
   const offlineCache = createOfflineCache(queryClient);
 
   async function restoreCachedData(): Promise<void> {
@@ -28,10 +32,18 @@ export function maintainSession(tokenStorage: TokenStorage, queryClient: QueryCl
     setSessionToken(token);
   }
 
-  const unsubscribe = useSessionStore.subscribe(({ token }, { token: previousToken }) => {
+  function discardRemovedMemberData(): void {
+    const session = queryClient.getQueryData<Session>(SESSION_QUERY_KEY);
+    if (!session) return;
+    useSessionStore.setState({ removal: { businessName: session.business?.name } });
+    void deleteUserData(session.userId, photoStorage);
+  }
+
+  const unsubscribe = useSessionStore.subscribe(({ token, removal }, { token: previousToken }) => {
     if (token && !previousToken) offlineCache.startSaving();
     if (previousToken && !token) {
       offlineCache.stopSaving();
+      if (removal) discardRemovedMemberData();
       queryClient.clear();
       closeUserStorage();
       void offlineCache.deleteQueries();

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 
 import { revokeSession, SESSION_QUERY_KEY } from '@/src/api/session';
 import type { Session } from '@/src/api/types';
-import { deleteUserStorage, openUserStorage } from '@/src/data/user-storage';
+import { deleteUserData, openBusinessStorage } from '@/src/data/business-storage';
 import { useServices } from '@/src/services';
 import { setSessionToken } from '@/src/stores/session-store';
 
@@ -10,10 +10,10 @@ import { useSetSession } from './useSession';
 
 /** Returns a function that stores the token. The route guards then leave the sign-in screens. */
 export function useSignIn(): (credentials: { token: string; session: Session }) => Promise<void> {
-  const { tokenStorage } = useServices();
+  const { tokenStorage, photoStorage } = useServices();
   const setSession = useSetSession();
   return async ({ token, session }) => {
-    await openUserStorage(session.userId);
+    await openBusinessStorage(session, photoStorage);
     await tokenStorage.setToken(token);
     setSession(session);
     setSessionToken(token);
@@ -34,9 +34,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
     mutationFn: revokeSession,
     onSettled: async (_data, _error, _variables, userId) => {
       setSessionToken(null);
-      if (!userId) return;
-      await deleteUserStorage(userId);
-      photoStorage.deleteUserPhotos(userId);
+      if (userId) await deleteUserData(userId, photoStorage);
     },
   });
 }

@@ -18,8 +18,10 @@ import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { Button } from '@/src/shared/ui/Button';
 import { Logo } from '@/src/shared/ui/Logo';
 import { Text } from '@/src/shared/ui/Text';
+import { useSessionStore } from '@/src/stores/session-store';
 import { spacing } from '@/src/theme';
 
+import { RemovalNotice } from './RemovalNotice';
 import { SignInHero } from './SignInHero';
 
 /** Below this window height, the full hero would push the form out of view. */
@@ -31,6 +33,7 @@ const signInSchema = object({ email: emailSchema });
 export function SignInScreen(): ReactElement {
   const { SignInAccessory } = useServices();
   const { height } = useWindowDimensions();
+  const removal = useSessionStore((state) => state.removal);
   const form = useForm({ resolver: yupResolver(signInSchema), defaultValues: { email: '' } });
   const send = useMutation({
     mutationFn: sendCode,
@@ -48,7 +51,11 @@ export function SignInScreen(): ReactElement {
         <Text variant="title">Deskbell</Text>
       </View>
       <View style={styles.hero}>
-        <SignInHero compact={height < FULL_HERO_MIN_HEIGHT} />
+        {removal ? (
+          <RemovalNotice {...removal} />
+        ) : (
+          <SignInHero compact={height < FULL_HERO_MIN_HEIGHT} />
+        )}
       </View>
       <PageIntro title="Your business line, on the phone you already own">
         Enter your email and we’ll send you a code.

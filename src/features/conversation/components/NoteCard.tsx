@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { TeamNote, TimelineEntry } from '@/src/api/timeline';
-import { useMembers } from '@/src/shared/hooks/useMembers';
+import { useMemberNames } from '@/src/shared/hooks/useMemberNames';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { formatTime } from '@/src/shared/lib/date-time';
 import { playTapHaptic } from '@/src/shared/lib/haptics';
@@ -29,8 +29,7 @@ export function NoteCard({ entry, note, actions }: NoteCardProps): ReactElement 
   const styles = useStyles();
   const author = describeActorBriefly(entry, useCurrentMember().id);
   const outboxItem = useOutboxItem(entry.id);
-  const { data: members = [] } = useMembers();
-  const mentionedMembers = members.filter(({ id }) => note.mentionedIds.includes(id));
+  const mentionedMembers = useMemberNames().filter(({ id }) => note.mentionedIds.includes(id));
 
   function openDetails(): void {
     playTapHaptic();

@@ -1,5 +1,5 @@
 import { formatSendTime } from '@/src/features/scheduled-texts/lib/send-time';
-import { useMembers } from '@/src/shared/hooks/useMembers';
+import { useMemberNames } from '@/src/shared/hooks/useMemberNames';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { useBusiness, useCurrentMember } from '@/src/shared/hooks/useSession';
@@ -11,7 +11,7 @@ import { formatWait } from '../lib/wait';
 const CLOCK_INTERVAL_MS = 20_000;
 
 export interface RowLabels {
-  /** "You" or a teammate's first name. Undefined for a customer or a former member. */
+  /** "You" or a teammate's first name. Undefined for a customer. */
   getMemberName: (memberId: string | null) => string | undefined;
   /** Undefined for a member with one number, who has no need to tell numbers apart. */
   getNumberLabel: (numberId: string) => string | undefined;
@@ -26,12 +26,12 @@ export function useRowLabels(): RowLabels {
   const now = useNow(CLOCK_INTERVAL_MS);
   const currentMemberId = useCurrentMember().id;
   const { timeZone } = useBusiness();
-  const members = useMembers().data;
+  const members = useMemberNames();
   const numbers = useNumbers().data;
   return {
     getMemberName: (memberId) => {
       if (memberId === currentMemberId) return 'You';
-      const member = members?.find(({ id }) => id === memberId);
+      const member = members.find(({ id }) => id === memberId);
       return member && getFirstName(member.displayName);
     },
     getNumberLabel: (numberId) =>

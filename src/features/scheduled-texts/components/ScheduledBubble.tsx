@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Conversation } from '@/src/api/conversations';
 import type { ScheduledText } from '@/src/api/scheduled-texts';
 import { InlineAction } from '@/src/features/conversation/components/InlineAction';
-import { useMembers } from '@/src/shared/hooks/useMembers';
+import { useMemberNames } from '@/src/shared/hooks/useMemberNames';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useBusiness, useCurrentMember } from '@/src/shared/hooks/useSession';
 import { getFirstName } from '@/src/shared/lib/names';
@@ -38,7 +38,7 @@ export function ScheduledBubble({
   const now = useNow();
   const { timeZone } = useBusiness();
   const isOwnText = useCurrentMember().id === text.authorId;
-  const author = useMembers().data?.find(({ id }) => id === text.authorId);
+  const author = useMemberNames().find(({ id }) => id === text.authorId);
   if (useIsSent(conversation.id, text.id)) return null;
 
   const authorName = isOwnText ? 'You' : author && getFirstName(author.displayName);

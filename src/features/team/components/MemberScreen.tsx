@@ -2,14 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { formatDistanceToNow } from 'date-fns';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { getErrorMessage } from '@/src/api/errors';
-import { cancelInvitation, updateCachedMember, updateMember } from '@/src/api/members';
+import { updateCachedMember, updateMember } from '@/src/api/members';
 import type { Member, PhoneNumber } from '@/src/api/types';
 import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
-import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { useMembers } from '@/src/shared/hooks/useMembers';
@@ -28,6 +26,7 @@ import { useRefreshTeam } from '../hooks/useRefreshTeam';
 import { memberSchema, type MemberValues } from '../lib/member-form';
 import { MemberFields } from './MemberFields';
 import { ProfileCard } from './ProfileCard';
+import { RemovalSheet } from './RemovalSheet';
 import { ResendInvitationButton } from './ResendInvitationButton';
 
 export function MemberScreen(): ReactElement {
@@ -44,7 +43,7 @@ export function MemberScreen(): ReactElement {
       notFound={{
         icon: 'account-off-outline',
         title: 'Not on your team',
-        message: 'The invitation may have been declined or cancelled.',
+        message: 'They may have been removed, or their invitation was declined or cancelled.',
       }}
     />
   );
@@ -52,7 +51,6 @@ export function MemberScreen(): ReactElement {
 
 function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[] }): ReactElement {
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
   const showToast = useToast();
   const refreshTeam = useRefreshTeam();
   const { displayName, email, extension, numberIds } = member;
@@ -62,6 +60,7 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
   });
   const { isDirty, dirtyFields } = form.formState;
   const { allowNavigation } = useUnsavedChangesGuard(isDirty);
+  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   const isPending = member.inviteState === 'pending';
 
   function closeForm(message: string): void {
@@ -82,22 +81,6 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
     },
     onError: (error) => applyServerErrors(form, error),
   });
-  const cancel = useMutation({
-    mutationFn: () => cancelInvitation(member.id),
-    onSuccess: () => closeForm('Invitation cancelled'),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
-  });
-
-  async function confirmCancel(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Cancel this invitation?',
-      message: `${displayName} won’t be able to join, and any calls routed to them will go to voicemail.`,
-      confirmLabel: 'Yes, cancel it',
-      cancelLabel: 'Keep it',
-      destructive: true,
-    });
-    if (isConfirmed) cancel.mutate();
-  }
 
   return (
     <Screen
@@ -124,13 +107,20 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
         <ProfileCard member={member} detail={describePresence(member)} />
       )}
       <MemberFields control={form.control} numbers={numbers} member={member} />
-      {isPending && (
-        <Button
-          label="Cancel invitation"
-          variant="destructiveTonal"
-          loading={cancel.isPending}
-          onPress={confirmCancel}
-        />
+      {member.role !== 'owner' && (
+        <>
+          <Button
+            label={isPending ? 'Cancel invitation' : 'Remove from team'}
+            variant="destructiveTonal"
+            onPress={() => setIsRemovalOpen(true)}
+          />
+          <RemovalSheet
+            member={member}
+            visible={isRemovalOpen}
+            onClose={() => setIsRemovalOpen(false)}
+            onRemoved={closeForm}
+          />
+        </>
       )}
     </Screen>
   );
