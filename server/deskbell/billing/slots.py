@@ -18,6 +18,7 @@ class Offer:
 
     sku: str
     is_paid: bool
+    is_pending: bool
     monthly_price: int
     currency: str
 
@@ -41,17 +42,24 @@ def find_free_subscription(business_id: UUID) -> Subscription | None:
 
 
 def get_offer(business_id: UUID) -> Offer:
-    """Return a free paid slot, or else the lowest unpaid one. Raises ConflictError at the limit."""
-    if subscription := find_free_subscription(business_id):
+    """Return a free paid slot, or else one whose payment is pending, or else the lowest unpaid one.
+
+    Raises ConflictError at the limit.
+    """
+    subscriptions = Subscription.objects.filter(business_id=business_id)
+    pending_subscriptions = subscriptions.filter(state=Subscription.State.PENDING)
+    if subscription := find_free_subscription(business_id) or pending_subscriptions.first():
         return Offer(
             sku=format_sku(subscription.slot),
-            is_paid=True,
+            is_paid=subscription.is_usable,
+            is_pending=not subscription.is_usable,
             monthly_price=subscription.monthly_price,
             currency=subscription.currency,
         )
     slot_count = settings.NUMBER_SLOT_COUNT
-    paid_slots = Subscription.objects.filter(business_id=business_id).values_list("slot", flat=True)
-    unpaid_slots = set(range(1, slot_count + 1)).difference(paid_slots)
+    # Includes the slots of suspended numbers, because paying for one restores its number.
+    occupied_slots = subscriptions.exclude(number=None).values_list("slot", flat=True)
+    unpaid_slots = set(range(1, slot_count + 1)).difference(occupied_slots)
     if not unpaid_slots:
         raise ConflictError(
             f"You’ve reached the limit of {slot_count} numbers for one business.", code="slot_limit"
@@ -59,6 +67,7 @@ def get_offer(business_id: UUID) -> Offer:
     return Offer(
         sku=format_sku(min(unpaid_slots)),
         is_paid=False,
+        is_pending=False,
         monthly_price=settings.NUMBER_MONTHLY_PRICE,
         currency=settings.NUMBER_CURRENCY,
     )

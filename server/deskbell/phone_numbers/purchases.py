@@ -1,5 +1,4 @@
 from datetime import timedelta
-from itertools import count
 from uuid import UUID
 
 from django.db import transaction
@@ -7,11 +6,12 @@ from django.utils import timezone
 
 from deskbell.billing.errors import PaymentRequiredError
 from deskbell.billing.models import Subscription
+from deskbell.billing.payments import label_payments
 from deskbell.billing.slots import find_free_subscription
-from deskbell.businesses.events import publish_member
 from deskbell.businesses.locks import lock_business
 from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
+from deskbell.phone_numbers.creation import create_number
 from deskbell.phone_numbers.models import NumberOrder, PhoneNumber
 from deskbell.phone_numbers.selectors import (
     list_business_numbers,
@@ -23,7 +23,6 @@ from deskbell.telephony.api_errors import GatewayTimeoutError, use_provider_in_r
 
 # Far longer than a provider call, so that no order expires while its request is running.
 ORDER_LIFETIME = timedelta(minutes=2)
-FIRST_LABEL = "Main line"
 
 
 def buy_number(*, owner: Member, e164: str) -> PhoneNumber:
@@ -77,24 +76,9 @@ def _complete_order(owner: Member, e164: str) -> PhoneNumber:
     if not deleted_count:
         # The order expired, and the sweep is releasing the number.
         raise GatewayTimeoutError
-    number = PhoneNumber.objects.create(
-        business_id=owner.business_id,
-        subscription=_get_free_subscription(owner.business_id),
-        e164=e164,
-        label=_choose_label(owner.business_id),
-        state=PhoneNumber.State.ACTIVE,
-        target_member=owner,
+    subscription = _get_free_subscription(owner.business_id)
+    label_payments(subscription, e164)
+    publish_resource_change(owner.business_id, Resource.BILLING)
+    return create_number(
+        owner=owner, e164=e164, state=PhoneNumber.State.ACTIVE, subscription=subscription
     )
-    number.assigned_members.add(owner)
-    publish_resource_change(owner.business_id, Resource.NUMBERS)
-    publish_member(owner)
-    return number
-
-
-def _choose_label(business_id: UUID) -> str:
-    numbers = list_business_numbers(business_id)
-    used_labels = list(numbers.values_list("label", flat=True))
-    if not used_labels:
-        return FIRST_LABEL
-    labels = (f"Line {index}" for index in count(len(used_labels) + 1))
-    return next(label for label in labels if label not in used_labels)
