@@ -67,6 +67,8 @@ export interface BillingService {
   /** Lists receipts not yet passed to `finishReceipt`, including those from earlier launches. */
   listUnverifiedReceipts(): Promise<UnverifiedReceipt[]>;
   finishReceipt(receipt: string): Promise<void>;
+  /** Opens the store's page for fixing a payment or cancelling, for `sku` where it has one. */
+  openSubscriptionManagement(sku?: string): Promise<void>;
 }
 
 export interface LocalFile {
