@@ -55,6 +55,7 @@ export function createFakeServices({ notificationStatus, microphoneStatus } = {}
       purchaseSubscription: jest.fn(async (sku) => `${sku}:receipt:approve`),
       listUnverifiedReceipts: jest.fn(async () => []),
       finishReceipt: jest.fn(async () => {}),
+      openSubscriptionManagement: jest.fn(async () => {}),
     },
     files: {
       appendFile: jest.fn(async (formData, fieldName, file) =>
