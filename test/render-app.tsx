@@ -25,6 +25,7 @@ function getDefaultResponses(session) {
     'GET /members': session?.member ? [session.member] : [],
     'GET /members/removed': [],
     'GET /numbers': [],
+    'GET /billing/subscriptions': [],
     'GET /saved-replies': [],
     'GET /business': buildCallSettings(),
     'GET /blocked-numbers/status': { block: null },
