@@ -120,6 +120,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "deskbell.accounts.tasks.sweep_deleted_businesses": 60,
         "deskbell.spam.tasks.sync_spam_reports": 60 * 60,
         "deskbell.notifications.tasks.check_push_receipts": 15 * 60,
+        "deskbell.billing.tasks.sweep_subscriptions": 60,
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,
         "deskbell.phone_numbers.port_tasks.resend_unconfirmed_ports": 60,
     }.items()
