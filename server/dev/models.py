@@ -136,3 +136,19 @@ class DeferredEvent(models.Model):
 class CarrierSpamReport(models.Model):
     caller_id = models.TextField(primary_key=True)
     report_count = models.PositiveIntegerField()
+
+
+class FakeStoreSubscription(models.Model):
+    original_transaction_id = models.TextField(primary_key=True)
+    period_ends_at = models.DateTimeField()
+    will_renew = models.BooleanField(default=True)
+
+
+class FakeStoreCharge(models.Model):
+    subscription = models.ForeignKey(FakeStoreSubscription, models.CASCADE, related_name="charges")
+    transaction_id = models.TextField()
+    state = models.CharField(max_length=16)
+    charged_at = models.DateTimeField()
+
+    class Meta:
+        ordering = ["id"]
