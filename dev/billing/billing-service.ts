@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 import { create } from 'zustand';
 
+import { API_URL } from '@/src/api/client';
 import { BillingError, type BillingService, type UnverifiedReceipt } from '@/src/services';
 
 import type { CardOutcome } from './card';
@@ -51,5 +53,9 @@ export const fakeBillingService: BillingService = {
   async finishReceipt(receipt) {
     const receipts = await readReceipts();
     await writeReceipts(receipts.filter((stored) => stored.receipt !== receipt));
+  },
+
+  async openSubscriptionManagement() {
+    await Linking.openURL(`${API_URL}/simulator#store`);
   },
 };

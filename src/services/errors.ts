@@ -4,6 +4,7 @@ export class ServiceError extends Error {}
 const BILLING_MESSAGES = {
   cancelled: 'The purchase was cancelled.',
   declined: 'Your payment was declined. Try another payment method.',
+  pending: 'The store is still processing your payment.',
   unavailable: 'Purchases are unavailable in this version of Deskbell.',
 };
 

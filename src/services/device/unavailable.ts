@@ -1,5 +1,6 @@
 import { BillingError, VoiceUnavailableError } from '../errors';
 import type { BillingService, VoiceClient } from '../types';
+import { openStoreSubscriptions } from './store-links';
 
 const rejectVoiceRequest = (): Promise<never> => Promise.reject(new VoiceUnavailableError());
 
@@ -17,4 +18,5 @@ export const unavailableBillingService: BillingService = {
   purchaseSubscription: () => Promise.reject(new BillingError('unavailable')),
   finishReceipt: () => Promise.reject(new BillingError('unavailable')),
   listUnverifiedReceipts: () => Promise.resolve([]),
+  openSubscriptionManagement: openStoreSubscriptions,
 };

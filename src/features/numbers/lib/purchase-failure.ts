@@ -11,11 +11,20 @@ export interface PurchaseFailure {
   isNumberUnavailable?: boolean;
 }
 
+export const PENDING_PAYMENT: PurchaseFailure = {
+  tone: 'primary',
+  title: 'Your payment is pending',
+  message: 'The store is still processing it. Once it goes through, you won’t need to pay again.',
+};
+
 export function describePurchaseFailure(error: unknown): PurchaseFailure {
   const failure = { tone: 'error', message: getErrorMessage(error) } as const;
   switch (error instanceof BillingError ? error.reason : getErrorCode(error)) {
     case 'cancelled':
       return { tone: 'primary', title: 'Purchase cancelled', message: 'You weren’t charged.' };
+    case 'pending':
+    case 'payment_pending':
+      return PENDING_PAYMENT;
     case 'declined':
     case 'payment_declined':
       return { ...failure, title: 'Your payment was declined' };

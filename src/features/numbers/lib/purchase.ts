@@ -1,8 +1,6 @@
 import { getOffer, verifyReceipt } from '@/src/api/billing';
 import { ApiError } from '@/src/api/errors';
-import { buyNumber } from '@/src/api/numbers';
-import type { PhoneNumber } from '@/src/api/types';
-import type { BillingService } from '@/src/services';
+import { BillingError, type BillingService } from '@/src/services';
 
 export function getErrorCode(error: unknown): string | null {
   return error instanceof ApiError ? error.code : null;
@@ -17,7 +15,8 @@ async function redeemReceipt(billing: BillingService, receipt: string): Promise<
   try {
     await verifyReceipt(receipt);
   } catch (error) {
-    if (isReceiptRejection(error)) await billing.finishReceipt(receipt);
+    const isFinal = isReceiptRejection(error) && getErrorCode(error) !== 'payment_pending';
+    if (isFinal) await billing.finishReceipt(receipt);
     throw error;
   }
   await billing.finishReceipt(receipt);
@@ -34,15 +33,31 @@ export async function redeemUnverifiedReceipts(billing: BillingService): Promise
   }
 }
 
-/** Presents the payment sheet only after the server has asked for payment, so a retry is safe. */
-export async function purchaseNumber(billing: BillingService, e164: string): Promise<PhoneNumber> {
+/** Presents the payment sheet, unless a free slot is paid for or its payment is pending. */
+async function payForSlot(billing: BillingService): Promise<void> {
+  const offer = await getOffer();
+  if (offer.isPending) throw new BillingError('pending');
+  if (!offer.isPaid) await subscribeToSlot(billing, offer.sku);
+}
+
+export async function subscribeToSlot(billing: BillingService, sku: string): Promise<void> {
+  await redeemReceipt(billing, await billing.purchaseSubscription(sku));
+}
+
+/**
+ * Sends a `request` that needs a free paid slot. The payment sheet is presented only after the
+ * server has asked for payment, so a retry is safe.
+ */
+export async function runPaidAction<Result>(
+  billing: BillingService,
+  request: () => Promise<Result>,
+): Promise<Result> {
   await redeemUnverifiedReceipts(billing);
   try {
-    return await buyNumber(e164);
+    return await request();
   } catch (error) {
     if (getErrorCode(error) !== 'payment_required') throw error;
   }
-  const { sku } = await getOffer();
-  await redeemReceipt(billing, await billing.purchaseSubscription(sku));
-  return buyNumber(e164);
+  await payForSlot(billing);
+  return request();
 }
