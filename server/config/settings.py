@@ -123,6 +123,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "deskbell.billing.tasks.sweep_subscriptions": 60,
         "deskbell.phone_numbers.tasks.release_expired_orders": 60,
         "deskbell.phone_numbers.port_tasks.resend_unconfirmed_ports": 60,
+        "deskbell.phone_numbers.port_tasks.activate_paid_ports": 60,
     }.items()
 }
 # A crontab fires at the start of each minute, where an interval would drift with beat's start time.

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from deskbell.businesses.fields import NameField
-from deskbell.phone_numbers.models import PortRequest
+from deskbell.phone_numbers.models import PortRequest, PortTimelineEntry
 from deskbell.phone_numbers.serializers import NumberOrderSerializer
 
 
@@ -12,7 +12,27 @@ class PortSubmissionSerializer(NumberOrderSerializer):
     holder_name = NameField(blank_message="Enter the account holder’s name")
 
 
+class PortResubmissionSerializer(PortSubmissionSerializer):
+    pin = NameField(
+        blank_message="Enter your transfer PIN",
+        write_only=True,
+        required=False,
+        allow_blank=True,
+        help_text="Omitted or empty keeps the stored PIN.",
+    )
+
+
+class PortTimelineEntrySerializer(serializers.ModelSerializer[PortTimelineEntry]):
+    class Meta:
+        model = PortTimelineEntry
+        fields = read_only_fields = ["state", "occurred_at"]
+
+
 class PortSerializer(serializers.ModelSerializer[PortRequest]):
+    number_id = serializers.UUIDField(read_only=True, allow_null=True)
+    needs_payment = serializers.BooleanField(read_only=True)
+    timeline = PortTimelineEntrySerializer(many=True, read_only=True)
+
     class Meta:
         model = PortRequest
         fields = read_only_fields = [
@@ -23,6 +43,9 @@ class PortSerializer(serializers.ModelSerializer[PortRequest]):
             "holder_name",
             "state",
             "reject_reason",
+            "number_id",
+            "needs_payment",
+            "timeline",
             "created_at",
             "updated_at",
         ]

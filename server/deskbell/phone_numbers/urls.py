@@ -8,4 +8,5 @@ urlpatterns = [
     path("numbers/<uuid:number_id>", views.NumberDetailView.as_view()),
     path("ports", port_views.PortListView.as_view()),
     path("ports/<uuid:port_id>", port_views.PortDetailView.as_view()),
+    path("ports/<uuid:port_id>/payment", port_views.PortPaymentView.as_view()),
 ]

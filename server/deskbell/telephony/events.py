@@ -76,6 +76,16 @@ class SmsStatus(BaseEvent, frozen=True):
     failure_reason: Literal["landline", "carrier_blocked", "unreachable"] = "unreachable"
 
 
+class PortStatus(BaseEvent, frozen=True):
+    """`port_id` is the one passed to `submit_port`. Users read `reject_reason`."""
+
+    type: Literal["port.status"] = "port.status"
+    port_id: UUID
+    e164: str
+    state: Literal["in_review", "approved", "completed", "rejected"]
+    reject_reason: OutsideText = ""
+
+
 Event = (
     CallIncoming
     | CallAnswered
@@ -85,6 +95,7 @@ Event = (
     | RecordingReady
     | SmsReceived
     | SmsStatus
+    | PortStatus
 )
 
 EVENT_ADAPTER: TypeAdapter[Event] = TypeAdapter(Annotated[Event, Field(discriminator="type")])

@@ -86,11 +86,14 @@ class TelephonyProvider(ABC):
 
     @abstractmethod
     def release_number(self, *, e164: str) -> None:
-        """Give up `e164`. Releasing a number that Deskbell does not hold succeeds."""
+        """Give up `e164`, and cancel its open port. This succeeds if there is neither."""
 
     @abstractmethod
     def submit_port(self, *, submission: PortSubmission) -> None:
-        """Start moving a number from its current carrier."""
+        """Start moving a number from its current carrier. `port.status` events follow.
+
+        A completed or rejected port is final. A resubmission has a new `port_id`.
+        """
 
     @abstractmethod
     def list_spam_reports(self) -> list[ReportedNumber]:

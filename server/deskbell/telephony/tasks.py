@@ -6,13 +6,16 @@ from django.utils import timezone
 from deskbell.calls.tasks import apply_leg_events
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.messaging.tasks import apply_sms_event
+from deskbell.phone_numbers.port_tasks import apply_port_event
 from deskbell.telephony.models import ProviderEvent
 
 RETRY_DELAY = timedelta(seconds=1)
 
 
 def enqueue_event(stored_event: ProviderEvent) -> None:
-    if stored_event.leg_id is None:
+    if stored_event.payload["type"] == "port.status":
+        enqueue_on_commit(apply_port_event, stored_event.event_id)
+    elif stored_event.leg_id is None:
         enqueue_on_commit(apply_sms_event, stored_event.event_id)
     else:
         enqueue_on_commit(apply_leg_events, stored_event.leg_id)

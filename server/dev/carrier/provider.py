@@ -23,6 +23,7 @@ from dev.carrier.legs import (
     stop_recordings,
 )
 from dev.carrier.playback import clear_playback, start_playback
+from dev.carrier.ports import list_open_ports
 from dev.carrier.spam import list_reported_numbers
 from dev.carrier.texts import deliver_text
 from dev.models import (
@@ -53,6 +54,7 @@ class FakeTelephonyProvider(TelephonyProvider):
     def release_number(self, *, e164: str) -> None:
         with inject_fault("release_number", phone_numbers=[e164]):
             CarrierNumber.objects.filter(e164=e164).delete()
+            list_open_ports().filter(e164=e164).delete()
 
     def submit_port(self, *, submission: PortSubmission) -> None:
         with inject_fault("submit_port", phone_numbers=[submission.e164]):

@@ -4,7 +4,7 @@ from django.conf import settings
 from django.urls import path
 
 from dev.carrier.audio import AUDIO_DIRECTORY
-from dev.simulator import text_views, views
+from dev.simulator import port_views, text_views, views
 from dev.simulator.files import serve_file
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
@@ -23,6 +23,9 @@ urlpatterns = [
     path("dev/calls/<uuid:leg_id>/answer", views.AnswerView.as_view()),
     path("dev/calls/<uuid:leg_id>/hang-up", views.HangUpView.as_view()),
     path("dev/calls/<uuid:leg_id>/speech", views.SpeechView.as_view()),
+    path("dev/ports", port_views.PortListView.as_view()),
+    path("dev/ports/<uuid:port_id>/advance", port_views.AdvanceView.as_view()),
+    path("dev/ports/<uuid:port_id>/reject", port_views.RejectView.as_view()),
     path("dev/texts", text_views.ThreadView.as_view()),
     path("dev/texts/outcome", text_views.OutcomeView.as_view()),
     path("dev/texts/history", text_views.HistoryView.as_view()),

@@ -71,6 +71,11 @@ button:disabled {
   color: var(--on-brand);
 }
 
+.button.primary {
+  background: var(--primary);
+  color: var(--on-primary);
+}
+
 .button.tonal {
   background: var(--primary-container);
   color: var(--primary);

@@ -49,7 +49,7 @@ export function createRow(...children) {
 
 /**
  * @param {string} label
- * @param {'answer' | 'tonal' | 'destructive'} variant
+ * @param {'primary' | 'answer' | 'tonal' | 'destructive'} variant
  * @param {() => void} onclick
  */
 export function createButton(label, variant, onclick) {

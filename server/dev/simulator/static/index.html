@@ -166,6 +166,10 @@
 
           <div id="ports-panel" role="tabpanel" aria-labelledby="ports-tab" hidden>
             <ul id="ports" class="stack" aria-label="Open ports"></ul>
+            <p id="no-ports" class="card empty" hidden>
+              No number is being ported. Choose “Port my number” in the app, then answer here as its
+              carrier.
+            </p>
           </div>
 
           <div id="store-panel" role="tabpanel" aria-labelledby="store-tab" hidden></div>

@@ -8,6 +8,7 @@ import { renderFaults, setUpFaultForm } from './faults.js';
 import { setUpModeSwitch } from './mode.js';
 import { renderPushes, renderSignInCodes } from './notifications.js';
 import { renderOutboundCalls } from './outbound-calls.js';
+import { refreshPorts } from './ports.js';
 import { refreshStore } from './store.js';
 import { refreshThread, renderRecipients, setUpThread } from './thread.js';
 
@@ -53,4 +54,5 @@ setUpFaultForm();
 void pollServer(refreshCall, CALL_POLL_INTERVAL_MS);
 void pollServer(refreshThread, THREAD_POLL_INTERVAL_MS);
 void pollServer(refreshOverview, OVERVIEW_POLL_INTERVAL_MS);
+void pollServer(refreshPorts, OVERVIEW_POLL_INTERVAL_MS);
 void pollServer(refreshStore, OVERVIEW_POLL_INTERVAL_MS);

@@ -27,6 +27,6 @@ export function renderPushes(pushes) {
         createElement('span', { className: 'detail' }, caption),
       );
     },
-    'Pushes for calls, voicemails and texts appear here.',
+    'Pushes for calls, texts and ports appear here.',
   );
 }

@@ -97,3 +97,11 @@ export interface Thread {
   outcome: DeliveryOutcome;
   texts: ThreadText[];
 }
+
+export interface OpenPort {
+  id: string;
+  numberLabel: string;
+  carrier: string;
+  holderName: string;
+  state: 'submitted' | 'in_review' | 'approved';
+}
