@@ -2790,6 +2790,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: portsUpdate
+      description: Resubmit a rejected port.
+      parameters:
+      - in: path
+        name: portId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PortResubmissionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Port'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: portsDestroy
+      description: Remove a rejected port.
+      parameters:
+      - in: path
+        name: portId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /ports/{portId}/payment:
+    post:
+      operationId: portsPaymentCreate
+      description: Put the port's number into a free paid slot. Without one, the response
+        is a 402.
+      parameters:
+      - in: path
+        name: portId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Port'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /ring-groups:
     get:
       operationId: ringGroupsList
@@ -5092,6 +5177,19 @@ components:
         rejectReason:
           type: string
           readOnly: true
+        numberId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        needsPayment:
+          type: boolean
+          readOnly: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortTimelineEntry'
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -5107,9 +5205,40 @@ components:
       - e164
       - holderName
       - id
+      - needsPayment
+      - numberId
       - rejectReason
       - state
+      - timeline
       - updatedAt
+    PortResubmissionRequest:
+      type: object
+      properties:
+        e164:
+          type: string
+          minLength: 1
+        carrier:
+          type: string
+          minLength: 1
+          maxLength: 60
+        accountNumber:
+          type: string
+          minLength: 1
+          maxLength: 60
+        pin:
+          type: string
+          writeOnly: true
+          description: Omitted or empty keeps the stored PIN.
+          maxLength: 60
+        holderName:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - accountNumber
+      - carrier
+      - e164
+      - holderName
     PortSubmissionRequest:
       type: object
       properties:
@@ -5139,6 +5268,26 @@ components:
       - e164
       - holderName
       - pin
+    PortTimelineEntry:
+      type: object
+      properties:
+        state:
+          enum:
+          - submitted
+          - in_review
+          - approved
+          - completed
+          - rejected
+          type: string
+          x-spec-enum-id: 32465fdae4bc5229
+          readOnly: true
+        occurredAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - occurredAt
+      - state
     Preview:
       type: object
       properties:
