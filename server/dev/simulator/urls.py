@@ -4,7 +4,7 @@ from django.conf import settings
 from django.urls import path
 
 from dev.carrier.audio import AUDIO_DIRECTORY
-from dev.simulator import port_views, text_views, views
+from dev.simulator import port_views, store_views, text_views, views
 from dev.simulator.files import serve_file
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
@@ -26,6 +26,11 @@ urlpatterns = [
     path("dev/ports", port_views.PortListView.as_view()),
     path("dev/ports/<uuid:port_id>/advance", port_views.AdvanceView.as_view()),
     path("dev/ports/<uuid:port_id>/reject", port_views.RejectView.as_view()),
+    path("dev/subscriptions", store_views.SubscriptionListView.as_view()),
+    path(
+        "dev/subscriptions/<uuid:subscription_id>/actions",
+        store_views.SubscriptionActionView.as_view(),
+    ),
     path("dev/texts", text_views.ThreadView.as_view()),
     path("dev/texts/outcome", text_views.OutcomeView.as_view()),
     path("dev/texts/history", text_views.HistoryView.as_view()),

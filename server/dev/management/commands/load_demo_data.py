@@ -5,6 +5,7 @@ from django.db import transaction
 
 from deskbell.businesses.models import Member
 from dev.demo.auto_replies import create_auto_replies
+from dev.demo.billing import create_billing_history
 from dev.demo.business import OWNER_EMAIL, create_business
 from dev.demo.contacts import create_contacts
 from dev.demo.history import create_history
@@ -19,6 +20,7 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         if not Member.objects.filter(email=OWNER_EMAIL).exists():
             business = create_business()
+            create_billing_history(business)
             create_contacts(business)
             create_saved_replies(business)
             create_history(business)

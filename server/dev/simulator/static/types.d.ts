@@ -105,3 +105,25 @@ export interface OpenPort {
   holderName: string;
   state: 'submitted' | 'in_review' | 'approved';
 }
+
+export type StoreAction =
+  | 'renew'
+  | 'fail_renewal'
+  | 'skip_grace_period'
+  | 'pay'
+  | 'cancel'
+  | 'undo_cancellation'
+  | 'skip_period'
+  | 'refund'
+  | 'approve_payment'
+  | 'decline_payment';
+
+export interface StoreSubscription {
+  id: string;
+  businessName: string;
+  slot: number;
+  formattedNumber: string | null;
+  state: 'pending' | 'active' | 'cancelled' | 'past_due' | 'unpaid' | 'expired' | 'refunded';
+  periodEndsAt: string | null;
+  actions: StoreAction[];
+}
