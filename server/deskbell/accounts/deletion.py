@@ -11,11 +11,11 @@ from deskbell.accounts.tasks import purge_deleted_business
 from deskbell.billing.models import Subscription
 from deskbell.businesses.locks import lock_business
 from deskbell.businesses.models import Member
-from deskbell.businesses.removal import remove_member
+from deskbell.businesses.removal import deactivate_member, remove_member
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.phone_numbers.models import NumberOrder, PortRequest
-from deskbell.phone_numbers.releasing import mark_released
-from deskbell.phone_numbers.selectors import list_business_numbers
+from deskbell.phone_numbers.releasing import mark_released, queue_provider_release
+from deskbell.phone_numbers.selectors import list_business_numbers, list_open_ports
 
 
 @transaction.atomic
@@ -43,13 +43,14 @@ def _delete_business(business_id: UUID) -> None:
 
     # A purchase in progress then fails, and the sweep releases its number.
     NumberOrder.objects.filter(business=business).update(business=None)
+    # Releasing a number at the provider also cancels its port.
+    for port in list_open_ports().filter(business=business):
+        queue_provider_release(port.e164)
     PortRequest.objects.filter(business=business).delete()
     for number in list_business_numbers(business_id):
         mark_released(number)
     Subscription.objects.filter(business=business).delete()
 
-    # `remove_member` refuses an owner.
-    business.members.update(role=Member.Role.EMPLOYEE)
     for member in business.members.all():
-        remove_member(member=member)
+        deactivate_member(member)
     enqueue_on_commit(purge_deleted_business, business_id)

@@ -1,7 +1,7 @@
 from django.db import transaction
 
 from deskbell.businesses.events import publish_member
-from deskbell.businesses.locks import lock_business
+from deskbell.businesses.locks import check_rows_exist, lock_business
 from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
 from deskbell.core.jobs import enqueue_on_commit
@@ -17,6 +17,7 @@ def update_number(
     *, number: PhoneNumber, label: str, target: Target, assigned_members: list[Member]
 ) -> None:
     lock_business(number.business_id)
+    check_rows_exist(target, *assigned_members)
     number.refresh_from_db(fields=["state"])
     if number.state == PhoneNumber.State.RELEASED:
         raise ConflictError(

@@ -35,13 +35,16 @@ def release_number(*, number: PhoneNumber) -> None:
 
 def mark_released(number: PhoneNumber) -> None:
     """Release the held `number`, whatever its state and route. The caller holds `lock_business`."""
-    now = timezone.now()
-    order, _ = NumberOrder.objects.update_or_create(
-        e164=number.e164, defaults={"business": None, "expires_at": now}
-    )
     number.state = PhoneNumber.State.RELEASED
-    number.released_at = now
+    number.released_at = timezone.now()
     number.subscription = None
     number.target = None
     number.save()
+    queue_provider_release(number.e164)
+
+
+def queue_provider_release(e164: str) -> None:
+    order, _ = NumberOrder.objects.update_or_create(
+        e164=e164, defaults={"business": None, "expires_at": timezone.now()}
+    )
     enqueue_on_commit(release_expired_order, order.id)
