@@ -4,12 +4,14 @@ from config.urls import handler404
 from dev.benchmark.views import BaselineView
 from dev.logins import DemoLoginsView
 from dev.mail import list_sign_in_codes
+from dev.schedule_clock import ScheduleClockView
 
 __all__ = ["handler404", "urlpatterns"]
 
 urlpatterns = [
     path("dev/baseline", BaselineView.as_view()),
     path("dev/logins", DemoLoginsView.as_view()),
+    path("dev/schedule-clock", ScheduleClockView.as_view()),
     path("dev/sign-in-codes", list_sign_in_codes),
     path("", include("config.urls")),
     path("", include("dev.carrier.urls")),

@@ -12,6 +12,7 @@ import { MEMBERS_QUERY_KEY } from '@/src/api/members';
 import { MEMOS_QUERY_KEY } from '@/src/api/memos';
 import { NUMBERS_QUERY_KEY } from '@/src/api/numbers';
 import { SAVED_REPLIES_QUERY_KEY } from '@/src/api/saved-replies';
+import { SCHEDULE_QUERY_KEY } from '@/src/api/schedule';
 import { getScheduleQueryKey } from '@/src/api/scheduled-texts';
 import { SESSION_QUERY_KEY } from '@/src/api/session';
 
@@ -33,6 +34,7 @@ const LIST_QUERY_KEYS: QueryKey[] = [
   CALL_SUMMARY_QUERY_KEY,
   CALL_LOG_QUERY_KEY,
   SAVED_REPLIES_QUERY_KEY,
+  SCHEDULE_QUERY_KEY,
   getContactListQueryKey(''),
 ];
 

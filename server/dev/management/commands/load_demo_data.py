@@ -11,6 +11,7 @@ from dev.demo.contacts import create_contacts
 from dev.demo.history import create_history
 from dev.demo.memos import create_memos
 from dev.demo.saved_replies import create_saved_replies
+from dev.demo.schedules import create_schedules
 
 
 class Command(BaseCommand):
@@ -23,6 +24,7 @@ class Command(BaseCommand):
             create_billing_history(business)
             create_contacts(business)
             create_saved_replies(business)
+            create_schedules(business)
             create_history(business)
             create_memos(business)
             # After the history, whose missed calls would otherwise queue replies.

@@ -102,6 +102,11 @@ export function formatTimeZone(name: string): string | undefined {
   return zone && `${zone.alternativeName} (${zone.mainCities[0] ?? zone.countryName})`;
 }
 
+/** Returns a label such as "Pacific Time", or `name` itself if it is unlisted. */
+export function formatTimeZoneName(name: string): string {
+  return findTimeZone(name)?.alternativeName ?? name;
+}
+
 /** Returns the listed name of the phone's zone, or an empty string if it has none. */
 export function getDeviceTimeZone(): string {
   return findTimeZone(getCalendars()[0].timeZone ?? '')?.name ?? '';

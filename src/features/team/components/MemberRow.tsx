@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Member, PhoneNumber } from '@/src/api/types';
+import { useNow } from '@/src/shared/hooks/useNow';
+import { useBusiness } from '@/src/shared/hooks/useSession';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { Badge } from '@/src/shared/ui/Badge';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -23,12 +25,14 @@ export function MemberRow({
   member: Member;
   numbers: PhoneNumber[];
 }): ReactElement {
+  const { timeZone } = useBusiness();
+  const now = useNow();
   return (
     <ListRow
       leading={<Avatar name={member.displayName} id={member.id} presence={member.status} />}
       title={member.displayName}
       titleAccessory={member.role === 'owner' && <Badge label="Owner" tone="primary" />}
-      subtitle={describeMember(member, numbers)}
+      subtitle={describeMember(member, numbers, now, timeZone)}
       value={member.extension}
       chevron
       onPress={() => openMember(member)}

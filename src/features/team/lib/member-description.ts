@@ -1,8 +1,16 @@
 import type { Member, PhoneNumber } from '@/src/api/types';
-import { describePresence } from '@/src/shared/lib/member-status';
+import { describePresence, formatStatusUntil } from '@/src/shared/lib/member-status';
 
-/** Returns the presence of `member` and the labels of the `numbers` that they can use. */
-export function describeMember(member: Member, numbers: PhoneNumber[]): string {
+/** Returns when `member` is back online, or their presence and the `numbers` that they can use. */
+export function describeMember(
+  member: Member,
+  numbers: PhoneNumber[],
+  now: number,
+  timeZone: string,
+): string {
+  if (member.status === 'offline' && member.statusUntil && !member.isOnCall) {
+    return `Offline until ${formatStatusUntil(member.statusUntil, now, timeZone)}`;
+  }
   const labels = numbers
     .filter((number) => member.role === 'owner' || member.numberIds.includes(number.id))
     .map((number) => number.label);
