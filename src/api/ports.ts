@@ -16,3 +16,19 @@ export function getPort(portId: string): Promise<Port> {
 export function submitPort(body: Schemas['PortSubmissionRequest']): Promise<Port> {
   return api.post('/ports', { body });
 }
+
+export function resubmitPort(
+  portId: string,
+  body: Schemas['PortResubmissionRequest'],
+): Promise<Port> {
+  return api.put('/ports/{portId}', { path: { portId }, body });
+}
+
+export function deletePort(portId: string): Promise<void> {
+  return api.delete('/ports/{portId}', { path: { portId } });
+}
+
+/** Puts the port's number into a free paid slot. Without one, it fails with `payment_required`. */
+export function payForPort(portId: string): Promise<Port> {
+  return api.post('/ports/{portId}/payment', { path: { portId } });
+}

@@ -26,7 +26,12 @@ export interface ConversationPushData {
   conversationId: string;
 }
 
-export type PushData = CallPushData | ConversationPushData;
+export interface PortPushData {
+  type: 'port.status';
+  portId: string;
+}
+
+export type PushData = CallPushData | ConversationPushData | PortPushData;
 
 export type Unsubscribe = () => void;
 

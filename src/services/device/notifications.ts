@@ -17,6 +17,9 @@ function parsePushData(notification: Notifications.Notification): PushData | nul
   if (conversationType && typeof data?.conversationId === 'string') {
     return { type: conversationType, conversationId: data.conversationId };
   }
+  if (data?.type === 'port.status' && typeof data.portId === 'string') {
+    return { type: data.type, portId: data.portId };
+  }
   const type = CALL_PUSH_TYPES.find((candidate) => candidate === data?.type);
   return type && typeof data?.callId === 'string' ? { type, callId: data.callId } : null;
 }
@@ -49,6 +52,10 @@ async function createChannels(): Promise<void> {
     name: 'Texts',
     importance: Notifications.AndroidImportance.HIGH,
   });
+  await Notifications.setNotificationChannelAsync('account', {
+    name: 'Numbers and billing',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
 }
 
 export function createNotificationService(): NotificationService {
@@ -57,7 +64,7 @@ export function createNotificationService(): NotificationService {
   function isShownInForeground(data: PushData | null): boolean {
     if (data && 'conversationId' in data) return data.conversationId !== visibleConversationId;
     // The socket drives the call screens, so a call push would be a duplicate.
-    return data === null;
+    return data === null || !('callId' in data);
   }
 
   Notifications.setNotificationHandler({

@@ -1,1 +1,1 @@
-export { PortStatusScreen as default } from '@/src/features/numbers/components/PortStatusScreen';
+export { PortStatusScreen as default } from '@/src/features/ports/components/PortStatusScreen';

@@ -1,1 +1,1 @@
-export { PortRequestScreen as default } from '@/src/features/numbers/components/PortRequestScreen';
+export { PortRequestScreen as default } from '@/src/features/ports/components/PortRequestScreen';

@@ -1,4 +1,3 @@
-import type { Port } from '@/src/api/ports';
 import type { PhoneNumber } from '@/src/api/types';
 import type { Tone } from '@/src/theme';
 
@@ -13,12 +12,4 @@ export const NUMBER_BADGES: Record<PhoneNumber['state'], StateBadge> = {
   porting: { label: 'Porting', tone: 'warning' },
   released: { label: 'Released', tone: 'neutral' },
   suspended: { label: 'Suspended', tone: 'error' },
-};
-
-export const PORT_BADGES: Record<Port['state'], StateBadge> = {
-  submitted: { label: 'Submitted', tone: 'warning' },
-  in_review: { label: 'In review', tone: 'warning' },
-  approved: { label: 'Approved', tone: 'success' },
-  completed: { label: 'Completed', tone: 'success' },
-  rejected: { label: 'Rejected', tone: 'error' },
 };

@@ -14,6 +14,8 @@ export function NotificationTapHandler(): null {
       notifications.addTapListener((data) => {
         if ('conversationId' in data) {
           router.navigate(`/conversations/${data.conversationId}`);
+        } else if ('portId' in data) {
+          router.navigate(`/ports/${data.portId}`);
         } else {
           void openNotifiedCall(data, deviceId);
         }

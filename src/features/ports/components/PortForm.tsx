@@ -1,38 +1,55 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm, type Path } from 'react-hook-form';
 
-import { PORTS_QUERY_KEY, submitPort, type Port } from '@/src/api/ports';
-import { Banner } from '@/src/shared/feedback/Banner';
+import type { Port } from '@/src/api/ports';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
 
-import { useResetToNumbers } from '../hooks/useResetToNumbers';
-import { portSchema } from '../lib/schemas';
+import { useSubmitPort } from '../hooks/usePortMutations';
+import { portSchema, resubmissionSchema, type PortValues } from '../lib/schemas';
 
-const DEFAULT_VALUES = { e164: '', carrier: '', accountNumber: '', pin: '', holderName: '' };
+interface PortFormProps {
+  title: string;
+  /** The rejected port to resubmit. Without it, the form submits a new one. */
+  port?: Port;
+  banner: ReactNode;
+  onSubmitted: (port: Port) => void;
+}
 
-export function PortRequestScreen(): ReactElement {
-  const queryClient = useQueryClient();
-  const resetToNumbers = useResetToNumbers();
-  const form = useForm({ resolver: yupResolver(portSchema), defaultValues: DEFAULT_VALUES });
-  const { allowNavigation } = useUnsavedChangesGuard(form.formState.isDirty);
-  const submission = useMutation({
-    mutationFn: submitPort,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: PORTS_QUERY_KEY }),
-    onError: (error) => applyServerErrors(form, error),
+function getDefaultValues(port?: Port): PortValues {
+  return {
+    e164: port ? formatPhoneNumber(port.e164) : '',
+    carrier: port?.carrier ?? '',
+    accountNumber: port?.accountNumber ?? '',
+    pin: '',
+    holderName: port?.holderName ?? '',
+  };
+}
+
+export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): ReactElement {
+  const form = useForm({
+    resolver: yupResolver(port ? resubmissionSchema : portSchema),
+    defaultValues: getDefaultValues(port),
   });
+  const { allowNavigation } = useUnsavedChangesGuard(form.formState.isDirty);
+  const submission = useSubmitPort(port?.id);
 
-  function openStatus(port: Port): void {
-    allowNavigation();
-    resetToNumbers(port.id);
+  function submitValues(values: PortValues): void {
+    submission.mutate(values, {
+      onSuccess: (submittedPort) => {
+        allowNavigation();
+        onSubmitted(submittedPort);
+      },
+      onError: (error) => applyServerErrors(form, error),
+    });
   }
 
-  function getNextFieldProps(name: Path<typeof DEFAULT_VALUES>) {
+  function getNextFieldProps(name: Path<PortValues>) {
     return {
       enterKeyHint: 'next',
       submitBehavior: 'submit',
@@ -42,24 +59,17 @@ export function PortRequestScreen(): ReactElement {
 
   return (
     <Screen
-      title="Port my number"
+      title={title}
       footer={
         <FormFooter
           control={form.control}
-          label="Submit request"
+          label={port ? 'Resubmit request' : 'Submit request'}
           loading={submission.isPending}
-          onPress={form.handleSubmit((values) =>
-            submission.mutate(values, { onSuccess: openStatus }),
-          )}
+          onPress={form.handleSubmit(submitValues)}
         />
       }
     >
-      <Banner
-        tone="primary"
-        icon="receipt-text-outline"
-        title="Have a recent bill nearby"
-        message="These details must match your carrier’s records. Your number keeps working while it moves."
-      />
+      {banner}
       <FormTextField
         control={form.control}
         name="e164"
@@ -89,7 +99,12 @@ export function PortRequestScreen(): ReactElement {
         control={form.control}
         name="pin"
         label="Transfer PIN"
-        hint="Your carrier gives you this. We store it encrypted."
+        hint={
+          port
+            ? 'Leave this empty to keep the PIN you gave us.'
+            : 'Your carrier gives you this. We store it encrypted.'
+        }
+        placeholder={port && 'Unchanged'}
         secureTextEntry
         autoCapitalize="none"
         autoComplete="off"

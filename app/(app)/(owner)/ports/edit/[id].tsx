@@ -1,0 +1,1 @@
+export { PortEditorScreen as default } from '@/src/features/ports/components/PortEditorScreen';

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+import { Badge } from '@/src/shared/ui/Badge';
+import { Card } from '@/src/shared/ui/Card';
+import { Icon, type IconName } from '@/src/shared/ui/Icon';
+import { Text } from '@/src/shared/ui/Text';
+import { createStyleHook, spacing, type ColorName, type Tone } from '@/src/theme';
+
+interface NumberListCardProps {
+  label: string;
+  badge: { label: string; tone: Tone };
+  e164: string;
+  onPress: () => void;
+  /** NumberDetail rows. */
+  children: ReactNode;
+}
+
+export function NumberListCard({
+  label,
+  badge,
+  e164,
+  onPress,
+  children,
+}: NumberListCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.row}>
+        <Text weight="semiBold" color="textSecondary" numberOfLines={2} style={styles.text}>
+          {label}
+        </Text>
+        <Badge dot {...badge} />
+      </View>
+      <View style={styles.row}>
+        <Text variant="title" style={styles.text}>
+          {formatPhoneNumber(e164)}
+        </Text>
+        <Icon name="chevron-right" color="textSecondary" />
+      </View>
+      <View style={styles.details}>{children}</View>
+    </Card>
+  );
+}
+
+interface NumberDetailProps {
+  icon: IconName;
+  label: string;
+  value?: string;
+  color?: ColorName;
+}
+
+export function NumberDetail({
+  icon,
+  label,
+  value,
+  color = 'textSecondary',
+}: NumberDetailProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="detail" color={color} numberOfLines={2} style={styles.text}>
+        {label}{' '}
+        <Text variant="detail" weight="bold">
+          {value}
+        </Text>
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  details: {
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

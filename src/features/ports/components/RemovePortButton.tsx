@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '@/src/api/errors';
+import type { Port } from '@/src/api/ports';
+import { useConfirm } from '@/src/shared/feedback/DialogProvider';
+import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+import { Button } from '@/src/shared/ui/Button';
+
+import { useDeletePort } from '../hooks/usePortMutations';
+
+export function RemovePortButton({ port }: { port: Port }): ReactElement {
+  const deletion = useDeletePort(port.id);
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Remove this request?',
+      message: `${formatPhoneNumber(port.e164)} stays with ${port.carrier}. If you’ve subscribed, you can use the subscription for another number or cancel it in your store account.`,
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    deletion.mutate(undefined, {
+      onSuccess: () => {
+        router.dismissTo('/numbers');
+        showToast('Request removed');
+      },
+      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    });
+  }
+
+  return (
+    <Button
+      variant="destructiveTonal"
+      label="Remove request"
+      loading={deletion.isPending}
+      onPress={confirmRemoval}
+    />
+  );
+}
