@@ -6,3 +6,14 @@ export function summarizeStatus(member: Member, now: number, timeZone: string): 
   if (member.statusUntil) return `Until ${formatStatusUntil(member.statusUntil, now, timeZone)}`;
   return member.status === 'online' ? 'Online' : 'Offline';
 }
+
+/** Says what set the status of `member`, and when it next changes. */
+export function explainStatus(member: Member, now: number, timeZone: string): string {
+  if (member.statusUntil) {
+    const source = member.statusSource === 'schedule' ? 'By your schedule' : 'Set by you';
+    return `${source}, until ${formatStatusUntil(member.statusUntil, now, timeZone)}`;
+  }
+  return member.status === 'online'
+    ? 'Business calls ring you until you switch off'
+    : 'Business calls won’t ring you until you switch on';
+}

@@ -1,0 +1,1 @@
+export { HoursEditorScreen as default } from '@/src/features/availability/components/HoursEditorScreen';

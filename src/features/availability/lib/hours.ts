@@ -1,0 +1,51 @@
+import { tz } from '@date-fns/tz';
+import { differenceInMinutes, format, parse } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
+
+import type { ScheduleRowInput } from '@/src/api/schedule';
+
+/** A row without its day. `start` and `end` are "HH:mm". */
+export type Hours = Omit<ScheduleRowInput, 'day'>;
+
+export const MIDNIGHT = '00:00';
+/** A time of day is held as a date in a zone without DST, where every time exists once. */
+export const TIME_OF_DAY_ZONE = 'UTC';
+
+const OPTIONS = { in: tz(TIME_OF_DAY_ZONE) };
+const REFERENCE_DATE = Date.UTC(2027, 0, 1);
+
+export function parseTimeOfDay(time: string): Date {
+  return new Date(+parse(time, 'HH:mm', REFERENCE_DATE, OPTIONS));
+}
+
+export function serializeTimeOfDay(date: Date): string {
+  return format(date, 'HH:mm', OPTIONS);
+}
+
+/** Formats as "9 AM" or "9:30 AM". */
+export function formatTimeOfDay(time: string): string {
+  return format(parseTimeOfDay(time), time.endsWith(':00') ? 'h a' : 'h:mm a', OPTIONS);
+}
+
+/** Returns minutes since the row's midnight. `endMinute` exceeds one day for an overnight row. */
+export function getMinuteRange({ start, end }: Hours): { startMinute: number; endMinute: number } {
+  const startMinute = differenceInMinutes(parseTimeOfDay(start), REFERENCE_DATE);
+  const endMinute = differenceInMinutes(parseTimeOfDay(end), REFERENCE_DATE);
+  return { startMinute, endMinute: endMinute > startMinute ? endMinute : endMinute + minutesInDay };
+}
+
+export function isAllDay({ start, end }: Hours): boolean {
+  return start === MIDNIGHT && end === MIDNIGHT;
+}
+
+export function isOvernight(hours: Hours): boolean {
+  return getMinuteRange(hours).endMinute > minutesInDay;
+}
+
+/** Formats as "9 AM – 5 PM", "All day", "Off 12 PM – 1 PM" or "Off all day". */
+export function formatHours(hours: Hours): string {
+  const isOnline = hours.state === 'online';
+  if (isAllDay(hours)) return isOnline ? 'All day' : 'Off all day';
+  const range = `${formatTimeOfDay(hours.start)} – ${formatTimeOfDay(hours.end)}`;
+  return isOnline ? range : `Off ${range}`;
+}
