@@ -66,5 +66,11 @@ def deactivate_member(member: Member) -> None:
     if member.user_id is not None:
         revoke_removed_member_devices(user_id=member.user_id)
     Member.objects.filter(pk=member.pk).update(
-        removed_at=timezone.now(), user=None, email="", status=Member.Status.OFFLINE
+        removed_at=timezone.now(),
+        user=None,
+        email="",
+        status=Member.Status.OFFLINE,
+        next_boundary_at=None,
+        status_until=None,
     )
+    member.schedule_rows.all().delete()

@@ -9,12 +9,13 @@ import uvicorn
 from channels.db import database_sync_to_async
 from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
 from django.core.asgi import get_asgi_application
+from django.utils import timezone
 from redis import RedisError
 
 from config.settings import CHANNEL_LAYERS
-from deskbell.accounts.devices import sign_out_device
+from deskbell.accounts.devices import revoke_removed_member_devices, sign_out_device
 from deskbell.accounts.tokens import authenticate_token, issue_token
-from deskbell.realtime import relay
+from deskbell.realtime import relay, revocation
 from deskbell.realtime.publishing import get_business_room, get_member_room, publish_event
 from deskbell.realtime.server import create_asgi_application
 from tests.factories import MemberFactory, UserFactory
@@ -111,8 +112,17 @@ async def test_signing_out_closes_the_socket(connect_client):
     assert not client.connected
 
 
-async def test_clients_are_told_to_resync_after_a_redis_outage(connect_client, monkeypatch):
-    client = await connect_client(await create_token(user=(await create_member()).user))
+async def test_removal_closes_every_socket_of_the_member(connect_client):
+    member = await create_member()
+    clients = [await connect_client(await create_token(user=member.user)) for _ in range(2)]
+
+    await database_sync_to_async(revoke_removed_member_devices)(user_id=member.user_id)
+
+    await wait_until(lambda: not any(client.connected for client in clients))
+    assert [client.events for client in clients] == [[], []]
+
+
+async def simulate_redis_outage(monkeypatch):
     failed_messages = []
 
     async def fail_send(_self, _channel, message):
@@ -123,5 +133,39 @@ async def test_clients_are_told_to_resync_after_a_redis_outage(connect_client, m
         patch.setattr("channels_redis.pubsub.RedisPubSubLoopLayer.send", fail_send)
         await wait_until(lambda: failed_messages)
 
+
+async def test_clients_are_told_to_resync_after_a_redis_outage(connect_client, monkeypatch):
+    client = await connect_client(await create_token(user=(await create_member()).user))
+
+    await simulate_redis_outage(monkeypatch)
+
     await wait_until(lambda: client.events)
     assert client.events == [("resync", {})]
+
+
+async def test_token_revoked_during_a_redis_outage_closes_its_socket(connect_client, monkeypatch):
+    member = await create_member()
+    client = await connect_client(await create_token(user=member.user))
+    await database_sync_to_async(lambda: member.user.device_tokens.all().delete())()
+
+    await simulate_redis_outage(monkeypatch)
+
+    await wait_until(lambda: not client.connected)
+    assert client.events == []
+
+
+@pytest.fixture
+def shorten_token_check(monkeypatch):
+    monkeypatch.setattr(revocation, "TOKEN_CHECK_SECONDS", 0.05)
+
+
+@pytest.mark.usefixtures("shorten_token_check")
+async def test_only_the_socket_of_an_expired_token_is_closed(connect_client):
+    member, other_member = await create_member(), await create_member()
+    other_client = await connect_client(await create_token(user=other_member.user))
+    client = await connect_client(await create_token(user=member.user))
+
+    await database_sync_to_async(member.user.device_tokens.update)(expires_at=timezone.now())
+
+    await wait_until(lambda: not client.connected)
+    assert other_client.connected
