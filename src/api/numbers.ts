@@ -25,3 +25,7 @@ export function updateNumber(
 ): Promise<PhoneNumber> {
   return api.put('/numbers/{numberId}', { path: { numberId }, body });
 }
+
+export function releaseNumber(numberId: string): Promise<void> {
+  return api.delete('/numbers/{numberId}', { path: { numberId } });
+}

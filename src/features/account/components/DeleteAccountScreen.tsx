@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useSession } from '@/src/shared/hooks/useSession';
-import { Screen } from '@/src/shared/layout/Screen';
-import { Text } from '@/src/shared/ui/Text';
+import { useIsOwner } from '@/src/shared/hooks/useSession';
+
+import { EmployeeDeletionScreen } from './EmployeeDeletionScreen';
+import { OwnerDeletionScreen } from './OwnerDeletionScreen';
 
 export function DeleteAccountScreen(): ReactElement {
-  const { email } = useSession();
-  return (
-    <Screen title="Delete account">
-      <Text>{email}</Text>
-    </Screen>
-  );
+  return useIsOwner() ? <OwnerDeletionScreen /> : <EmployeeDeletionScreen />;
 }

@@ -26,6 +26,15 @@ export function EmptyCallLog({ filter, query, numbers }: EmptyCallLogProps): Rea
   const [firstNumber] = numbers;
   if (!firstNumber) return <NoNumbersState />;
 
+  if (firstNumber.state === 'released') {
+    return (
+      <EmptyState
+        icon="phone-off-outline"
+        title="No calls to show"
+        message="This number was released, so it gets no new calls."
+      />
+    );
+  }
   if (filter === 'missed') {
     return (
       <EmptyState

@@ -7,6 +7,7 @@ import { spacing } from '@/src/theme';
 import { useHasTeammates } from '../hooks/useHasTeammates';
 import { getDraft, isDraftEmpty } from '../lib/draft-store';
 import { getNoteDraft } from '../lib/note-draft-store';
+import type { ReplyRestriction } from '../lib/reply-restriction';
 import { ComposerModeSwitch, type ComposerMode } from './ComposerModeSwitch';
 import { NoteComposer } from './NoteComposer';
 import { ReplyUnavailableNotice } from './ReplyUnavailableNotice';
@@ -19,7 +20,7 @@ function getInitialMode(conversationId: string): ComposerMode {
 
 interface ComposerProps {
   conversation: Conversation;
-  canText: boolean;
+  replyRestriction: ReplyRestriction | null;
   lineLabel: string;
   onSend: () => void;
 }
@@ -30,7 +31,7 @@ interface ComposerProps {
  */
 export function Composer({
   conversation,
-  canText,
+  replyRestriction,
   lineLabel,
   onSend,
 }: ComposerProps): ReactElement {
@@ -46,11 +47,13 @@ export function Composer({
   return (
     <View style={styles.composer}>
       {mode === 'note' && <NoteComposer {...sharedProps} />}
-      {mode === 'text' && canText && <TextComposer {...sharedProps} lineLabel={lineLabel} />}
-      {mode === 'text' && !canText && (
+      {mode === 'text' && !replyRestriction && (
+        <TextComposer {...sharedProps} lineLabel={lineLabel} />
+      )}
+      {mode === 'text' && replyRestriction && (
         <>
           {modeSwitch}
-          <ReplyUnavailableNotice isOptedOut={conversation.isOptedOut} />
+          <ReplyUnavailableNotice restriction={replyRestriction} />
         </>
       )}
     </View>

@@ -30,6 +30,8 @@ const AVATAR_SIZE = 40;
 interface ConversationHeaderProps {
   conversation: Conversation;
   lineLabel: string;
+  /** Whether the conversation's business number was released. */
+  isReleased: boolean;
   actions: ConversationActions;
   onMarkUnread: () => void;
 }
@@ -37,6 +39,7 @@ interface ConversationHeaderProps {
 export function ConversationHeader({
   conversation,
   lineLabel,
+  isReleased,
   actions,
   onMarkUnread,
 }: ConversationHeaderProps): ReactElement {
@@ -103,7 +106,7 @@ export function ConversationHeader({
             </Text>
           </View>
         </Touchable>
-        {phoneNumber && (
+        {phoneNumber && !isReleased && (
           <IconButton
             icon="phone-outline"
             label="Call"
@@ -160,7 +163,7 @@ export function ConversationHeader({
             label: 'Opt out of texts',
             icon: 'message-off-outline',
             isDestructive: true,
-            isHidden: conversation.isOptedOut || !conversation.canReply,
+            isHidden: isReleased || conversation.isOptedOut || !conversation.canReply,
             onPress: confirmOptOut,
           },
           {

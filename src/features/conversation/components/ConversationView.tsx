@@ -7,7 +7,7 @@ import { ScheduledTexts } from '@/src/features/scheduled-texts/components/Schedu
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
-import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { useNumbersWithReleased } from '@/src/shared/hooks/useNumbers';
 import { Screen } from '@/src/shared/layout/Screen';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 
@@ -18,6 +18,7 @@ import { useInitialFirstUnreadAt, useReadState } from '../hooks/useReadState';
 import type { TimelineQuery } from '../hooks/useTimeline';
 import { useTimelineEntries } from '../hooks/useTimelineEntries';
 import type { TextLink } from '../lib/links';
+import { getReplyRestriction } from '../lib/reply-restriction';
 import type { TimelineActions } from '../lib/timeline-actions';
 import { buildRows } from '../lib/timeline-rows';
 import { Composer } from './Composer';
@@ -53,7 +54,7 @@ export function ConversationView({
   const showToast = useToast();
   const listRef = useRef<TimelineListRef>(null);
   const [sheet, setSheet] = useState<SheetState>({ isOpen: false });
-  const line = useNumbers().data?.find((number) => number.id === numberId);
+  const line = useNumbersWithReleased().data?.find((number) => number.id === numberId);
   const entries = useTimelineEntries(id, timelineQuery);
   const firstUnreadAt = useInitialFirstUnreadAt(conversation, isRefreshing);
   const isLoaded = timelineQuery.data !== undefined;
@@ -64,7 +65,9 @@ export function ConversationView({
 
   const { name, phoneNumber } = describeRemoteParty(conversation);
   const lineLabel = line?.label ?? 'Business line';
-  const canText = conversation.canReply && !conversation.isOptedOut;
+  const isReleased = line?.state === 'released';
+  const replyRestriction = getReplyRestriction(conversation, line);
+  const canText = replyRestriction === null;
   const hasScheduledTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
   const rows = buildRows({ entries, hasOlderEntries: timelineQuery.hasNextPage, firstUnreadAt });
   const sheetEntry = entries.find((entry) => entry.id === sheet.entryId);
@@ -90,7 +93,8 @@ export function ConversationView({
     deleteNote,
     retryText: canText ? retryText : undefined,
     optOut: canText ? conversationActions.optOut : undefined,
-    callBack: phoneNumber ? () => conversationActions.placeCall(phoneNumber) : undefined,
+    callBack:
+      phoneNumber && !isReleased ? () => conversationActions.placeCall(phoneNumber) : undefined,
   };
 
   return (
@@ -100,6 +104,7 @@ export function ConversationView({
         <ConversationHeader
           conversation={conversation}
           lineLabel={lineLabel}
+          isReleased={isReleased}
           actions={conversationActions}
           onMarkUnread={markUnread}
         />
@@ -107,7 +112,7 @@ export function ConversationView({
       footer={
         <Composer
           conversation={conversation}
-          canText={canText}
+          replyRestriction={replyRestriction}
           lineLabel={lineLabel}
           onSend={showLatest}
         />
@@ -158,6 +163,7 @@ export function ConversationView({
           phoneNumber={sheet.phoneNumber}
           numberId={numberId}
           lineLabel={lineLabel}
+          isReleased={isReleased}
           onCall={conversationActions.placeCall}
         />
       )}

@@ -9,6 +9,8 @@ interface PhoneLinkSheetProps {
   phoneNumber: string;
   numberId: string;
   lineLabel: string;
+  /** Whether `numberId` was released. */
+  isReleased: boolean;
   onCall: (phoneNumber: string) => void;
   visible: boolean;
   onClose: () => void;
@@ -19,6 +21,7 @@ export function PhoneLinkSheet({
   phoneNumber,
   numberId,
   lineLabel,
+  isReleased,
   onCall,
   ...sheetProps
 }: PhoneLinkSheetProps): ReactElement {
@@ -32,11 +35,13 @@ export function PhoneLinkSheet({
         {
           label: `Call from ${lineLabel}`,
           icon: 'phone-outline',
+          isHidden: isReleased,
           onPress: () => onCall(phoneNumber),
         },
         {
           label: `Text from ${lineLabel}`,
           icon: 'message-text-outline',
+          isHidden: isReleased,
           onPress: () => openConversation({ to: phoneNumber, numberId }),
         },
         { label: 'Copy number', icon: 'content-copy', onPress: () => copyPhoneNumber(phoneNumber) },

@@ -3,22 +3,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { Text } from '@/src/shared/ui/Text';
-import { spacing } from '@/src/theme';
+import { spacing, type Tone } from '@/src/theme';
 
-const OPTED_OUT_NOTICE = {
-  title: 'This customer opted out of texts',
-  message: 'You can text them again once they text START. You can still call them.',
-};
-const CANNOT_REPLY_NOTICE = {
-  title: 'You can’t reply to this sender',
-  message: 'Deskbell can’t text short codes, sender names, or premium-rate and overseas numbers.',
+import type { ReplyRestriction } from '../lib/reply-restriction';
+
+const NOTICES: Record<ReplyRestriction, { title: string; message: string; tone: Tone }> = {
+  numberReleased: {
+    title: 'This number was released',
+    message: 'You can read its history, but it can’t send texts or make calls.',
+    tone: 'neutral',
+  },
+  optedOut: {
+    title: 'This customer opted out of texts',
+    message: 'You can text them again once they text START. You can still call them.',
+    tone: 'warning',
+  },
+  cannotReply: {
+    title: 'You can’t reply to this sender',
+    message: 'Deskbell can’t text short codes, sender names, or premium-rate and overseas numbers.',
+    tone: 'neutral',
+  },
 };
 
-export function ReplyUnavailableNotice({ isOptedOut }: { isOptedOut: boolean }): ReactElement {
-  const { title, message } = isOptedOut ? OPTED_OUT_NOTICE : CANNOT_REPLY_NOTICE;
+export function ReplyUnavailableNotice({
+  restriction,
+}: {
+  restriction: ReplyRestriction;
+}): ReactElement {
+  const { title, message, tone } = NOTICES[restriction];
   return (
     <View style={styles.notice}>
-      <IconTile icon="message-off-outline" tone={isOptedOut ? 'warning' : 'neutral'} />
+      <IconTile icon="message-off-outline" tone={tone} />
       <View style={styles.texts}>
         <Text weight="bold">{title}</Text>
         <Text variant="detail" color="textSecondary">

@@ -1,7 +1,7 @@
 import { formatSendTime } from '@/src/features/scheduled-texts/lib/send-time';
 import { useMemberNames } from '@/src/shared/hooks/useMemberNames';
 import { useNow } from '@/src/shared/hooks/useNow';
-import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { useNumbersWithReleased } from '@/src/shared/hooks/useNumbers';
 import { useBusiness, useCurrentMember } from '@/src/shared/hooks/useSession';
 import { formatTimeOrDay } from '@/src/shared/lib/date-time';
 import { getFirstName } from '@/src/shared/lib/names';
@@ -27,7 +27,7 @@ export function useRowLabels(): RowLabels {
   const currentMemberId = useCurrentMember().id;
   const { timeZone } = useBusiness();
   const members = useMemberNames();
-  const numbers = useNumbers().data;
+  const numbers = useNumbersWithReleased().data;
   return {
     getMemberName: (memberId) => {
       if (memberId === currentMemberId) return 'You';

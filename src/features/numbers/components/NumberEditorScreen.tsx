@@ -2,14 +2,16 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
-import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { useNumbersWithReleased } from '@/src/shared/hooks/useNumbers';
 
 import { NumberForm } from './NumberForm';
+import { ReleasedNumberScreen } from './ReleasedNumberScreen';
 
 export function NumberEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const numbersQuery = useNumbers();
+  const numbersQuery = useNumbersWithReleased();
   const number = numbersQuery.data?.find((candidate) => candidate.id === id);
+  if (number?.state === 'released') return <ReleasedNumberScreen number={number} />;
   if (number) return <NumberForm number={number} />;
   return (
     <EditorPlaceholder

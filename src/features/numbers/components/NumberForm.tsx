@@ -19,6 +19,7 @@ import { NUMBER_BADGES } from '../lib/states';
 import { AssignedMembersField } from './AssignedMembersField';
 import { NumberActions } from './NumberActions';
 import { NumberCard } from './NumberCard';
+import { ReleaseButton } from './ReleaseButton';
 import { RouteField } from './RouteField';
 
 export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
@@ -69,6 +70,7 @@ export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
       />
       <RouteField control={form.control} />
       <AssignedMembersField control={form.control} />
+      {number.state !== 'porting' && <ReleaseButton number={number} control={form.control} />}
     </Screen>
   );
 }

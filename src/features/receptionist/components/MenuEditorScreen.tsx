@@ -19,7 +19,7 @@ export function MenuEditorScreen() {
   }
   if (!numbersQuery.data) return <EditorPlaceholder title="Receptionist" query={numbersQuery} />;
 
-  const numbers = numbersQuery.data.filter(({ state }) => state !== 'released');
+  const numbers = numbersQuery.data;
   const isFirstMenu = menusQuery.data.length === 0 && !resultId;
   const initialDraft = menu ? createDraftFromMenu(menu) : createNewDraft(isFirstMenu, numbers);
   return <MenuEditor menu={menu} initialDraft={initialDraft} numbers={numbers} />;

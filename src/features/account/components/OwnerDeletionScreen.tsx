@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+
+import { useSubscriptions } from '@/src/features/billing/hooks/useSubscriptions';
+import { StoreBillingWarning } from '@/src/features/numbers/components/StoreBillingWarning';
+import { Banner } from '@/src/shared/feedback/Banner';
+import { useMembers } from '@/src/shared/hooks/useMembers';
+import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { useBusiness, useSession } from '@/src/shared/hooks/useSession';
+import { Screen } from '@/src/shared/layout/Screen';
+import { Button } from '@/src/shared/ui/Button';
+import { ExplanationRow } from '@/src/shared/ui/ExplanationRow';
+import { ListGroup } from '@/src/shared/ui/ListGroup';
+
+import { describeNumberLoss, describeTeamLoss } from '../lib/losses';
+import { BusinessDeletionSheet } from './BusinessDeletionSheet';
+
+export function OwnerDeletionScreen(): ReactElement {
+  const { email } = useSession();
+  const business = useBusiness();
+  const numbers = useNumbers().data;
+  const members = useMembers().data;
+  const subscriptions = useSubscriptions().data;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // A list that has not loaded counts as not empty, so that no warning is missed.
+  const hasNumbers = numbers?.length !== 0;
+  const hasSubscriptions = subscriptions?.length !== 0;
+  const hasEmployees = members?.length !== 1;
+
+  return (
+    <Screen
+      title="Delete account"
+      footer={
+        <Button
+          label="Delete account and business"
+          variant="destructive"
+          onPress={() => setIsSheetVisible(true)}
+        />
+      }
+    >
+      <Banner
+        tone="error"
+        title={`This also deletes ${business.name}`}
+        message="You own the business, so it goes with your account. This can’t be undone."
+      />
+      {hasNumbers && (
+        <Banner
+          icon="swap-horizontal"
+          title="Port out the numbers you want"
+          message="Ask your new carrier to move them, and wait until that’s done. A released number can’t be ported."
+        />
+      )}
+      {hasSubscriptions && (
+        <StoreBillingWarning message="Only you can cancel your subscriptions. Do that in the store first, or it will keep charging you." />
+      )}
+      <ListGroup label="What gets deleted">
+        {hasNumbers && (
+          <ExplanationRow
+            icon="phone-off-outline"
+            tone="error"
+            title="Your numbers"
+            message={describeNumberLoss(numbers)}
+          />
+        )}
+        {hasEmployees && (
+          <ExplanationRow
+            icon="account-group-outline"
+            tone="error"
+            title="Your team"
+            message={describeTeamLoss(members)}
+          />
+        )}
+        <ExplanationRow
+          icon="history"
+          tone="error"
+          title="All history and setup"
+          message="Calls, recordings, voicemails, texts, photos, contacts, memos and greetings."
+        />
+        <ExplanationRow
+          icon="account-remove-outline"
+          tone="error"
+          title="Your account"
+          message={`${email} is signed out on every phone.`}
+        />
+      </ListGroup>
+      <BusinessDeletionSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </Screen>
+  );
+}

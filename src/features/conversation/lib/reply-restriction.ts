@@ -1,0 +1,14 @@
+import type { Conversation } from '@/src/api/conversations';
+import type { PhoneNumber } from '@/src/api/types';
+
+export type ReplyRestriction = 'numberReleased' | 'optedOut' | 'cannotReply';
+
+/** Returns why `conversation` cannot be texted from `number`, or null if it can. */
+export function getReplyRestriction(
+  conversation: Conversation,
+  number: PhoneNumber | undefined,
+): ReplyRestriction | null {
+  if (number?.state === 'released') return 'numberReleased';
+  if (conversation.isOptedOut) return 'optedOut';
+  return conversation.canReply ? null : 'cannotReply';
+}
