@@ -42,10 +42,8 @@ def get_progress(business_id: UUID) -> Progress:
 
 def _find_unfinished_port(business_id: UUID) -> PortRequest | None:
     """Return the newest port that is open, rejected, or completed and not yet paid for."""
-    porting_numbers = list_business_numbers(business_id).filter(state=PhoneNumber.State.PORTING)
     ports = list_submitted_ports(business_id).filter(
-        Q(state__in=[*PortRequest.OPEN_STATES, PortRequest.State.REJECTED])
-        | Q(e164__in=porting_numbers.values("e164"))
+        ~Q(state=PortRequest.State.COMPLETED) | Q(number__state=PhoneNumber.State.PORTING)
     )
     return ports.order_by("submitted_at").last()
 

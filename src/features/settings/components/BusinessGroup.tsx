@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BillingRow } from '@/src/features/billing/components/BillingRow';
 import { formatTimeZone } from '@/src/features/onboarding/lib/time-zones';
 import { SetupRows } from '@/src/features/team/components/SetupRows';
 import { useBusiness } from '@/src/shared/hooks/useSession';
@@ -12,6 +13,7 @@ export function BusinessGroup(): ReactElement {
   const { timeZone } = useBusiness();
   return (
     <ListGroup label="Business">
+      <BillingRow />
       <ListRow
         leading={<IconTile icon="storefront-outline" />}
         title="Name and time zone"

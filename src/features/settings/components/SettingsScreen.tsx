@@ -3,14 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AutoRepliesRow } from '@/src/features/auto-replies/components/AutoRepliesRow';
+import { AvailabilityRow } from '@/src/features/availability/components/AvailabilityRow';
 import { SavedRepliesRow } from '@/src/features/saved-replies/components/SavedRepliesRow';
 import { ProfileCard } from '@/src/features/team/components/ProfileCard';
 import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
-import { SwitchRow } from '@/src/shared/forms/SwitchRow';
-import { useOwnStatus } from '@/src/shared/hooks/useOwnStatus';
 import { useCurrentMember, useIsOwner } from '@/src/shared/hooks/useSession';
 import { Screen } from '@/src/shared/layout/Screen';
-import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { Text } from '@/src/shared/ui/Text';
 
@@ -23,7 +21,6 @@ import { PermissionsGroup } from './PermissionsGroup';
 export function SettingsScreen(): ReactElement {
   const member = useCurrentMember();
   const isOwner = useIsOwner();
-  const { isOnline, toggleStatus } = useOwnStatus();
 
   return (
     <Screen header={<TabScreenHeader title="Settings" />}>
@@ -33,13 +30,7 @@ export function SettingsScreen(): ReactElement {
         onPress={() => router.push('/profile')}
       />
       <ListGroup>
-        <SwitchRow
-          leading={<IconTile icon="phone-ring-outline" />}
-          title="Available for calls"
-          subtitle={isOnline ? 'Business calls ring your phone' : 'Business calls won’t ring you'}
-          value={isOnline}
-          onValueChange={toggleStatus}
-        />
+        <AvailabilityRow />
         <AppearanceRow />
       </ListGroup>
       <CallsGroup />
