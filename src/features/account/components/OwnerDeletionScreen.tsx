@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSubscriptions } from '@/src/features/billing/hooks/useSubscriptions';
 import { StoreBillingWarning } from '@/src/features/numbers/components/StoreBillingWarning';
+import { canStillCharge } from '@/src/features/numbers/lib/store-billing';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { useMembers } from '@/src/shared/hooks/useMembers';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
@@ -23,7 +24,7 @@ export function OwnerDeletionScreen(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   // A list that has not loaded counts as not empty, so that no warning is missed.
   const hasNumbers = numbers?.length !== 0;
-  const hasSubscriptions = subscriptions?.length !== 0;
+  const hasSubscriptions = subscriptions?.some(canStillCharge) ?? true;
   const hasEmployees = members?.length !== 1;
 
   return (

@@ -11,6 +11,7 @@ import { ExplanationRow } from '@/src/shared/ui/ExplanationRow';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 
 import { useReleaseNumber } from '../hooks/useReleaseNumber';
+import { canStillCharge } from '../lib/store-billing';
 import { StoreBillingWarning } from './StoreBillingWarning';
 
 interface ReleaseSheetProps {
@@ -49,10 +50,12 @@ export function ReleaseSheet({ number, route, visible, onClose }: ReleaseSheetPr
         </>
       }
     >
-      <StoreBillingWarning
-        message="Releasing doesn’t cancel the subscription. Cancel it in the store, or use it for another number."
-        sku={subscription?.sku}
-      />
+      {(!subscription || canStillCharge(subscription)) && (
+        <StoreBillingWarning
+          message="Releasing doesn’t cancel the subscription. Cancel it in the store, or use it for another number."
+          sku={subscription?.sku}
+        />
+      )}
       <ListGroup>
         <ExplanationRow
           icon="phone-off-outline"
