@@ -16,13 +16,5 @@ export async function subscribeWithCard(phone: Page, cardNumber: string): Promis
   await phone.getByRole('button', { name: 'Pay', exact: true }).click();
 }
 
-export async function fillPortRequest(phone: Page, number: string): Promise<void> {
-  await phone.getByLabel('Number to port').fill(number);
-  await phone.getByLabel('Current carrier').fill('Coastline Wireless');
-  await phone.getByLabel('Account number').fill('48213-07');
-  await phone.getByLabel('Transfer PIN').fill('739184');
-  await phone.getByLabel('Account holder').fill('Maya Chen');
-}
-
 export const APPROVED_CARD = '4242 4242 4242 4242';
 export const DECLINED_CARD = '4000 0000 0000 0002';

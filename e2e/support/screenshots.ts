@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
 
@@ -59,4 +59,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   if (initialViewport) await page.setViewportSize(initialViewport);
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
   await cdpSession.detach();
+}
+
+export async function captureWithText(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
 }
