@@ -112,3 +112,26 @@ test.each(['conversation.assigned', 'note.mentioned', 'scheduled-text.needs-revi
     expect(listener.mock.calls).toEqual([[data]]);
   },
 );
+
+describe('a port push', () => {
+  const data = { type: 'port.status', portId: 'port-1' };
+  const notification = { request: { content: { data } } };
+
+  test('is shown in the foreground', async () => {
+    createNotificationService();
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+    await expect(handleNotification(notification)).resolves.toMatchObject({
+      shouldShowBanner: true,
+    });
+  });
+
+  test('reports its port on a tap', () => {
+    Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification });
+    const listener = jest.fn();
+
+    createNotificationService().addTapListener(listener);
+
+    expect(listener.mock.calls).toEqual([[data]]);
+  });
+});
