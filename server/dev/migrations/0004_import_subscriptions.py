@@ -1,10 +1,11 @@
 from datetime import timedelta
 
+from django.apps.registry import Apps
 from django.db import migrations
 from django.db.models import F
 
 
-def import_subscriptions(apps, _schema_editor):
+def import_subscriptions(apps: Apps, _schema_editor: object) -> None:
     """Add the subscriptions that the fake store sold before it kept any state."""
     payments = apps.get_model("billing", "Payment").objects.exclude(subscription=None)
     store_subscriptions = apps.get_model("dev", "FakeStoreSubscription").objects

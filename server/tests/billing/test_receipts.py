@@ -20,6 +20,7 @@ def test_first_offer_is_the_first_slot_at_the_configured_price(owner_client, set
     assert get_offer(owner_client) == {
         "sku": "number_slot_1",
         "isPaid": False,
+        "isPending": False,
         "monthlyPrice": 650,
         "currency": "CAD",
     }

@@ -1,8 +1,9 @@
+from django.apps.registry import Apps
 from django.db import migrations
 from django.db.models import OuterRef, Subquery
 
 
-def link_subscriptions_to_store(apps, _schema_editor):
+def link_subscriptions_to_store(apps: Apps, _schema_editor: object) -> None:
     """Each existing subscription has one payment, whose `provider_ref` is its first transaction."""
     payments = apps.get_model("billing", "Payment").objects
     first_payments = payments.filter(subscription=OuterRef("pk")).order_by("created_at")
