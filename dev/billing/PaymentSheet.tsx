@@ -83,6 +83,12 @@ export function PaymentSheet(): ReactElement {
             label="Declined card"
             onPress={() => fillTestCard('decline')}
           />
+          <Chip
+            role="button"
+            icon="clock-outline"
+            label="Slow card"
+            onPress={() => fillTestCard('pending')}
+          />
         </View>
       </Section>
     </Sheet>

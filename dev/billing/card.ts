@@ -1,10 +1,11 @@
 import { object, string, type InferType } from 'yup';
 
-export type CardOutcome = 'approve' | 'decline';
+export type CardOutcome = 'approve' | 'decline' | 'pending';
 
 export const TEST_CARD_NUMBERS: Record<CardOutcome, string> = {
   approve: '4242 4242 4242 4242',
   decline: '4000 0000 0000 0002',
+  pending: '4000 0000 0000 0077',
 };
 
 const EXPIRY_PATTERN = /^(0?[1-9]|1[0-2])\s*[/-]?\s*(?:20)?(\d{2})$/;
@@ -12,7 +13,7 @@ const EXPIRY_PATTERN = /^(0?[1-9]|1[0-2])\s*[/-]?\s*(?:20)?(\d{2})$/;
 /** Returns null for any number other than a test card's, so that no real card is accepted. */
 export function getCardOutcome(cardNumber: string): CardOutcome | null {
   const removeSeparators = (text: string): string => text.replace(/[\s-]/g, '');
-  const outcomes: CardOutcome[] = ['approve', 'decline'];
+  const outcomes: CardOutcome[] = ['approve', 'decline', 'pending'];
   const digits = removeSeparators(cardNumber);
   return (
     outcomes.find((outcome) => removeSeparators(TEST_CARD_NUMBERS[outcome]) === digits) ?? null

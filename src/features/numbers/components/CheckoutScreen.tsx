@@ -16,13 +16,25 @@ import { useOffer } from '../hooks/useOffer';
 import { usePurchaseNumber } from '../hooks/usePurchaseNumber';
 import { useResetToNumbers } from '../hooks/useResetToNumbers';
 import { formatPrice } from '../lib/price';
-import { describePurchaseFailure } from '../lib/purchase-failure';
+import {
+  describePurchaseFailure,
+  PENDING_PAYMENT,
+  type PurchaseFailure,
+} from '../lib/purchase-failure';
 import { NumberCard } from './NumberCard';
 import { OfferSummary } from './OfferSummary';
 import { PaidSlotBanner } from './PaidSlotBanner';
 
 function getPurchaseLabel(offer: Offer): string {
+  if (offer.isPending) return 'Check again';
   return offer.isPaid ? 'Get this number' : `Subscribe for ${formatPrice(offer)} a month`;
+}
+
+/** Whether a payment is pending follows `offer`, because the store settles it at any time. */
+function getFailure(error: Error | null, offer: Offer | undefined): PurchaseFailure | null {
+  const failure = error && describePurchaseFailure(error);
+  if (failure && failure !== PENDING_PAYMENT) return failure;
+  return offer?.isPending ? PENDING_PAYMENT : null;
 }
 
 export function CheckoutScreen(): ReactElement {
@@ -38,7 +50,7 @@ function Checkout({ e164, locality }: { e164: string; locality?: string }): Reac
   const purchase = usePurchaseNumber(e164);
   const resetToNumbers = useResetToNumbers();
   const showToast = useToast();
-  const failure = purchase.error && describePurchaseFailure(purchase.error);
+  const failure = getFailure(purchase.error, offer);
 
   function startPurchase(): void {
     purchase.mutate(undefined, {
