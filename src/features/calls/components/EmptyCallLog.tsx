@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { CallFilter } from '@/src/api/calls';
 import type { PhoneNumber } from '@/src/api/types';
 import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
+import { PortingNumberState } from '@/src/features/ports/components/PortingNumberState';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 
@@ -25,6 +26,7 @@ export function EmptyCallLog({ filter, query, numbers }: EmptyCallLogProps): Rea
   }
   const [firstNumber] = numbers;
   if (!firstNumber) return <NoNumbersState />;
+  if (numbers.every(({ state }) => state === 'porting')) return <PortingNumberState />;
 
   if (firstNumber.state === 'released') {
     return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
+import { PortingNumberState } from '@/src/features/ports/components/PortingNumberState';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
@@ -22,7 +23,15 @@ export function NewMessageScreen(): ReactElement {
   }
   return (
     <Screen title="New message" back="close">
-      <QueryContent query={numbersQuery}>{() => <NoNumbersState />}</QueryContent>
+      <QueryContent query={numbersQuery}>
+        {(heldNumbers) =>
+          heldNumbers.some(({ state }) => state === 'porting') ? (
+            <PortingNumberState />
+          ) : (
+            <NoNumbersState />
+          )
+        }
+      </QueryContent>
     </Screen>
   );
 }
