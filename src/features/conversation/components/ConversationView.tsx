@@ -65,7 +65,7 @@ export function ConversationView({
 
   const { name, phoneNumber } = describeRemoteParty(conversation);
   const lineLabel = line?.label ?? 'Business line';
-  const isReleased = line?.state === 'released';
+  const canCall = line?.state !== 'released' && line?.state !== 'porting';
   const replyRestriction = getReplyRestriction(conversation, line);
   const canText = replyRestriction === null;
   const hasScheduledTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
@@ -93,8 +93,7 @@ export function ConversationView({
     deleteNote,
     retryText: canText ? retryText : undefined,
     optOut: canText ? conversationActions.optOut : undefined,
-    callBack:
-      phoneNumber && !isReleased ? () => conversationActions.placeCall(phoneNumber) : undefined,
+    callBack: phoneNumber && canCall ? () => conversationActions.placeCall(phoneNumber) : undefined,
   };
 
   return (

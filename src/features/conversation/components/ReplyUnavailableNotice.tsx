@@ -13,6 +13,11 @@ const NOTICES: Record<ReplyRestriction, { title: string; message: string; tone: 
     message: 'You can read its history, but it can’t send texts or make calls.',
     tone: 'neutral',
   },
+  numberPorting: {
+    title: 'This number isn’t active yet',
+    message: 'You can reply once it has moved to Deskbell and is paid for.',
+    tone: 'warning',
+  },
   optedOut: {
     title: 'This customer opted out of texts',
     message: 'You can text them again once they text START. You can still call them.',

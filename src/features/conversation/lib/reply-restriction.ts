@@ -1,7 +1,7 @@
 import type { Conversation } from '@/src/api/conversations';
 import type { PhoneNumber } from '@/src/api/types';
 
-export type ReplyRestriction = 'numberReleased' | 'optedOut' | 'cannotReply';
+export type ReplyRestriction = 'numberReleased' | 'numberPorting' | 'optedOut' | 'cannotReply';
 
 /** Returns why `conversation` cannot be texted from `number`, or null if it can. */
 export function getReplyRestriction(
@@ -9,6 +9,7 @@ export function getReplyRestriction(
   number: PhoneNumber | undefined,
 ): ReplyRestriction | null {
   if (number?.state === 'released') return 'numberReleased';
+  if (number?.state === 'porting') return 'numberPorting';
   if (conversation.isOptedOut) return 'optedOut';
   return conversation.canReply ? null : 'cannotReply';
 }
