@@ -139,7 +139,14 @@ export function buildRingGroup(overrides = {}) {
 }
 
 export function buildOffer(overrides = {}) {
-  return { sku: 'number_slot_1', isPaid: false, monthlyPrice: 499, currency: 'USD', ...overrides };
+  return {
+    sku: 'number_slot_1',
+    isPaid: false,
+    isPending: false,
+    monthlyPrice: 499,
+    currency: 'USD',
+    ...overrides,
+  };
 }
 
 export function buildPort(overrides = {}) {

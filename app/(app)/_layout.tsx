@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BillingBar } from '@/src/features/billing/components/BillingBar';
+import { BillingController } from '@/src/features/billing/components/BillingController';
 import { CallCacheUpdater } from '@/src/features/calls/components/CallCacheUpdater';
 import { ChecklistSync } from '@/src/features/checklist/components/ChecklistSync';
 import { TimelineSync } from '@/src/features/conversation/components/TimelineSync';
@@ -33,6 +35,7 @@ export default function AppLayout(): ReactElement {
           <>
             <ConnectionBar />
             <ReturnToCallBar />
+            <BillingBar />
             <RejectedMemosBar />
             <MemoPrompt />
           </>
@@ -55,6 +58,7 @@ export default function AppLayout(): ReactElement {
       <LiveCallController />
       <InboxController />
       <MemoController />
+      {isOwner && <BillingController />}
       <NotificationTapHandler />
     </RealtimeProvider>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useSuspendedNumbers } from '@/src/features/billing/hooks/useSuspendedNumbers';
 import { PickerSheet } from '@/src/shared/forms/PickerSheet';
 import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
@@ -17,9 +18,17 @@ export function CallFromPicker(): ReactElement | null {
   const styles = useStyles();
   const isOwner = useIsOwner();
   const { numbers, selectedNumber, selectNumber } = useCallingNumbers();
+  const hasSuspendedNumber = useSuspendedNumbers().length > 0;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!numbers) return null;
+  if (!selectedNumber && hasSuspendedNumber) {
+    return (
+      <Text weight="bold" color="textSecondary" align="center">
+        Calling is paused
+      </Text>
+    );
+  }
   if (!selectedNumber) {
     return isOwner ? (
       <Button

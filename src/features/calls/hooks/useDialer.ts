@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 
 import { getErrorMessage, NO_CONNECTION_MESSAGE } from '@/src/api/errors';
+import { useSuspendedNumbers } from '@/src/features/billing/hooks/useSuspendedNumbers';
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
 import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
@@ -34,6 +35,7 @@ export function useDialer(initialDigits: string): Dialer {
   const [digits, setDigitsState] = useState(initialDigits);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { numbers, selectedNumber } = useCallingNumbers();
+  const hasSuspendedNumber = useSuspendedNumbers().length > 0;
   const isConnected = useIsConnected();
   const placeCallMutation = usePlaceCall();
   const openConversation = useOpenConversation();
@@ -70,6 +72,8 @@ export function useDialer(initialDigits: string): Dialer {
     if (!to) return showError(INVALID_PHONE_NUMBER_MESSAGE);
     if (!isConnected) return showError(NO_CONNECTION_MESSAGE);
     if (!numbers) return showError('Your business numbers haven’t loaded yet');
+    if (!selectedNumber && hasSuspendedNumber)
+      return showError('A suspended number can’t make calls');
     if (!selectedNumber) return showError('You need a business number to call from');
 
     placeCallMutation.mutate(

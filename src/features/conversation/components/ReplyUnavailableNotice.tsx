@@ -18,6 +18,11 @@ const NOTICES: Record<ReplyRestriction, { title: string; message: string; tone: 
     message: 'You can reply once it has moved to Deskbell and is paid for.',
     tone: 'warning',
   },
+  numberSuspended: {
+    title: 'This number is suspended',
+    message: 'New texts still arrive. You can reply once its subscription is paid.',
+    tone: 'error',
+  },
   optedOut: {
     title: 'This customer opted out of texts',
     message: 'You can text them again once they text START. You can still call them.',

@@ -1,7 +1,8 @@
 import type { Conversation } from '@/src/api/conversations';
 import type { PhoneNumber } from '@/src/api/types';
 
-export type ReplyRestriction = 'numberReleased' | 'numberPorting' | 'optedOut' | 'cannotReply';
+export type ReplyRestriction =
+  'numberReleased' | 'numberSuspended' | 'numberPorting' | 'optedOut' | 'cannotReply';
 
 /** Returns why `conversation` cannot be texted from `number`, or null if it can. */
 export function getReplyRestriction(
@@ -11,5 +12,6 @@ export function getReplyRestriction(
   if (number?.state === 'released') return 'numberReleased';
   if (number?.state === 'porting') return 'numberPorting';
   if (conversation.isOptedOut) return 'optedOut';
+  if (number?.state === 'suspended') return 'numberSuspended';
   return conversation.canReply ? null : 'cannotReply';
 }

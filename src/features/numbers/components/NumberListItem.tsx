@@ -26,7 +26,15 @@ export function NumberListItem({ number }: { number: PhoneNumber }): ReactElemen
       e164={number.e164}
       onPress={() => router.push(`/numbers/${number.id}`)}
     >
-      <NumberDetail icon="phone-incoming-outline" label="Calls go to" value={route.title} />
+      {number.state === 'suspended' ? (
+        <NumberDetail
+          icon="phone-off-outline"
+          label="Calls are rejected until you pay"
+          color="error"
+        />
+      ) : (
+        <NumberDetail icon="phone-incoming-outline" label="Calls go to" value={route.title} />
+      )}
       <NumberDetail
         icon="account-multiple-outline"
         label="Assigned to"
