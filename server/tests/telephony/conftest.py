@@ -5,7 +5,7 @@ import pytest
 
 from deskbell.telephony import ingestion
 from deskbell.telephony.provider import TelephonyProvider
-from dev.carrier import outside, texts
+from dev.carrier import outside, ports, texts
 from dev.carrier.provider import FakeTelephonyProvider
 
 
@@ -16,9 +16,13 @@ class Implementation:
     far_end: ModuleType
     # The same for texts, with the functions of `dev.carrier.texts`.
     text_far_end: ModuleType
+    # The same for ports, with the functions of `dev.carrier.ports`.
+    port_far_end: ModuleType
 
 
-@pytest.fixture(params=[Implementation(FakeTelephonyProvider(), outside, texts)], ids=["fake"])
+@pytest.fixture(
+    params=[Implementation(FakeTelephonyProvider(), outside, texts, ports)], ids=["fake"]
+)
 def implementation(request, worker, monkeypatch):
     """Each provider that must pass the contract. Its events are stored, but not routed."""
     monkeypatch.setattr(ingestion, "enqueue_event", lambda _stored_event: None)

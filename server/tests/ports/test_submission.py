@@ -5,7 +5,7 @@ from deskbell.phone_numbers.port_tasks import PORT_RESEND_DELAY, resend_unconfir
 from deskbell.phone_numbers.ports import build_submission
 from dev.carrier.faults import REFUSAL_REASON, set_fault
 from dev.models import CarrierPort
-from tests.phone_numbers.actions import PORT_BODY, submit_port
+from tests.phone_numbers.actions import E164, PORT_BODY, buy_number, pay_for_slot, submit_port
 from tests.support.api import get_error
 
 
@@ -68,11 +68,12 @@ def test_retry_makes_one_port(owner_client, fault):
     port = submit_port(owner_client).json()
 
     assert owner_client.get("/ports").json() == [port]
-    assert str(CarrierPort.objects.get().id) == port["id"]
+    assert CarrierPort.objects.get().id == PortRequest.objects.get().submission_id
 
 
 @pytest.mark.parametrize(
-    ("fault", "expected"), [(None, ["submitted"]), ("refuse", ["rejected"]), ("stall", [])]
+    ("fault", "expected"),
+    [(None, ["submitted"]), ("refuse", ["rejected"]), ("stall", []), ("refuse_temporarily", [])],
 )
 def test_sweep_resends_a_port_that_timed_out(owner_client, clock, fault, expected):
     set_fault("submit_port", "stall")
@@ -90,3 +91,21 @@ def test_another_business_sees_no_port(owner_client, other_business_client):
 
     assert other_business_client.get("/ports").json() == []
     assert other_business_client.get(f"/ports/{port_id}").status_code == 404
+
+
+def test_number_that_is_being_bought_is_refused(owner_client, other_business_client):
+    pay_for_slot(other_business_client)
+    set_fault("buy_number", "stall_after")
+    buy_number(other_business_client)
+
+    assert get_error(submit_port(owner_client, e164=E164))["code"] == "number_held"
+
+
+def test_temporary_refusal_keeps_a_port_that_the_provider_may_hold(owner_client):
+    set_fault("submit_port", "stall_after")
+    submit_port(owner_client)
+    set_fault("submit_port", "refuse_temporarily")
+
+    submit_port(owner_client)
+
+    assert PortRequest.objects.get().submission_id == CarrierPort.objects.get().id
