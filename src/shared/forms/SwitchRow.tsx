@@ -10,7 +10,10 @@ const TRACK_PADDING = 3;
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'disabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'titleWeight' | 'subtitle' | 'leading' | 'disabled'
+> {
   value: boolean;
   onValueChange: (value: boolean) => void;
 }
