@@ -10,6 +10,11 @@ export async function openCheckout(phone: Page, e164: string): Promise<void> {
 
 export async function subscribeWithCard(phone: Page, cardNumber: string): Promise<void> {
   await phone.getByRole('button', { name: 'Subscribe for $4.99 a month' }).click();
+  await payWithCard(phone, cardNumber);
+}
+
+/** Submits the open payment sheet. */
+export async function payWithCard(phone: Page, cardNumber: string): Promise<void> {
   await phone.getByLabel('Card number').fill(cardNumber);
   await phone.getByLabel('Expiry').fill('12/39');
   await phone.getByLabel('CVC').fill('123');
@@ -18,3 +23,4 @@ export async function subscribeWithCard(phone: Page, cardNumber: string): Promis
 
 export const APPROVED_CARD = '4242 4242 4242 4242';
 export const DECLINED_CARD = '4000 0000 0000 0002';
+export const PENDING_CARD = '4000 0000 0000 0077';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { PhoneNumber } from '@/src/api/types';
+import { SuspendedState } from '@/src/features/billing/components/SuspendedState';
 import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
 import { PortingNumberState } from '@/src/features/ports/components/PortingNumberState';
 import { QueryContent } from '@/src/shared/components/QueryContent';
@@ -8,6 +10,12 @@ import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { Screen } from '@/src/shared/layout/Screen';
 
 import { NewMessageForm } from './NewMessageForm';
+
+function renderNoActiveNumber(heldNumbers: PhoneNumber[]): ReactElement {
+  if (heldNumbers.some(({ state }) => state === 'suspended')) return <SuspendedState />;
+  if (heldNumbers.some(({ state }) => state === 'porting')) return <PortingNumberState />;
+  return <NoNumbersState />;
+}
 
 export function NewMessageScreen(): ReactElement {
   const numbersQuery = useNumbers();
@@ -23,15 +31,7 @@ export function NewMessageScreen(): ReactElement {
   }
   return (
     <Screen title="New message" back="close">
-      <QueryContent query={numbersQuery}>
-        {(heldNumbers) =>
-          heldNumbers.some(({ state }) => state === 'porting') ? (
-            <PortingNumberState />
-          ) : (
-            <NoNumbersState />
-          )
-        }
-      </QueryContent>
+      <QueryContent query={numbersQuery}>{renderNoActiveNumber}</QueryContent>
     </Screen>
   );
 }
