@@ -18,6 +18,11 @@ import { SubscriptionOverview } from './SubscriptionOverview';
 
 const SKELETON = <ListSkeleton rowCount={3} avatar={false} />;
 
+function checkStore(): void {
+  // A failure needs no message, because the server also checks on a schedule.
+  requestStoreCheck().catch(() => {});
+}
+
 export function BillingScreen(): ReactElement {
   const subscriptionsQuery = useSubscriptions();
   const invoicesQuery = useInvoices();
@@ -27,10 +32,13 @@ export function BillingScreen(): ReactElement {
   const [sheet, setSheet] = useState<{ invoiceId?: string; isOpen: boolean }>({ isOpen: false });
   const sheetInvoice = invoices.find(({ id }) => id === sheet.invoiceId);
 
-  useEffect(() => {
-    // A failure needs no message, because the server also checks on a schedule.
-    requestStoreCheck().catch(() => {});
-  }, []);
+  useEffect(checkStore, []);
+
+  function refetchAll(): ReturnType<typeof invoicesQuery.refetch> {
+    checkStore();
+    void subscriptionsQuery.refetch();
+    return invoicesQuery.refetch();
+  }
 
   if (!subscriptions || (subscriptions.length === 0 && invoices.length === 0)) {
     return (
@@ -50,7 +58,7 @@ export function BillingScreen(): ReactElement {
     <Screen title="Billing" scroll={false}>
       <SectionedList
         rows={invoices}
-        query={invoicesQuery}
+        query={{ ...invoicesQuery, refetch: refetchAll }}
         nextPageName="older invoices"
         getSectionLabel={() => 'Invoices'}
         renderRow={(invoice) => (

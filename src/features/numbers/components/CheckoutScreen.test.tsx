@@ -128,3 +128,14 @@ test('a retry after a provider timeout does not charge again', async () => {
   expect(billing.purchaseSubscription).toHaveBeenCalledTimes(1);
   expect(screen).toHavePathname('/numbers');
 });
+
+test('a pending payment is not requested a second time', async () => {
+  const billing = await renderCheckout({
+    responses: { 'GET /billing/offer': buildOffer({ isPending: true }) },
+  });
+
+  await pressButton('Check again');
+
+  expect(screen.getByText('Your payment is pending')).toBeOnTheScreen();
+  expect(billing.purchaseSubscription).not.toHaveBeenCalled();
+});

@@ -1,0 +1,100 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
+import { buildInvoice, buildSubscription } from '@/test/billing-factories';
+import { buildErrorResponse, fakeServer } from '@/test/fake-server';
+import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
+
+const REFUNDED = buildSubscription({
+  state: 'refunded',
+  number: { ...buildSubscription().number, state: 'suspended' },
+});
+
+async function renderBilling(subscriptions, { invoices = [buildInvoice()], responses } = {}) {
+  const { services } = await renderApp('/billing', {
+    responses: {
+      'GET /billing/subscriptions': subscriptions,
+      'GET /billing/invoices': { results: invoices, nextCursor: null },
+      'POST /billing/refresh': undefined,
+      'POST /billing/receipts': undefined,
+      ...responses,
+    },
+  });
+  return services.billing;
+}
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+test('the total counts only the subscriptions that renew', async () => {
+  await renderBilling(
+    ['active', 'active', 'cancelled', 'unpaid'].map((state, index) =>
+      buildSubscription({ id: `subscription-${index}`, state }),
+    ),
+  );
+
+  expect(screen.getByText('$9.98')).toBeOnTheScreen();
+});
+
+test('a business that never paid is led to its first number', async () => {
+  await renderBilling([], { invoices: [] });
+
+  expect(screen.getByRole('button', { name: 'Add a number' })).toBeOnTheScreen();
+});
+
+test('a paid slot without a number leads to the number search', async () => {
+  await renderBilling([buildSubscription({ number: null })]);
+
+  await pressButton('Pick a number');
+
+  expect(screen).toHavePathname('/numbers/search');
+});
+
+test('a failed invoice shows its reason', async () => {
+  const invoice = buildInvoice({ state: 'failed', failureReason: 'Your card has expired.' });
+  await renderBilling([buildSubscription()], { invoices: [invoice] });
+
+  await pressButton(/Jan 11, 2027/);
+
+  expect(screen.getByText('Your card has expired.')).toBeOnTheScreen();
+});
+
+test('subscriptions stay visible when the invoices fail to load', async () => {
+  const responses = { 'GET /billing/invoices': buildErrorResponse(500, 'Try again later.') };
+  await renderBilling([buildSubscription()], { responses });
+
+  expect(screen.getByText('Renews Feb 11, 2027.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('returning from the store requests a check', async () => {
+  await renderBilling([buildSubscription()]);
+  await pressButton(/Manage in the store/, 'link');
+  const earlierCount = fakeServer.getRequests('POST /billing/refresh').length;
+
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+  await flushUpdates();
+
+  expect(fakeServer.getRequests('POST /billing/refresh')).toHaveLength(earlierCount + 1);
+});
+
+test('subscribing again buys the slot of the suspended number', async () => {
+  const billing = await renderBilling([REFUNDED]);
+
+  await pressButton('Subscribe again');
+
+  expect(billing.purchaseSubscription).toHaveBeenCalledWith('number_slot_1');
+  expect(billing.finishReceipt).toHaveBeenCalledWith('number_slot_1:receipt:approve');
+});
+
+test.each(['active', 'pending'])(
+  'subscribing again charges nothing when the slot became %s',
+  async (state) => {
+    const billing = await renderBilling([REFUNDED]);
+    fakeServer.on('GET /billing/subscriptions', [buildSubscription({ state })]);
+
+    await pressButton('Subscribe again');
+
+    expect(billing.purchaseSubscription).not.toHaveBeenCalled();
+  },
+);
