@@ -23,7 +23,9 @@ test('a release is refused for a menu route, and then keeps the history', async 
   await pressButton(phone, 'Yes, release it');
   await pressButton(phone, 'Done');
 
-  await expect(phone.getByText('Add your first business number')).toBeVisible();
+  await expect(
+    phone.getByRole('heading', { name: 'Add your first business number' }),
+  ).toBeVisible();
   await expect(employeePhone.getByText('This number was released')).toBeVisible();
   await expect(getTimelineText(employeePhone, 'Are you open today?')).toBeVisible();
 });
@@ -36,7 +38,7 @@ test('an owner deletes the account, which signs the team out', async ({ openPhon
 
   await pressButton(phone, 'Delete account');
   await pressButton(phone, 'Delete account and business');
-  await phone.getByLabel('Type DELETE to confirm').fill('delete');
+  await phone.getByLabel('Type “DELETE” to confirm').fill('delete');
   await pressButton(phone, 'Delete forever');
 
   await expect(phone.getByText('Your account was deleted')).toBeVisible();

@@ -47,7 +47,7 @@ test('deleting an owner’s account', async ({ openPhone }) => {
   await captureWithText(phone, 'Delete everything?', 'delete-account-confirmation');
   await pressButton(phone, 'Delete forever');
   await captureWithText(phone, 'Enter the word', 'delete-account-errors');
-  await phone.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await phone.getByLabel('Type “DELETE” to confirm').fill('DELETE');
   await pressButton(phone, 'Delete forever');
   await captureWithText(phone, 'Your account was deleted', 'delete-account-done');
 });

@@ -12,14 +12,23 @@ interface ExplanationRowProps {
   tone?: Tone;
   title: string;
   message: string;
+  onPress?: () => void;
 }
 
-/** A ListGroup row that states one consequence of an action. Its message is never truncated. */
-export function ExplanationRow({ icon, tone, title, message }: ExplanationRowProps): ReactElement {
+/** A ListGroup row that explains one step or consequence. Its message is never truncated. */
+export function ExplanationRow({
+  icon,
+  tone,
+  title,
+  message,
+  onPress,
+}: ExplanationRowProps): ReactElement {
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
+      chevron={Boolean(onPress)}
+      onPress={onPress}
       subtitle={
         <Text variant="detail" color="textSecondary">
           {message}

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Sheet } from '@/src/shared/feedback/Sheet';
-import { FormFooter } from '@/src/shared/forms/FormFooter';
+import { FieldError } from '@/src/shared/forms/Field';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useBusiness } from '@/src/shared/hooks/useSession';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
+import { Button } from '@/src/shared/ui/Button';
 import { Text } from '@/src/shared/ui/Text';
 
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
@@ -46,13 +47,15 @@ export function BusinessDeletionSheet({
       onClose={closeSheet}
       title="Delete everything?"
       footer={
-        <FormFooter
-          control={form.control}
-          label="Delete forever"
-          variant="destructive"
-          loading={deletion.isPending}
-          onPress={() => submitForm()}
-        />
+        <>
+          <FieldError message={form.formState.errors.root?.message} />
+          <Button
+            label="Delete forever"
+            variant="destructive"
+            loading={deletion.isPending}
+            onPress={() => submitForm()}
+          />
+        </>
       }
     >
       <Text color="textSecondary">
@@ -61,7 +64,7 @@ export function BusinessDeletionSheet({
       <FormTextField
         control={form.control}
         name="confirmation"
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        label={`Type “${CONFIRMATION_WORD}” to confirm`}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

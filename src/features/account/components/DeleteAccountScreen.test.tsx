@@ -21,7 +21,7 @@ function renderDeletion(session = buildSession(), path = '/delete-account') {
 
 async function submitConfirmation(text) {
   await pressButton('Delete account and business');
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
+  fireEvent.changeText(screen.getByLabelText('Type “DELETE” to confirm'), text);
   await pressButton('Delete forever');
 }
 
@@ -61,7 +61,8 @@ test('without a connection the owner stays signed in', async () => {
   await submitConfirmation('DELETE');
 
   expect(screen).toHavePathname('/delete-account');
-  expect(screen.getByLabelText('Type DELETE to confirm')).toHaveDisplayValue('DELETE');
+  expect(screen.getAllByText('No connection')).toHaveLength(2);
+  expect(screen.getByLabelText('Type “DELETE” to confirm')).toHaveDisplayValue('DELETE');
 });
 
 test('an employee deletes their account after a dialog', async () => {

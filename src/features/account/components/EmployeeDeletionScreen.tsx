@@ -36,13 +36,13 @@ export function EmployeeDeletionScreen(): ReactElement {
           icon="account-remove-outline"
           tone="error"
           title="Your account"
-          message={`${email} is signed out on every phone.`}
+          message={`${email} is erased, and every phone is signed out.`}
         />
         <ExplanationRow
           icon="phone-off-outline"
           tone="error"
           title="Your extension"
-          message="Calls that were routed to you go to voicemail."
+          message="Calls that would ring only you go to voicemail."
         />
         <ExplanationRow
           icon="cellphone-remove"

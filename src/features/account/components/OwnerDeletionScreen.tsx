@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { useOpenStore } from '@/src/features/billing/hooks/useOpenStore';
 import { useSubscriptions } from '@/src/features/billing/hooks/useSubscriptions';
-import { StoreBillingWarning } from '@/src/features/numbers/components/StoreBillingWarning';
 import { canStillCharge } from '@/src/features/numbers/lib/store-billing';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { useMembers } from '@/src/shared/hooks/useMembers';
@@ -21,6 +21,7 @@ export function OwnerDeletionScreen(): ReactElement {
   const numbers = useNumbers().data;
   const members = useMembers().data;
   const subscriptions = useSubscriptions().data;
+  const openStore = useOpenStore();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   // A list that has not loaded counts as not empty, so that no warning is missed.
   const hasNumbers = numbers?.length !== 0;
@@ -43,15 +44,26 @@ export function OwnerDeletionScreen(): ReactElement {
         title={`This also deletes ${business.name}`}
         message="You own the business, so it goes with your account. This can’t be undone."
       />
-      {hasNumbers && (
-        <Banner
-          icon="swap-horizontal"
-          title="Port out the numbers you want"
-          message="Ask your new carrier to move them, and wait until that’s done. A released number can’t be ported."
-        />
-      )}
-      {hasSubscriptions && (
-        <StoreBillingWarning message="Only you can cancel your subscriptions. Do that in the store first, or it will keep charging you." />
+      {(hasNumbers || hasSubscriptions) && (
+        <ListGroup label="Do this first">
+          {hasNumbers && (
+            <ExplanationRow
+              icon="swap-horizontal"
+              tone="warning"
+              title="Port out the numbers you want"
+              message="Wait until your new carrier has them. A released number can’t be ported."
+            />
+          )}
+          {hasSubscriptions && (
+            <ExplanationRow
+              icon="credit-card-outline"
+              tone="warning"
+              title="Cancel your subscriptions"
+              message="The store keeps billing you until you cancel there."
+              onPress={() => openStore()}
+            />
+          )}
+        </ListGroup>
       )}
       <ListGroup label="What gets deleted">
         {hasNumbers && (
@@ -80,7 +92,7 @@ export function OwnerDeletionScreen(): ReactElement {
           icon="account-remove-outline"
           tone="error"
           title="Your account"
-          message={`${email} is signed out on every phone.`}
+          message={`${email} is erased, and every phone is signed out.`}
         />
       </ListGroup>
       <BusinessDeletionSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
