@@ -30,8 +30,8 @@ const AVATAR_SIZE = 40;
 interface ConversationHeaderProps {
   conversation: Conversation;
   lineLabel: string;
-  /** Whether the conversation's business number was released. */
-  isReleased: boolean;
+  /** False for a business number that was released or is still being ported. */
+  isLineInService: boolean;
   actions: ConversationActions;
   onMarkUnread: () => void;
 }
@@ -39,7 +39,7 @@ interface ConversationHeaderProps {
 export function ConversationHeader({
   conversation,
   lineLabel,
-  isReleased,
+  isLineInService,
   actions,
   onMarkUnread,
 }: ConversationHeaderProps): ReactElement {
@@ -106,7 +106,7 @@ export function ConversationHeader({
             </Text>
           </View>
         </Touchable>
-        {phoneNumber && !isReleased && (
+        {phoneNumber && isLineInService && (
           <IconButton
             icon="phone-outline"
             label="Call"
@@ -163,7 +163,7 @@ export function ConversationHeader({
             label: 'Opt out of texts',
             icon: 'message-off-outline',
             isDestructive: true,
-            isHidden: isReleased || conversation.isOptedOut || !conversation.canReply,
+            isHidden: !isLineInService || conversation.isOptedOut || !conversation.canReply,
             onPress: confirmOptOut,
           },
           {

@@ -65,7 +65,7 @@ export function ConversationView({
 
   const { name, phoneNumber } = describeRemoteParty(conversation);
   const lineLabel = line?.label ?? 'Business line';
-  const canCall = line?.state !== 'released' && line?.state !== 'porting';
+  const isLineInService = line?.state !== 'released' && line?.state !== 'porting';
   const replyRestriction = getReplyRestriction(conversation, line);
   const canText = replyRestriction === null;
   const hasScheduledTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
@@ -93,7 +93,8 @@ export function ConversationView({
     deleteNote,
     retryText: canText ? retryText : undefined,
     optOut: canText ? conversationActions.optOut : undefined,
-    callBack: phoneNumber && canCall ? () => conversationActions.placeCall(phoneNumber) : undefined,
+    callBack:
+      phoneNumber && isLineInService ? () => conversationActions.placeCall(phoneNumber) : undefined,
   };
 
   return (
@@ -103,7 +104,7 @@ export function ConversationView({
         <ConversationHeader
           conversation={conversation}
           lineLabel={lineLabel}
-          isReleased={isReleased}
+          isLineInService={isLineInService}
           actions={conversationActions}
           onMarkUnread={markUnread}
         />
@@ -162,7 +163,7 @@ export function ConversationView({
           phoneNumber={sheet.phoneNumber}
           numberId={numberId}
           lineLabel={lineLabel}
-          isReleased={isReleased}
+          isLineInService={isLineInService}
           onCall={conversationActions.placeCall}
         />
       )}

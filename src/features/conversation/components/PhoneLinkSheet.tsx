@@ -9,8 +9,8 @@ interface PhoneLinkSheetProps {
   phoneNumber: string;
   numberId: string;
   lineLabel: string;
-  /** Whether `numberId` was released. */
-  isReleased: boolean;
+  /** False for a business number that was released or is still being ported. */
+  isLineInService: boolean;
   onCall: (phoneNumber: string) => void;
   visible: boolean;
   onClose: () => void;
@@ -21,7 +21,7 @@ export function PhoneLinkSheet({
   phoneNumber,
   numberId,
   lineLabel,
-  isReleased,
+  isLineInService,
   onCall,
   ...sheetProps
 }: PhoneLinkSheetProps): ReactElement {
@@ -35,13 +35,13 @@ export function PhoneLinkSheet({
         {
           label: `Call from ${lineLabel}`,
           icon: 'phone-outline',
-          isHidden: isReleased,
+          isHidden: !isLineInService,
           onPress: () => onCall(phoneNumber),
         },
         {
           label: `Text from ${lineLabel}`,
           icon: 'message-text-outline',
-          isHidden: isReleased,
+          isHidden: !isLineInService,
           onPress: () => openConversation({ to: phoneNumber, numberId }),
         },
         { label: 'Copy number', icon: 'content-copy', onPress: () => copyPhoneNumber(phoneNumber) },
