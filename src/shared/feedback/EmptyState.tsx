@@ -35,7 +35,7 @@ export function EmptyState({
   const { foreground, background } = tones[tone];
   const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !hasIllustration && styles.compactContainer]}>
       {hasIllustration && (
         <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
           <Icon name={icon} size={60} color={foreground} />
@@ -54,7 +54,7 @@ export function EmptyState({
           {message}
         </Text>
       )}
-      <View style={styles.actions}>
+      <View style={[styles.actions, !hasIllustration && styles.compactActions]}>
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="tonal" {...secondaryAction} />}
       </View>
@@ -71,6 +71,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  compactContainer: { paddingVertical: spacing.sm },
   illustration: {
     width: ILLUSTRATION_SIZE,
     height: ILLUSTRATION_SIZE,
@@ -88,4 +89,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.background,
   },
   actions: { width: '100%', maxWidth: 320, gap: spacing.sm, marginTop: spacing.lg },
+  compactActions: { marginTop: spacing.xs },
 }));
