@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/src/shared/ui/Text';
 import { useColors } from '@/src/theme';
 
-import { countDoneSteps, type Step } from '../lib/steps';
+import { countSteps, type Step } from '../lib/steps';
 
 const VARIANTS = {
   small: { size: 44, strokeWidth: 4, textVariant: 'caption' },
@@ -18,14 +18,20 @@ interface ProgressRingProps {
   variant: keyof typeof VARIANTS;
 }
 
-/** The share of `steps` that is done, for a brand card. */
+/** The share of `steps` that is done, then the share in progress, for a brand card. */
 export function ProgressRing({ steps, variant }: ProgressRingProps): ReactElement {
   const colors = useColors();
   const { size, strokeWidth, textVariant } = VARIANTS[variant];
-  const doneCount = countDoneSteps(steps);
+  const doneCount = countSteps(steps, 'done');
+  const waitingCount = countSteps(steps, 'waiting');
   const center = size / 2;
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;
+
+  function renderArc(stepCount: number, color: string): ReactElement {
+    const dashes = [(circumference * stepCount) / steps.length, circumference];
+    return <Circle {...circle} stroke={color} strokeLinecap="round" strokeDasharray={dashes} />;
+  }
 
   return (
     <View
@@ -36,14 +42,8 @@ export function ProgressRing({ steps, variant }: ProgressRingProps): ReactElemen
     >
       <Svg width={size} height={size} style={styles.arcs}>
         <Circle {...circle} stroke={colors.onBrandSecondary} strokeOpacity={TRACK_OPACITY} />
-        {doneCount > 0 && (
-          <Circle
-            {...circle}
-            stroke={colors.accent}
-            strokeLinecap="round"
-            strokeDasharray={[(circumference * doneCount) / steps.length, circumference]}
-          />
-        )}
+        {waitingCount > 0 && renderArc(doneCount + waitingCount, colors.onBrandSecondary)}
+        {doneCount > 0 && renderArc(doneCount, colors.accent)}
       </Svg>
       <Text variant={textVariant} weight="bold" color="onBrand" tabular allowFontScaling={false}>
         {doneCount}/{steps.length}

@@ -63,7 +63,7 @@ function getReceptionistState(progress: ChecklistProgress): StepState {
   }
   return {
     status: 'todo',
-    description: 'Greet callers and send them to the right person',
+    description: 'Greet callers and route their calls',
     destination: '/menus/new',
   };
 }
@@ -85,7 +85,7 @@ function getTextState(progress: ChecklistProgress): StepState {
   if (unfinishedPort) {
     return {
       status: 'blocked',
-      description: 'Wait for your number, or get a temporary one',
+      description: 'Needs an active number. Wait for yours, or get a temporary one.',
       destination: NUMBER_SOURCES.new.route,
     };
   }
@@ -93,8 +93,13 @@ function getTextState(progress: ChecklistProgress): StepState {
 }
 
 export function buildSteps(progress: ChecklistProgress): Step[] {
+  const isPorting = !progress.hasNumber && progress.unfinishedPort !== null;
   return [
-    { icon: 'phone-plus-outline', title: 'Choose a number', ...getNumberState(progress) },
+    {
+      icon: 'phone-plus-outline',
+      title: isPorting ? 'Move your number' : 'Choose a number',
+      ...getNumberState(progress),
+    },
     { icon: 'account-plus-outline', title: 'Invite your team', ...getTeamState(progress) },
     {
       icon: 'room-service-outline',
@@ -105,8 +110,8 @@ export function buildSteps(progress: ChecklistProgress): Step[] {
   ];
 }
 
-export function countDoneSteps(steps: Step[]): number {
-  return steps.filter((step) => step.status === 'done').length;
+export function countSteps(steps: Step[], status: Step['status']): number {
+  return steps.filter((step) => step.status === status).length;
 }
 
 /** Returns the first step that the owner can do now. */

@@ -21,7 +21,9 @@ export function ProfileCard({ member, detail, onPress }: ProfileCardProps): Reac
     <Card onPress={onPress} style={styles.card}>
       <Avatar name={member.displayName} id={member.id} size={52} presence={member.status} />
       <View style={styles.texts}>
-        <Text variant="heading">{member.displayName}</Text>
+        <Text variant="heading" numberOfLines={2}>
+          {member.displayName}
+        </Text>
         <Text variant="detail" color="textSecondary">
           {member.role === 'owner' ? 'Owner' : 'Employee'} · {detail}
         </Text>
