@@ -38,7 +38,7 @@ const useStyles = createStyleHook((colors) => ({
     height: spacing.md,
     overflow: 'hidden',
     borderRadius: radius.round,
-    backgroundColor: colors.background,
+    backgroundColor: colors.primaryContainer,
   },
   segment: {
     position: 'absolute',

@@ -27,7 +27,7 @@ export function EmptySchedule(): ReactElement {
       icon="calendar-clock-outline"
       badgeIcon="phone-ring-outline"
       title="Set your weekly hours"
-      message={`Go online and offline automatically, in ${timeZoneName}.`}
+      message={`Deskbell switches you online and offline on your schedule, in ${timeZoneName}.`}
       action={{
         label: `Use Mon–Fri, ${formatHours(OFFICE_HOURS)}`,
         loading: officeHoursMutation.isPending,

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { SCHEDULE_QUERY_KEY, type ScheduleRow } from '@/src/api/schedule';
 import { EditorScreen } from '@/src/shared/forms/EditorScreen';
@@ -94,7 +95,7 @@ export function HoursEditor({ rows, editedRow, initialDays }: HoursEditorProps):
         </Section>
       )}
       <Section label="During these hours you’re">
-        <Card style={{ padding: spacing.sm }}>
+        <Card style={styles.stateCard}>
           <SegmentedControl
             label="Status during these hours"
             options={STATE_OPTIONS}
@@ -116,3 +117,5 @@ export function HoursEditor({ rows, editedRow, initialDays }: HoursEditorProps):
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({ stateCard: { padding: spacing.sm } });

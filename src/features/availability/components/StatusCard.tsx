@@ -29,6 +29,7 @@ export function StatusCard(): ReactElement {
           />
         }
         title={isOnline ? 'You’re online' : 'You’re offline'}
+        titleWeight="bold"
         subtitle={isSaved ? explainStatus(member, now, timeZone) : 'Saving…'}
         value={isOnline}
         onValueChange={toggleStatus}

@@ -10,11 +10,10 @@ import { Section } from '@/src/shared/ui/Section';
 import { useTimeZoneName } from '../hooks/useTimeZoneName';
 import { describeUnscheduledTime, listDaySegments } from '../lib/day-summary';
 import { ALL_DAYS, formatDayName } from '../lib/days';
-import { formatHours } from '../lib/hours';
 import { DayRow } from './DayRow';
 
 const MANUAL_TOGGLE_HINT =
-  'If you flip the switch yourself, it stays that way until a set of hours starts or ends.';
+  'If you flip the switch yourself, it stays that way until your hours next start or end.';
 
 function openEditor(params: { id?: string; day?: number }): void {
   router.push({ pathname: '/availability/hours', params });
@@ -22,7 +21,7 @@ function openEditor(params: { id?: string; day?: number }): void {
 
 function listDayActions(rows: ScheduleRow[], day: number): SheetAction[] {
   const rowActions = listDaySegments(rows, day).map(({ row, label }): SheetAction => ({
-    label: row.day === day ? formatHours(row) : `${label}, from ${formatDayName(row.day)}`,
+    label: row.day === day ? label : `${label}, from ${formatDayName(row.day)}`,
     icon: row.state === 'online' ? 'phone-ring-outline' : 'phone-off-outline',
     onPress: () => openEditor({ id: row.id }),
   }));

@@ -22,9 +22,9 @@ export function serializeTimeOfDay(date: Date): string {
   return format(date, 'HH:mm', OPTIONS);
 }
 
-/** Formats as "9 AM" or "9:30 AM". */
+/** Formats as "9 AM" or "9:30 AM", with a no-break space. */
 export function formatTimeOfDay(time: string): string {
-  return format(parseTimeOfDay(time), time.endsWith(':00') ? 'h a' : 'h:mm a', OPTIONS);
+  return format(parseTimeOfDay(time), time.endsWith(':00') ? 'h\u00A0a' : 'h:mm\u00A0a', OPTIONS);
 }
 
 /** Returns minutes since the row's midnight. `endMinute` exceeds one day for an overnight row. */
