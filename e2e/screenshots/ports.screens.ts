@@ -6,9 +6,15 @@ import { APPROVED_CARD, DECLINED_CARD, subscribeWithCard } from '../support/numb
 import { buyNumber, findAvailableNumber } from '../support/numbers';
 import { fillPortRequest, openPortCard, pressCardButton } from '../support/ports';
 import { captureScreen, captureWithText } from '../support/screenshots';
-import { setFault } from '../support/simulator';
+import { CUSTOMER_NUMBER, setFault } from '../support/simulator';
+import { sendCustomerText } from '../support/texts';
 
 const LONG_NAME = 'Northern Coastline Wireless and Telegraph Cooperative, Inc.';
+
+function submitPort(token: string, e164: string, carrier: string): Promise<void> {
+  const body = { e164, carrier, accountNumber: '48213-07', pin: '1234', holderName: 'Maya Chen' };
+  return callApi('POST', '/ports', { token, body });
+}
 
 test('a port that is rejected and resubmitted', async ({ openPhone, openSimulator }) => {
   const { token } = await createBusiness();
@@ -51,14 +57,7 @@ test('a port that is rejected and resubmitted', async ({ openPhone, openSimulato
 test('a port that completes unpaid', async ({ openPhone, openSimulator }) => {
   const { token } = await createBusiness();
   const e164 = await findAvailableNumber(token, '619');
-  const body = {
-    e164,
-    carrier: LONG_NAME,
-    accountNumber: '48213-07',
-    pin: '1234',
-    holderName: LONG_NAME,
-  };
-  await callApi('POST', '/ports', { token, body });
+  await submitPort(token, e164, LONG_NAME);
   await buyNumber(token);
   const phone = await openPhone({ token, path: '/numbers' });
   await captureWithText(phone, 'Subscribe before it arrives', 'numbers-port');
@@ -75,4 +74,17 @@ test('a port that completes unpaid', async ({ openPhone, openSimulator }) => {
   await captureWithText(phone, 'Your payment was declined', 'port-declined');
   await subscribeWithCard(phone, APPROVED_CARD);
   await captureWithText(phone, 'Ready for calls and texts', 'port-completed');
+});
+
+test('a business whose only number is porting', async ({ openPhone }) => {
+  const { token } = await createBusiness();
+  const e164 = await findAvailableNumber(token, '702');
+  await submitPort(token, e164, 'Coastline Wireless');
+  const phone = await openPhone({ token, path: '/calls' });
+  await captureWithText(phone, 'Your number is on its way', 'calls-porting');
+
+  await sendCustomerText({ from: CUSTOMER_NUMBER, to: e164, body: 'Are you open today?' });
+  await phone.goto('/messages');
+  await phone.getByText('Are you open today?').click();
+  await captureWithText(phone, 'isn’t active yet', 'conversation-porting');
 });

@@ -20,7 +20,7 @@
         <img src="/simulator/assets/logo.svg" alt="" width="44" height="44" />
         <div>
           <h1>Phone simulator</h1>
-          <p class="detail">Be the customer, the carrier or the store</p>
+          <p class="detail">Be the customer, carrier or store</p>
         </div>
       </div>
     </header>

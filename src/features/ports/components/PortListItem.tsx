@@ -23,7 +23,7 @@ export function PortListItem({ port }: { port: Port }): ReactElement {
       ) : (
         <NumberDetail
           icon="phone-sync-outline"
-          label="Status"
+          label="Status:"
           value={PORT_STATE_LABELS[port.state]}
         />
       )}

@@ -44,7 +44,7 @@ export function PortNotice({ port, isActive }: PortNoticeProps): ReactElement | 
     <Banner
       tone="success"
       title="Ready for calls and texts"
-      message={`You can now cancel this line with ${port.carrier}.`}
+      message="You can now cancel this line with your old carrier."
     />
   );
 }

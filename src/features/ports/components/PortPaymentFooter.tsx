@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Offer } from '@/src/api/billing';
 import { useOffer } from '@/src/features/numbers/hooks/useOffer';
@@ -7,6 +8,7 @@ import { describePurchaseFailure } from '@/src/features/numbers/lib/purchase-fai
 import { Banner } from '@/src/shared/feedback/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Text } from '@/src/shared/ui/Text';
+import { spacing } from '@/src/theme';
 
 import { usePayForPort } from '../hooks/usePortMutations';
 
@@ -21,7 +23,11 @@ export function PortPaymentFooter({ portId }: { portId: string }): ReactElement 
   const failure = payment.error && describePurchaseFailure(payment.error);
   return (
     <>
-      {failure && <Banner tone={failure.tone} title={failure.title} message={failure.message} />}
+      {failure && (
+        <View style={styles.failure}>
+          <Banner tone={failure.tone} title={failure.title} message={failure.message} />
+        </View>
+      )}
       <Button
         label={getPaymentLabel(offer)}
         loading={payment.isPending}
@@ -33,3 +39,5 @@ export function PortPaymentFooter({ portId }: { portId: string }): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({ failure: { marginBottom: spacing.sm } });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
 
-const VIEW_NUMBERS_ACTION = { label: 'See its status', onPress: () => router.push('/numbers') };
+const VIEW_NUMBERS_ACTION = { label: 'View numbers', onPress: () => router.push('/numbers') };
 
 /** The empty state of a screen whose only numbers are still porting. */
 export function PortingNumberState(): ReactElement {
