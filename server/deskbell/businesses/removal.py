@@ -70,8 +70,6 @@ def deactivate_member(member: Member) -> None:
         user=None,
         email="",
         status=Member.Status.OFFLINE,
-        status_until=None,
-        next_boundary_at=None,
         next_boundary_at=None,
         status_until=None,
     )
