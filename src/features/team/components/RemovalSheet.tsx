@@ -44,7 +44,7 @@ function getRemovalAction({ displayName, inviteState }: Member) {
       }
     : {
         title: `Remove ${firstName}?`,
-        subtitle: 'They’re signed out on every phone right away.',
+        subtitle: 'They’ll be signed out right away.',
         confirmLabel: 'Yes, remove',
         successMessage: `${displayName} was removed`,
         sendRequest: removeMember,

@@ -25,7 +25,7 @@ export function listRemovalEffects(
     effects.push({
       icon: 'account-group-outline',
       title: `${name} will be empty`,
-      detail: 'Its calls go where they do when nobody answers.',
+      detail: 'Its calls will count as unanswered.',
     });
   }
   if (conversationCount > 0) {
@@ -47,12 +47,12 @@ export function listRemovalEffects(
     effects.push({
       icon: 'history',
       title: 'Their history stays',
-      detail: 'Calls, texts, notes and memos keep their name.',
+      detail: 'Calls, texts and notes keep their name.',
     });
   }
   effects.push({
     icon: 'dialpad',
-    title: `Extension ${member.extension} is freed`,
+    title: `Extension ${member.extension} becomes free`,
     detail: 'You can give it to someone else.',
   });
   return effects;
