@@ -8,7 +8,7 @@ from django.utils import timezone
 from deskbell.accounts.devices import sign_out_device
 from deskbell.accounts.models import SignInCode, User
 from deskbell.accounts.tasks import purge_deleted_business
-from deskbell.billing.models import Subscription
+from deskbell.billing.models import Payment, Subscription
 from deskbell.businesses.locks import lock_business
 from deskbell.businesses.models import Member
 from deskbell.businesses.removal import deactivate_member, remove_member
@@ -50,6 +50,7 @@ def _delete_business(business_id: UUID) -> None:
     for number in list_business_numbers(business_id):
         mark_released(number)
     Subscription.objects.filter(business=business).delete()
+    Payment.objects.filter(business=business).update(e164="")
 
     for member in business.members.all():
         deactivate_member(member)

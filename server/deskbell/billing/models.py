@@ -63,7 +63,10 @@ class Subscription(BaseModel):
 
 
 class Payment(BaseModel):
-    """One store transaction. `amount` is in minor units. A failed one may have no subscription."""
+    """One store transaction. `amount` is in minor units. A failed one may have no subscription.
+
+    It outlives its business, so that its receipt cannot pay for a slot of another.
+    """
 
     class State(models.TextChoices):
         PENDING = "pending"
@@ -71,9 +74,9 @@ class Payment(BaseModel):
         FAILED = "failed"
         REFUNDED = "refunded"
 
-    business = models.ForeignKey(Business, models.CASCADE, related_name="payments")
+    business = models.ForeignKey(Business, models.SET_NULL, null=True, related_name="payments")
     subscription = models.ForeignKey(
-        Subscription, models.CASCADE, null=True, related_name="payments"
+        Subscription, models.SET_NULL, null=True, related_name="payments"
     )
     amount = models.PositiveIntegerField()
     currency = models.CharField(max_length=3)

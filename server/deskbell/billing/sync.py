@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db import transaction
 from django.utils import timezone
 
@@ -12,7 +13,6 @@ from deskbell.billing.payments import label_payments, record_charge
 from deskbell.billing.selectors import find_number
 from deskbell.billing.store import StoreSubscription, get_billing_service
 from deskbell.businesses.locks import lock_business
-from deskbell.businesses.models import Business
 from deskbell.phone_numbers.suspension import update_number_states
 from deskbell.realtime.publishing import Resource, publish_resource_change
 
@@ -26,10 +26,10 @@ def sync_subscription(subscription: Subscription) -> None:
     with transaction.atomic():
         try:
             lock_business(subscription.business_id)
-        except Business.DoesNotExist:
+            subscription.refresh_from_db()
+        except ObjectDoesNotExist:
             # The owner deleted the account during the store request.
             return
-        subscription.refresh_from_db()
         # A slow response must not overwrite the response to a later request.
         if subscription.checked_at is None or subscription.checked_at <= requested_at:
             _apply_store_data(subscription, store_subscription, requested_at)
