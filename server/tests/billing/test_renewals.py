@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 from django.conf import settings as django_settings
 
+from deskbell.accounts.deletion import delete_account
 from deskbell.billing.models import Subscription
 from deskbell.billing.store import BillingService
 from deskbell.billing.sync import sync_subscription
@@ -207,6 +208,16 @@ def test_slow_store_response_does_not_undo_a_later_one(worker, line, monkeypatch
     sync_subscription(line.get_subscription())
 
     assert line.get_states() == ("active", "active")
+
+
+def test_check_that_races_an_account_deletion_stores_nothing(line, owner):
+    subscription = line.get_subscription()
+    line.change_store("renew")
+    delete_account(user=owner.user)
+
+    sync_subscription(subscription)
+
+    assert not Subscription.objects.exists()
 
 
 def test_service_without_get_subscription_still_sells_numbers(worker, owner_client, monkeypatch):

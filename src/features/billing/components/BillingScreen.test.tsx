@@ -27,7 +27,7 @@ afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 test('the total counts only the subscriptions that renew', async () => {
   await renderBilling(
-    ['active', 'active', 'cancelled', 'unpaid'].map((state, index) =>
+    ['active', 'active', 'cancelled', 'refunded'].map((state, index) =>
       buildSubscription({ id: `subscription-${index}`, state }),
     ),
   );

@@ -34,7 +34,9 @@ export function InvoiceSheet({ invoice, ...sheetProps }: InvoiceSheetProps): Rea
       {state === 'pending' && (
         <Banner tone="primary" message="The store is still processing this payment." />
       )}
-      <ListGroup hint="Your store emails the receipt, with any tax.">
+      <ListGroup
+        hint={state === 'paid' ? 'Your store emails the receipt, with any tax.' : undefined}
+      >
         <FactRow label="Amount" value={formatAmount(invoice)} />
         <FactRow label="Status" value={INVOICE_BADGES[state].label} />
         <FactRow label="One month of" value={describeItem(invoice)} />

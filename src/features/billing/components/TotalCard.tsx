@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Subscription } from '@/src/api/billing';
+import { canStillCharge } from '@/src/features/numbers/lib/store-billing';
 import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
 import { formatBillingDate } from '../lib/billing-date';
-import { formatMonthlyTotal, listRenewingSubscriptions } from '../lib/totals';
+import { formatMonthlyTotal } from '../lib/totals';
 
 function describeRenewals(subscriptions: Subscription[]): string {
-  const renewing = listRenewingSubscriptions(subscriptions);
+  const renewing = subscriptions.filter(canStillCharge);
   if (renewing.length === 0) return 'No subscription is set to renew.';
   const countText = renewing.length === 1 ? '1 subscription' : `${renewing.length} subscriptions`;
   const dates = renewing.flatMap(({ state, periodEndsAt }) =>

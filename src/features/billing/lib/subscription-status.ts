@@ -18,6 +18,12 @@ const SUSPENSION_REASONS = {
   refunded: 'The last payment was refunded.',
 };
 
+const UNPAID_SLOT: SubscriptionStatus = {
+  badge: { label: 'Unpaid', tone: 'error' },
+  text: 'The renewal wasn’t paid, and the store may try again. Cancel it there if you don’t need it.',
+  steps: [],
+};
+
 /** Whether a payment is outstanding, so that the store may report a change at any time. */
 export function isAwaitingPayment({ state }: Subscription): boolean {
   return state !== 'active' && state !== 'cancelled';
@@ -58,7 +64,7 @@ export function describeSubscription(subscription: Subscription): SubscriptionSt
         steps: ['updatePayment'],
       };
     default:
-      return describeLapsedSubscription(state, number?.state === 'suspended');
+      return number ? describeLapsedSubscription(state, number.state === 'suspended') : UNPAID_SLOT;
   }
 }
 

@@ -1,14 +1,11 @@
 import type { Subscription } from '@/src/api/billing';
 import { formatPrice } from '@/src/features/numbers/lib/price';
+import { canStillCharge } from '@/src/features/numbers/lib/store-billing';
 
-export function listRenewingSubscriptions(subscriptions: Subscription[]): Subscription[] {
-  return subscriptions.filter(({ state }) => state === 'active' || state === 'past_due');
-}
-
-/** Formats the sum of the prices that renew, for each currency. Returns null when none does. */
+/** Formats the sum of what the store will charge, by currency. Returns null for no charges. */
 export function formatMonthlyTotal(subscriptions: Subscription[]): string | null {
   const totals = new Map<string, number>();
-  for (const { currency, monthlyPrice } of listRenewingSubscriptions(subscriptions)) {
+  for (const { currency, monthlyPrice } of subscriptions.filter(canStillCharge)) {
     totals.set(currency, (totals.get(currency) ?? 0) + monthlyPrice);
   }
   const prices = [...totals].map(([currency, monthlyPrice]) =>
