@@ -3,7 +3,7 @@ import logging
 from django.db import transaction
 from django.utils import timezone
 
-from deskbell.phone_numbers.models import NumberOrder, PortRequest
+from deskbell.phone_numbers.models import NumberOrder
 from deskbell.phone_numbers.port_locks import find_locked_port
 from deskbell.phone_numbers.port_states import advance_port
 from deskbell.phone_numbers.selectors import list_held_numbers, list_open_ports
@@ -27,7 +27,7 @@ def apply_pending_port_event(event_id: str) -> None:
             occurred_at=event.occurred_at,
             reject_reason=event.reject_reason,
         )
-    elif event.state == PortRequest.State.COMPLETED:
+    elif event.state == "completed":
         _release_unclaimed_number(event)
     pending_rows.update(applied_at=timezone.now())
 
