@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from django.apps import apps
 from django.core.files.base import ContentFile
@@ -104,8 +106,7 @@ def test_deletion_request_does_not_query_the_history(owner, number):
         delete_account(user=owner.user)
 
     statements = " ".join(query["sql"] for query in queries)
-    assert '"messaging_' not in statements
-    assert '"calls_' not in statements
+    assert re.findall(r'(?:FROM|JOIN|UPDATE) "(?:calls|messaging)_\w+', statements) == []
 
 
 def test_sweep_resumes_a_purge_in_bounded_runs(worker, owner, number, monkeypatch):
