@@ -21,6 +21,6 @@ def check_rows_exist(*rows: BaseModel | None) -> None:
     for row in rows:
         if row is None or row._state.adding:
             continue
-        if not row._meta.default_manager.filter(pk=row.pk).exists():
+        if not type(row)._default_manager.filter(pk=row.pk).exists():
             message = "Something here was just removed on another phone. Check it and save again."
             raise ConflictError(message, code="does_not_exist")
