@@ -75,7 +75,7 @@ def _record_transaction(
     _check_business(payment, business_id)
     if payment.subscription is None and state != Payment.State.FAILED:
         payment.state, payment.failure_reason = state, ""
-        payment.subscription = _get_or_create_subscription(payment, slot, store_transaction)
+        payment.subscription = _get_or_create_subscription(business_id, slot, store_transaction)
         payment.save()
         update_number_states(business_id)
     if payment.subscription:
@@ -92,20 +92,21 @@ def _get_payment_state(store_transaction: StoreTransaction) -> Payment.State:
 
 
 def _get_or_create_subscription(
-    payment: Payment, slot: int, store_transaction: StoreTransaction
+    business_id: UUID, slot: int, store_transaction: StoreTransaction
 ) -> Subscription:
     is_pending = store_transaction.is_pending
+    original_id = store_transaction.original_transaction_id or store_transaction.transaction_id
     subscription, _ = Subscription.objects.get_or_create(
-        original_transaction_id=store_transaction.original_transaction_id or payment.provider_ref,
+        original_transaction_id=original_id,
         defaults={
-            "business_id": payment.business_id,
+            "business_id": business_id,
             "slot": slot,
-            "monthly_price": payment.amount,
-            "currency": payment.currency,
+            "monthly_price": settings.NUMBER_MONTHLY_PRICE,
+            "currency": settings.NUMBER_CURRENCY,
             "state": Subscription.State.PENDING if is_pending else Subscription.State.ACTIVE,
         },
     )
-    _check_business(subscription, payment.business_id)
+    _check_business(subscription, business_id)
     return subscription
 
 
