@@ -19,7 +19,8 @@ export function BusinessProfileScreen(): ReactElement {
   const { name, timeZone } = useBusiness();
   const form = useForm({
     resolver: yupResolver(businessSchema),
-    defaultValues: { name, timeZone },
+    values: { name, timeZone },
+    resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = useFormState({ control: form.control });
   const { submitForm, isSaving } = useSaveAndClose(form, async (values) => {

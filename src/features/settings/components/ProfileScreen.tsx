@@ -26,7 +26,8 @@ export function ProfileScreen(): ReactElement {
   const member = useCurrentMember();
   const form = useForm({
     resolver: yupResolver(profileSchema),
-    defaultValues: { displayName: member.displayName },
+    values: { displayName: member.displayName },
+    resetOptions: { keepDirtyValues: true },
   });
   const { submitForm, isSaving } = useSaveAndClose(form, async (values) =>
     updateCachedMember(queryClient, await updateOwnProfile(values)),

@@ -109,6 +109,19 @@ describe('business details', () => {
     expect(screen.getByText('Choose a time zone')).toBeOnTheScreen();
   });
 
+  test('a change from another phone updates only the unedited field', async () => {
+    await openBusinessDetails();
+    await enterText('Business name', 'Harbor Heating');
+    const business = buildBusiness({ name: 'Harbor Drains', timeZone: 'America/Chicago' });
+    fakeServer.on('GET /session', buildSession({ business }));
+
+    await emitSocketEvent('resource.changed', { resource: 'session' });
+    expect(screen.getByRole('button', { name: /^Time zone: Central/ })).toBeOnTheScreen();
+    await pressButton('Save details');
+
+    expect(fakeServer.getRequests(BUSINESS_ROUTE)[0].body).toEqual({ name: 'Harbor Heating' });
+  });
+
   test('a teammate sees a new name live', async () => {
     await renderApp('/settings', { session: employeeSession });
     const business = buildBusiness({ name: 'Harbor Heating' });
