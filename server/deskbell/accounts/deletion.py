@@ -24,9 +24,13 @@ def delete_account(*, user: User) -> None:
     # The same lock as in onboarding, so that `user` cannot create or join a business meanwhile.
     if not User.objects.select_for_update(no_key=True).filter(pk=user.pk):
         return
+    memberships = Member.objects.filter(user=user)
+    # Before the device rows, which is the lock order of a removal.
+    if business_id := memberships.values_list("business_id", flat=True).first():
+        lock_business(business_id)
     for device in user.device_tokens.all():
         sign_out_device(device=device)
-    if member := Member.objects.filter(user=user).first():
+    if member := memberships.first():
         if member.is_owner:
             _delete_business(member.business_id)
         else:
@@ -52,6 +56,7 @@ def _delete_business(business_id: UUID) -> None:
     Subscription.objects.filter(business=business).delete()
     Payment.objects.filter(business=business).update(e164="")
 
-    for member in business.members.all():
+    # In the order in which a schedule evaluation locks them.
+    for member in business.members.order_by("pk"):
         deactivate_member(member)
     enqueue_on_commit(purge_deleted_business, business_id)
