@@ -19,6 +19,7 @@ from deskbell.core.files import list_file_fields
 from deskbell.memos.models import Memo
 from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
 from deskbell.phone_numbers.models import PhoneNumber
+from deskbell.phone_numbers.selectors import MAX_CLOCK_SKEW
 from deskbell.receptionist.models import Greeting
 from deskbell.telephony.models import ProviderEvent
 
@@ -75,7 +76,7 @@ def _list_inbound_events(numbers: QuerySet[PhoneNumber]) -> QuerySet[ProviderEve
     """Return the stored events that hold the callers and texts that reached `numbers`."""
     holders = numbers.filter(
         e164=OuterRef("to_number"),
-        created_at__lte=OuterRef("occurred_at"),
+        created_at__lte=OuterRef("occurred_at") + MAX_CLOCK_SKEW,
         released_at__gt=OuterRef("occurred_at"),
     )
     return ProviderEvent.objects.alias(

@@ -18,7 +18,7 @@ from deskbell.messaging.scheduling import hold_scheduled_texts
 from deskbell.messaging.teamwork import count_customer_activity
 from deskbell.messaging.transactions import change_conversation
 from deskbell.messaging.unread import count_inbound_item
-from deskbell.phone_numbers.selectors import find_number_held_at
+from deskbell.phone_numbers.selectors import find_number_held_at, is_being_bought
 from deskbell.telephony.events import SmsReceived, SmsStatus
 from deskbell.telephony.models import ProviderEvent
 
@@ -34,6 +34,8 @@ def apply_pending_event(event_id: str) -> None:
     if row is None:
         return
     match event := row.parse_event():
+        case SmsReceived() if is_being_bought(normalize_remote_party(event.to_number)):
+            return  # The sweep retries the event until the purchase has completed or expired.
         case SmsReceived():
             _receive_message(event)
         case SmsStatus():
