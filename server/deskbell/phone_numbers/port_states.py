@@ -2,12 +2,11 @@
 
 from datetime import datetime
 
-from django.db.models import RestrictedError
 from django.utils import timezone
 
 from deskbell.businesses.models import Member
-from deskbell.phone_numbers.creation import create_number
-from deskbell.phone_numbers.models import PhoneNumber, PortRequest
+from deskbell.phone_numbers.models import PortRequest
+from deskbell.phone_numbers.port_numbers import create_port_number, release_port_number
 from deskbell.phone_numbers.port_payments import update_ported_number
 from deskbell.phone_numbers.port_pushes import send_port_push
 from deskbell.realtime.publishing import Resource, publish_resource_change
@@ -29,9 +28,7 @@ def start_port(port: PortRequest) -> None:
     port.state = State.SUBMITTED
     port.reject_reason = ""
     port.submitted_at = timezone.now()
-    port.number = create_number(
-        owner=_get_owner(port), e164=port.e164, state=PhoneNumber.State.PORTING, subscription=None
-    )
+    create_port_number(port, owner=_get_owner(port))
     port.save()
     port.timeline.all().delete()
     port.timeline.create(state=State.SUBMITTED, occurred_at=port.submitted_at)
@@ -63,7 +60,7 @@ def advance_port(
     port.state = state
     if state == State.REJECTED:
         port.reject_reason = reject_reason.strip() or DEFAULT_REJECT_REASON
-        _remove_number(port)
+        release_port_number(port)
     elif state == State.COMPLETED:
         port.pin_encrypted = ""
         update_ported_number(port)
@@ -73,21 +70,3 @@ def advance_port(
 
 def _get_owner(port: PortRequest) -> Member:
     return Member.objects.get(business_id=port.business_id, role=Member.Role.OWNER)
-
-
-def _remove_number(port: PortRequest) -> None:
-    """Free the port's `e164` and its slot. The provider never held the number."""
-    number, port.number = port.number, None
-    if number is None:
-        return
-    try:
-        number.delete()
-    except RestrictedError:
-        # Texts reference the number, so its row stays as history.
-        number.state = PhoneNumber.State.RELEASED
-        number.released_at = timezone.now()
-        number.subscription = number.target = None
-        number.save()
-    publish_resource_change(
-        port.business_id, Resource.NUMBERS, Resource.MEMBERS, Resource.MENUS, Resource.BILLING
-    )

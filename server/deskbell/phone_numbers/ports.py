@@ -15,6 +15,7 @@ from deskbell.businesses.locks import lock_business
 from deskbell.core.errors import ConflictError
 from deskbell.phone_numbers.models import NumberOrder, PortRequest
 from deskbell.phone_numbers.port_locks import find_locked_port, get_locked_port_or_404
+from deskbell.phone_numbers.port_numbers import delete_port_number
 from deskbell.phone_numbers.port_states import advance_port, confirm_port, start_port
 from deskbell.phone_numbers.selectors import list_held_numbers, list_open_ports
 from deskbell.realtime.publishing import Resource, publish_resource_change
@@ -75,6 +76,7 @@ def delete_port(*, business_id: UUID, port_id: UUID) -> None:
     port = get_locked_port_or_404(business_id, port_id)
     if port.state != PortRequest.State.REJECTED:
         raise ConflictError("Only a rejected request can be removed.", code="port_not_rejected")
+    delete_port_number(port)
     port.delete()
     publish_resource_change(business_id, Resource.PORTS)
 

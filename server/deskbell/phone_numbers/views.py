@@ -15,7 +15,7 @@ from deskbell.phone_numbers.editing import update_number
 from deskbell.phone_numbers.purchases import buy_number
 from deskbell.phone_numbers.releasing import release_number
 from deskbell.phone_numbers.search import search_available_numbers
-from deskbell.phone_numbers.selectors import list_accessible_numbers
+from deskbell.phone_numbers.selectors import list_accessible_numbers, list_visible_numbers
 from deskbell.phone_numbers.serializers import (
     AvailableNumberSerializer,
     NumberOrderSerializer,
@@ -29,7 +29,7 @@ class NumberListView(APIView):
 
     @extend_schema(responses=PhoneNumberSerializer(many=True))
     def get(self, request: Request) -> Response:
-        numbers = list_accessible_numbers(get_member(request)).order_by("created_at")
+        numbers = list_visible_numbers(get_member(request)).order_by("created_at")
         return Response(
             PhoneNumberSerializer(numbers.prefetch_related("assigned_members"), many=True).data
         )
@@ -55,7 +55,7 @@ class NumberDetailView(APIView):
     def delete(self, request: Request, number_id: UUID) -> Response:
         """Release the number. It stays in the list as `released`, for its calls and texts.
 
-        A number that routes to a menu or is being ported gets a 409.
+        A number that routes to a menu or has an open port gets a 409.
         """
         number = get_object_or_404(list_accessible_numbers(get_member(request)), pk=number_id)
         release_number(number=number)

@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from deskbell.accounts.deletion import delete_account
-from deskbell.phone_numbers.models import NumberOrder, PhoneNumber, PortRequest
+from deskbell.phone_numbers.models import NumberOrder, PortRequest
 from deskbell.phone_numbers.port_states import DEFAULT_REJECT_REASON
 from deskbell.phone_numbers.tasks import release_expired_orders
 from deskbell.telephony.ingestion import ingest_event
@@ -179,6 +179,6 @@ def test_any_order_of_events_and_payment_gives_one_result(
         port = get_port(owner_client, port_id)
         assert (port["state"], list_timeline_states(port)) == (final_state, ["submitted", *states])
         expected_states = ["active"] if final_state == "completed" else []
-        assert list(PhoneNumber.objects.values_list("state", flat=True)) == expected_states
+        assert list_number_states(owner_client) == expected_states
         titles = list(SentPush.objects.values_list("title", flat=True))
         assert 1 <= len(titles) == len(set(titles))

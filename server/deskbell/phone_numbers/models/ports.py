@@ -11,7 +11,7 @@ from deskbell.phone_numbers.models.numbers import PhoneNumber
 class PortRequest(BaseModel):
     """`submitted_at` is null until the provider responds, and until then the row is not listed.
 
-    A listed port has a `number`, unless it is rejected.
+    A listed port has a `number`. That of a rejected port is released, and keeps its settings.
     """
 
     class State(models.TextChoices):
