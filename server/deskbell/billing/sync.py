@@ -13,6 +13,7 @@ from deskbell.billing.payments import label_payments, record_charge
 from deskbell.billing.selectors import find_number
 from deskbell.billing.store import StoreSubscription, get_billing_service
 from deskbell.businesses.locks import lock_business
+from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.phone_numbers.suspension import update_number_states
 from deskbell.realtime.publishing import Resource, publish_resource_change
 
@@ -55,6 +56,8 @@ def _apply_store_data(
 
     if is_state_changed:
         update_number_states(subscription.business_id)
+        if number and number.state == PhoneNumber.State.PORTING:
+            publish_resource_change(subscription.business_id, Resource.PORTS)
         if state == Subscription.State.PAST_DUE or (was_usable and not subscription.is_usable):
             request_mail(subscription)
     if is_state_changed or is_period_changed or any(payment_changes):

@@ -7,6 +7,7 @@ from deskbell.businesses.locks import lock_business
 from deskbell.core.errors import ConflictError
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.phone_numbers.models import NumberOrder, PhoneNumber
+from deskbell.phone_numbers.selectors import list_open_ports
 from deskbell.phone_numbers.tasks import release_expired_order
 from deskbell.realtime.publishing import Resource, publish_resource_change
 
@@ -18,7 +19,7 @@ def release_number(*, number: PhoneNumber) -> None:
     number.refresh_from_db()
     if number.state == PhoneNumber.State.RELEASED:
         return
-    if number.state == PhoneNumber.State.PORTING:
+    if list_open_ports().filter(number=number).exists():
         message = "This number is still being ported, so it can’t be released yet."
         raise ConflictError(message, code="number_porting")
     if number.target_menu is not None:
@@ -29,7 +30,7 @@ def release_number(*, number: PhoneNumber) -> None:
         raise ConflictError(message, code="routes_to_menu")
     mark_released(number)
     publish_resource_change(
-        number.business_id, Resource.NUMBERS, Resource.MEMBERS, Resource.BILLING
+        number.business_id, Resource.NUMBERS, Resource.MEMBERS, Resource.BILLING, Resource.PORTS
     )
 
 

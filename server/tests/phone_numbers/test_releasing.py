@@ -13,7 +13,7 @@ from dev.models import CarrierNumber
 from tests.calls.phones import CUSTOMER, Caller, MemberPhone
 from tests.factories import CallFactory, MenuFactory, RingGroupFactory
 from tests.messaging.phones import Customer, Messenger
-from tests.phone_numbers.actions import E164, buy_number, get_offer, pay_for_slot
+from tests.phone_numbers.actions import E164, buy_number, get_offer, pay_for_slot, submit_port
 from tests.support.api import get_error
 
 
@@ -91,10 +91,10 @@ def test_menu_route_refuses_the_release_and_names_the_menu(release_number, numbe
     assert is_held_at_provider()
 
 
-def test_porting_number_is_refused(release_number):
-    PhoneNumber.objects.update(state="porting")
+def test_number_with_an_open_port_is_refused(owner_client):
+    number_id = submit_port(owner_client).json()["numberId"]
 
-    assert get_error(release_number())["code"] == "number_porting"
+    assert get_error(owner_client.delete(f"/numbers/{number_id}"))["code"] == "number_porting"
 
 
 def test_only_the_owner_can_release(number, employee_client, other_business_client):

@@ -6,6 +6,7 @@ from deskbell.messaging.models import Message
 from deskbell.phone_numbers.port_tasks import activate_paid_ports
 from dev.carrier import outside
 from dev.carrier.texts import send_customer_text
+from dev.models import CarrierNumber
 from tests.billing.actions import simulate_action
 from tests.phone_numbers.actions import buy_number, get_offer, pay_for_slot, submit_port
 from tests.ports.actions import (
@@ -140,3 +141,36 @@ def test_rejection_keeps_stored_texts(worker, owner_client, port_id):
     reject_port(worker, port_id)
 
     assert Message.objects.get().number.state == "released"
+
+
+def test_completed_number_can_be_released_without_paying(worker, owner_client, port_id):
+    complete_port(worker, port_id)
+
+    response = owner_client.delete(f"/numbers/{get_port(owner_client, port_id)['numberId']}")
+    worker.run_jobs()
+
+    assert response.status_code == 204
+    assert not CarrierNumber.objects.filter(e164=PORTED_E164).exists()
+
+
+def test_refund_tells_the_app_that_the_port_changed(
+    worker, owner, owner_client, port_id, get_socket_payloads
+):
+    pay_for_port(owner_client, port_id)
+    earlier_count = len(get_socket_payloads(owner, "resource.changed"))
+
+    simulate_action(worker, owner_client, Subscription.objects.get().id, "refund")
+
+    assert {"resource": "ports"} in get_socket_payloads(owner, "resource.changed")[earlier_count:]
+
+
+def test_paying_a_lapsed_slot_in_the_store_activates_the_number(worker, owner_client, port_id):
+    pay_for_port(owner_client, port_id)
+    subscription_id = Subscription.objects.get().id
+    simulate_action(worker, owner_client, subscription_id, "refund")
+    complete_port(worker, port_id)
+
+    simulate_action(worker, owner_client, subscription_id, "pay")
+    activate_paid_ports()
+
+    assert list_number_states(owner_client) == ["active"]
