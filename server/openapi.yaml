@@ -2665,7 +2665,7 @@ paths:
       description: |-
         Release the number. It stays in the list as `released`, for its calls and texts.
 
-        A number that routes to a menu or is being ported gets a 409.
+        A number that routes to a menu or has an open port gets a 409.
       parameters:
       - in: path
         name: numberId
