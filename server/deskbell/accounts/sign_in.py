@@ -37,7 +37,7 @@ class CodeRejectedError(APIException):
 
 def send_code(*, email: str, client_address: str) -> None:
     """Mail a new code to `email`. A request that fails changes no code and counts to no limit."""
-    SignInCode.objects.filter(created_at__lte=timezone.now() - RATE_LIMIT_WINDOW).delete()
+    list_outdated_codes().delete()
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     # The row is committed before the count, so concurrent requests cannot exceed a limit.
     sign_in_code = SignInCode.objects.create(
@@ -77,6 +77,11 @@ def verify_code(*, email: str, code: str) -> User:
     if sign_in_code.wrong_attempt_count >= MAX_WRONG_ATTEMPTS:
         raise CodeRejectedError("Too many wrong tries. Ask for a new code.", "code_void")
     raise CodeRejectedError("That code isn’t right. Check the newest email.", "code_wrong")
+
+
+def list_outdated_codes() -> QuerySet[SignInCode]:
+    """Return the codes that have expired and no longer count to a rate limit."""
+    return SignInCode.objects.filter(created_at__lte=timezone.now() - RATE_LIMIT_WINDOW)
 
 
 def _is_expired(sign_in_code: SignInCode) -> bool:

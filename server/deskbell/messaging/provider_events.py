@@ -20,7 +20,7 @@ from deskbell.messaging.transactions import change_conversation
 from deskbell.messaging.unread import count_inbound_item
 from deskbell.phone_numbers.selectors import find_number_held_at, is_being_bought
 from deskbell.telephony.events import SmsReceived, SmsStatus
-from deskbell.telephony.models import ProviderEvent
+from deskbell.telephony.retries import list_due_events
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +29,7 @@ UNKNOWN_SENDER = "Unknown sender"
 
 @transaction.atomic
 def apply_pending_event(event_id: str) -> None:
-    pending_rows = ProviderEvent.objects.filter(pk=event_id, applied_at=None)
+    pending_rows = list_due_events().filter(pk=event_id)
     row = pending_rows.select_for_update(skip_locked=True).first()
     if row is None:
         return

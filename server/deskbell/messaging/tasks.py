@@ -17,13 +17,15 @@ from deskbell.messaging.teamwork import (
     unassign_inaccessible_conversations,
     unassign_removed_members,
 )
+from deskbell.telephony.retries import back_off_on_failure
 
 UNSENT_UPLOAD_LIFETIME = timedelta(days=1)
 
 
 @shared_task
 def apply_sms_event(event_id: str) -> None:
-    apply_pending_event(event_id)
+    with back_off_on_failure(event_id):
+        apply_pending_event(event_id)
 
 
 @shared_task

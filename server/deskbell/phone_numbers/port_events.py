@@ -8,14 +8,14 @@ from deskbell.phone_numbers.port_locks import find_locked_port
 from deskbell.phone_numbers.port_states import advance_port
 from deskbell.phone_numbers.selectors import list_held_numbers, list_open_ports
 from deskbell.telephony.events import PortStatus
-from deskbell.telephony.models import ProviderEvent
+from deskbell.telephony.retries import list_due_events
 
 logger = logging.getLogger(__name__)
 
 
 @transaction.atomic
 def apply_pending_port_event(event_id: str) -> None:
-    pending_rows = ProviderEvent.objects.filter(pk=event_id, applied_at=None)
+    pending_rows = list_due_events().filter(pk=event_id)
     row = pending_rows.select_for_update(skip_locked=True).first()
     if row is None:
         return

@@ -11,6 +11,7 @@ from deskbell.phone_numbers.port_locks import find_locked_port
 from deskbell.phone_numbers.port_payments import update_ported_number
 from deskbell.phone_numbers.ports import build_submission, record_acceptance, record_refusal
 from deskbell.telephony.provider import ProviderError, ProviderRefusedError, get_telephony_provider
+from deskbell.telephony.retries import back_off_on_failure
 
 logger = logging.getLogger(__name__)
 
@@ -19,7 +20,8 @@ PORT_RESEND_DELAY = timedelta(minutes=2)
 
 @shared_task
 def apply_port_event(event_id: str) -> None:
-    apply_pending_port_event(event_id)
+    with back_off_on_failure(event_id):
+        apply_pending_port_event(event_id)
 
 
 @shared_task

@@ -13,12 +13,19 @@ class ProviderEvent(models.Model):
     payload = models.JSONField()
     received_at = models.DateTimeField(default=timezone.now)
     applied_at = models.DateTimeField(null=True)
+    failure_count = models.PositiveIntegerField(db_default=0)
+    retry_at = models.DateTimeField(null=True)
 
     class Meta:
         indexes = [
             models.Index(
                 fields=["leg_id"], condition=Q(applied_at=None), name="providerevent_pending"
-            )
+            ),
+            models.Index(
+                fields=["applied_at"],
+                condition=Q(applied_at__isnull=False),
+                name="providerevent_applied",
+            ),
         ]
 
     def parse_event(self) -> Event:

@@ -5,11 +5,15 @@ from django.utils import timezone
 
 from deskbell.calls.tasks import apply_leg_events
 from deskbell.core.jobs import enqueue_on_commit
+from deskbell.core.pruning import delete_in_batches
 from deskbell.messaging.tasks import apply_sms_event
 from deskbell.phone_numbers.port_tasks import apply_port_event
 from deskbell.telephony.models import ProviderEvent
+from deskbell.telephony.retries import list_due_events
 
 RETRY_DELAY = timedelta(seconds=1)
+# An applied event's row is what makes its redelivery a no-op.
+DEDUPLICATION_WINDOW = timedelta(days=30)
 
 
 def enqueue_event(stored_event: ProviderEvent) -> None:
@@ -23,9 +27,13 @@ def enqueue_event(stored_event: ProviderEvent) -> None:
 
 @shared_task
 def sweep_provider_events() -> None:
-    """Retry the events that arrived early, or whose task was lost with a worker or Redis."""
+    """Retry the events that arrived early or failed, or whose task was lost with a worker or Redis."""
     received_before = timezone.now() - RETRY_DELAY
-    for stored_event in ProviderEvent.objects.filter(
-        applied_at=None, received_at__lt=received_before
-    ):
+    for stored_event in list_due_events().filter(received_at__lt=received_before):
         enqueue_event(stored_event)
+
+
+@shared_task
+def prune_provider_events() -> None:
+    applied_before = timezone.now() - DEDUPLICATION_WINDOW
+    delete_in_batches(ProviderEvent.objects.filter(applied_at__lt=applied_before))

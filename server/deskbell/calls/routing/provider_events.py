@@ -7,6 +7,7 @@ from uuid import UUID
 
 from celery import signature
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from deskbell.calls.models import Call, CallStep, Leg, RoutingState
@@ -26,6 +27,7 @@ from deskbell.spam.blocking import enforce_block
 from deskbell.telephony import events
 from deskbell.telephony.models import ProviderEvent
 from deskbell.telephony.provider import ProviderError, get_telephony_provider
+from deskbell.telephony.retries import back_off_on_failure, list_due_events
 
 logger = logging.getLogger(__name__)
 
@@ -36,9 +38,20 @@ MISSING_CALL_TIMEOUT = timedelta(minutes=1)
 Phase = RoutingState.Phase
 
 
-@transaction.atomic
 def apply_pending_events(leg_id: UUID) -> None:
-    pending_rows = ProviderEvent.objects.filter(leg_id=leg_id, applied_at=None)
+    """Apply the events together, or after a failure one by one, so that none blocks the rest."""
+    pending_rows = list_due_events().filter(leg_id=leg_id)
+    try:
+        _apply_rows(leg_id, pending_rows)
+    except Exception as error:
+        logger.warning("Applying the events of leg_id=%s together failed: %r", leg_id, error)
+        for row in sorted(pending_rows, key=lambda row: _get_sort_key(row.parse_event())):
+            with back_off_on_failure(row.event_id):
+                _apply_rows(leg_id, pending_rows.filter(pk=row.pk))
+
+
+@transaction.atomic
+def _apply_rows(leg_id: UUID, pending_rows: QuerySet[ProviderEvent]) -> None:
     rows = {row.event_id: row for row in pending_rows.select_for_update().order_by("pk")}
     if not rows:
         return
