@@ -2,6 +2,7 @@ from django.urls import include, path
 
 from config.urls import handler404
 from dev.benchmark.views import BaselineView
+from dev.generated_history import GeneratedHistoryView
 from dev.logins import DemoLoginsView
 from dev.mail import list_sign_in_codes
 from dev.schedule_clock import ScheduleClockView
@@ -10,6 +11,7 @@ __all__ = ["handler404", "urlpatterns"]
 
 urlpatterns = [
     path("dev/baseline", BaselineView.as_view()),
+    path("dev/generated-history", GeneratedHistoryView.as_view()),
     path("dev/logins", DemoLoginsView.as_view()),
     path("dev/schedule-clock", ScheduleClockView.as_view()),
     path("dev/sign-in-codes", list_sign_in_codes),
