@@ -5,7 +5,8 @@ from django.core.asgi import get_asgi_application
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django_application = get_asgi_application()
 
-# The socket server imports models, which need the app registry that the call above loads.
+# These modules need the app registry that the call above loads.
+from deskbell.core.body_limits import BodyLimitMiddleware  # noqa: E402
 from deskbell.realtime.server import create_asgi_application  # noqa: E402
 
-application = create_asgi_application(django_application)
+application = create_asgi_application(BodyLimitMiddleware(django_application))

@@ -46,6 +46,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
 ROOT_URLCONF = "config.urls"
@@ -56,8 +57,11 @@ TIME_ZONE = "UTC"
 USE_I18N = False
 
 SECURE_SSL_REDIRECT = True
-SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_REDIRECT_EXEMPT = [r"^health$", r"^ready$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = SECURE_HSTS_PRELOAD = env.bool("HSTS_SUBDOMAINS", default=True)
+# CSRF does not apply: no request is authenticated by a cookie.
+SILENCED_SYSTEM_CHECKS = ["security.W003"]
 
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
@@ -103,6 +107,8 @@ CELERY_TASK_ROUTES = {
     "deskbell.notifications.tasks.deliver_push": {"queue": "pushes"},
 }
 CELERY_TASK_IGNORE_RESULT = True
+# Celery's own log handler would bypass the redacting formatter.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_DB_REUSE_MAX = 10_000
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
@@ -170,7 +176,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     ],
     "DEFAULT_PERMISSION_CLASSES": ["deskbell.businesses.permissions.IsMember"],
     "DEFAULT_RENDERER_CLASSES": ["deskbell.core.renderers.CamelCaseJSONRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["deskbell.core.parsers.CamelCaseJSONParser"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
     "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True},
@@ -181,7 +187,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
 DRF_STANDARDIZED_ERRORS = {
-    "EXCEPTION_FORMATTER_CLASS": "deskbell.core.errors.CamelCaseExceptionFormatter"
+    "EXCEPTION_FORMATTER_CLASS": "deskbell.core.errors.CamelCaseExceptionFormatter",
+    "EXCEPTION_HANDLER_CLASS": "deskbell.core.errors.RequestExceptionHandler",
 }
 SPECTACULAR_SETTINGS = {
     "TITLE": "Deskbell API",
@@ -202,7 +209,17 @@ SPECTACULAR_SETTINGS = {
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "default": {
+            "class": "deskbell.core.log_redaction.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
+    # Replaces the handlers that uvicorn installs, and keeps the levels that it sets.
+    "loggers": {
+        name: {"handlers": [], "propagate": True}
+        for name in ("uvicorn", "uvicorn.error", "uvicorn.access")
+    },
 }

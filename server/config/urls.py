@@ -17,4 +17,5 @@ urlpatterns = [
     path("", include("deskbell.checklist.urls")),
 ]
 
+handler400 = "deskbell.core.views.respond_bad_request"
 handler404 = "deskbell.core.views.respond_not_found"

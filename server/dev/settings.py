@@ -1,5 +1,6 @@
 """Development settings: the production settings with local defaults and stand-ins."""
 
+import copy
 import os
 from pathlib import Path
 
@@ -38,3 +39,7 @@ EMAIL_BACKEND = "dev.mail.CodeRecordingEmailBackend"
 # The browser preview has another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
+
+# Exception messages and URLs stay in the log.
+LOGGING = copy.deepcopy(production.LOGGING)
+del LOGGING["formatters"]["default"]["class"]

@@ -9,6 +9,7 @@ from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
 from deskbell.businesses.models import Member
+from deskbell.telephony import retries
 from tests.factories import BusinessFactory, MemberFactory, PhoneNumberFactory
 from tests.support.api import create_client
 from tests.support.worker import Worker
@@ -35,14 +36,17 @@ def clock():
 
 
 @pytest.fixture
-def worker(db, clock, monkeypatch):
+def worker(db, clock, monkeypatch, caplog):
     worker = Worker(clock)
     monkeypatch.setattr(
         Task,
         "apply_async",
         lambda task, *args, **kwargs: worker.enqueue_task(task, *args, **kwargs),
     )
-    return worker
+    yield worker
+    # Production logs a handler's exception and retries. A test that expects one clears `caplog`.
+    failures = [record for record in caplog.get_records("call") if record.name == retries.__name__]
+    assert failures == []
 
 
 @pytest.fixture

@@ -9,6 +9,7 @@ from tests.support.routes import build_path, list_endpoints
 
 PUBLIC_ENDPOINTS = {
     ("GET", "/health"),
+    ("GET", "/ready"),
     ("GET", "/media/<str:token>/<str:file_name>"),
     ("POST", "/auth/code"),
     ("POST", "/auth/verify"),

@@ -7,7 +7,9 @@ from django.http import Http404, HttpRequest, HttpResponse, JsonResponse
 from django.views.decorators.http import require_safe
 from werkzeug.http import parse_range_header
 
+from deskbell.core.errors import build_error_response
 from deskbell.core.media import EXPIRY_STEP_SECONDS, read_media_token
+from deskbell.core.readiness import list_failed_checks
 
 mimetypes.add_type("audio/mp4", ".m4a")
 
@@ -17,9 +19,21 @@ def get_health(_request: HttpRequest) -> HttpResponse:
     return JsonResponse({"status": "ok"})
 
 
+@require_safe
+def get_readiness(_request: HttpRequest) -> HttpResponse:
+    if failed_checks := list_failed_checks():
+        body = {"status": "unavailable", "failedChecks": failed_checks}
+        return JsonResponse(body, status=HTTPStatus.SERVICE_UNAVAILABLE)
+    return JsonResponse({"status": "ok"})
+
+
+def respond_bad_request(_request: HttpRequest, exception: Exception) -> HttpResponse:
+    detail = "The request has an unknown host, or too many query parameters."
+    return build_error_response(HTTPStatus.BAD_REQUEST, "bad_request", detail)
+
+
 def respond_not_found(_request: HttpRequest, exception: Exception) -> HttpResponse:
-    error = {"code": "not_found", "detail": "Not found.", "attr": None}
-    return JsonResponse({"type": "client_error", "errors": [error]}, status=HTTPStatus.NOT_FOUND)
+    return build_error_response(HTTPStatus.NOT_FOUND, "not_found", "Not found.")
 
 
 @require_safe

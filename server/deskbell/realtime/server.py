@@ -1,11 +1,11 @@
 """The socket.io server of one ASGI process. Clients only listen; they act through the API."""
 
 import asyncio
+from collections.abc import Awaitable, Callable
 from typing import Any
 
 import socketio
 from channels.db import database_sync_to_async
-from django.core.handlers.asgi import ASGIHandler
 
 from deskbell.accounts.models import DeviceToken
 from deskbell.accounts.tokens import authenticate_token
@@ -14,7 +14,7 @@ from deskbell.realtime.relay import relay_events
 from deskbell.realtime.revocation import check_tokens_periodically
 
 
-def create_asgi_application(django_application: ASGIHandler) -> socketio.ASGIApp:
+def create_asgi_application(django_application: Callable[..., Awaitable[None]]) -> socketio.ASGIApp:
     # The bearer token is the only credential, so the Origin header decides nothing.
     server = socketio.AsyncServer(
         async_mode="asgi", transports=["websocket"], cors_allowed_origins="*"

@@ -27,7 +27,7 @@ def enqueue_event(stored_event: ProviderEvent) -> None:
 
 @shared_task
 def sweep_provider_events() -> None:
-    """Retry the events that arrived early or failed, or whose task was lost with a worker or Redis."""
+    """Retry the events that arrived early, failed, or lost their task with a worker or Redis."""
     received_before = timezone.now() - RETRY_DELAY
     for stored_event in list_due_events().filter(received_at__lt=received_before):
         enqueue_event(stored_event)
