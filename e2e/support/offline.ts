@@ -22,3 +22,9 @@ export async function restartOffline(phone: Page, path: string): Promise<() => v
     isReachable = true;
   };
 }
+
+/** Leaves every later API request and socket without a response, as a stalled network does. */
+export async function holdResponses(phone: Page): Promise<void> {
+  await phone.route(`${E2E_API_URL}/**`, () => {});
+  await phone.routeWebSocket(/socket\.io/, () => {});
+}
