@@ -71,35 +71,41 @@ export async function prepareStack(stack: Stack, { reset }: { reset: boolean }):
   await runPython(stack, ['manage.py', 'load_demo_data']);
 }
 
-/** Returns the stack's long-running processes. `reload` restarts the API when its source changes. */
-export function getServerProcesses(
-  stack: Stack,
-  { reload }: { reload: boolean },
-): ConcurrentlyCommandInput[] {
+interface ServerOptions {
+  /** Restarts the API when its source changes. */
+  reload: boolean;
+}
+
+/** Returns the shell command of each long-running process, by name. */
+export function getServerCommands(stack: Stack, { reload }: ServerOptions): Record<string, string> {
   const { hostname, port } = new URL(stack.apiUrl);
-  const celery = 'celery --app config.celery --quiet';
+  const python = `exec ${PYTHON_PATH} -m`;
+  const celery = `${python} celery --app config.celery --quiet`;
   const schedulePath = path.relative(
     SERVER_DIRECTORY,
     path.join(stack.dataDirectory, 'beat-schedule'),
   );
-  const modules = [
-    {
-      name: 'api',
-      args:
-        `uvicorn config.asgi:application --host ${hostname} --port ${port} --log-level warning ` +
-        `--timeout-graceful-shutdown 2 ${reload ? RELOAD_OPTIONS : ''}`,
-    },
-    ...CELERY_QUEUES.map((queue) => ({
-      name: `worker:${queue}`,
-      args:
-        `${celery} worker --queues ${queue} --hostname ${queue}@%h --concurrency 2 ` +
-        '--without-gossip --without-mingle --without-heartbeat',
-    })),
-    { name: 'beat', args: `${celery} beat --schedule ${schedulePath}` },
-  ];
-  return modules.map(({ name, args }) => ({
+  const workers = CELERY_QUEUES.map((queue) => [
+    `worker:${queue}`,
+    `${celery} worker --queues ${queue} --hostname ${queue}@%h --concurrency 2 ` +
+      '--without-gossip --without-mingle --without-heartbeat',
+  ]);
+  return {
+    api:
+      `${python} uvicorn config.asgi:application --host ${hostname} --port ${port} ` +
+      `--log-level warning --timeout-graceful-shutdown 2 ${reload ? RELOAD_OPTIONS : ''}`,
+    ...Object.fromEntries(workers),
+    beat: `${celery} beat --schedule ${schedulePath}`,
+  };
+}
+
+export function getServerProcesses(
+  stack: Stack,
+  options: ServerOptions,
+): ConcurrentlyCommandInput[] {
+  return Object.entries(getServerCommands(stack, options)).map(([name, command]) => ({
     name,
-    command: `exec ${PYTHON_PATH} -m ${args}`,
+    command,
     cwd: SERVER_DIRECTORY,
     env: getServerEnvironment(stack),
   }));
@@ -118,7 +124,7 @@ async function waitForUrl(url: string): Promise<void> {
 interface RunOptions {
   healthUrls: string[];
   /** Called once every URL in `healthUrls` answers 200. */
-  onReady: () => Promise<void>;
+  onReady: (processIds: number[]) => Promise<void>;
   /** Stops the processes once `onReady` has resolved. */
   stopAfterReady?: boolean;
 }
@@ -149,7 +155,7 @@ export async function runProcesses(
 
   try {
     await Promise.all(healthUrls.map(waitForUrl));
-    await onReady();
+    await onReady(commands.flatMap(({ pid }) => pid ?? []));
   } catch (error) {
     console.error((error as Error).message);
     process.exitCode = 1;

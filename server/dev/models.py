@@ -119,6 +119,7 @@ class CarrierFault(models.Model):
     method = models.CharField(max_length=32, help_text="A provider method or an event type.")
     fault = models.CharField(max_length=32)
     phone_number = models.TextField(blank=True, help_text="Empty applies to every number.")
+    hit_count = models.PositiveIntegerField(default=0)
 
     class Meta:
         constraints = [

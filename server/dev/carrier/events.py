@@ -11,7 +11,7 @@ from django.utils import timezone
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.telephony.events import EVENT_ADAPTER, Event
 from deskbell.telephony.ingestion import ingest_event
-from dev.carrier.faults import ALL_EVENTS, find_fault
+from dev.carrier.faults import ALL_EVENTS, trigger_fault
 from dev.models import DeferredEvent
 
 DELAY_SECONDS = 2
@@ -21,7 +21,7 @@ def emit_event(event_class: type[Event], phone_numbers: Sequence[str] = (), **fi
     """Emit an event. Faults are matched by `phone_numbers`, or else by its leg's numbers."""
     event = event_class(event_id=str(uuid.uuid4()), occurred_at=timezone.now(), **fields)
     leg_id = fields.get("leg_id")
-    match find_fault([event.type, ALL_EVENTS], phone_numbers=phone_numbers, leg_id=leg_id):
+    match trigger_fault([event.type, ALL_EVENTS], phone_numbers=phone_numbers, leg_id=leg_id):
         case None:
             ingest_event(event)
         case "duplicate":

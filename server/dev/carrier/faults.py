@@ -7,6 +7,7 @@ from typing import Literal, get_args
 from uuid import UUID
 
 from django.conf import settings
+from django.db.models import F
 
 from deskbell.core.database import release_connection
 from deskbell.telephony.events import Event
@@ -49,18 +50,22 @@ def set_fault(
         )
 
 
-def find_fault(
+def trigger_fault(
     methods: Collection[str],
     *,
     phone_numbers: Collection[str | None] = (),
     leg_id: UUID | None = None,
 ) -> str | None:
-    """Return the fault of `methods` in force. One for a number precedes one for every number."""
+    """Return the fault of `methods` in force, and count the hit. One for a number comes first."""
     faults = CarrierFault.objects.filter(method__in=methods).order_by("-phone_number", "method")
     if faults and leg_id is not None:
         leg_numbers = CarrierLeg.objects.filter(id=leg_id).values_list("from_number", "to_number")
         phone_numbers = leg_numbers.first() or ()
-    return next((row.fault for row in faults if row.phone_number in ("", *phone_numbers)), None)
+    row = next((row for row in faults if row.phone_number in ("", *phone_numbers)), None)
+    if row is None:
+        return None
+    faults.filter(pk=row.pk).update(hit_count=F("hit_count") + 1)
+    return row.fault
 
 
 @contextmanager
@@ -68,7 +73,7 @@ def inject_fault(
     method: str, *, phone_numbers: Collection[str | None] = (), leg_id: UUID | None = None
 ) -> Iterator[None]:
     """Run the body of the provider's `method`, or fail as its fault prescribes."""
-    fault = find_fault([method], phone_numbers=phone_numbers, leg_id=leg_id)
+    fault = trigger_fault([method], phone_numbers=phone_numbers, leg_id=leg_id)
     if fault in ("refuse", "refuse_temporarily"):
         raise ProviderRefusedError(REFUSAL_REASON, is_temporary=fault == "refuse_temporarily")
     if fault != "stall":
