@@ -1,11 +1,18 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { dropPagesBeyond, MAX_REFETCHED_ROW_COUNT } from './page-limits';
+
 interface VersionedRow {
   id: string;
   version: number;
 }
 
-export type PagedList<Row> = InfiniteData<{ results: Row[]; nextCursor: string | null }>;
+export interface Page<Row> {
+  results: Row[];
+  nextCursor: string | null;
+}
+
+export type PagedList<Row> = InfiniteData<Page<Row>>;
 
 interface RowPlacement<Row> {
   /** Whether the row passes the list's filters. */
@@ -33,14 +40,15 @@ export function applyRowToPages<Row extends VersionedRow>(
   const compareRows = (first: Row, second: Row): number =>
     (isAscending ? 1 : -1) *
     (getTime(first) - getTime(second) || first.id.localeCompare(second.id));
-  const pageIndex = list.pages.findIndex(
-    (page) =>
-      page.nextCursor === null || page.results.some((other) => compareRows(row, other) <= 0),
-  );
+  const pageIndex = list.pages.findIndex(({ results, nextCursor }) => {
+    const lastRow = results.at(-1);
+    return nextCursor === null || (lastRow !== undefined && compareRows(row, lastRow) <= 0);
+  });
   const pages = list.pages.map((page, index) => {
     const results = page.results.filter(({ id }) => id !== row.id);
-    if (isListed && index === pageIndex) results.push(row);
-    return { ...page, results: results.sort(compareRows) };
+    if (isListed && index === pageIndex)
+      return { ...page, results: [...results, row].sort(compareRows) };
+    return results.length === page.results.length ? page : { ...page, results };
   });
   return { ...list, pages };
 }
@@ -74,7 +82,10 @@ export function patchQueries<Data>(
 }
 
 /** Invalidation alone does not restart a first fetch, whose response may predate the event. */
-export async function restartQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+export async function restartQuery(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    dropPagesBeyond(query, MAX_REFETCHED_ROW_COUNT);
+  }
   await queryClient.invalidateQueries({ queryKey });
 }

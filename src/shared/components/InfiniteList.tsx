@@ -10,8 +10,8 @@ import { sizes, spacing, useColors } from '@/src/theme';
 /** Within this distance of the top, a new row scrolls into view. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.row };
 
-interface InfiniteListProps<Item> extends FlashListProps<Item> {
-  query: UseInfiniteQueryResult<unknown>;
+export interface InfiniteListProps<Item> extends FlashListProps<Item> {
+  query: UseInfiniteQueryResult<unknown> & { dropDistantPages?: () => void };
   /** Names a further page's rows, such as "older calls". */
   nextPageName: string;
 }
@@ -34,6 +34,7 @@ export function InfiniteList<Item>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      onStartReached={query.dropDistantPages}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListFooterComponent={

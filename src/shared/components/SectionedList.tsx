@@ -1,5 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,11 +6,7 @@ import { ListGroupItem } from '@/src/shared/ui/ListGroup';
 import { SectionLabel } from '@/src/shared/ui/Section';
 import { sizes, spacing } from '@/src/theme';
 
-import { InfiniteList } from './InfiniteList';
-
-type Item<Row> =
-  | { type: 'label'; key: string; label: string }
-  | { type: 'row'; key: string; row: Row; isFirst: boolean; isLast: boolean };
+import { InfiniteList, type InfiniteListProps } from './InfiniteList';
 
 interface SectionedListProps<Row> extends Pick<
   FlashListProps<unknown>,
@@ -22,19 +17,9 @@ interface SectionedListProps<Row> extends Pick<
   getSectionLabel: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
   /** The paged query behind `rows`. It adds pull to refresh and loads the next page. */
-  query?: UseInfiniteQueryResult<unknown>;
+  query?: InfiniteListProps<Row>['query'];
   /** Names a further page's rows, such as "older calls". */
   nextPageName?: string;
-}
-
-function buildItems<Row extends { id: string }>(rows: Row[], labels: string[]): Item<Row>[] {
-  return rows.flatMap((row, index): Item<Row>[] => {
-    const label = labels[index] ?? '';
-    const isFirst = label !== labels[index - 1];
-    const isLast = label !== labels[index + 1];
-    const item = { type: 'row', key: row.id, row, isFirst, isLast } as const;
-    return isFirst ? [{ type: 'label', key: label, label }, item] : [item];
-  });
 }
 
 export function SectionedList<Row extends { id: string }>({
@@ -45,22 +30,26 @@ export function SectionedList<Row extends { id: string }>({
   nextPageName = 'more',
   ...listProps
 }: SectionedListProps<Row>): ReactElement {
-  function renderItem({ item }: { item: Item<Row> }): ReactElement {
-    if (item.type === 'label')
-      return <SectionLabel style={styles.label}>{item.label}</SectionLabel>;
+  // Only mounted rows are labelled, so an update costs the same however many rows are loaded.
+  function renderItem({ item, index }: ListRenderItemInfo<Row>): ReactElement {
+    const label = getSectionLabel(item);
+    const isInSection = (row: Row | undefined): boolean => !!row && getSectionLabel(row) === label;
+    const isFirst = !isInSection(rows[index - 1]);
     return (
-      <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        {renderRow(item.row)}
-      </ListGroupItem>
+      <>
+        {isFirst && <SectionLabel style={styles.label}>{label}</SectionLabel>}
+        <ListGroupItem isFirst={isFirst} isLast={!isInSection(rows[index + 1])}>
+          {renderRow(item)}
+        </ListGroupItem>
+      </>
     );
   }
 
-  const flashListProps: FlashListProps<Item<Row>> = {
+  const flashListProps: FlashListProps<Row> = {
     ...listProps,
-    data: buildItems(rows, rows.map(getSectionLabel)),
+    data: rows,
     renderItem,
-    keyExtractor: (item) => item.key,
-    getItemType: (item) => item.type,
+    keyExtractor: (row) => row.id,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content,
   };

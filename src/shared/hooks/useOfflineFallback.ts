@@ -1,17 +1,17 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import { isNoConnectionError } from '@/src/api/errors';
 import type { Snapshot } from '@/src/data/snapshots';
 import { useIsConnected } from '@/src/stores/connection-store';
 
-export type ListQuery<Row> = UseInfiniteQueryResult<Row[]> & {
+import type { PagedQuery } from './usePagedList';
+
+export type ListQuery<Row> = PagedQuery<Row> & {
   /** The snapshot's row count, when `data` comes from a snapshot that is not the whole list. */
   partialRowCount?: number;
 };
 
 /** Returns `query`, with the matching rows of `snapshot` as its data while the server is unreachable. */
 export function useOfflineFallback<Row>(
-  query: UseInfiniteQueryResult<Row[]>,
+  query: PagedQuery<Row>,
   { rows, isComplete }: Snapshot<Row>,
   isMatch: (row: Row) => boolean,
 ): ListQuery<Row> {

@@ -28,8 +28,7 @@ export function CallCacheUpdater(): null {
   useSocketEvent('resource.changed', ({ resource }) => {
     if (resource === 'contacts') void restartQuery(queryClient, CALLS_QUERY_KEY);
     // Rows carry number labels, and number assignments decide which calls an employee sees.
-    if (resource === 'numbers')
-      void queryClient.invalidateQueries({ queryKey: CALL_LOG_QUERY_KEY });
+    if (resource === 'numbers') void restartQuery(queryClient, CALL_LOG_QUERY_KEY);
   });
   return null;
 }

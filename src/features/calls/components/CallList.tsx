@@ -1,15 +1,15 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/src/api/types';
 import { SectionedList } from '@/src/shared/components/SectionedList';
 import { useNow } from '@/src/shared/hooks/useNow';
+import type { PagedQuery } from '@/src/shared/hooks/usePagedList';
 import { formatDay } from '@/src/shared/lib/date-time';
 
 import { CallRow } from './CallRow';
 
 interface CallListProps {
-  query: UseInfiniteQueryResult<Call[]>;
+  query: PagedQuery<Call>;
   header: ReactElement | null;
 }
 

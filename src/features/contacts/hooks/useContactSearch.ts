@@ -1,9 +1,10 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import { getContactListQueryKey, listContacts, type Contact } from '@/src/api/contacts';
 import { useContactSnapshot } from '@/src/data/snapshots';
 import { useDebouncedValue } from '@/src/shared/hooks/useDebouncedValue';
 import { useOfflineFallback, type ListQuery } from '@/src/shared/hooks/useOfflineFallback';
+import { usePagedList } from '@/src/shared/hooks/usePagedList';
 import { createSearchMatcher } from '@/src/shared/lib/search-text';
 
 const DEBOUNCE_MS = 150;
@@ -16,12 +17,9 @@ export function useContactSearch(text: string): ListQuery<Contact> {
   const debouncedText = useDebouncedValue(text.trim(), DEBOUNCE_MS);
   // Clearing the text takes effect at once.
   const query = text.trim() && debouncedText;
-  const serverQuery = useInfiniteQuery({
+  const serverQuery = usePagedList({
     queryKey: getContactListQueryKey(query),
-    queryFn: ({ pageParam }) => listContacts(query, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    getPage: (cursor) => listContacts(query, cursor),
     placeholderData: keepPreviousData,
   });
   return useOfflineFallback(serverQuery, useContactSnapshot(), createSearchMatcher(query));

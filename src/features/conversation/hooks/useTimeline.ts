@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { ApiError } from '@/src/api/errors';
 import {
@@ -15,7 +10,6 @@ import {
 } from '@/src/api/timeline';
 
 import { listEntries } from '../lib/timeline';
-import { dropOldPages } from '../lib/timeline-cache';
 
 /** Its data is the loaded entries, oldest first. "Next" pages are older, "previous" ones newer. */
 export type TimelineQuery = UseInfiniteQueryResult<TimelineEntry[]>;
@@ -32,8 +26,7 @@ async function loadPage(conversationId: string, params: TimelinePageParams): Pro
 
 /** Starts at the newest entry, or around `anchorEntryId`. */
 export function useTimeline(conversationId: string, anchorEntryId?: string): TimelineQuery {
-  const queryClient = useQueryClient();
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     queryKey: [...getTimelineQueryKey(conversationId), anchorEntryId ?? 'latest'],
     queryFn: ({ pageParam }) => loadPage(conversationId, pageParam),
     initialPageParam: { around: anchorEntryId } as TimelinePageParams,
@@ -41,8 +34,8 @@ export function useTimeline(conversationId: string, anchorEntryId?: string): Tim
     getPreviousPageParam: ({ previousCursor }) =>
       previousCursor ? { after: previousCursor } : null,
     select: listEntries,
+    // Sharing compares by index, so each older page would copy and re-render every entry.
+    structuralSharing: false,
     ...(anchorEntryId && { gcTime: 0 }),
   });
-  useEffect(() => () => dropOldPages(queryClient, conversationId), [queryClient, conversationId]);
-  return query;
 }

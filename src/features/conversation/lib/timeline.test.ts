@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { keepFirstRows } from '@/src/api/page-limits';
 import { buildOutboundEntry, buildTextEntry, buildTimelinePage } from '@/test/timeline-factories';
 
-import { applyChange, keepNewestPages, listEntries } from './timeline';
+import { applyChange, listEntries } from './timeline';
 import { buildRows } from './timeline-rows';
 
 const buildEntryAt = (minute, version = 1) =>
@@ -56,7 +57,7 @@ test('dropping old pages also drops the entries that events added to them', () =
 
   const patchedTimeline = applyChange(timeline, { entry: buildEntryAt(13) });
 
-  expect(listIds(keepNewestPages(patchedTimeline, 1))).toEqual(['text-18']);
+  expect(listIds(keepFirstRows(patchedTimeline, 1))).toEqual(['text-18']);
 });
 
 test('entries one microsecond apart keep their order', () => {

@@ -74,10 +74,3 @@ export function applyChange(timeline: Timeline, change: TimelineChange): Timelin
     return isCurrent ? {} : { results: [...page.results.filter((e) => e.id !== entry.id), entry] };
   });
 }
-
-export function keepNewestPages(timeline: Timeline, pageCount: number): Timeline {
-  return {
-    pages: timeline.pages.slice(0, pageCount),
-    pageParams: timeline.pageParams.slice(0, pageCount),
-  };
-}

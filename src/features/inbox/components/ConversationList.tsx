@@ -1,10 +1,10 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Conversation, InboxFilter } from '@/src/api/conversations';
 import { InfiniteList } from '@/src/shared/components/InfiniteList';
 import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
+import type { PagedQuery } from '@/src/shared/hooks/usePagedList';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { sizes } from '@/src/theme';
@@ -23,7 +23,7 @@ type SheetName = 'actions' | 'assign';
 
 interface ConversationListProps {
   filter: InboxFilter;
-  query: UseInfiniteQueryResult<Conversation[]>;
+  query: PagedQuery<Conversation>;
 }
 
 export function ConversationList({ filter, query }: ConversationListProps): ReactElement {

@@ -1,20 +1,15 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import {
   INBOX_QUERY_KEY,
   listConversations,
   type Conversation,
   type InboxParams,
 } from '@/src/api/conversations';
-import { flattenPages } from '@/src/api/paged-cache';
+import { usePagedList, type PagedQuery } from '@/src/shared/hooks/usePagedList';
 
-export function useInbox(params: InboxParams): UseInfiniteQueryResult<Conversation[]> {
-  return useInfiniteQuery({
+export function useInbox(params: InboxParams): PagedQuery<Conversation> {
+  return usePagedList({
     queryKey: [...INBOX_QUERY_KEY, params],
-    queryFn: ({ pageParam }) => listConversations(params, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<Conversation>,
+    getPage: (cursor) => listConversations(params, cursor),
     // Socket events keep the pages current, and a reconnect invalidates them.
     staleTime: Infinity,
   });
