@@ -1,5 +1,6 @@
 import pytest
 
+from deskbell.businesses.removal import remove_member
 from tests.calls.phones import CUSTOMER
 from tests.factories import CallFactory
 from tests.memos.actions import create_memo, delete_memo, list_texts, post_memo, put_memo
@@ -11,6 +12,15 @@ def test_employee_reads_the_owners_memo(contact, owner_client, employee_client):
     create_memo(owner_client, "Shared", contactId=contact.id)
 
     assert list_texts(employee_client, f"/contacts/{contact.id}") == ["Shared"]
+
+
+def test_memo_keeps_the_name_of_a_removed_author(contact, owner_client, employee, employee_client):
+    create_memo(employee_client, contactId=contact.id)
+
+    remove_member(member=employee)
+
+    [memo] = owner_client.get(f"/contacts/{contact.id}/memos").json()["results"]
+    assert memo["authorName"] == "Theo Brandt"
 
 
 @each_write

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 
+import { fontFamilies } from '@/src/theme';
 import { buildEmployee, buildMember, buildSession } from '@/test/factories';
 import { buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { flushUpdates, pressButton, setNetworkAvailable } from '@/test/render-app';
@@ -157,6 +158,15 @@ describe('mentions', () => {
     await addNote('I will call');
 
     expect(listRequestBodies(NOTE_ROUTE)).toMatchObject([{ mentionedIds: [] }]);
+  });
+
+  test('a mention of a removed member stays bold', async () => {
+    await renderTeamConversation({
+      entries: [buildNoteEntry('@June can you take it?', { mentionedIds: ['member-june'] })],
+      responses: { 'GET /members/removed': [{ id: 'member-june', displayName: 'June Okafor' }] },
+    });
+
+    expect(screen.getByText('@June')).toHaveStyle({ fontFamily: fontFamilies.bold });
   });
 });
 

@@ -97,6 +97,15 @@ test('an employee can edit only their own memo', async () => {
   expect(screen.getAllByRole('button', { name: 'Edit memo' })).toHaveLength(1);
 });
 
+test.each([
+  ['was removed', { authorId: 'member-june', authorName: 'June Okafor' }, /^June · /],
+  ['no longer exists', { authorId: null, authorName: null }, /^Former teammate · /],
+])('a memo names an author who %s', async (_, author, expectedCaption) => {
+  await renderContact({ memos: [buildMemo(author)] });
+
+  expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+});
+
 test('a rejected memo shows its text and the reason', async () => {
   const failure = buildErrorResponse(404, 'This contact was deleted.');
   await renderContact({ responses: { [CREATE_ROUTE]: failure } });

@@ -136,6 +136,14 @@ describe('the timeline', () => {
     expect(screen.getByTestId('scheduled-text')).toHaveTextContent(/Theo · .*, 8:00 AM/);
   });
 
+  test('names an author who was removed from the team', async () => {
+    await renderSchedule([{ authorId: 'member-june' }], {
+      responses: { 'GET /members/removed': [{ id: 'member-june', displayName: 'June Okafor' }] },
+    });
+
+    expect(screen.getByTestId('scheduled-text')).toHaveTextContent(/June · .*, 8:00 AM/);
+  });
+
   test('shows a sent text once, even before its schedule is updated', async () => {
     await renderSchedule([{}]);
 
