@@ -11,7 +11,11 @@ from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, CallStep, Leg, RoutingState
 from deskbell.calls.routing.legs import claim_call, handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
-from deskbell.calls.routing.transactions import change_call
+from deskbell.calls.routing.transactions import (
+    change_call,
+    enqueue_command_sender,
+    flush_queued_commands,
+)
 from deskbell.calls.selectors import list_legs
 from deskbell.core.errors import ConflictError
 from deskbell.core.phone_numbers import is_allowed_destination
@@ -43,7 +47,7 @@ def place_call(
             direction=Call.Direction.OUT,
             remote=remote,
         )
-        with change_call(call_id) as locked:
+        with change_call(call_id, send_commands=flush_queued_commands) as locked:
             leg = Leg(member=member)
             locked.add_leg(leg)
             locked.add_participants([member])
@@ -57,7 +61,8 @@ def answer_call(*, call_id: UUID, member: Member, device_id: UUID) -> Leg:
     """Claim the call if it still rings for `member`. The call's row lock picks the one winner."""
     with transaction.atomic():
         _lock_member(member)
-        with change_call(call_id) as locked:
+        # The app connects its media on the response, so the provider must have the leg by then.
+        with change_call(call_id, send_commands=flush_queued_commands) as locked:
             if leg := locked.find_member_leg(member, Leg.State.RINGING):
                 check_not_busy(member)
                 claim_call(locked, leg, device_id=device_id)
@@ -67,14 +72,14 @@ def answer_call(*, call_id: UUID, member: Member, device_id: UUID) -> Leg:
 
 
 def decline_call(*, call_id: UUID, member: Member) -> Leg:
-    with change_call(call_id) as locked:
+    with change_call(call_id, send_commands=enqueue_command_sender) as locked:
         if leg := locked.find_member_leg(member, Leg.State.RINGING):
             handle_leg_end(locked, leg, Leg.EndReason.DECLINED)
     return get_latest_leg(call_id, member)
 
 
 def hang_up_call(*, call_id: UUID, member: Member) -> Leg:
-    with change_call(call_id) as locked:
+    with change_call(call_id, send_commands=enqueue_command_sender) as locked:
         if leg := locked.find_member_leg(member, *Leg.BUSY_STATES):
             handle_leg_end(locked, leg, Leg.EndReason.HUNG_UP)
     return get_latest_leg(call_id, member)
@@ -110,7 +115,7 @@ def check_not_busy(member: Member) -> None:
 def _stop_ringing(member: Member) -> None:
     """Let the other calls that ring for `member`, who is now busy, move on."""
     for call_id in member.legs.filter(state=Leg.State.RINGING).values_list("call_id", flat=True):
-        with change_call(call_id) as locked:
+        with change_call(call_id, send_commands=enqueue_command_sender) as locked:
             if leg := locked.find_member_leg(member, Leg.State.RINGING):
                 handle_leg_end(locked, leg, Leg.EndReason.NO_ANSWER)
 

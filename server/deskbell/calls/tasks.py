@@ -44,7 +44,7 @@ def save_recording(recording_id: UUID) -> None:
 
 
 @shared_task
-def resend_commands(call_id: UUID) -> None:
+def send_commands(call_id: UUID) -> None:
     send_queued_commands(call_id)
 
 
@@ -58,7 +58,7 @@ def sweep_calls() -> None:
         save_recording.delay(recording_id)
     overdue_commands = QueuedCommand.objects.filter(retry_at__lte=now)
     for call_id in set(overdue_commands.values_list("call_id", flat=True)):
-        resend_commands.delay(call_id)
+        send_commands.delay(call_id)
 
 
 @shared_task

@@ -7,7 +7,8 @@ from django.db import connection
 
 def release_connection() -> None:
     """Return the connection to the pool before a slow network call. The next query takes one."""
-    if not connection.in_atomic_block:
+    # A worker has one persistent connection instead of a pool.
+    if "pool" in connection.settings_dict["OPTIONS"] and not connection.in_atomic_block:
         connection.close()
 
 

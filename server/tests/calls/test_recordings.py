@@ -4,7 +4,7 @@ import pytest
 from django.core.files.storage import default_storage
 
 from deskbell.calls.models import Recording
-from deskbell.calls.tasks import resend_commands, sweep_calls
+from deskbell.calls.tasks import send_commands, sweep_calls
 from dev.carrier import outside
 from dev.carrier.faults import set_fault
 from tests.support.api import get_error
@@ -126,10 +126,10 @@ def test_failed_start_keeps_the_announcement_of_a_later_recording(
         employee_phone.stop_recording(caller.get_call())
         employee_phone.start_recording(caller.get_call())
     set_fault("start_recording", "refuse")
-    resend_commands(caller.get_call().id)
+    send_commands(caller.get_call().id)
     set_fault("start_recording", None)
 
-    resend_commands(caller.get_call().id)
+    send_commands(caller.get_call().id)
 
     assert list_playback_sources(caller) == ["recording", "recording"]
 

@@ -2,6 +2,7 @@
 
 from dev.carrier import outside
 from dev.carrier.faults import set_fault
+from tests.calls.phones import MemberPhone
 
 
 def test_refused_hold_leaves_the_caller_with_the_transferrer(
@@ -69,3 +70,17 @@ def test_dropped_transferrer_leg_completes_the_transfer(
     worker.run_jobs()
 
     assert caller.get_peer() == teammate
+
+
+def test_refused_bridge_of_a_second_transfer_keeps_the_first(
+    worker, caller, owner, employee, employee_phone, teammate, teammate_phone
+):
+    employee_phone.transfer_call(caller.get_call(), teammate, is_announced=False)
+    teammate_phone.answer_call(caller.get_call())
+    teammate_phone.transfer_call(caller.get_call(), owner, is_announced=False)
+    set_fault("transfer_call", "refuse")
+
+    MemberPhone(worker, owner).answer_call(caller.get_call())
+
+    call = caller.get_call()
+    assert (call.member, call.transferred_from) == (teammate, employee)

@@ -34,6 +34,8 @@ class RoutingState(models.Model):
     has_replayed_greeting = models.BooleanField(default=False)
     dtmf_sequence = models.PositiveIntegerField(default=0)
     playback_id = models.UUIDField(null=True)
+    # The playback of the recording announcement, until the remote party has heard it.
+    announcement_id = models.UUIDField(null=True)
 
 
 class Leg(BaseModel):
@@ -91,6 +93,8 @@ class QueuedCommand(models.Model):
     payload = models.JSONField()
     attempt_count = models.PositiveSmallIntegerField(default=0)
     retry_at = models.DateTimeField()
+    # Until then, one process is sending this command, and no other sends any of its call.
+    leased_until = models.DateTimeField(null=True)
 
     class Meta:
         ordering = ["id"]

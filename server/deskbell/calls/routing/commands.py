@@ -107,6 +107,8 @@ class UnbridgeLeg(LegCommand, frozen=True):
 class TransferCall(LegCommand, frozen=True):
     type: Literal["transfer_call"] = "transfer_call"
     remote_leg_id: UUID
+    # The call's `transferred_from` before this command, which a failure restores.
+    previous_transferrer_id: UUID | None = None
 
     def send(self, provider: TelephonyProvider) -> None:
         provider.transfer_call(leg_id=self.remote_leg_id, to_leg_id=self.leg_id)

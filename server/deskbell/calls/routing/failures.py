@@ -11,7 +11,11 @@ from deskbell.calls.routing.commands import (
 from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.routing.recording import mark_recording_stopped
-from deskbell.calls.routing.transfers import handle_bridge_failure, handle_hold_failure
+from deskbell.calls.routing.transfers import (
+    handle_announcement_end,
+    handle_bridge_failure,
+    handle_hold_failure,
+)
 from deskbell.telephony.provider import Prompt
 
 
@@ -27,7 +31,9 @@ def handle_command_failure(locked: LockedCall, command: Command, *, has_timed_ou
         case UnbridgeLeg():
             handle_hold_failure(locked)
         case TransferCall() if is_talking:
-            handle_bridge_failure(locked, leg)
+            handle_bridge_failure(
+                locked, leg, previous_transferrer_id=command.previous_transferrer_id
+            )
         case _:
             handle_leg_end(locked, leg, Leg.EndReason.FAILED)
 
@@ -43,3 +49,4 @@ def _abort_recording(
     if locked.call.recording_started_at is None:
         # The queued announcement would tell both parties of a recording that does not exist.
         locked.call.queued_commands.filter(payload__source=Prompt.RECORDING).delete()
+        handle_announcement_end(locked)

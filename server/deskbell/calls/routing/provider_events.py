@@ -19,6 +19,7 @@ from deskbell.calls.routing.recording import mark_recording_stopped
 from deskbell.calls.routing.spam import reject_blocked_call
 from deskbell.calls.routing.targets import play_beep, record_voicemail, route_to_target
 from deskbell.calls.routing.transactions import change_call
+from deskbell.calls.routing.transfers import handle_announcement_end
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.core.phone_numbers import normalize_remote_party
 from deskbell.phone_numbers.models import PhoneNumber
@@ -132,6 +133,8 @@ def _apply_event(locked: LockedCall, event: events.Event) -> None:
             routing.dtmf_sequence = event.sequence
             if routing.phase == Phase.MENU:
                 handle_digit(locked, event.digit)
+        case events.PlaybackEnded() if event.playback_id == routing.announcement_id:
+            handle_announcement_end(locked)
         case events.PlaybackEnded() if event.playback_id == routing.playback_id:
             routing.playback_id = None
             if routing.phase == Phase.MENU:

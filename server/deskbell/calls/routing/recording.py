@@ -13,6 +13,8 @@ from deskbell.telephony.provider import Prompt
 
 # How long a finished recording waits for `recording.ready` before it is fetched anyway.
 RECORDING_READY_SECONDS = 10
+# After this long, the announcement counts as heard without its `playback.ended`.
+ANNOUNCEMENT_TIMEOUT = timedelta(seconds=10)
 
 
 def start_recording(locked: LockedCall, member: Member) -> None:
@@ -24,10 +26,22 @@ def start_recording(locked: LockedCall, member: Member) -> None:
     remote_leg = locked.get_remote_leg()
     locked.queue_command(StartCallRecording(leg_id=remote_leg.id, recording_id=recording.id))
     if call.business.announce_recording:
-        for leg in [remote_leg, *locked.list_member_legs(Leg.State.CONNECTED)]:
-            locked.queue_command(
-                PlayAudio(leg_id=leg.id, playback_id=uuid4(), source=Prompt.RECORDING)
-            )
+        locked.routing.announcement_id = _play_announcement(locked, remote_leg)
+        for leg in locked.list_member_legs(Leg.State.CONNECTED):
+            _play_announcement(locked, leg)
+
+
+def _play_announcement(locked: LockedCall, leg: Leg) -> UUID:
+    command = PlayAudio(leg_id=leg.id, playback_id=uuid4(), source=Prompt.RECORDING)
+    locked.queue_command(command)
+    return command.playback_id
+
+
+def is_announcing(locked: LockedCall) -> bool:
+    started_at = locked.call.recording_started_at
+    if locked.routing.announcement_id is None or started_at is None:
+        return False
+    return timezone.now() < started_at + ANNOUNCEMENT_TIMEOUT
 
 
 def stop_recording(locked: LockedCall) -> None:

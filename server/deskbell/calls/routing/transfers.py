@@ -3,11 +3,13 @@
 A transfer is announced while the transferrer's leg is connected, and blind once it has ended.
 """
 
+from uuid import UUID
+
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, CallStep, Leg, RoutingState
 from deskbell.calls.routing.commands import BridgeLegs, TransferCall, UnbridgeLeg
 from deskbell.calls.routing.locked_call import LockedCall
-from deskbell.calls.routing.recording import stop_recording
+from deskbell.calls.routing.recording import is_announcing, stop_recording
 from deskbell.calls.routing.targets import MEMBER_RING_SECONDS, route_to_target
 from deskbell.telephony.provider import Prompt
 
@@ -16,13 +18,21 @@ State = Call.TransferState
 
 def start_transfer(locked: LockedCall, leg: Leg, *, target: Member, is_announced: bool) -> None:
     locked.queue_command(UnbridgeLeg(leg_id=locked.get_remote_leg().id))
-    locked.play_audio(Prompt.HOLD)
+    if not is_announcing(locked):
+        locked.play_audio(Prompt.HOLD)
     locked.call.transfer = {"target_id": str(target.id), "target_name": target.display_name}
     locked.add_participants([target])
     locked.add_step(CallStep.Kind.STARTED_TRANSFER, *leg.list_names(), target.display_name)
     _ring_member(locked, target, State.RINGING)
     if not is_announced:
         locked.end_leg(leg, Leg.EndReason.TRANSFERRED)
+
+
+def handle_announcement_end(locked: LockedCall) -> None:
+    """Start the hold music that would have cut the recording announcement short."""
+    locked.routing.announcement_id = None
+    if locked.call.transfer and locked.routing.playback_id is None:
+        locked.play_audio(Prompt.HOLD)
 
 
 def handle_transfer_answer(locked: LockedCall, leg: Leg) -> None:
@@ -62,11 +72,15 @@ def handle_hold_failure(locked: LockedCall) -> None:
             handle_transfer_leg_end(locked, leg, Leg.EndReason.FAILED)
 
 
-def handle_bridge_failure(locked: LockedCall, leg: Leg) -> None:
+def handle_bridge_failure(
+    locked: LockedCall, leg: Leg, *, previous_transferrer_id: UUID | None
+) -> None:
     """Take a voicemail, since the provider did not bridge the held caller to `leg`."""
     last_step = locked.call.steps.last()
     if last_step and last_step.kind == CallStep.Kind.TRANSFERRED:
-        locked.call.member, locked.call.transferred_from = locked.call.transferred_from, None
+        members_by_id = {other_leg.member_id: other_leg.member for other_leg in locked.legs}
+        locked.call.member = locked.call.transferred_from
+        locked.call.transferred_from = members_by_id.get(previous_transferrer_id)
         last_step.delete()
     locked.add_end_step(leg, Leg.EndReason.FAILED)
     locked.end_leg(leg, Leg.EndReason.FAILED)
@@ -100,14 +114,20 @@ def _resume_call(locked: LockedCall, transferrer_leg: Leg) -> None:
 
 
 def _complete_transfer(locked: LockedCall, target_leg: Leg) -> None:
+    _give_caller_to(locked, target_leg)
     locked.call.transferred_from, locked.call.member = locked.call.member, target_leg.member
     locked.add_step(CallStep.Kind.TRANSFERRED, *target_leg.list_names())
-    _give_caller_to(locked, target_leg)
 
 
 def _give_caller_to(locked: LockedCall, leg: Leg) -> None:
     locked.stop_playback()
-    locked.queue_command(TransferCall(leg_id=leg.id, remote_leg_id=locked.get_remote_leg().id))
+    locked.queue_command(
+        TransferCall(
+            leg_id=leg.id,
+            remote_leg_id=locked.get_remote_leg().id,
+            previous_transferrer_id=locked.call.transferred_from_id,
+        )
+    )
     locked.call.transfer = None
     locked.set_phase(RoutingState.Phase.CONNECTED)
 
