@@ -99,8 +99,9 @@ CELERY_TASK_ROUTES = {
     "deskbell.calls.tasks.apply_leg_events": {"queue": "calls"},
     "deskbell.calls.tasks.end_removed_member_legs": {"queue": "calls"},
     "deskbell.calls.tasks.expire_deadline": {"queue": "calls"},
-    "deskbell.calls.tasks.resend_commands": {"queue": "calls"},
+    "deskbell.calls.tasks.send_commands": {"queue": "calls"},
     "deskbell.calls.tasks.sweep_calls": {"queue": "calls"},
+    "deskbell.realtime.tasks.sweep_publications": {"queue": "calls"},
     "deskbell.telephony.tasks.sweep_provider_events": {"queue": "calls"},
     "deskbell.messaging.tasks.apply_sms_event": {"queue": "texts"},
     "deskbell.messaging.tasks.release_scheduled_texts": {"queue": "texts"},
@@ -115,6 +116,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     task: {"task": task, "schedule": seconds, "options": {"expires": seconds}}
     for task, seconds in {
         "deskbell.telephony.tasks.sweep_provider_events": 2,
+        "deskbell.realtime.tasks.sweep_publications": 2,
         "deskbell.calls.tasks.sweep_calls": 2,
         "deskbell.calls.tasks.reconcile_legs": 30,
         "deskbell.calls.tasks.end_removed_member_legs": 10,

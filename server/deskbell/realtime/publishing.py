@@ -12,6 +12,7 @@ from channels.layers import channel_layers
 from django.db import models, transaction
 
 from deskbell.core.renderers import CamelCaseJSONRenderer
+from deskbell.realtime.models import PendingPublication
 
 RELAY_GROUP = "socket-events"
 SEND_TIMEOUT_SECONDS = 2
@@ -52,9 +53,17 @@ def get_device_room(device_id: UUID) -> str:
 def publish_event(name: str, payload: Mapping[str, Any], *, rooms: Iterable[str]) -> None:
     """Emit `name` to `rooms` after the commit. SocketEventsSerializer declares each payload."""
     # socket.io would broadcast to every business when given no room.
-    if room_list := list(rooms):
-        payload_json = CamelCaseJSONRenderer().render(payload)
-        _send_on_commit({"type": "emit", "name": name, "json": payload_json, "rooms": room_list})
+    room_list = list(rooms)
+    if not room_list:
+        return
+    payload_json = CamelCaseJSONRenderer().render(payload)
+    publication = PendingPublication.objects.create(rooms=room_list)
+
+    def send_event() -> None:
+        _send_message({"type": "emit", "name": name, "json": payload_json, "rooms": room_list})
+        publication.delete()
+
+    transaction.on_commit(send_event, robust=True)
 
 
 def publish_resource_change(business_id: UUID, *resources: Resource) -> None:
@@ -66,15 +75,13 @@ def publish_resource_change(business_id: UUID, *resources: Resource) -> None:
 
 
 def disconnect_device(device_id: UUID) -> None:
-    _send_on_commit({"type": "disconnect", "room": get_device_room(device_id)})
+    message = {"type": "disconnect", "room": get_device_room(device_id)}
+    transaction.on_commit(lambda: _send_message(message), robust=True)
 
 
-def _send_on_commit(message: dict[str, Any]) -> None:
-    def send_message() -> None:
-        coroutine = channel_layers[DEFAULT_CHANNEL_LAYER].group_send(RELAY_GROUP, message)
-        asyncio.run_coroutine_threadsafe(coroutine, _get_event_loop()).result(SEND_TIMEOUT_SECONDS)
-
-    transaction.on_commit(send_message, robust=True)
+def _send_message(message: dict[str, Any]) -> None:
+    coroutine = channel_layers[DEFAULT_CHANNEL_LAYER].group_send(RELAY_GROUP, message)
+    asyncio.run_coroutine_threadsafe(coroutine, _get_event_loop()).result(SEND_TIMEOUT_SECONDS)
 
 
 @cache

@@ -3,13 +3,16 @@
 import asyncio
 import json
 import logging
+from collections.abc import Callable, Iterator
 from itertools import count
 from typing import Any
 
 import socketio
 from channels import DEFAULT_CHANNEL_LAYER
-from channels.layers import channel_layers
+from channels_redis.pubsub import RedisPubSubChannelLayer
+from django.conf import settings
 from redis import RedisError
+from redis.asyncio import Connection
 
 from deskbell.realtime.publishing import RELAY_GROUP
 from deskbell.realtime.revocation import disconnect_invalid_devices
@@ -24,11 +27,13 @@ async def relay_events(server: socketio.AsyncServer) -> None:
 
     Sockets stay connected while Redis is down, and miss events. The relay therefore sends itself
     numbered heartbeats. When it finds that one was lost, it closes the sockets that were revoked in
-    the meantime and emits `resync` to the others.
+    the meantime and emits `resync` to the others. A reconnect can lose events between two
+    heartbeats, so it skips a number.
     """
-    layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+    sequences = count()
+    layer = _create_layer(on_reconnect=lambda: next(sequences))
     channel = await _subscribe_channel(layer)
-    heartbeat_task = asyncio.create_task(_send_heartbeats(layer, channel))
+    heartbeat_task = asyncio.create_task(_send_heartbeats(layer, channel, sequences))
     expected_sequence = 0
     try:
         while True:
@@ -44,6 +49,21 @@ async def relay_events(server: socketio.AsyncServer) -> None:
         heartbeat_task.cancel()
 
 
+def _create_layer(*, on_reconnect: Callable[[], object]) -> Any:
+    """Return a copy of the default layer. redis-py would otherwise reconnect it silently."""
+    known_connections: set[Connection] = set()
+
+    async def initialize_connection(connection: Connection) -> None:
+        await connection.on_connect()
+        if connection in known_connections:
+            on_reconnect()
+        known_connections.add(connection)
+
+    config = settings.CHANNEL_LAYERS[DEFAULT_CHANNEL_LAYER]["CONFIG"]
+    hosts = [{**host, "redis_connect_func": initialize_connection} for host in config["hosts"]]
+    return RedisPubSubChannelLayer(**{**config, "hosts": hosts})
+
+
 async def _subscribe_channel(layer: Any) -> str:
     while True:
         try:
@@ -56,8 +76,8 @@ async def _subscribe_channel(layer: Any) -> str:
             return channel
 
 
-async def _send_heartbeats(layer: Any, channel: str) -> None:
-    for sequence in count():
+async def _send_heartbeats(layer: Any, channel: str, sequences: Iterator[int]) -> None:
+    for sequence in sequences:
         try:
             await layer.send(channel, {"type": "heartbeat", "sequence": sequence})
         except RedisError as error:

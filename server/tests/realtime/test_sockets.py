@@ -2,21 +2,27 @@
 
 import asyncio
 from contextlib import AsyncExitStack
+from uuid import uuid4
 
 import pytest
 import socketio
 import uvicorn
 from channels.db import database_sync_to_async
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels.layers import DEFAULT_CHANNEL_LAYER
 from django.core.asgi import get_asgi_application
 from django.utils import timezone
-from redis import RedisError
+from redis import Redis, RedisError
 
 from config.settings import CHANNEL_LAYERS
 from deskbell.accounts.devices import revoke_removed_member_devices, sign_out_device
 from deskbell.accounts.tokens import authenticate_token, issue_token
 from deskbell.realtime import relay, revocation
-from deskbell.realtime.publishing import get_business_room, get_member_room, publish_event
+from deskbell.realtime.publishing import (
+    RELAY_GROUP,
+    get_business_room,
+    get_member_room,
+    publish_event,
+)
 from deskbell.realtime.server import create_asgi_application
 from tests.factories import MemberFactory, UserFactory
 
@@ -36,15 +42,25 @@ async def wait_until(predicate):
 
 
 @pytest.fixture
-async def server_url(settings, monkeypatch):
+def redis(settings):
+    with Redis.from_url(settings.REDIS_URL) as client:
+        yield client
+
+
+@pytest.fixture
+async def server_url(settings, monkeypatch, redis):
     layer = CHANNEL_LAYERS[DEFAULT_CHANNEL_LAYER]
-    layer_options = {**layer["CONFIG"], "prefix": settings.REDIS_NAMESPACE}
+    namespace = settings.REDIS_NAMESPACE
+    hosts = [{**host, "client_name": namespace} for host in layer["CONFIG"]["hosts"]]
+    # A relay's subscription outlives its test.
+    prefix = f"{namespace}:{uuid4()}"
+    layer_options = {"hosts": hosts, "prefix": prefix}
     settings.CHANNEL_LAYERS = {DEFAULT_CHANNEL_LAYER: {**layer, "CONFIG": layer_options}}
     monkeypatch.setattr(relay, "HEARTBEAT_SECONDS", 0.05)
     application = create_asgi_application(get_asgi_application())
     server = uvicorn.Server(uvicorn.Config(application, port=0, log_config=None))
     server_task = asyncio.create_task(server.serve())
-    await wait_until(lambda: server.started and channel_layers[DEFAULT_CHANNEL_LAYER].groups)
+    await wait_until(lambda: server.started and redis.pubsub_channels(f"{prefix}*{RELAY_GROUP}"))
     yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
     server.should_exit = True
     await server_task
@@ -141,6 +157,19 @@ async def test_clients_are_told_to_resync_after_a_redis_outage(connect_client, m
 
     await wait_until(lambda: client.events)
     assert client.events == [("resync", {})]
+
+
+async def test_clients_are_told_to_resync_after_a_reconnect_between_heartbeats(
+    connect_client, redis, settings
+):
+    client = await connect_client(await create_token(user=(await create_member()).user))
+
+    for subscriber in redis.client_list(_type="pubsub"):
+        if subscriber["name"] == settings.REDIS_NAMESPACE:
+            redis.client_kill_filter(_id=subscriber["id"])
+
+    await wait_until(lambda: client.events)
+    assert client.events[0] == ("resync", {})
 
 
 async def test_token_revoked_during_a_redis_outage_closes_its_socket(connect_client, monkeypatch):
