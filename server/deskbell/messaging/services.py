@@ -14,7 +14,13 @@ from deskbell.messaging.messages import (
     find_repeated_entry,
     queue_message,
 )
-from deskbell.messaging.models import Attachment, Conversation, Message, TimelineEntry
+from deskbell.messaging.models import (
+    Attachment,
+    Conversation,
+    Message,
+    RemovedMessage,
+    TimelineEntry,
+)
 from deskbell.messaging.teamwork import reopen_if_done
 from deskbell.messaging.transactions import LockedConversation, change_conversation
 from deskbell.phone_numbers.models import PhoneNumber
@@ -54,6 +60,10 @@ def send_message(
             return entry
         if replacement := _find_replacement(locked, message_id):
             return replacement
+        if _is_removed(locked, message_id):
+            raise ConflictError(
+                "A teammate deleted this text after it failed.", code="text_deleted"
+            )
         reopen_if_done(locked, actor=member)
         return queue_message(
             locked,
@@ -79,14 +89,25 @@ def retry_message(*, conversation: Conversation, message_id: UUID, member: Membe
             body=failed_message.body,
             send_key=failed_message.send_key if is_outcome_unknown else uuid4(),
         )
-        locked.remove_entry(failed_message.entry)
+        _remove_message(locked, failed_message)
         author = member if message.origin == Message.Origin.MEMBER else None
         return queue_message(locked, message, author=author, attachments=attachments)
 
 
 def delete_failed_message(*, conversation: Conversation, message_id: UUID) -> None:
     with change_conversation(conversation.number, conversation.remote) as locked:
-        locked.remove_entry(_get_failed_message(locked, message_id).entry)
+        _remove_message(locked, _get_failed_message(locked, message_id))
+
+
+def _remove_message(locked: LockedConversation, message: Message) -> None:
+    RemovedMessage.objects.get_or_create(
+        id=message.id, defaults={"conversation": locked.conversation}
+    )
+    locked.remove_entry(message.entry)
+
+
+def _is_removed(locked: LockedConversation, message_id: UUID) -> bool:
+    return locked.conversation.removed_messages.filter(pk=message_id).exists()
 
 
 def _derive_replacement_id(message_id: UUID) -> UUID:
@@ -94,7 +115,11 @@ def _derive_replacement_id(message_id: UUID) -> UUID:
 
 
 def _find_replacement(locked: LockedConversation, message_id: UUID) -> TimelineEntry | None:
-    return locked.conversation.entries.filter(pk=_derive_replacement_id(message_id)).first()
+    """Return the text that has taken the place of `message_id`, after any number of retries."""
+    replacement_id = _derive_replacement_id(message_id)
+    while _is_removed(locked, replacement_id):
+        replacement_id = _derive_replacement_id(replacement_id)
+    return locked.conversation.entries.filter(pk=replacement_id).first()
 
 
 def _get_failed_message(locked: LockedConversation, message_id: UUID) -> Message:

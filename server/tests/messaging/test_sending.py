@@ -238,3 +238,27 @@ def test_repeated_request_after_a_teammates_retry_yields_one_text(
     owner_messenger.send_text("Hello", id=failed_path.removeprefix("/messages/"))
 
     assert get_outcome(owner_messenger) == ("delivered", None)
+
+
+def test_repeated_request_after_two_retries_yields_one_text(
+    failed_path, owner_messenger, employee_messenger
+):
+    set_outcome(CUSTOMER, "landline")
+    replacement_id = employee_messenger.post_request(f"{failed_path}/retry").json()["id"]
+    employee_messenger.worker.advance_clock(1)
+    set_outcome(CUSTOMER, "delivered")
+    latest_id = employee_messenger.post_request(f"/messages/{replacement_id}/retry").json()["id"]
+
+    owner_messenger.send_text("Hello", id=failed_path.removeprefix("/messages/"))
+
+    assert [entry["id"] for entry in owner_messenger.list_entries()] == [latest_id]
+
+
+def test_repeated_request_does_not_resend_a_deleted_text(
+    failed_path, owner_messenger, employee_messenger
+):
+    employee_messenger.client.delete(employee_messenger.path + failed_path)
+
+    response = owner_messenger.send_text("Hello", id=failed_path.removeprefix("/messages/"))
+
+    assert (get_error(response)["code"], CarrierText.objects.count()) == ("text_deleted", 1)

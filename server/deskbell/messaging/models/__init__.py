@@ -7,7 +7,13 @@ from deskbell.messaging.models.conversations import (
     Conversation,
     UnreadState,
 )
-from deskbell.messaging.models.messages import Attachment, Message, ScheduledText, SendWindow
+from deskbell.messaging.models.messages import (
+    Attachment,
+    Message,
+    RemovedMessage,
+    ScheduledText,
+    SendWindow,
+)
 from deskbell.messaging.models.timeline import TeamNote, TimelineEntry
 
 __all__ = [
@@ -19,6 +25,7 @@ __all__ = [
     "ConsentRecord",
     "Conversation",
     "Message",
+    "RemovedMessage",
     "ScheduledText",
     "SendWindow",
     "TeamNote",

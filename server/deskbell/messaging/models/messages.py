@@ -86,6 +86,13 @@ class Message(BaseModel):
         return list(self.attachments.all()) if self.attachment_count else []
 
 
+class RemovedMessage(models.Model):
+    """The id of a failed text that was deleted or retried. A late request must not reuse it."""
+
+    id = models.UUIDField(primary_key=True)
+    conversation = models.ForeignKey(Conversation, models.CASCADE, related_name="removed_messages")
+
+
 class Attachment(BaseModel):
     """A photo, or any file from a customer. An upload has no `message` until it is sent."""
 
