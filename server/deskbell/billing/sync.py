@@ -52,7 +52,8 @@ def _apply_store_data(
     subscription.period_ends_at = store_subscription.period_ends_at
     subscription.checked_at = now
     subscription.next_check_at = get_next_check_time(subscription, has_number=bool(number), now=now)
-    subscription.save()
+    # The mail task clears `mail_requested_at` without the business's lock.
+    subscription.save(update_fields=["state", "period_ends_at", "checked_at", "next_check_at"])
 
     if is_state_changed:
         update_number_states(subscription.business_id)

@@ -2,7 +2,8 @@ from smtplib import SMTPException
 
 import pytest
 
-from deskbell.billing import mail
+from deskbell.billing import mail, sync
+from deskbell.billing.models import Subscription
 from tests.billing.actions import run_sweep
 
 
@@ -73,3 +74,17 @@ def test_delayed_mail_is_dropped_after_a_payment(worker, line, mailoutbox):
     run_sweep(worker, minutes=10)
 
     assert mailoutbox == []
+
+
+@pytest.mark.usefixtures("fail_first_mail")
+def test_mail_sent_during_a_store_check_is_not_sent_again(worker, mailoutbox, monkeypatch):
+    subscription = Subscription.objects.get()
+    with monkeypatch.context() as patch:
+        patch.setattr(
+            sync, "label_payments", lambda *_: mail.send_subscription_mail(str(subscription.id))
+        )
+        sync.sync_subscription(subscription)
+
+    run_sweep(worker, minutes=1)
+
+    assert list_subjects(mailoutbox) == ["The renewal of (415) 555-0150 failed"]
