@@ -12,6 +12,8 @@ from deskbell.telephony.models import ProviderEvent
 from deskbell.telephony.retries import list_due_events
 
 RETRY_DELAY = timedelta(seconds=1)
+# Under a backlog, the events still have their task. Enqueuing them all again would multiply it.
+SWEEP_BATCH_SIZE = 50
 # An applied event's row is what makes its redelivery a no-op.
 DEDUPLICATION_WINDOW = timedelta(days=30)
 
@@ -29,8 +31,11 @@ def enqueue_event(stored_event: ProviderEvent) -> None:
 def sweep_provider_events() -> None:
     """Retry the events that arrived early, failed, or lost their task with a worker or Redis."""
     received_before = timezone.now() - RETRY_DELAY
-    for stored_event in list_due_events().filter(received_at__lt=received_before):
-        enqueue_event(stored_event)
+    # In random order, so that events that have to wait longer cannot fill every batch.
+    stored_events = list_due_events().filter(received_at__lt=received_before).order_by("?")
+    for queued_events in [stored_events.exclude(leg_id=None), stored_events.filter(leg_id=None)]:
+        for stored_event in queued_events[:SWEEP_BATCH_SIZE]:
+            enqueue_event(stored_event)
 
 
 @shared_task
