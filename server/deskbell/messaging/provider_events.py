@@ -1,7 +1,7 @@
 """Applies a stored `sms.received` or `sms.status` event."""
 
 import logging
-from uuid import NAMESPACE_OID, uuid5
+from uuid import NAMESPACE_OID, UUID, uuid5
 
 from django.db import transaction
 from django.utils import timezone
@@ -34,6 +34,8 @@ def apply_pending_event(event_id: str) -> None:
     if row is None:
         return
     match event := row.parse_event():
+        case SmsReceived() if Message.objects.filter(pk=_derive_message_id(event)).exists():
+            pass  # A redelivery after the first event's row was pruned.
         case SmsReceived() if is_being_bought(normalize_remote_party(event.to_number)):
             return  # The sweep retries the event until the purchase has completed or expired.
         case SmsReceived():
@@ -41,6 +43,11 @@ def apply_pending_event(event_id: str) -> None:
         case SmsStatus():
             _apply_status(event)
     pending_rows.update(applied_at=timezone.now())
+
+
+def _derive_message_id(event: SmsReceived) -> UUID:
+    """A derived id also makes texts with one timestamp always sort the same way."""
+    return uuid5(NAMESPACE_OID, event.event_id)
 
 
 def _receive_message(event: SmsReceived) -> None:
@@ -54,8 +61,7 @@ def _receive_message(event: SmsReceived) -> None:
         can_reply = locked.conversation.can_reply
         intent = classify_consent(event.body) if can_reply else ConsentIntent.NONE
         message = Message(
-            # Derived from the event, so that texts with one timestamp always sort the same way.
-            id=uuid5(NAMESPACE_OID, event.event_id),
+            id=_derive_message_id(event),
             origin=Message.Origin.CUSTOMER,
             state=Message.State.RECEIVED,
             body=event.body,
