@@ -52,6 +52,10 @@ export function isNoConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
 /** Returns text for the user, never the message of a programming error. */
 export function getErrorMessage(error: unknown): string {
   const hasUserMessage = error instanceof ApiError || error instanceof ServiceError;

@@ -1,13 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getContact, getContactQueryKey, type Contact } from '@/src/api/contacts';
-import { ApiError } from '@/src/api/errors';
+import { isNotFoundError } from '@/src/api/errors';
 
 async function findContact(contactId: string): Promise<Contact | null> {
   try {
     return await getContact(contactId);
   } catch (error) {
-    if (error instanceof ApiError && error.status === 404) return null;
+    if (isNotFoundError(error)) return null;
     throw error;
   }
 }

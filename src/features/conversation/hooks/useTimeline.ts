@@ -1,6 +1,6 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { ApiError } from '@/src/api/errors';
+import { isNotFoundError } from '@/src/api/errors';
 import {
   getTimelinePage,
   getTimelineQueryKey,
@@ -19,7 +19,7 @@ async function loadPage(conversationId: string, params: TimelinePageParams): Pro
   try {
     return await getTimelinePage(conversationId, params);
   } catch (error) {
-    if (!params.around || !(error instanceof ApiError) || error.status !== 404) throw error;
+    if (!params.around || !isNotFoundError(error)) throw error;
     return getTimelinePage(conversationId, {});
   }
 }

@@ -1,6 +1,6 @@
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '@/src/api/errors';
+import { ApiError, isNotFoundError } from '@/src/api/errors';
 import { createMemo, deleteMemo, MEMOS_QUERY_KEY, updateMemo, type Memo } from '@/src/api/memos';
 
 import { patchMemoLists } from './memo-list';
@@ -22,7 +22,7 @@ async function sendChange(change: MemoChange): Promise<Memo | null> {
   try {
     await deleteMemo(id, operationId);
   } catch (error) {
-    const isAlreadyDeleted = error instanceof ApiError && error.status === 404;
+    const isAlreadyDeleted = isNotFoundError(error);
     if (!isAlreadyDeleted) throw error;
   }
   return null;

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { ApiError, getErrorMessage } from '@/src/api/errors';
+import { getErrorMessage, isNotFoundError } from '@/src/api/errors';
 import {
   cancelInvitation,
   getRemovalPreview,
@@ -70,7 +70,7 @@ export function RemovalSheet({
     mutationFn: () =>
       action.sendRequest(member.id).catch((error: unknown) => {
         // A 404 means that another phone, or a request whose response was lost, already did it.
-        if (!(error instanceof ApiError && error.status === 404)) throw error;
+        if (!isNotFoundError(error)) throw error;
       }),
     onSuccess: () => onRemoved(action.successMessage),
   });
