@@ -8,7 +8,6 @@ const fixedColors = {
   online: '#1BA96C',
   recording: '#D3343A',
   switchThumb: '#FFFFFF',
-  scrim: 'rgba(4, 16, 20, 0.6)',
   photoBackdrop: '#000000',
 };
 
@@ -34,6 +33,8 @@ const lightColors = {
   switchOn: '#0E7A4F',
   inverseSurface: '#0F1F24',
   onInverseSurface: '#FFFFFF',
+  scrim: 'rgba(4, 16, 20, 0.6)',
+  dialogBorder: '#FFFFFF',
 };
 
 export type Colors = typeof lightColors;
@@ -62,6 +63,8 @@ const darkColors: Colors = {
   switchOn: '#1BA96C',
   inverseSurface: '#2F474F',
   onInverseSurface: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.72)',
+  dialogBorder: '#3A545D',
 };
 
 export const colorSchemes: Record<ColorSchemeName, Colors> = {

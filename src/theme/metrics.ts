@@ -24,6 +24,8 @@ export const sizes = {
   control: 52,
   chip: 34,
   row: 56,
+  /** The title row of a stack or tab header. */
+  header: 68,
   avatar: 44,
   icon: 22,
   iconTile: 36,

@@ -73,6 +73,8 @@ const useStyles = createStyleHook((colors) => ({
     gap: spacing.xxl,
     padding: spacing.xxl,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.dialogBorder,
     backgroundColor: colors.surface,
   },
   group: { gap: spacing.sm },

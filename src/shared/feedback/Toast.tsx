@@ -20,8 +20,8 @@ interface ToastProps extends ToastOptions {
 }
 
 /**
- * Sits at the top, clear of the keyboard and footers. With an action, a tap dismisses it. Without
- * one, it lets touches through.
+ * Sits under the header, clear of its buttons, the keyboard and footers. With an action, a tap
+ * dismisses it. Without one, it lets touches through.
  */
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps) {
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
       role={isError ? 'alert' : 'status'}
       style={[
         styles.toast,
-        { top: insets.top + spacing.sm },
+        { top: insets.top + sizes.header + spacing.sm },
         isError && styles.error,
         action ? styles.interactive : styles.passThrough,
       ]}

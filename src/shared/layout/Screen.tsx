@@ -85,6 +85,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={focusedFieldClearance + (footer ? footerHeight - bottomInset : 0)}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.content,
@@ -115,7 +116,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   floatingButtonClearance: { paddingBottom: sizes.floatingButtonClearance },
   footer: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     borderTopWidth: 1,

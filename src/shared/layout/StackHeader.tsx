@@ -76,7 +76,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 10,
+    minHeight: sizes.header,
   },
-  center: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  center: { flex: 1 },
 }));

@@ -72,8 +72,8 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
-  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.header },
+  titles: { flex: 1, paddingVertical: spacing.sm },
   subtitle: { flexShrink: 1 },
   // The touch target extends upwards over the title.
   subtitleButton: {
