@@ -39,7 +39,7 @@ export function InvoiceSheet({ invoice, ...sheetProps }: InvoiceSheetProps): Rea
       >
         <FactRow label="Amount" value={formatAmount(invoice)} />
         <FactRow label="Status" value={INVOICE_BADGES[state].label} />
-        <FactRow label="One month of" value={describeItem(invoice)} />
+        <FactRow label="For" value={describeItem(invoice)} />
         <ListRow
           aria-label="Copy store reference"
           title="Store reference"

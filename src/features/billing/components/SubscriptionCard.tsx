@@ -1,25 +1,32 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Subscription } from '@/src/api/billing';
+import { NumberListCard } from '@/src/features/numbers/components/NumberListCard';
 import { formatPrice } from '@/src/features/numbers/lib/price';
 import { describePurchaseFailure } from '@/src/features/numbers/lib/purchase-failure';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
-import { Badge } from '@/src/shared/ui/Badge';
 import { Button, type ButtonProps } from '@/src/shared/ui/Button';
-import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
-import { createStyleHook, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
 import { useOpenStore } from '../hooks/useOpenStore';
 import { useResubscribe } from '../hooks/useResubscribe';
 import { describeSubscription, type NextStep } from '../lib/subscription-status';
 
-export function SubscriptionCard({ subscription }: { subscription: Subscription }): ReactElement {
-  const { number, sku, slot } = subscription;
-  const styles = useStyles();
+interface SubscriptionCardProps {
+  subscription: Subscription;
+  /** Names the store's product, which tells several subscriptions apart there. */
+  showsStoreName: boolean;
+}
+
+export function SubscriptionCard({
+  subscription,
+  showsStoreName,
+}: SubscriptionCardProps): ReactElement {
+  const { number, sku, slot, state } = subscription;
   const openStore = useOpenStore();
   const resubscription = useResubscribe(sku);
   const { badge, text, steps } = describeSubscription(subscription);
@@ -29,6 +36,7 @@ export function SubscriptionCard({ subscription }: { subscription: Subscription 
     pickNumber: { label: 'Pick a number', onPress: () => router.push('/numbers/search') },
     updatePayment: { label: 'Update payment method', onPress: () => openStore(sku) },
     resumeInStore: { label: 'Keep this number', onPress: () => openStore(sku) },
+    cancelInStore: { label: 'Open the store', onPress: () => openStore(sku) },
     resubscribe: {
       label: 'Subscribe again',
       loading: resubscription.isPending,
@@ -37,43 +45,30 @@ export function SubscriptionCard({ subscription }: { subscription: Subscription 
   };
 
   return (
-    <Card>
-      <View style={styles.heading}>
-        <Text weight="semiBold" color="textSecondary" numberOfLines={2} style={styles.label}>
-          {number?.label ?? 'Unused'}
+    <NumberListCard
+      label={number?.label ?? (state === 'pending' ? 'New subscription' : 'Not in use')}
+      badge={badge}
+      title={number ? formatPhoneNumber(number.e164) : 'No number yet'}
+      caption={`${formatPrice(subscription)} a month`}
+    >
+      <Text variant="detail">{text}</Text>
+      {showsStoreName && (
+        <Text variant="detail" color="textSecondary">
+          {`The store lists it as “Subscription ${slot}”.`}
         </Text>
-        <Badge dot {...badge} />
-      </View>
-      <Text variant="title">{number ? formatPhoneNumber(number.e164) : 'No number yet'}</Text>
-      <Text variant="detail" color="textSecondary">
-        {`${formatPrice(subscription)} a month · Subscription ${slot}`}
-      </Text>
-      <View style={styles.details}>
-        <Text variant="detail">{text}</Text>
-        {failure && steps.includes('resubscribe') && (
-          <Banner tone={failure.tone} title={failure.title} message={failure.message} />
-        )}
-        {steps.map((step, index) => (
-          <Button
-            key={step}
-            {...buttons[step]}
-            size="small"
-            variant={index === 0 ? 'primary' : 'tonal'}
-          />
-        ))}
-      </View>
-    </Card>
+      )}
+      {steps.length > 0 && (
+        <View style={styles.actions}>
+          {failure && steps.includes('resubscribe') && (
+            <Banner tone={failure.tone} title={failure.title} message={failure.message} />
+          )}
+          {steps.map((step, index) => (
+            <Button key={step} {...buttons[step]} variant={index === 0 ? 'primary' : 'tonal'} />
+          ))}
+        </View>
+      )}
+    </NumberListCard>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
-  details: {
-    gap: spacing.sm,
-    marginTop: spacing.md,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));
+const styles = StyleSheet.create({ actions: { gap: spacing.sm, marginTop: spacing.sm } });

@@ -13,7 +13,7 @@ import { isAwaitingPayment } from '../lib/subscription-status';
 import { SubscriptionCard } from './SubscriptionCard';
 import { TotalCard } from './TotalCard';
 
-/** The subscriptions that await a payment come first, above the total. */
+/** The subscriptions that await a payment come before the others. */
 export function SubscriptionOverview({
   subscriptions,
 }: {
@@ -21,19 +21,19 @@ export function SubscriptionOverview({
 }): ReactElement {
   const openStore = useOpenStore();
   const renderCard = (row: Subscription): ReactElement => (
-    <SubscriptionCard key={row.id} subscription={row} />
+    <SubscriptionCard key={row.id} subscription={row} showsStoreName={subscriptions.length > 1} />
   );
   return (
     <View style={styles.overview}>
-      {subscriptions.filter(isAwaitingPayment).map(renderCard)}
       <TotalCard subscriptions={subscriptions} />
+      {subscriptions.filter(isAwaitingPayment).map(renderCard)}
       {subscriptions.filter((row) => !isAwaitingPayment(row)).map(renderCard)}
       <ListGroup>
         <ListRow
           role="link"
           leading={<IconTile icon="storefront-outline" />}
           title="Manage in the store"
-          subtitle="Change how you pay, or cancel"
+          subtitle="Change payment or cancel"
           trailing={<Icon name="open-in-new" size={20} color="textSecondary" />}
           onPress={openStore}
         />

@@ -3,7 +3,8 @@ import type { Tone } from '@/src/theme';
 
 import { formatBillingDate } from './billing-date';
 
-export type NextStep = 'pickNumber' | 'updatePayment' | 'resumeInStore' | 'resubscribe';
+export type NextStep =
+  'pickNumber' | 'updatePayment' | 'resumeInStore' | 'cancelInStore' | 'resubscribe';
 
 interface SubscriptionStatus {
   badge: { label: string; tone: Tone };
@@ -21,7 +22,7 @@ const SUSPENSION_REASONS = {
 const UNPAID_SLOT: SubscriptionStatus = {
   badge: { label: 'Unpaid', tone: 'error' },
   text: 'The renewal wasn’t paid, and the store may try again. Cancel it there if you don’t need it.',
-  steps: [],
+  steps: ['cancelInStore'],
 };
 
 /** Whether a payment is outstanding, so that the store may report a change at any time. */
@@ -46,7 +47,7 @@ export function describeSubscription(subscription: Subscription): SubscriptionSt
         : {
             badge: { label: 'Paid', tone: 'success' },
             text: `${renewal} Pick a number at no extra cost, or cancel in the store.`,
-            steps: ['pickNumber'],
+            steps: ['pickNumber', 'cancelInStore'],
           };
     }
     case 'cancelled':

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Card } from '@/src/shared/ui/Card';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
@@ -11,23 +10,25 @@ import { createStyleHook, spacing, type ColorName, type Tone } from '@/src/theme
 interface NumberListCardProps {
   label: string;
   badge: { label: string; tone: Tone };
-  e164: string;
-  onPress: () => void;
-  /** NumberDetail rows. */
+  title: string;
+  caption?: string;
+  onPress?: () => void;
+  /** Shown under a separator, such as NumberDetail rows. */
   children: ReactNode;
 }
 
 export function NumberListCard({
   label,
   badge,
-  e164,
+  title,
+  caption,
   onPress,
   children,
 }: NumberListCardProps): ReactElement {
   const styles = useStyles();
   return (
     <Card onPress={onPress}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.heading]}>
         <Text weight="semiBold" color="textSecondary" numberOfLines={2} style={styles.text}>
           {label}
         </Text>
@@ -35,10 +36,15 @@ export function NumberListCard({
       </View>
       <View style={styles.row}>
         <Text variant="title" style={styles.text}>
-          {formatPhoneNumber(e164)}
+          {title}
         </Text>
-        <Icon name="chevron-right" color="textSecondary" />
+        {onPress && <Icon name="chevron-right" color="textSecondary" />}
       </View>
+      {!!caption && (
+        <Text variant="detail" color="textSecondary">
+          {caption}
+        </Text>
+      )}
       <View style={styles.details}>{children}</View>
     </Card>
   );
@@ -73,6 +79,7 @@ export function NumberDetail({
 
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { alignItems: 'flex-start', marginBottom: spacing.xxs },
   text: { flex: 1 },
   details: {
     gap: spacing.sm,

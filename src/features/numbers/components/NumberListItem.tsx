@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { PhoneNumber } from '@/src/api/types';
 import { useTargetDescription } from '@/src/features/receptionist/hooks/useTargetDescription';
 import { useMembers } from '@/src/shared/hooks/useMembers';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 
 import { NUMBER_BADGES } from '../lib/states';
 import { NumberDetail, NumberListCard } from './NumberListCard';
@@ -23,7 +24,7 @@ export function NumberListItem({ number }: { number: PhoneNumber }): ReactElemen
     <NumberListCard
       label={number.label}
       badge={NUMBER_BADGES[number.state]}
-      e164={number.e164}
+      title={formatPhoneNumber(number.e164)}
       onPress={() => router.push(`/numbers/${number.id}`)}
     >
       {number.state === 'suspended' ? (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Port } from '@/src/api/ports';
 import { NumberDetail, NumberListCard } from '@/src/features/numbers/components/NumberListCard';
 import { NUMBER_BADGES } from '@/src/features/numbers/lib/states';
+import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 
 import { isPortOpen, PORT_STATE_LABELS } from '../lib/states';
 
@@ -15,7 +16,7 @@ export function PortListItem({ port }: { port: Port }): ReactElement {
     <NumberListCard
       label={`From ${port.carrier}`}
       badge={isRejected ? REJECTED_BADGE : NUMBER_BADGES.porting}
-      e164={port.e164}
+      title={formatPhoneNumber(port.e164)}
       onPress={() => router.push(`/ports/${port.id}`)}
     >
       {isRejected ? (
