@@ -1,18 +1,17 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
+import type { InferType } from 'yup';
 
 import { updateBusinessProfile, updateCachedBusiness } from '@/src/api/profiles';
 import { TimeZoneField } from '@/src/features/onboarding/components/TimeZoneField';
 import { businessSchema } from '@/src/features/onboarding/lib/profile-forms';
 import { Banner } from '@/src/shared/feedback/Banner';
-import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useBusiness } from '@/src/shared/hooks/useSession';
-import { Screen } from '@/src/shared/layout/Screen';
 
-import { useSaveAndClose } from '../hooks/useSaveAndClose';
+import { SettingsForm } from './SettingsForm';
 
 export function BusinessProfileScreen(): ReactElement {
   const queryClient = useQueryClient();
@@ -23,48 +22,42 @@ export function BusinessProfileScreen(): ReactElement {
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = useFormState({ control: form.control });
-  const { submitForm, isSaving } = useSaveAndClose(form, async (values) => {
+
+  async function saveDetails(values: InferType<typeof businessSchema>): Promise<void> {
     // An unedited field is omitted, so that a change made on another phone meanwhile stays.
     const business = await updateBusinessProfile({
       name: dirtyFields.name ? values.name : undefined,
       timeZone: dirtyFields.timeZone ? values.timeZone : undefined,
     });
     updateCachedBusiness(queryClient, business);
-  });
+  }
 
   return (
-    <FormProvider {...form}>
-      <Screen
-        title="Business details"
-        footer={
-          <FormFooter
-            control={form.control}
-            label="Save details"
-            loading={isSaving}
-            onPress={submitForm}
-          />
-        }
-      >
-        <FormTextField
-          control={form.control}
-          name="name"
-          label="Business name"
-          hint="Greetings you’ve recorded and replies you’ve written don’t change with it."
-          icon="storefront-outline"
-          textContentType="organizationName"
-          autoCapitalize="words"
-          enterKeyHint="done"
+    <SettingsForm
+      title="Business details"
+      submitLabel="Save details"
+      form={form}
+      onSave={saveDetails}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Business name"
+        hint="Greetings you’ve recorded and replies you’ve written don’t change with it."
+        icon="storefront-outline"
+        textContentType="organizationName"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <TimeZoneField hint="Everyone’s weekly schedule follows this time zone." />
+      {dirtyFields.timeZone && (
+        <Banner
+          tone="primary"
+          icon="clock-outline"
+          title="Schedules move with it"
+          message="Hours that start at 9:00 AM will start at 9:00 AM in the new time zone. Scheduled texts still go out at the moment you chose."
         />
-        <TimeZoneField hint="Everyone’s weekly schedule follows this time zone." />
-        {dirtyFields.timeZone && (
-          <Banner
-            tone="primary"
-            icon="clock-outline"
-            title="Schedules move with it"
-            message="Hours that start at 9:00 AM will start at 9:00 AM in the new time zone. Scheduled texts still go out at the moment you chose."
-          />
-        )}
-      </Screen>
-    </FormProvider>
+      )}
+    </SettingsForm>
   );
 }

@@ -3,21 +3,19 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { object } from 'yup';
+import { object, type InferType } from 'yup';
 
 import { updateCachedMember } from '@/src/api/members';
 import { updateOwnProfile } from '@/src/api/profiles';
 import { ownNameSchema } from '@/src/features/onboarding/lib/profile-forms';
-import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useBusiness, useCurrentMember, useIsOwner } from '@/src/shared/hooks/useSession';
-import { Screen } from '@/src/shared/layout/Screen';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
-import { useSaveAndClose } from '../hooks/useSaveAndClose';
 import { OwnNumbersGroup } from './OwnNumbersGroup';
+import { SettingsForm } from './SettingsForm';
 
 const profileSchema = object({ displayName: ownNameSchema });
 
@@ -29,22 +27,13 @@ export function ProfileScreen(): ReactElement {
     values: { displayName: member.displayName },
     resetOptions: { keepDirtyValues: true },
   });
-  const { submitForm, isSaving } = useSaveAndClose(form, async (values) =>
-    updateCachedMember(queryClient, await updateOwnProfile(values)),
-  );
+
+  async function saveProfile(values: InferType<typeof profileSchema>): Promise<void> {
+    updateCachedMember(queryClient, await updateOwnProfile(values));
+  }
 
   return (
-    <Screen
-      title="Profile"
-      footer={
-        <FormFooter
-          control={form.control}
-          label="Save profile"
-          loading={isSaving}
-          onPress={submitForm}
-        />
-      }
-    >
+    <SettingsForm title="Profile" submitLabel="Save profile" form={form} onSave={saveProfile}>
       <FormTextField
         control={form.control}
         name="displayName"
@@ -57,7 +46,7 @@ export function ProfileScreen(): ReactElement {
       />
       <AccountGroup />
       <OwnNumbersGroup />
-    </Screen>
+    </SettingsForm>
   );
 }
 
