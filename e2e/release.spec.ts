@@ -16,7 +16,7 @@ test('a release is refused for a menu route, and then keeps the history', async 
 
   await pressButton(phone, 'Release number');
   await expect(phone.getByText('go to the receptionist “Front desk”')).toBeVisible();
-  await pressButton(phone, 'Change route');
+  await pressButton(phone, 'Send calls elsewhere');
   await phone.getByRole('radio', { name: /^Voicemail/ }).click();
   await pressButton(phone, 'Release number');
   await expect(phone.getByText('Billing continues until you cancel')).toBeVisible();

@@ -21,7 +21,7 @@ test('releasing a number', async ({ openPhone }) => {
 
   await pressButton(phone, 'Release number');
   await captureWithText(phone, 'Can’t release', 'release-refused');
-  await pressButton(phone, 'Change route');
+  await pressButton(phone, 'Send calls elsewhere');
   await phone.getByRole('radio', { name: /^Voicemail/ }).click();
   await pressButton(phone, 'Release number');
   await captureWithText(phone, 'Release this number?', 'release-confirmation');

@@ -9,7 +9,7 @@ const LONG_NAME = 'Alexandria Konstantinopoulou-Featherstonehaugh de la Fuentes'
 test('settings of the owner', async ({ openPhone }) => {
   const { token } = await signInDemoMember('owner');
   const phone = await openPhone({ token, path: '/settings' });
-  await phone.getByText('2 numbers').waitFor();
+  await phone.getByText('2 active').waitFor();
   await captureScreen(phone, 'settings');
 
   await pressButton(phone, /Appearance/);

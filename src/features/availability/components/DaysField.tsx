@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Field } from '@/src/shared/forms/Field';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
@@ -16,6 +16,9 @@ const SHORTCUTS = [
   { label: 'Every day', days: ALL_DAYS },
 ];
 
+/** The narrowest window in which seven touch targets of 44 dp fit between the gutters. */
+const MIN_SINGLE_ROW_WIDTH = 7 * 44 + 2 * spacing.gutter;
+
 interface DaysFieldProps {
   /** In the order of `ALL_DAYS`. */
   value: number[];
@@ -25,6 +28,7 @@ interface DaysFieldProps {
 
 export function DaysField({ value, error, onChange }: DaysFieldProps): ReactElement {
   const styles = useStyles();
+  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
 
   function toggleDay(toggledDay: number): void {
     playSelectionHaptic();
@@ -43,7 +47,7 @@ export function DaysField({ value, error, onChange }: DaysFieldProps): ReactElem
               aria-label={formatDayName(day)}
               aria-checked={isSelected}
               onPress={() => toggleDay(day)}
-              style={styles.touchTarget}
+              style={[styles.touchTarget, isSingleRow ? styles.singleRowCell : styles.wrappedCell]}
             >
               <View style={[styles.day, isSelected && styles.selectedDay]}>
                 <Text
@@ -74,8 +78,16 @@ export function DaysField({ value, error, onChange }: DaysFieldProps): ReactElem
 }
 
 const useStyles = createStyleHook((colors) => ({
-  days: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
-  touchTarget: { flex: 1, paddingHorizontal: spacing.xxs },
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginHorizontal: -spacing.xxs,
+  },
+  touchTarget: { paddingHorizontal: spacing.xxs },
+  singleRowCell: { flex: 1 },
+  // Five cells a row put the weekdays above the weekend.
+  wrappedCell: { width: '20%' },
   day: {
     alignItems: 'center',
     justifyContent: 'center',

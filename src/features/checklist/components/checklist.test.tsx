@@ -107,7 +107,7 @@ test.each([
   ['See why and resubmit', buildPortProgress('rejected'), '/ports/port-1'],
   ['Pay to turn it on', buildPortProgress('completed'), '/ports/port-1'],
   ['get a temporary one', buildPortProgress('submitted'), '/numbers/search'],
-  ['Your number is suspended', { hasNumber: true }, '/numbers'],
+  ['Your number is suspended', { hasNumber: true }, '/billing'],
 ])('"%s" opens its screen', async (text, progress, pathname) => {
   await openChecklist({ progress });
 

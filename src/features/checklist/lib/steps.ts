@@ -79,8 +79,8 @@ function getTextState(progress: ChecklistProgress): StepState {
     };
   }
   if (hasNumber) {
-    const description = 'Your number is suspended. Restore it first.';
-    return { status: 'blocked', description, destination: '/numbers' };
+    const description = 'Your number is suspended. Pay to restore it.';
+    return { status: 'blocked', description, destination: '/billing' };
   }
   if (unfinishedPort) {
     return {

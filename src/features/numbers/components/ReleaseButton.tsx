@@ -28,7 +28,7 @@ export function ReleaseButton({ number, control }: ReleaseButtonProps): ReactEle
     const isConfirmed = await confirm({
       title: 'Can’t release this number yet',
       message: `Its calls go to the receptionist “${routeName}”. Send them somewhere else first, then release the number.`,
-      confirmLabel: 'Change route',
+      confirmLabel: 'Send calls elsewhere',
     });
     if (isConfirmed) setOpenSheet('route');
   }

@@ -72,7 +72,7 @@ test('a menu route refuses the release and names the menu', async () => {
 test('the route that replaces a menu is saved before the release', async () => {
   await renderEditor({ number: menuNumber });
   await pressButton('Release number');
-  await pressButton('Change route');
+  await pressButton('Send calls elsewhere');
   await pressButton(/^Voicemail/, 'radio');
 
   await pressButton('Release number');

@@ -1,9 +1,12 @@
 import type { Href } from 'expo-router';
 
+import type { PhoneNumber } from '@/src/api/types';
 import { useMenus } from '@/src/features/receptionist/hooks/useMenus';
 import { useRingGroups } from '@/src/features/receptionist/hooks/useRingGroups';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import type { IconName } from '@/src/shared/ui/Icon';
+
+const EMPTY_SUMMARY = 'None yet';
 
 interface SetupLink {
   title: string;
@@ -15,8 +18,17 @@ interface SetupLink {
 
 function formatCount(items: unknown[] | undefined, noun: string): string | undefined {
   if (!items) return undefined;
-  if (items.length === 0) return 'None yet';
+  if (items.length === 0) return EMPTY_SUMMARY;
   return `${items.length} ${noun}${items.length === 1 ? '' : 's'}`;
+}
+
+/** Counts the numbers in the state that the owner most needs to know about. */
+function describeNumbers(numbers: PhoneNumber[]): string {
+  for (const state of ['suspended', 'active', 'porting', 'pending'] as const) {
+    const count = numbers.filter((number) => number.state === state).length;
+    if (count > 0) return `${count} ${state}`;
+  }
+  return EMPTY_SUMMARY;
 }
 
 /** The owner's set-up screens, each with the size of its list. */
@@ -29,7 +41,7 @@ export function useSetupLinks(): SetupLink[] {
       title: 'Numbers',
       icon: 'phone-classic',
       href: '/numbers',
-      summary: formatCount(numbers, 'number'),
+      summary: numbers && describeNumbers(numbers),
     },
     {
       title: 'Receptionist',
