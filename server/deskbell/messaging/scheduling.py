@@ -35,7 +35,13 @@ def create_scheduled_text(
     """Schedule a text once per `text_id`, even if a repeated request comes after it was sent."""
     check_can_reply(conversation)
     with change_conversation(conversation.number, conversation.remote) as locked:
-        if ScheduledText.objects.filter(pk=text_id) or TimelineEntry.objects.filter(pk=text_id):
+        existing_row = (
+            ScheduledText.objects.filter(pk=text_id).first()
+            or TimelineEntry.objects.filter(pk=text_id).first()
+        )
+        if existing_row is not None:
+            if existing_row.conversation_id != conversation.id:
+                raise ConflictError("This couldn’t be saved. Try again.", code="id_in_use")
             return
         if conversation.scheduled_texts.count() >= MAX_SCHEDULED_COUNT:
             message = f"A conversation can have up to {MAX_SCHEDULED_COUNT} scheduled texts."
