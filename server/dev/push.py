@@ -9,7 +9,7 @@ class FakePushSender(PushSender):
     """Stores each push for the simulator to show. It issues no tickets."""
 
     def send_message(self, *, push_tokens: Sequence[str], message: PushMessage) -> PushResult:
-        fields = message.model_dump(exclude={"channel"})
+        fields = message.model_dump(exclude={"channel", "badge_count"})
         SentPush.objects.bulk_create(SentPush(push_token=token, **fields) for token in push_tokens)
         return PushResult()
 

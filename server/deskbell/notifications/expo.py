@@ -14,9 +14,11 @@ logger = logging.getLogger(__name__)
 
 BASE_URL = "https://exp.host/--/api/v2/push/"
 MESSAGE_BATCH_SIZE = 100
-RECEIPT_BATCH_SIZE = 1000
+RECEIPT_BATCH_SIZE = 300
 TIMEOUT_SECONDS = 5
 DEVICE_NOT_REGISTERED = "DeviceNotRegistered"
+MESSAGE_RATE_EXCEEDED = "MessageRateExceeded"
+TAG_DATA_KEYS = ("callId", "conversationId")
 
 
 class ExpoPushSender(PushSender):
@@ -27,16 +29,7 @@ class ExpoPushSender(PushSender):
         result = PushResult()
         with self._create_client() as client:
             for batch in _split_batches(push_tokens, MESSAGE_BATCH_SIZE):
-                payload = [_format_message(push_token, message) for push_token in batch]
-                try:
-                    response = client.post("send", json=payload).raise_for_status()
-                except httpx.HTTPError as error:
-                    logger.warning("Push request for token_count=%d failed: %s", len(batch), error)
-                    if _is_retryable(error):
-                        result.retryable_tokens += batch
-                    continue
-                for push_token, ticket in zip(batch, response.json()["data"], strict=True):
-                    _record_ticket(result, push_token, ticket)
+                _send_batch(client, batch, message, result)
         return result
 
     def find_unregistered_tickets(self, *, ticket_ids: Sequence[str]) -> set[str]:
@@ -66,12 +59,47 @@ class ExpoPushSender(PushSender):
         )
 
 
+def _send_batch(
+    client: httpx.Client, push_tokens: list[str], message: PushMessage, result: PushResult
+) -> None:
+    payload = [_format_message(push_token, message) for push_token in push_tokens]
+    try:
+        response = client.post("send", json=payload)
+    except httpx.HTTPError as error:
+        logger.warning("Push request for token_count=%d failed: %r", len(push_tokens), error)
+        result.retryable_tokens += push_tokens
+        return
+    if response.status_code == httpx.codes.BAD_REQUEST and len(push_tokens) > 1:
+        # One token of another Expo project makes Expo refuse the whole request.
+        for push_token in push_tokens:
+            _send_batch(client, [push_token], message, result)
+    elif response.is_success and (tickets := response.json().get("data")):
+        for push_token, ticket in zip(push_tokens, tickets, strict=True):
+            _record_ticket(result, push_token, ticket)
+    else:
+        logger.warning("Push request returned no tickets, with status=%d", response.status_code)
+        if response.status_code == httpx.codes.TOO_MANY_REQUESTS or response.is_server_error:
+            result.retryable_tokens += push_tokens
+
+
 def _split_batches(items: Sequence[str], size: int) -> Iterator[list[str]]:
     for start in range(0, len(items), size):
         yield list(items[start : start + size])
 
 
+def _get_tag(message: PushMessage) -> str | None:
+    """Return the Android tag, by which the app finds a notification that it did not present.
+
+    A push replaces the presented notification that has the same tag.
+    """
+    for key in TAG_DATA_KEYS:
+        if key in message.data:
+            return f"{key}.{message.data[key]}"
+    return None
+
+
 def _format_message(push_token: str, message: PushMessage) -> dict[str, object]:
+    tag = _get_tag(message)
     return {
         "to": push_token,
         "title": message.title,
@@ -80,15 +108,10 @@ def _format_message(push_token: str, message: PushMessage) -> dict[str, object]:
         "channelId": message.channel,
         "priority": "high",
         "sound": "default",
+        **({} if tag is None else {"tag": tag}),
         **({} if message.ttl_seconds is None else {"ttl": message.ttl_seconds}),
+        **({} if message.badge_count is None else {"badge": message.badge_count}),
     }
-
-
-def _is_retryable(error: httpx.HTTPError) -> bool:
-    if not isinstance(error, httpx.HTTPStatusError):
-        return True
-    response = error.response
-    return response.status_code == httpx.codes.TOO_MANY_REQUESTS or response.is_server_error
 
 
 def _get_error_code(ticket_or_receipt: dict[str, Any]) -> str | None:
@@ -101,5 +124,7 @@ def _record_ticket(result: PushResult, push_token: str, ticket: dict[str, Any]) 
         result.tokens_by_ticket_id[ticket["id"]] = push_token
     elif _get_error_code(ticket) == DEVICE_NOT_REGISTERED:
         result.unregistered_tokens.append(push_token)
+    elif _get_error_code(ticket) == MESSAGE_RATE_EXCEEDED:
+        result.retryable_tokens.append(push_token)
     else:
         logger.warning("Push ticket has error_code=%s", _get_error_code(ticket))

@@ -19,3 +19,5 @@ class PushMessage(BaseModel, frozen=True):
     channel: PushChannel
     # None keeps the push service's default lifetime.
     ttl_seconds: int | None = None
+    # The number on the iOS app icon. None leaves it as it is.
+    badge_count: int | None = None

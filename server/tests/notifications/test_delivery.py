@@ -11,6 +11,8 @@ from deskbell.notifications.models import PushTicket
 from deskbell.notifications.sender import PushResult, PushSender
 from deskbell.notifications.services import send_push
 from dev.models import SentPush
+from tests.factories import PhoneNumberFactory
+from tests.messaging.phones import Customer
 
 
 def add_device(member, push_token, **fields):
@@ -123,3 +125,39 @@ def test_unregistered_receipt_drops_the_token(worker, owner, sender):
 
     assert DeviceToken.objects.get().push_token is None
     assert not PushTicket.objects.exists()
+
+
+def test_ticket_is_dropped_after_a_day_even_if_receipts_fail(worker, sender):
+    sender.find_unregistered_tickets.side_effect = ConnectionError
+    PushTicket.objects.create(id="ticket", push_token="phone")
+    worker.advance_clock(tasks.RECEIPT_LIFETIME.total_seconds() + 1)
+
+    with pytest.raises(ConnectionError):
+        tasks.check_push_receipts()
+
+    assert not PushTicket.objects.exists()
+
+
+def test_text_push_carries_each_members_own_unread_count(worker, number, employee, sender):
+    sender.send_message.return_value = PushResult()
+    Customer(worker, number, "+12025550144").send_text("Are you open?")
+    second_number = PhoneNumberFactory(business=number.business)
+    second_number.assigned_members.add(employee)
+    add_device(employee, "employee-phone")
+
+    Customer(worker, second_number).send_text("Leaking tap")
+
+    badge_counts = {
+        attempt["push_tokens"][0]: attempt["message"].badge_count
+        for attempt in list_attempts(sender)
+    }
+    assert badge_counts == {"phone": 2, "employee-phone": 1}
+
+
+def test_call_push_leaves_the_badge_as_it_is(worker, owner, sender):
+    sender.send_message.return_value = PushResult()
+
+    push_to_member(owner)
+    worker.run_jobs()
+
+    assert list_attempts(sender)[0]["message"].badge_count is None

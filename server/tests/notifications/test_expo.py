@@ -59,6 +59,16 @@ def test_request_has_priority_ttl_sound_and_channel():
     ]
 
 
+@pytest.mark.parametrize("key", ["callId", "conversationId"])
+def test_tag_names_the_call_or_conversation(key):
+    sender, requests = create_sender()
+    message = MESSAGE.model_copy(update={"data": {key: "7"}})
+
+    sender.send_message(push_tokens=[TOKEN], message=message)
+
+    assert json.loads(requests[0].content)[0]["tag"] == f"{key}.7"
+
+
 def test_message_without_ttl_omits_it():
     sender, requests = create_sender()
     message = MESSAGE.model_copy(update={"ttl_seconds": None})
@@ -130,3 +140,45 @@ def test_receipts_report_unregistered_tickets():
     assert ticket_ids == {"gone"}
     assert requests[0].url == "https://exp.host/--/api/v2/push/getReceipts"
     assert json.loads(requests[0].content) == {"ids": [*receipts, "pending"]}
+
+
+def test_badge_count_is_sent_as_badge():
+    sender, requests = create_sender()
+
+    sender.send_message(push_tokens=[TOKEN], message=MESSAGE.model_copy(update={"badge_count": 0}))
+
+    assert json.loads(requests[0].content)[0]["badge"] == 0
+
+
+def test_rate_limited_ticket_is_retryable():
+    tickets = [create_error("MessageRateExceeded")]
+    sender, _ = create_sender(lambda _: httpx.Response(200, json={"data": tickets}))
+
+    assert sender.send_message(push_tokens=[TOKEN], message=MESSAGE).retryable_tokens == [TOKEN]
+
+
+def test_errors_in_a_200_response_yield_no_tickets():
+    sender, _ = create_sender(lambda _: httpx.Response(200, json={"errors": [{"code": "ERROR"}]}))
+
+    assert sender.send_message(push_tokens=[TOKEN], message=MESSAGE) == PushResult()
+
+
+def test_token_of_another_project_does_not_block_the_others():
+    def refuse_mixed_projects(request):
+        if b"other-project" in request.content:
+            return httpx.Response(400, json={"errors": [{"code": "PUSH_TOO_MANY_EXPERIENCE_IDS"}]})
+        return accept_messages(request)
+
+    sender, _ = create_sender(refuse_mixed_projects)
+
+    result = sender.send_message(push_tokens=["other-project", TOKEN], message=MESSAGE)
+
+    assert list(result.tokens_by_ticket_id.values()) == [TOKEN]
+
+
+def test_receipts_are_requested_in_batches_of_300():
+    sender, requests = create_sender(lambda _: httpx.Response(200, json={"data": {}}))
+
+    sender.find_unregistered_tickets(ticket_ids=[str(index) for index in range(301)])
+
+    assert [len(json.loads(request.content)["ids"]) for request in requests] == [300, 1]
