@@ -1,37 +1,14 @@
-import os
-import subprocess
-import sys
-
 import pytest
+from django.conf import settings
 
-PRODUCTION_ENVIRONMENT = {
-    "SECRET_KEY": "a-secret",
-    "PUBLIC_URL": "https://api.deskbell.example",
-    "DATABASE_URL": "postgres://localhost/deskbell",
-    "REDIS_URL": "redis://localhost:6379/0",
-    "MEDIA_ROOT": "/srv/media",
-    "EMAIL_URL": "smtp+tls://localhost:587",
-    "DEFAULT_FROM_EMAIL": "hello@deskbell.example",
-    "TELEPHONY_PROVIDER": "carrier.Provider",
-    "BILLING_SERVICE": "store.Service",
-    "PORT_PIN_KEY": "a-key",
-}
-
-
-def run_python(code, environment):
-    return subprocess.run(
-        [sys.executable, "-c", code],
-        env={"PATH": os.environ["PATH"], **environment},
-        capture_output=True,
-        text=True,
-    )
+from config.celery import app
+from deskbell.core.checks import check_port_pin_key
+from tests.support.production import run_python
 
 
 @pytest.mark.parametrize("name", ["SECRET_KEY", "TELEPHONY_PROVIDER", "BILLING_SERVICE"])
 def test_production_refuses_to_start_without(name):
-    environment = {key: value for key, value in PRODUCTION_ENVIRONMENT.items() if key != name}
-
-    result = run_python("import config.asgi", environment)
+    result = run_python("-c", "import config.asgi", **{name: None})
 
     assert f"Set the {name} environment variable" in result.stderr
 
@@ -42,4 +19,22 @@ def test_production_loads_nothing_from_dev():
         "print(settings.DEBUG, 'dev' in sys.modules)"
     )
 
-    assert run_python(code, PRODUCTION_ENVIRONMENT).stdout == "False False\n"
+    assert run_python("-c", code).stdout == "False False\n"
+
+
+def test_deployment_check_is_clean():
+    result = run_python("manage.py", "check", "--deploy", "--fail-level", "WARNING")
+
+    assert (result.returncode, result.stderr) == (0, "")
+
+
+def test_malformed_port_pin_key_fails_the_system_check(settings):
+    settings.PORT_PIN_KEY = "a-key"
+
+    assert [message.id for message in check_port_pin_key()] == ["deskbell.E002"]
+
+
+def test_every_scheduled_task_exists():
+    app.loader.import_default_modules()
+
+    assert set(settings.CELERY_BEAT_SCHEDULE) <= set(app.tasks)
