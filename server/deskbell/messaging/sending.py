@@ -105,7 +105,7 @@ def _send_message(message: Message) -> None:
         from_number=message.number.e164,
         to_number=message.conversation.remote,
         body=message.body,
-        media_urls=[sign_media_url(attachment.file) for attachment in message.list_attachments()],
+        media_urls=[sign_media_url(attachment.file) for attachment in message.attachment_list],
     )
 
 

@@ -90,7 +90,7 @@ class AttachmentSerializer(serializers.ModelSerializer[Attachment]):
 
 class MessageSerializer(serializers.ModelSerializer[Message]):
     direction = serializers.ChoiceField(Message.Direction.choices)
-    attachments = AttachmentSerializer(source="list_attachments", many=True)
+    attachments = AttachmentSerializer(source="attachment_list", many=True)
 
     class Meta:
         model = Message

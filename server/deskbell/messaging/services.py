@@ -80,7 +80,7 @@ def retry_message(*, conversation: Conversation, message_id: UUID, member: Membe
         if replacement := _find_replacement(locked, message_id):
             return replacement
         failed_message = _get_failed_message(locked, message_id)
-        attachments = failed_message.list_attachments()
+        attachments = failed_message.attachment_list
         failed_message.attachments.update(message=None)
         is_outcome_unknown = failed_message.failure_reason in UNKNOWN_OUTCOME_REASONS
         message = Message(

@@ -82,7 +82,8 @@ class Message(BaseModel):
     def direction(self) -> Direction:
         return self.Direction.IN if self.origin == self.Origin.CUSTOMER else self.Direction.OUT
 
-    def list_attachments(self) -> list["Attachment"]:
+    @property
+    def attachment_list(self) -> list["Attachment"]:
         return list(self.attachments.all()) if self.attachment_count else []
 
 
