@@ -22,7 +22,7 @@ test('call log and detail', async ({ openPhone }) => {
   await captureScreen(phone, 'calls-number-picker');
   await getButton(phone, 'Close').click();
 
-  await getButton(phone, /Incoming, [^,]* · [^,]* · \d+:\d\d/)
+  await getButton(phone, /^Dana Whitfield, Incoming, Recorded/)
     .first()
     .click();
   await expect(phone.getByText('How the call went')).toBeVisible();

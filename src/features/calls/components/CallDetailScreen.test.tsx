@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildCall, buildLeg, buildNumber } from '@/test/factories';
-import { fakeServer } from '@/test/fake-server';
+import { buildErrorResponse, fakeServer } from '@/test/fake-server';
 import { emitSocketEvent } from '@/test/fake-socket';
 import { pressButton, renderApp } from '@/test/render-app';
 
@@ -27,6 +27,12 @@ function renderCallDetail(overrides, responses = {}) {
     },
   });
 }
+
+test('a call that is a 404 says why it cannot be opened', async () => {
+  await renderCallDetail({}, { 'GET /calls/call-1': buildErrorResponse(404, 'Not found.') });
+
+  expect(screen.getByText('You can’t open this call')).toBeOnTheScreen();
+});
 
 test.each([
   ['Pressed 1 for Bookings', { kind: 'pressed_key', digits: '1', names: ['Bookings'] }],

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCall, getCallQueryKey, markVoicemailHeard, type CallDetail } from '@/src/api/calls';
+import { isNotFoundError } from '@/src/api/errors';
 import type { Call } from '@/src/api/types';
 import { getDetailOrSavedRow } from '@/src/data/snapshots';
 import { CallMemos } from '@/src/features/memos/components/CallMemos';
 import { BlockedCallBanner } from '@/src/features/spam/components/BlockedCallBanner';
+import { NoAccessScreen } from '@/src/shared/components/NoAccessScreen';
 import { getLoadFailure, QueryContent } from '@/src/shared/components/QueryContent';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
@@ -44,6 +46,7 @@ export function CallDetailScreen(): ReactElement {
   const query = useQuery({ queryKey: getCallQueryKey(callId), queryFn: () => getCall(callId) });
   const call = getDetailOrSavedRow(query, useSavedCall(callId));
   const badge = call && getCallBadge(call);
+  if (isNotFoundError(query.error)) return <NoAccessScreen title="Call" />;
 
   return (
     <Screen

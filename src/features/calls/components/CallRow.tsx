@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Call } from '@/src/api/types';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { formatTime } from '@/src/shared/lib/date-time';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Icon } from '@/src/shared/ui/Icon';
+import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { Text } from '@/src/shared/ui/Text';
 import { maxFontScale, spacing } from '@/src/theme';
@@ -16,6 +18,7 @@ import {
   getCallBadge,
   getDirectionIcon,
   summarizeCall,
+  type CallBadge,
 } from '../lib/call-summary';
 import { CallAvatar } from './CallAvatar';
 
@@ -67,11 +70,20 @@ export function CallRow({ call }: { call: Call }): ReactElement {
               {summary}
             </Text>
           </View>
-          {badge && <Badge {...badge} />}
+          {badge && <RowBadge badge={badge} />}
         </View>
       }
       onPress={() => router.navigate(`/calls/${call.id}`)}
     />
+  );
+}
+
+/** On a narrow screen, a badge with an icon drops its label to fit beside the summary. */
+function RowBadge({ badge }: { badge: CallBadge }): ReactElement {
+  return useIsNarrowScreen() && badge.icon ? (
+    <IconTile icon={badge.icon} tone={badge.tone} size={spacing.xxl} round />
+  ) : (
+    <Badge {...badge} />
   );
 }
 

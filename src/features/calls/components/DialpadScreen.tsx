@@ -124,6 +124,6 @@ export function DialpadScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingTop: 0 },
-  display: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  display: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
   message: { alignSelf: 'stretch', minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { getFirstName } from '@/src/shared/lib/names';
 import type { IconName } from '@/src/shared/ui/Icon';
 import type { Tone } from '@/src/theme';
 
-interface CallBadge {
+export interface CallBadge {
   label: string;
   tone: Tone;
   icon?: IconName;

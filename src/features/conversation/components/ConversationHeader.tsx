@@ -13,6 +13,7 @@ import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
 import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { ScreenBanners } from '@/src/shared/layout/ScreenBanners';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
@@ -23,7 +24,6 @@ import { createStyleHook, maxFontScale, sizes, spacing } from '@/src/theme';
 
 import type { ConversationActions } from '../hooks/useConversationActions';
 import { useHasTeammates } from '../hooks/useHasTeammates';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 const AVATAR_SIZE = 40;
 
@@ -154,7 +154,7 @@ export function ConversationHeader({
           },
           { label: 'Copy number', icon: 'content-copy', onPress: () => copyPhoneNumber(remote) },
           {
-            label: 'Mark unread',
+            label: 'Mark as unread',
             icon: 'message-badge-outline',
             isHidden: !isInInbox,
             onPress: onMarkUnread,

@@ -18,6 +18,14 @@ const TIMELINE_ROUTE = `GET ${CONVERSATION_PATH}/timeline`;
 const READ_ROUTE = `POST ${CONVERSATION_PATH}/read`;
 const question = buildTextEntry('Can you come today?');
 
+test('a conversation that is a 404 says why it cannot be opened', async () => {
+  await renderConversation({
+    responses: { [`GET ${CONVERSATION_PATH}`]: buildErrorResponse(404, 'Not found.') },
+  });
+
+  expect(screen.getByText('You can’t open this conversation')).toBeOnTheScreen();
+});
+
 test.each([
   [{ actorId: 'member-theo', actorName: 'Theo Brooks' }, /^Theo · .* · Delivered$/],
   [{ actorId: null, actorName: null, message: { origin: 'consent_reply' } }, /^Auto-reply · /],
@@ -161,13 +169,13 @@ describe('read state', () => {
     expect(fakeServer.getRequests(READ_ROUTE)).toEqual([]);
   });
 
-  test('Mark unread leaves the screen without marking it read again', async () => {
+  test('Mark as unread leaves the screen without marking it read again', async () => {
     await renderConversation({
       responses: { [`POST ${CONVERSATION_PATH}/unread`]: unreadConversation },
     });
 
     await pressButton('More options');
-    await pressButton('Mark unread');
+    await pressButton('Mark as unread');
 
     expect(fakeServer.getRequests(READ_ROUTE)).toEqual([]);
     expect(screen).not.toHavePathname(CONVERSATION_PATH);

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { isNotFoundError } from '@/src/api/errors';
 import { useConversation } from '@/src/features/inbox/hooks/useConversation';
+import { NoAccessScreen } from '@/src/shared/components/NoAccessScreen';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { Screen } from '@/src/shared/layout/Screen';
 
@@ -14,9 +16,10 @@ export function ConversationScreen(): ReactElement {
   const conversationQuery = useConversation(id);
   const timelineQuery = useTimeline(id, entryId);
 
+  if (isNotFoundError(conversationQuery.error)) return <NoAccessScreen title="Conversation" />;
   if (!conversationQuery.data) {
     return (
-      <Screen title="Conversation" scroll={false}>
+      <Screen title="Conversation">
         <QueryContent query={conversationQuery} skeleton={<TimelineSkeleton />}>
           {() => null}
         </QueryContent>

@@ -10,6 +10,7 @@ import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useNumbersWithReleased } from '@/src/shared/hooks/useNumbers';
 import { Screen } from '@/src/shared/layout/Screen';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
+import { spacing } from '@/src/theme';
 
 import { useConversationActions } from '../hooks/useConversationActions';
 import { useDeleteNote } from '../hooks/useDeleteNote';
@@ -171,4 +172,6 @@ export function ConversationView({
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+});

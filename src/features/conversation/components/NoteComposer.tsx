@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Conversation } from '@/src/api/conversations';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { useMembers } from '@/src/shared/hooks/useMembers';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { playTapHaptic } from '@/src/shared/lib/haptics';
@@ -9,7 +10,6 @@ import { hasNumberAccess } from '@/src/shared/lib/member-status';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { createStyleHook, spacing } from '@/src/theme';
 
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { completeMention, listMentionedIds, suggestMembers } from '../lib/mentions';
 import { getNoteDraft, setNoteDraft, useNoteDraft } from '../lib/note-draft-store';
 import { addOutboxNote } from '../lib/outbox-store';

@@ -6,11 +6,11 @@ import { DraftPhotos, MAX_PHOTO_COUNT, PhotoButton, type LocalPhoto } from '@/sr
 import { SavedReplyButton } from '@/src/features/saved-replies/components/SavedReplyButton';
 import { SavedReplySuggestions } from '@/src/features/saved-replies/components/SavedReplySuggestions';
 import { ScheduleButton } from '@/src/features/scheduled-texts/components/ScheduleButton';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { playTapHaptic } from '@/src/shared/lib/haptics';
 import { spacing } from '@/src/theme';
 
 import { useHasTeammates } from '../hooks/useHasTeammates';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useTypingPing } from '../hooks/useTyping';
 import {
   EMPTY_DRAFT,

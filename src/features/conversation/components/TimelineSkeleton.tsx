@@ -16,6 +16,6 @@ export function TimelineSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bubbles: { flex: 1, justifyContent: 'flex-end', gap: spacing.md, padding: spacing.lg },
+  bubbles: { flex: 1, justifyContent: 'flex-end', gap: spacing.md, paddingVertical: spacing.lg },
   outbound: { alignSelf: 'flex-end' },
 });

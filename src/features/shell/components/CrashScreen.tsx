@@ -1,16 +1,18 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '@/src/shared/feedback/ErrorState';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { Screen } from '@/src/shared/layout/Screen';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Screen back="none">
-      <ErrorState
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
         title="Something went wrong"
         message="Deskbell couldn’t show this screen. Everything you saved is safe."
-        onRetry={retry}
+        action={{ label: 'Retry', icon: 'refresh', onPress: retry }}
       />
     </Screen>
   );

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+
+import { addEmployee, createBusiness } from '../support/business';
+import { getButton } from '../support/calls';
+import { test } from '../support/fixtures';
+import { buyNumber } from '../support/numbers';
+import { captureWithText } from '../support/screenshots';
+
+test('links that open nothing', async ({ openPhone }) => {
+  const phone = await openPhone({ ...(await createBusiness()), path: '/no-such-screen' });
+  await captureWithText(phone, 'This link doesn’t work', 'not-found');
+
+  await phone.goto(`/conversations/${randomUUID()}`);
+  await captureWithText(phone, 'You can’t open this conversation', 'conversation-no-access');
+});
+
+test('an employee without a number', async ({ openPhone }) => {
+  const owner = await createBusiness();
+  await buyNumber(owner.token);
+  const phone = await openPhone(await addEmployee(owner, { numberIds: [] }));
+  await captureWithText(phone, 'No business number yet', 'calls-unassigned');
+
+  await getButton(phone, 'Dialpad').click();
+  await captureWithText(phone, 'Enter a number', 'dialpad-unassigned');
+});
