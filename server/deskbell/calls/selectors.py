@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import models
@@ -6,10 +5,18 @@ from django.db.models import Q, QuerySet, prefetch_related_objects
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, Leg
-from deskbell.contacts.models import prefetch_contacts
+from deskbell.core.pagination import PAGE_SIZE, Cursor, Page, get_page
 from deskbell.phone_numbers.selectors import list_assigned_number_ids, list_member_ids_with_access
 
 MAX_UNSEEN_COUNT = 100
+# The columns that CallSerializer and CallDetailSerializer read.
+SERIALIZED_FIELDS = [
+    *("business", "version", "direction", "state", "remote", "transferred_from", "transfer"),
+    *("recording_started_at", "recording_count", "block_reason", "report_count"),
+    *("pressed_digits", "route_name", "created_at", "answered_at", "ended_at"),
+    *("number__label", "number__e164", "member__display_name"),
+    *("voicemail__audio", "voicemail__duration_sec", "voicemail__heard_at"),
+]
 
 
 class CallFilter(models.TextChoices):
@@ -29,9 +36,7 @@ FILTER_CONDITIONS = {
 
 def list_visible_calls(member: Member) -> QuerySet[Call]:
     """Return the calls that `member` may see. `list_viewer_ids` is the same rule, by call."""
-    calls = Call.objects.filter(business_id=member.business_id).select_related(
-        "number", "member", "voicemail"
-    )
+    calls = Call.objects.filter(business_id=member.business_id)
     if member.is_owner:
         return calls
     number_ids = list_assigned_number_ids(member)
@@ -43,10 +48,19 @@ def list_viewer_ids(call: Call) -> set[UUID]:
     return {*list_member_ids_with_access(call.number), *call.participant_ids}
 
 
-def prefetch_names(calls: Sequence[Call]) -> None:
-    """Load the contacts and transferrers that CallSerializer names."""
-    prefetch_contacts(calls)
-    prefetch_related_objects([c for c in calls if c.transferred_from_id], "transferred_from")
+def select_serialized_fields(calls: QuerySet[Call]) -> QuerySet[Call]:
+    return calls.select_related("number", "member", "voicemail").only(*SERIALIZED_FIELDS)
+
+
+def get_call_page(
+    calls: QuerySet[Call], *, cursor: Cursor | None, size: int = PAGE_SIZE
+) -> Page[Call]:
+    """Return a page of `calls`, newest first, without their `contact` loaded."""
+    calls = select_serialized_fields(calls)
+    page = get_page(calls, key_field="created_at", cursor=cursor, size=size)
+    transferred_calls = [call for call in page.results if call.transferred_from_id]
+    prefetch_related_objects(transferred_calls, "transferred_from")
+    return page
 
 
 def filter_calls(

@@ -22,7 +22,8 @@ from deskbell.calls.serializers import (
     PlaceCallSerializer,
 )
 from deskbell.calls.voicemails import mark_voicemail_heard
-from deskbell.core.pagination import get_page
+from deskbell.contacts.models import prefetch_contacts
+from deskbell.core.serialization import serialize
 from deskbell.core.validation import validate_input
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
@@ -46,9 +47,9 @@ class CallListView(APIView):
             number_id=query.get("number_id"),
         )
         calls = search_calls(calls, business_id=member.business_id, query=query["query"])
-        page = get_page(calls, key_field="created_at", cursor=query.get("cursor"))
-        selectors.prefetch_names(page.results)
-        return Response(CallPageSerializer(page).data)
+        page = selectors.get_call_page(calls, cursor=query.get("cursor"))
+        prefetch_contacts(page.results)
+        return Response(serialize(CallPageSerializer, page))
 
     @extend_schema(request=PlaceCallSerializer, responses={201: CallLegSerializer})
     def post(self, request: Request) -> Response:
@@ -61,7 +62,7 @@ class CallListView(APIView):
             number=get_object_or_404(list_accessible_numbers(member), pk=body["number_id"]),
             remote=body["to"],
         )
-        return Response(CallLegSerializer(leg).data, status=status.HTTP_201_CREATED)
+        return Response(serialize(CallLegSerializer, leg), status=status.HTTP_201_CREATED)
 
 
 class CallSnapshotView(APIView):
@@ -69,9 +70,9 @@ class CallSnapshotView(APIView):
     def get(self, request: Request) -> Response:
         """List the newest 200 calls, for offline use. `nextCursor` is null if that is all."""
         calls = selectors.list_visible_calls(get_member(request))
-        page = get_page(calls, key_field="created_at", cursor=None, size=SNAPSHOT_SIZE)
-        selectors.prefetch_names(page.results)
-        return Response(CallPageSerializer(page).data)
+        page = selectors.get_call_page(calls, cursor=None, size=SNAPSHOT_SIZE)
+        prefetch_contacts(page.results)
+        return Response(serialize(CallPageSerializer, page))
 
 
 class LiveCallsView(APIView):
@@ -86,7 +87,7 @@ class CallSummaryView(APIView):
     @extend_schema(responses=CallSummarySerializer)
     def get(self, request: Request) -> Response:
         unseen_count = selectors.count_unseen_calls(get_member(request))
-        return Response(CallSummarySerializer({"unseen_count": unseen_count}).data)
+        return Response(serialize(CallSummarySerializer, {"unseen_count": unseen_count}))
 
 
 class CallsSeenView(APIView):
@@ -99,7 +100,9 @@ class CallsSeenView(APIView):
 class CallDetailView(APIView):
     @extend_schema(responses=CallDetailSerializer)
     def get(self, request: Request, call_id: UUID) -> Response:
-        return Response(CallDetailSerializer(get_visible_call(request, call_id)).data)
+        calls = selectors.list_visible_calls(get_member(request))
+        call = get_object_or_404(selectors.select_serialized_fields(calls), pk=call_id)
+        return Response(serialize(CallDetailSerializer, call))
 
 
 class AnswerCallView(APIView):
@@ -111,7 +114,7 @@ class AnswerCallView(APIView):
             member=get_member(request),
             device_id=get_device(request).device_id,
         )
-        return Response(CallLegSerializer(leg).data)
+        return Response(serialize(CallLegSerializer, leg))
 
 
 class HangUpCallView(APIView):
@@ -121,7 +124,7 @@ class HangUpCallView(APIView):
         leg = services.hang_up_call(
             call_id=get_visible_call(request, call_id).id, member=get_member(request)
         )
-        return Response(CallLegSerializer(leg).data)
+        return Response(serialize(CallLegSerializer, leg))
 
 
 class DeclineCallView(APIView):
@@ -131,7 +134,7 @@ class DeclineCallView(APIView):
         leg = services.decline_call(
             call_id=get_visible_call(request, call_id).id, member=get_member(request)
         )
-        return Response(CallLegSerializer(leg).data)
+        return Response(serialize(CallLegSerializer, leg))
 
 
 class DtmfView(APIView):

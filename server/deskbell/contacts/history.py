@@ -4,11 +4,33 @@ from uuid import UUID
 
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call
-from deskbell.calls.selectors import list_visible_calls, prefetch_names
+from deskbell.calls.selectors import get_call_page, list_visible_calls
 from deskbell.contacts.models import Contact
-from deskbell.core.pagination import PAGE_SIZE, Cursor, get_page
-from deskbell.messaging.models import TimelineEntry
+from deskbell.core.pagination import PAGE_SIZE, Cursor
+from deskbell.messaging.models import Message
 from deskbell.messaging.selectors import list_visible_conversations
+
+# LATERAL, which the ORM lacks, reads each conversation's index in order. A filter on all of the
+# conversations would sort every text that they hold.
+TEXTS_SQL = """
+    SELECT message.id, message.conversation_id, message.origin, message.state, message.body,
+        message.attachment_count, entry.occurred_at,
+        (SELECT label FROM phone_numbers_phonenumber WHERE id = message.number_id) AS number_label,
+        (SELECT display_name FROM businesses_member WHERE id = entry.actor_id) AS member_name
+    FROM unnest(%(conversation_ids)s::uuid[]) AS conversation (id)
+    CROSS JOIN LATERAL (
+        SELECT message_id, occurred_at, actor_id
+        FROM messaging_timelineentry
+        WHERE conversation_id = conversation.id
+            AND message_id IS NOT NULL
+            AND (%(id)s::uuid IS NULL OR (occurred_at, id) < (%(occurred_at)s, %(id)s))
+        ORDER BY occurred_at DESC, id DESC
+        LIMIT %(limit)s
+    ) AS entry
+    JOIN messaging_message AS message ON message.id = entry.message_id
+    ORDER BY entry.occurred_at DESC, message.id DESC
+    LIMIT %(limit)s
+"""
 
 
 @dataclass(frozen=True)
@@ -16,7 +38,7 @@ class HistoryItem:
     id: UUID
     occurred_at: datetime
     call: Call | None = None
-    text: TimelineEntry | None = None
+    text: Message | None = None
 
 
 @dataclass(frozen=True)
@@ -26,29 +48,33 @@ class HistoryPage:
 
 
 def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) -> HistoryPage:
-    """Return the calls and texts with `contact` that `member` may see, newest first."""
-    phones = list(contact.phones.values_list("e164", flat=True))
-    # Timelines hold calls too, but an employee may see a call without seeing its conversation.
-    calls = list_visible_calls(member).filter(remote__in=phones)
-    call_page = get_page(calls, key_field="created_at", cursor=cursor)
-    prefetch_names(call_page.results)
+    """Return the calls and texts with `contact` that `member` may see, newest first.
 
-    conversations = list_visible_conversations(member).filter(remote__in=phones)
-    texts = TimelineEntry.objects.filter(kind=TimelineEntry.Kind.MESSAGE).select_related(
-        "actor", "message__number"
-    )
-    # One query per conversation reads its index in order. One for all would sort every text.
-    text_pages = [
-        get_page(texts.filter(conversation=conversation_id), key_field="occurred_at", cursor=cursor)
-        for conversation_id in conversations.values_list("id", flat=True)
-    ]
+    `contact` is a row of `list_contacts`.
+    """
+    # Timelines hold calls too, but an employee may see a call without seeing its conversation.
+    calls = list_visible_calls(member).filter(remote__in=contact.e164_numbers)
+    call_page = get_call_page(calls, cursor=cursor)
+    for call in call_page.results:
+        call.contact = {"id": contact.id, "name": contact.name, "company": contact.company}
 
     items = [HistoryItem(call.id, call.created_at, call=call) for call in call_page.results]
-    for page in text_pages:
-        items += [HistoryItem(text.id, text.occurred_at, text=text) for text in page.results]
+    items += _list_text_items(member, contact, cursor)
     items.sort(key=lambda item: (item.occurred_at, item.id), reverse=True)
-    has_more = call_page.next_cursor or any(page.next_cursor for page in text_pages)
-    if len(items) <= PAGE_SIZE and not has_more:
+    if len(items) <= PAGE_SIZE and call_page.next_cursor is None:
         return HistoryPage(items, None)
     last_item = items[PAGE_SIZE - 1]
     return HistoryPage(items[:PAGE_SIZE], Cursor(last_item.occurred_at, last_item.id))
+
+
+def _list_text_items(member: Member, contact: Contact, cursor: Cursor | None) -> list[HistoryItem]:
+    """Return the texts after `cursor`: a page of them, and one more if there is a next page."""
+    conversations = list_visible_conversations(member).filter(remote__in=contact.e164_numbers)
+    parameters = {
+        "conversation_ids": list(conversations.values_list("id", flat=True)),
+        "occurred_at": cursor and cursor.key,
+        "id": cursor and cursor.id,
+        "limit": PAGE_SIZE + 1,
+    }
+    texts = Message.objects.raw(TEXTS_SQL, parameters)
+    return [HistoryItem(text.id, text.occurred_at, text=text) for text in texts]  # type: ignore[attr-defined]

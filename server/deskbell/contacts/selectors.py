@@ -7,14 +7,17 @@ from deskbell.contacts.models import Contact, ContactPhone
 from deskbell.core.search import build_word_condition, extract_search_digits
 
 TRIGRAM_LENGTH = 3
+# Built once, since resolving a subquery takes longer than PostgreSQL takes to run it.
+CONTACTS_WITH_NUMBERS = Contact.objects.annotate(  # type: ignore[no-redef]
+    e164_numbers=ArraySubquery(
+        ContactPhone.objects.filter(contact=OuterRef("pk")).order_by("id").values("e164")
+    )
+)
 
 
 def list_contacts(business_id: UUID) -> QuerySet[Contact]:
     """Return the contacts of `business_id`, each with its `e164_numbers`."""
-    phones = ContactPhone.objects.filter(contact=OuterRef("pk")).order_by("id").values("e164")
-    return Contact.objects.filter(business_id=business_id).annotate(
-        e164_numbers=ArraySubquery(phones)
-    )
+    return CONTACTS_WITH_NUMBERS.filter(business_id=business_id)
 
 
 def search_contacts(business_id: UUID, query: str) -> QuerySet[Contact]:

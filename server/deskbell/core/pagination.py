@@ -59,14 +59,19 @@ def get_page(
     cursor: Cursor | None,
     size: int = PAGE_SIZE,
     is_ascending: bool = False,
+    includes_cursor: bool = False,
 ) -> Page[Row]:
-    """Return the rows after `cursor` in (`key_field`, id) order, by default descending."""
+    """Return the rows after `cursor` in (`key_field`, id) order, by default descending.
+
+    With `includes_cursor`, the page starts at the cursor's own row.
+    """
     lookup, sign = ("gt", "") if is_ascending else ("lt", "-")
     if cursor is not None:
+        id_lookup = f"{lookup}e" if includes_cursor else lookup
         # The first condition alone lets PostgreSQL start its index scan at the cursor.
         queryset = queryset.filter(
             Q((f"{key_field}__{lookup}e", cursor.key)),
-            Q((f"{key_field}__{lookup}", cursor.key)) | Q((f"id__{lookup}", cursor.id)),
+            Q((f"{key_field}__{lookup}", cursor.key)) | Q((f"id__{id_lookup}", cursor.id)),
         )
     rows = list(queryset.order_by(f"{sign}{key_field}", f"{sign}id")[: size + 1])
     if len(rows) <= size:

@@ -13,6 +13,7 @@ from deskbell.businesses.permissions import get_member
 from deskbell.calls.selectors import list_visible_calls
 from deskbell.contacts.models import Contact
 from deskbell.core.pagination import get_page
+from deskbell.core.serialization import serialize
 from deskbell.core.validation import validate_input
 from deskbell.memos import selectors, services
 from deskbell.memos.models import Memo
@@ -29,12 +30,12 @@ from deskbell.memos.serializers import (
 def _build_page_response(request: Request, memos: QuerySet[Memo]) -> Response:
     query = validate_input(MemoQuerySerializer, request, request.query_params)
     page = get_page(memos, key_field="created_at", cursor=query.get("cursor"))
-    return Response(MemoPageSerializer(page).data)
+    return Response(serialize(MemoPageSerializer, page))
 
 
 def _build_result_response(member: Member, memo_id: UUID) -> Response:
     memo = selectors.find_visible_memo(member, memo_id)
-    return Response(MemoResultSerializer({"memo": memo}).data)
+    return Response(serialize(MemoResultSerializer, {"memo": memo}))
 
 
 class ContactMemoListView(APIView):
@@ -52,7 +53,7 @@ class CallMemoListView(APIView):
     def get(self, request: Request, call_id: UUID) -> Response:
         """List a call's memos, newest first."""
         member = get_member(request)
-        get_object_or_404(list_visible_calls(member).select_related(None).only("id"), pk=call_id)
+        get_object_or_404(list_visible_calls(member).values("id"), pk=call_id)
         memos = selectors.list_memos(member.business_id).filter(call_id=call_id)
         return _build_page_response(request, memos)
 

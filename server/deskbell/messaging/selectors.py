@@ -14,12 +14,21 @@ from deskbell.messaging.models import IS_OPEN, NEEDS_REPLY, Conversation, Timeli
 from deskbell.phone_numbers.selectors import list_assigned_number_ids
 
 MAX_BADGE_COUNT = 100
-# Most entries have none of these, so a query for those that do is cheaper than a join.
+# The columns that TimelineEntrySerializer reads.
+ENTRY_FIELDS = [
+    *("conversation", "version", "kind", "occurred_at", "call", "note", "assignee"),
+    *("message__origin", "message__body", "message__attachment_count", "message__state"),
+    *("message__failure_reason", "message__is_possible_opt_out", "actor__display_name"),
+]
+ENTRY_CALL_FIELDS = [
+    *("direction", "state", "answered_at", "ended_at"),
+    *("voicemail__audio", "voicemail__duration_sec", "voicemail__heard_at"),
+]
+# Most entries have none of these. Joining them all takes PostgreSQL longer to plan than to run.
 PREFETCH_LOOKUPS: dict[str, Any] = {
-    "actor": "actor",
     "assignee": "assignee",
     "note": "note",
-    "call": Prefetch("call", Call.objects.select_related("voicemail")),
+    "call": Prefetch("call", Call.objects.select_related("voicemail").only(*ENTRY_CALL_FIELDS)),
 }
 
 
@@ -91,32 +100,40 @@ class TimelinePage:
 
 
 def get_timeline_page(
-    conversation: Conversation,
+    conversation_id: UUID,
     *,
     cursor: Cursor | None = None,
     after: Cursor | None = None,
     around: UUID | None = None,
 ) -> TimelinePage:
     """Return entries newest first: those before `cursor`, after `after`, or `around` one entry."""
-    entries = conversation.entries.select_related("message").defer("message__search_text")
+    all_entries = TimelineEntry.objects.filter(conversation=conversation_id)
+    entries = all_entries.select_related("actor", "message").only(*ENTRY_FIELDS)
     results: list[TimelineEntry] = []
     next_cursor = previous_cursor = None
     page_size = PAGE_SIZE
     if around is not None:
-        results = [get_object_or_404(entries, pk=around)]
-        cursor = after = Cursor(results[0].occurred_at, around)
+        anchor = get_object_or_404(all_entries.values("occurred_at"), pk=around)
+        cursor = after = Cursor(anchor["occurred_at"], around)
         page_size //= 2
 
     if after is not None:
         newer_page = get_page(
             entries, key_field="occurred_at", cursor=after, size=page_size, is_ascending=True
         )
-        results = [*reversed(newer_page.results), *results]
+        results = [*reversed(newer_page.results)]
         previous_cursor = newer_page.next_cursor
         # A client refetches from its newest page backwards, so this page links to older ones too.
         next_cursor = Cursor(results[-1].occurred_at, results[-1].id) if results else after
     if after is None or around is not None:
-        older_page = get_page(entries, key_field="occurred_at", cursor=cursor, size=page_size)
+        has_anchor = around is not None
+        older_page = get_page(
+            entries,
+            key_field="occurred_at",
+            cursor=cursor,
+            size=page_size + has_anchor,
+            includes_cursor=has_anchor,
+        )
         results += older_page.results
         next_cursor = older_page.next_cursor
 

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from deskbell.businesses.permissions import get_member
+from deskbell.core.serialization import serialize
 from deskbell.core.validation import validate_input
 from deskbell.messaging import request_serializers as requests
 from deskbell.messaging import selectors, serializers, services
@@ -27,7 +28,7 @@ def get_visible_conversation(request: Request, conversation_id: UUID) -> Convers
 def respond_with_conversation(request: Request, conversation_id: UUID) -> Response:
     conversations = selectors.list_conversations_with_unread_state(get_member(request))
     conversation = get_object_or_404(conversations, pk=conversation_id)
-    return Response(serializers.ConversationSerializer(conversation).data)
+    return Response(serialize(serializers.ConversationSerializer, conversation))
 
 
 class ConversationListView(APIView):
@@ -44,7 +45,7 @@ class ConversationListView(APIView):
             number_id=query.get("number_id"),
             cursor=query.get("cursor"),
         )
-        return Response(serializers.ConversationPageSerializer(page).data)
+        return Response(serialize(serializers.ConversationPageSerializer, page))
 
     @extend_schema(
         request=requests.OpenConversationSerializer, responses=serializers.ConversationSerializer
@@ -63,7 +64,9 @@ class InboxSummaryView(APIView):
     @extend_schema(responses=serializers.InboxSummarySerializer)
     def get(self, request: Request) -> Response:
         unread_count = selectors.count_unread_conversations(get_member(request))
-        return Response(serializers.InboxSummarySerializer({"unread_count": unread_count}).data)
+        return Response(
+            serialize(serializers.InboxSummarySerializer, {"unread_count": unread_count})
+        )
 
 
 class ConversationDetailView(APIView):
@@ -77,10 +80,11 @@ class TimelineView(APIView):
         parameters=[requests.TimelineQuerySerializer], responses=serializers.TimelinePageSerializer
     )
     def get(self, request: Request, conversation_id: UUID) -> Response:
-        conversation = get_visible_conversation(request, conversation_id)
+        conversations = selectors.list_visible_conversations(get_member(request))
+        get_object_or_404(conversations.values("id"), pk=conversation_id)
         query = validate_input(requests.TimelineQuerySerializer, request, request.query_params)
-        page = selectors.get_timeline_page(conversation, **query)
-        return Response(serializers.TimelinePageSerializer(page).data)
+        page = selectors.get_timeline_page(conversation_id, **query)
+        return Response(serialize(serializers.TimelinePageSerializer, page))
 
 
 class ReadView(APIView):
@@ -126,7 +130,9 @@ class MessageListView(APIView):
             body=body["body"],
             attachment_ids=body["attachment_ids"],
         )
-        return Response(serializers.TimelineEntrySerializer(entry).data, status.HTTP_201_CREATED)
+        return Response(
+            serialize(serializers.TimelineEntrySerializer, entry), status.HTTP_201_CREATED
+        )
 
 
 class MessageDetailView(APIView):
@@ -147,7 +153,7 @@ class RetryMessageView(APIView):
             message_id=message_id,
             member=get_member(request),
         )
-        return Response(serializers.TimelineEntrySerializer(entry).data)
+        return Response(serialize(serializers.TimelineEntrySerializer, entry))
 
 
 class AttachmentListView(APIView):
@@ -160,4 +166,6 @@ class AttachmentListView(APIView):
         """Upload a photo, to be sent within a day by its id."""
         body = validate_input(requests.UploadPhotoSerializer, request, request.data)
         attachment = upload_photo(member=get_member(request), upload=body["photo"])
-        return Response(serializers.AttachmentSerializer(attachment).data, status.HTTP_201_CREATED)
+        return Response(
+            serialize(serializers.AttachmentSerializer, attachment), status.HTTP_201_CREATED
+        )
