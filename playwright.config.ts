@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.bench.ts', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
