@@ -22,7 +22,7 @@ export function buildNetworkFailure() {
 }
 
 export const fakeServer = {
-  /** Every request so far, as `{route, query, body, headers}`. */
+  /** Every request so far, as `{route, query, body, headers, timeout}`. */
   requests: [],
 
   /**
@@ -53,6 +53,7 @@ httpClient.defaults.adapter = async (config) => {
     query: config.params,
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     headers: config.headers,
+    timeout: config.timeout,
   };
   fakeServer.requests.push(request);
 

@@ -18,6 +18,7 @@ function FakeDateTimePicker({ label, ...props }) {
 /** Every method is a Jest mock with a successful default. */
 export function createFakeServices({ notificationStatus, microphoneStatus } = {}) {
   let storedToken = null;
+  let unrevokedTokens = [];
   return {
     tokenStorage: {
       getToken: jest.fn(async () => storedToken),
@@ -27,15 +28,22 @@ export function createFakeServices({ notificationStatus, microphoneStatus } = {}
       deleteToken: jest.fn(async () => {
         storedToken = null;
       }),
+      listUnrevokedTokens: jest.fn(async () => unrevokedTokens),
+      setUnrevokedTokens: jest.fn(async (tokens) => {
+        unrevokedTokens = tokens;
+      }),
     },
     notifications: {
       permission: createFakePermission(notificationStatus),
       getPushToken: jest.fn(async () => 'ExponentPushToken[test]'),
+      unregisterPushToken: jest.fn(async () => {}),
+      addIncomingCallListener: jest.fn(() => () => {}),
       addTapListener: jest.fn(() => () => {}),
       dismissCallNotifications: jest.fn(async () => {}),
       setVisibleConversation: jest.fn(),
       listNotifiedConversationIds: jest.fn(async () => []),
       dismissConversationNotifications: jest.fn(async () => {}),
+      dismissAllNotifications: jest.fn(async () => {}),
       setBadgeCount: jest.fn(async () => {}),
     },
     microphonePermission: createFakePermission(microphoneStatus),

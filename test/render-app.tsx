@@ -65,7 +65,7 @@ export async function renderApp(
 }
 
 /** Reports a network change to the rendered app, as the operating system would. */
-export async function setNetworkAvailable(isConnected) {
-  act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+export async function setNetworkAvailable(isConnected, type = undefined) {
+  act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected, type }));
   await flushUpdates();
 }

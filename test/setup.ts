@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '@date-fns/tz';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { closeUserStorage } from '@/src/data/user-storage';
 import { useConnectionStore } from '@/src/stores/connection-store';
@@ -38,6 +38,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   fakeServer.reset();
   onlineManager.setOnline(true);
+  focusManager.setFocused(undefined);
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
 });

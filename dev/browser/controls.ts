@@ -1,5 +1,6 @@
 /** localStorage keys through which a browser test controls the stand-ins. */
 export const STORAGE_KEYS = {
+  unrevokedTokens: 'deskbell.unrevoked-tokens',
   sessionToken: 'deskbell.session-token',
   /** "granted" (the default), "requestable" or "blocked". */
   notificationPermission: 'deskbell.notification-permission',

@@ -17,6 +17,10 @@ const tokenStorage: TokenStorage = {
   getToken: async () => localStorage.getItem(STORAGE_KEYS.sessionToken),
   setToken: async (token) => localStorage.setItem(STORAGE_KEYS.sessionToken, token),
   deleteToken: async () => localStorage.removeItem(STORAGE_KEYS.sessionToken),
+  listUnrevokedTokens: async () =>
+    JSON.parse(localStorage.getItem(STORAGE_KEYS.unrevokedTokens) ?? '[]'),
+  setUnrevokedTokens: async (tokens) =>
+    localStorage.setItem(STORAGE_KEYS.unrevokedTokens, JSON.stringify(tokens)),
 };
 
 /** Granted by default. The simulated user accepts every prompt and every visit to settings. */
@@ -55,10 +59,13 @@ const notifications: NotificationService = {
   },
 
   // The browser presents no notifications and has no app icon.
+  unregisterPushToken: () => Promise.resolve(),
+  addIncomingCallListener: () => () => {},
   dismissCallNotifications: () => Promise.resolve(),
   setVisibleConversation: () => {},
   listNotifiedConversationIds: () => Promise.resolve([]),
   dismissConversationNotifications: () => Promise.resolve(),
+  dismissAllNotifications: () => Promise.resolve(),
   setBadgeCount: () => Promise.resolve(),
 };
 

@@ -1,6 +1,13 @@
 import { httpClient } from './client';
 import type { paths } from './schema';
 
+/** The timeout covers the whole transfer, and a 1 MB greeting is slow on a weak signal. */
+const UPLOAD_OPTIONS = {
+  timeout: 120_000,
+  // Without this header axios labels React Native's FormData as URL-encoded.
+  headers: { 'Content-Type': 'multipart/form-data' },
+};
+
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 type UrlFor<M extends Method> = {
@@ -54,8 +61,7 @@ function createRequestFunction<M extends Method>(method: M) {
       url: url.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(path[name]))),
       params: query,
       data: body,
-      // Without this header axios labels React Native's FormData as URL-encoded.
-      headers: body instanceof FormData ? { 'Content-Type': 'multipart/form-data' } : {},
+      ...(body instanceof FormData && UPLOAD_OPTIONS),
     });
     return response.data;
   };

@@ -1,3 +1,4 @@
+import { httpClient } from './client';
 import { api } from './request';
 import type { Session } from './types';
 
@@ -9,6 +10,11 @@ export function getSession(): Promise<Session> {
 
 export function revokeSession(): Promise<void> {
   return api.post('/auth/sign-out');
+}
+
+/** Revokes the `token` of a session that has already ended on this device. */
+export async function revokeToken(token: string): Promise<void> {
+  await httpClient.post('/auth/sign-out', null, { headers: { Authorization: `Bearer ${token}` } });
 }
 
 export function setPushToken(pushToken: string | null): Promise<void> {

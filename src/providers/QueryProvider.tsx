@@ -14,18 +14,21 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(
     () =>
-      NetInfo.addEventListener(({ isConnected }) => {
+      NetInfo.addEventListener(({ isConnected, type }) => {
         const isNetworkAvailable = isConnected !== false;
-        useConnectionStore.setState({ isNetworkAvailable });
+        useConnectionStore.setState({ isNetworkAvailable, networkType: type });
         onlineManager.setOnline(isNetworkAvailable);
       }),
     [],
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // iOS reports "inactive" while the app is still visible, as under a permission prompt.
+      focusManager.setFocused(appState !== 'background');
+      // iOS does not report a network change that happened in the background.
+      if (appState === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   }, []);
 

@@ -9,6 +9,7 @@ import { useSessionStore } from '@/src/stores/session-store';
 
 import { maintainSession } from './maintain-session';
 import { StartupScreen } from './StartupScreen';
+import { useTokenRevocation } from './useTokenRevocation';
 
 /** Restores the stored token, and renders `children` once the session is loaded or absent. */
 export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
@@ -26,6 +27,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   });
 
   useEffect(() => maintainSession(services, queryClient), [services, queryClient]);
+  useTokenRevocation();
 
   if (token === undefined) return null;
   const session = token ? sessionQuery.data : null;

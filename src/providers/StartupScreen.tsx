@@ -20,7 +20,7 @@ export function StartupScreen({ sessionQuery }: { sessionQuery: UseQueryResult }
     return (
       <View style={styles.loading}>
         <Logo size={88} />
-        <ActivityIndicator aria-label="Loading" color={colors.primary} />
+        <ActivityIndicator accessibilityLabel="Loading" color={colors.primary} />
       </View>
     );
   }

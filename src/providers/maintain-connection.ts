@@ -49,11 +49,19 @@ export function maintainConnection(socket: EventSocket, queryClient: QueryClient
 
   const unsubscribeFocus = focusManager.subscribe((isFocused) => isFocused && reconnectNow());
   const unsubscribeOnline = onlineManager.subscribe((isOnline) => isOnline && reconnectNow());
+  // A connection over the previous network is dead, but seems open until its ping times out.
+  const unsubscribeNetwork = useConnectionStore.subscribe((state, previousState) => {
+    const hasNetworkChanged = state.networkType !== previousState.networkType;
+    if (hasNetworkChanged && state.isNetworkAvailable && socket.connected) {
+      socket.disconnect().connect();
+    }
+  });
   socket.connect();
 
   return () => {
     unsubscribeFocus();
     unsubscribeOnline();
+    unsubscribeNetwork();
     clearTimeout(retryTimer);
     socket.off().disconnect();
     useConnectionStore.setState({ isSocketFailing: false });

@@ -9,11 +9,12 @@ import type { Services } from '@/src/services';
 import { setSessionToken, useSessionStore } from '@/src/stores/session-store';
 
 /**
- * Restores the stored token with its cached data, and discards both when the token is cleared.
- * A removed member also loses their drafts and queues. Returns the cleanup function.
+ * Restores the stored token with its cached data, and discards both, with any notifications, when
+ * the token is cleared. A removed member also loses their drafts and queues. Returns the cleanup
+ * function.
  */
 export function maintainSession(
-  { tokenStorage, photoStorage }: Services,
+  { tokenStorage, photoStorage, notifications }: Services,
   queryClient: QueryClient,
 ): () => void {
   const offlineCache = createOfflineCache(queryClient);
@@ -48,6 +49,7 @@ export function maintainSession(
       closeUserStorage();
       void offlineCache.deleteQueries();
       void tokenStorage.deleteToken();
+      void notifications.dismissAllNotifications();
     }
   });
   // The token is already set when the root layout remounts, as after a crash screen.

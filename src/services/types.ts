@@ -4,6 +4,9 @@ export interface TokenStorage {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** Lists the tokens of ended sessions that the server has not yet revoked. */
+  listUnrevokedTokens(): Promise<string[]>;
+  setUnrevokedTokens(tokens: string[]): Promise<void>;
 }
 
 /** `requestable`: the system prompt can be shown. `blocked`: only system settings can grant it. */
@@ -38,6 +41,10 @@ export type Unsubscribe = () => void;
 export interface NotificationService {
   permission: Permission;
   getPushToken(): Promise<string>;
+  /** Asks the platform to stop delivering pushes until the next `getPushToken`. */
+  unregisterPushToken(): Promise<void>;
+  /** Reports an incoming call's push that arrives while the app is in the foreground. */
+  addIncomingCallListener(listener: () => void): Unsubscribe;
   /** Also reports, once, the tap that launched the app. */
   addTapListener(listener: (data: PushData) => void): Unsubscribe;
   dismissCallNotifications(callId: string): Promise<void>;
@@ -45,7 +52,8 @@ export interface NotificationService {
   setVisibleConversation(conversationId: string | null): void;
   listNotifiedConversationIds(): Promise<string[]>;
   dismissConversationNotifications(conversationId: string): Promise<void>;
-  /** Sets the number on the app's icon. */
+  dismissAllNotifications(): Promise<void>;
+  /** Sets the number on the app's icon on iOS. Android derives its badge from the notifications. */
   setBadgeCount(count: number): Promise<void>;
 }
 

@@ -2,12 +2,15 @@ import { create } from 'zustand';
 
 interface ConnectionState {
   isNetworkAvailable: boolean;
+  /** NetInfo's name for the current network, such as "wifi" or "cellular". */
+  networkType: string | null;
   /** True from a failed socket connection attempt until the next successful one. */
   isSocketFailing: boolean;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   isNetworkAvailable: true,
+  networkType: null,
   isSocketFailing: false,
 }));
 

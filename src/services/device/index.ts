@@ -5,6 +5,7 @@ import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-i
 
 import type { Services } from '../types';
 import { addressBookService } from './address-book';
+import { syncNativeAppearance } from './appearance';
 import { fileService } from './files';
 import { createNotificationService } from './notifications';
 import { createPermission } from './permission';
@@ -13,6 +14,7 @@ import { secureTokenStorage } from './token-storage';
 import { unavailableBillingService, unavailableVoiceClient } from './unavailable';
 
 export function createDeviceServices(): Omit<Services, 'DateTimePicker'> {
+  syncNativeAppearance();
   return {
     tokenStorage: secureTokenStorage,
     notifications: createNotificationService(),

@@ -1,37 +1,15 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-import type { CallPushData, ConversationPushData, NotificationService, PushData } from '../types';
+import type { NotificationService, PushData } from '../types';
 import { createPermission } from './permission';
+import { getSubjectId, parsePushData, type SubjectKey } from './push-data';
 
-const CALL_PUSH_TYPES: CallPushData['type'][] = ['call.incoming', 'call.missed', 'call.voicemail'];
-const CONVERSATION_PUSH_TYPES: ConversationPushData['type'][] = [
-  'message.received',
-  'conversation.assigned',
-  'note.mentioned',
-  'scheduled-text.needs-review',
-];
-
-function parsePushData(notification: Notifications.Notification): PushData | null {
-  const { data } = notification.request.content;
-  const conversationType = CONVERSATION_PUSH_TYPES.find((candidate) => candidate === data?.type);
-  if (conversationType && typeof data?.conversationId === 'string') {
-    return { type: conversationType, conversationId: data.conversationId };
-  }
-  if (data?.type === 'port.status' && typeof data.portId === 'string') {
-    return { type: data.type, portId: data.portId };
-  }
-  const type = CALL_PUSH_TYPES.find((candidate) => candidate === data?.type);
-  return type && typeof data?.callId === 'string' ? { type, callId: data.callId } : null;
-}
-
-async function dismissNotifications(isMatch: (data: PushData) => boolean): Promise<void> {
+async function dismissNotifications(key: SubjectKey, subjectId: string): Promise<void> {
   const notifications = await Notifications.getPresentedNotificationsAsync();
   await Promise.all(
     notifications
-      .filter((notification) => {
-        const data = parsePushData(notification);
-        return data !== null && isMatch(data);
-      })
+      .filter((notification) => getSubjectId(notification, key) === subjectId)
       .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
   );
 }
@@ -90,6 +68,15 @@ export function createNotificationService(): NotificationService {
       return (await Notifications.getExpoPushTokenAsync()).data;
     },
 
+    unregisterPushToken: Notifications.unregisterForNotificationsAsync,
+
+    addIncomingCallListener(listener) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) => {
+        if (parsePushData(notification)?.type === 'call.incoming') listener();
+      });
+      return () => subscription.remove();
+    },
+
     addTapListener(listener) {
       function handleResponse(response: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
@@ -103,8 +90,7 @@ export function createNotificationService(): NotificationService {
       return () => subscription.remove();
     },
 
-    dismissCallNotifications: (callId) =>
-      dismissNotifications((data) => 'callId' in data && data.callId === callId),
+    dismissCallNotifications: (callId) => dismissNotifications('callId', callId),
 
     setVisibleConversation(conversationId) {
       visibleConversationId = conversationId;
@@ -112,19 +98,20 @@ export function createNotificationService(): NotificationService {
 
     async listNotifiedConversationIds() {
       const notifications = await Notifications.getPresentedNotificationsAsync();
-      const conversationIds = notifications
-        .map(parsePushData)
-        .flatMap((data) => (data && 'conversationId' in data ? [data.conversationId] : []));
+      const conversationIds = notifications.flatMap(
+        (notification) => getSubjectId(notification, 'conversationId') ?? [],
+      );
       return [...new Set(conversationIds)];
     },
 
     dismissConversationNotifications: (conversationId) =>
-      dismissNotifications(
-        (data) => 'conversationId' in data && data.conversationId === conversationId,
-      ),
+      dismissNotifications('conversationId', conversationId),
+
+    dismissAllNotifications: Notifications.dismissAllNotificationsAsync,
 
     async setBadgeCount(count) {
-      await Notifications.setBadgeCountAsync(count);
+      // On Android a count of 0 would dismiss every notification, including those of calls.
+      if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
     },
   };
 }

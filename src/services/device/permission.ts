@@ -16,7 +16,11 @@ export function createPermission(
 ): Permission {
   return {
     getStatus: async () => getPermissionStatus(await getPermission()),
-    request: async () => getPermissionStatus(await requestPermission()),
+    async request() {
+      // On Android even a request for a granted permission can send the app to the background.
+      if ((await getPermission()).granted) return 'granted';
+      return getPermissionStatus(await requestPermission());
+    },
     openSettings: () => Linking.openSettings(),
   };
 }

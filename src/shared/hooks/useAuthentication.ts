@@ -3,8 +3,9 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { revokeSession, SESSION_QUERY_KEY } from '@/src/api/session';
 import type { Session } from '@/src/api/types';
 import { deleteUserData, openBusinessStorage } from '@/src/data/business-storage';
+import { deferRevocation } from '@/src/data/token-revocation';
 import { useServices } from '@/src/services';
-import { setSessionToken } from '@/src/stores/session-store';
+import { setSessionToken, useSessionStore } from '@/src/stores/session-store';
 
 import { useSetSession } from './useSession';
 
@@ -21,20 +22,24 @@ export function useSignIn(): (credentials: { token: string; session: Session }) 
 }
 
 /**
- * Revokes the token, and signs out on this device even if the server cannot be reached. Unlike an
+ * Signs out on this device and revokes the token, later if the server cannot be reached. Unlike an
  * expired token, it also deletes the user's drafts, unsent texts and their photos.
  */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { photoStorage } = useServices();
+  const services = useServices();
   const queryClient = useQueryClient();
 
   return useMutation({
     // Read before the request, whose 401 response would clear the session.
     onMutate: () => queryClient.getQueryData<Session>(SESSION_QUERY_KEY)?.userId,
     mutationFn: revokeSession,
+    onError: async () => {
+      const { token } = useSessionStore.getState();
+      if (token) await deferRevocation(services, token);
+    },
     onSettled: async (_data, _error, _variables, userId) => {
       setSessionToken(null);
-      if (userId) await deleteUserData(userId, photoStorage);
+      if (userId) await deleteUserData(userId, services.photoStorage);
     },
   });
 }

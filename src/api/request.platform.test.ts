@@ -28,6 +28,14 @@ test('labels a FormData body as multipart', async () => {
   expect(fakeServer.requests[0].headers['Content-Type']).toBe('multipart/form-data');
 });
 
+test('gives an upload a longer timeout', async () => {
+  fakeServer.on('POST /greetings');
+
+  await api.post('/greetings', { body: new FormData() });
+
+  expect(fakeServer.requests[0].timeout).toBe(120_000);
+});
+
 test("rejects with the server's status, code and message", async () => {
   fakeServer.on('GET /members', buildErrorResponse(403, 'Owners only.', { code: 'forbidden' }));
 

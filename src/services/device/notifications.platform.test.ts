@@ -1,10 +1,17 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createNotificationService } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
+  AndroidImportance: {},
+  AndroidAudioUsage: {},
+  setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  setBadgeCountAsync: jest.fn(),
+  addNotificationReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -133,5 +140,67 @@ describe('a port push', () => {
     createNotificationService().addTapListener(listener);
 
     expect(listener.mock.calls).toEqual([[data]]);
+  });
+});
+
+test('a granted permission is not requested again', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await expect(createNotificationService().permission.request()).resolves.toBe('granted');
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("creates the server's channels before the permission prompt", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  let channelIds;
+  Notifications.requestPermissionsAsync.mockImplementationOnce(async () => {
+    channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+    return { granted: true };
+  });
+
+  await createNotificationService().permission.request();
+
+  expect(channelIds).toEqual(['incoming-calls', 'missed-calls', 'messages', 'account']);
+});
+
+test('sets the badge count on iOS only', async () => {
+  await createNotificationService().setBadgeCount(0);
+
+  expect(Notifications.setBadgeCountAsync.mock.calls).toEqual(Platform.OS === 'ios' ? [[0]] : []);
+});
+
+test('reports a received push to the incoming call listener only for a call', () => {
+  const listener = jest.fn();
+  createNotificationService().addIncomingCallListener(listener);
+  const [handleReceived] = Notifications.addNotificationReceivedListener.mock.lastCall;
+
+  handleReceived(buildMessageNotification('a', '1'));
+  handleReceived(buildNotification('1'));
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+describe('with notifications that Android presented in the background', () => {
+  const getIdentifier = (tag) => `expo-notifications://foreign_notifications?tag=${tag}&id=0`;
+
+  beforeEach(() => {
+    Notifications.getPresentedNotificationsAsync.mockResolvedValue(
+      ['callId.1', 'callId.12', 'conversationId.1', 'FCM-Notification%3A5'].map((tag) => ({
+        request: { identifier: getIdentifier(tag), content: { data: { 'android.text': 'Hi' } } },
+      })),
+    );
+  });
+
+  test('lists a conversation by its tag', async () => {
+    await expect(createNotificationService().listNotifiedConversationIds()).resolves.toEqual(['1']);
+  });
+
+  test('dismisses a call by its tag', async () => {
+    await createNotificationService().dismissCallNotifications('1');
+
+    expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([
+      [getIdentifier('callId.1')],
+    ]);
   });
 });
