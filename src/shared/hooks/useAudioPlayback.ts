@@ -1,7 +1,10 @@
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useEffect, useId, useState } from 'react';
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { create } from 'zustand';
 
+import { setAudioMode, useAudioSessionStore } from '@/src/shared/lib/audio-session';
+
+import { useIsAppActive } from './useIsAppActive';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
 const STATUS_INTERVAL_MS = 100;
@@ -12,6 +15,8 @@ const useActivePlayerStore = create<{ playerId: string | null }>(() => ({ player
 interface AudioPlayback {
   isPlaying: boolean;
   hasFailed: boolean;
+  /** True after `play` was refused because a call, in this app or another, holds the audio. */
+  isBlockedByCall: boolean;
   positionSec: number;
   /** 0 until the audio has loaded. */
   durationSec: number;
@@ -22,7 +27,8 @@ interface AudioPlayback {
 
 /**
  * Plays the first `url` it is given, so that a re-signed URL does not interrupt playback; the latest
- * `url` is loaded only after a failure. Pauses when another player starts or the screen loses focus.
+ * `url` is loaded only after a failure. Pauses when another player starts, a call begins, the
+ * screen loses focus or the app enters the background.
  */
 export function useAudioPlayback(url: string): AudioPlayback {
   const [initialUrl] = useState(url);
@@ -31,28 +37,48 @@ export function useAudioPlayback(url: string): AudioPlayback {
   const playerId = useId();
   const isActive = useActivePlayerStore((state) => state.playerId === playerId);
   const isScreenFocused = useIsScreenFocused();
+  const isAppActive = useIsAppActive();
+  const isCallInProgress = useAudioSessionStore((state) => state.isCallInProgress);
+  const isStarted = useRef(false);
+  const [isBlockedByCall, setIsBlockedByCall] = useState(false);
   const hasFailed = Boolean(status.error);
   const isAtEnd = status.duration > 0 && status.currentTime >= status.duration - END_TOLERANCE_SEC;
+  const canPlay = isActive && isScreenFocused && isAppActive && !isCallInProgress;
+
+  function pausePlayback(): void {
+    isStarted.current = false;
+    player.pause();
+  }
+
+  // On iOS, pausing even an idle player deactivates the audio session, which silences a call.
+  const interruptPlayback = useEffectEvent(() => {
+    if (isStarted.current && !isAtEnd) pausePlayback();
+  });
 
   useEffect(() => {
-    if (!isActive || !isScreenFocused) player.pause();
-  }, [isActive, isScreenFocused, player]);
+    if (!canPlay) interruptPlayback();
+  }, [canPlay]);
 
   async function startPlayback(): Promise<void> {
+    setIsBlockedByCall(isCallInProgress);
+    if (isCallInProgress) return;
     useActivePlayerStore.setState({ playerId });
-    await setAudioModeAsync({ playsInSilentMode: true });
+    await setAudioMode('playback');
     if (hasFailed) player.replace(url);
     else if (isAtEnd) await player.seekTo(0);
     player.play();
+    isStarted.current = true;
   }
 
   return {
     isPlaying: status.playing && !hasFailed,
     hasFailed,
+    isBlockedByCall,
     positionSec: isAtEnd && !status.playing ? 0 : status.currentTime,
     durationSec: status.duration || 0,
-    play: () => void startPlayback(),
-    pause: () => player.pause(),
+    // iOS throws when it cannot activate the audio session, as during a phone call.
+    play: () => void startPlayback().catch(() => setIsBlockedByCall(true)),
+    pause: pausePlayback,
     seekTo: (positionSec) => void player.seekTo(positionSec),
   };
 }

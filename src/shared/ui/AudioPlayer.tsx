@@ -34,7 +34,7 @@ function PlaybackControls({ url, durationSec, label, onPlay }: Omit<AudioPlayerP
     onPlay?.();
   }
 
-  if (playback.hasFailed) {
+  if (playback.hasFailed || playback.isBlockedByCall) {
     return (
       <View style={styles.player}>
         <IconButton
@@ -44,7 +44,9 @@ function PlaybackControls({ url, durationSec, label, onPlay }: Omit<AudioPlayerP
           onPress={startPlayback}
         />
         <Text role="alert" variant="detail" color="error" style={styles.error}>
-          This audio couldn’t be loaded. Check your connection and try again.
+          {playback.isBlockedByCall
+            ? 'This can’t play during a call. Try again after it ends.'
+            : 'This audio couldn’t be loaded. Check your connection and try again.'}
         </Text>
       </View>
     );
@@ -58,7 +60,7 @@ function PlaybackControls({ url, durationSec, label, onPlay }: Omit<AudioPlayerP
         onPress={playback.isPlaying ? playback.pause : startPlayback}
       />
       <Slider
-        aria-label={`Position in ${label}`}
+        accessibilityLabel={`Position in ${label}`}
         value={dragPositionSec ?? playback.positionSec}
         maximumValue={playback.durationSec || durationSec}
         onSlidingStart={setDragPositionSec}

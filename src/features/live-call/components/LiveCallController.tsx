@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useCancelDialogs } from '@/src/shared/feedback/DialogProvider';
+import { useAudioSessionStore } from '@/src/shared/lib/audio-session';
 
 import { useCurrentLeg } from '../hooks/useCurrentLeg';
 import { useLegMedia } from '../hooks/useLegMedia';
@@ -19,6 +20,12 @@ export function LiveCallController(): null {
   useLegSync();
   useRinging(isRinging ? leg : undefined);
   useLegMedia(isRinging ? undefined : leg);
+
+  useEffect(() => {
+    if (!legId) return;
+    useAudioSessionStore.setState({ isCallInProgress: true });
+    return () => useAudioSessionStore.setState({ isCallInProgress: false });
+  }, [legId]);
 
   useEffect(() => {
     if (!legId) return;

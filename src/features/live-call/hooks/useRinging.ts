@@ -1,10 +1,11 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
 import { useEffect } from 'react';
 import { Vibration } from 'react-native';
 
 import type { CallLeg } from '@/src/api/calls';
 import { useServices } from '@/src/services';
 import { useIsAppActive } from '@/src/shared/hooks/useIsAppActive';
+import { setAudioMode } from '@/src/shared/lib/audio-session';
 
 import { markLegEnded } from '../lib/live-call-store';
 
@@ -23,14 +24,19 @@ export function useRinging(leg: CallLeg | undefined): void {
 
   useEffect(() => {
     if (!shouldRing) return;
-    void setAudioModeAsync({ playsInSilentMode: false });
-    const player = createAudioPlayer(RINGTONE);
+    void setAudioMode('ringtone');
+    // Otherwise iOS deactivates the audio session 100 ms after the pause, as the call connects.
+    const player = createAudioPlayer(RINGTONE, { keepAudioSessionActive: true });
     player.loop = true;
     // Playback starts once loaded, so that a ring that stops early leaves no pending request.
     const loadSubscription = player.addListener('playbackStatusUpdate', ({ isLoaded }) => {
       if (!isLoaded) return;
       loadSubscription.remove();
-      player.play();
+      try {
+        player.play();
+      } catch {
+        // iOS can refuse the audio session during a phone call. The vibration continues.
+      }
     });
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     return () => {

@@ -1,14 +1,16 @@
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useEnsureMicrophone } from '@/src/shared/hooks/useEnsureMicrophone';
+import { setAudioMode, useAudioSessionStore } from '@/src/shared/lib/audio-session';
 
 export const MAX_GREETING_SEC = 120;
 const MIN_GREETING_SEC = 1;
 const POLL_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -55;
+const MICROPHONE_BUSY_MESSAGE = 'The microphone isn’t available. End any call and try again.';
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
@@ -40,8 +42,9 @@ function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {
 }
 
 /** While recording is allowed, iOS holds the microphone's audio session for playback too. */
-function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+function leaveRecordingMode(): void {
+  // A call that interrupted the recording has already set its own mode.
+  if (!useAudioSessionStore.getState().isCallInProgress) void setAudioMode('playback');
 }
 
 export function useGreetingRecorder(): GreetingRecorder {
@@ -63,6 +66,10 @@ export function useGreetingRecorder(): GreetingRecorder {
 
   async function startRecording(): Promise<void> {
     if (phase.current !== 'idle') return;
+    if (useAudioSessionStore.getState().isCallInProgress) {
+      setErrorMessage(MICROPHONE_BUSY_MESSAGE);
+      return;
+    }
     phase.current = 'starting';
     if (!(await ensureMicrophone())) {
       phase.current = 'idle';
@@ -70,7 +77,7 @@ export function useGreetingRecorder(): GreetingRecorder {
     }
     discardRecording();
     try {
-      await setRecordingAllowed(true);
+      await setAudioMode('recording');
       // Without options, iOS reuses the previous recording's file.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
@@ -78,8 +85,8 @@ export function useGreetingRecorder(): GreetingRecorder {
       setIsRecording(true);
     } catch {
       phase.current = 'idle';
-      setErrorMessage('The microphone isn’t available. End any call and try again.');
-      await setRecordingAllowed(false);
+      setErrorMessage(MICROPHONE_BUSY_MESSAGE);
+      leaveRecordingMode();
     }
   }
 
@@ -129,7 +136,7 @@ export function useGreetingRecorder(): GreetingRecorder {
       clearInterval(pollTimer);
       appStateSubscription.remove();
       removeNavigationListener();
-      void setRecordingAllowed(false);
+      leaveRecordingMode();
     };
   }, [isRecording, navigation]);
 

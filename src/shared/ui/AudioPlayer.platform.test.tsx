@@ -1,5 +1,8 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
+
+import { useAudioSessionStore } from '@/src/shared/lib/audio-session';
 
 import { AudioPlayer } from './AudioPlayer';
 
@@ -41,12 +44,15 @@ const pressButton = (name: string) => userEvent.press(screen.getByRole('button',
 beforeEach(() => {
   mockPlayers.clear();
   mockStatus = {};
+  useAudioSessionStore.setState({ isCallInProgress: false });
 });
 
 test('plays with the silent switch on', async () => {
   render(<AudioPlayer {...greeting} />);
   await pressButton('Play greeting');
-  expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true });
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true }),
+  );
   expect(mockGetPlayer(greeting.url).play).toHaveBeenCalled();
 });
 
@@ -88,4 +94,43 @@ test('restarts audio that has ended', async () => {
   render(<AudioPlayer {...greeting} />);
   await pressButton('Play greeting');
   expect(mockGetPlayer(greeting.url).seekTo).toHaveBeenCalledWith(0);
+});
+
+test("stops other apps' audio", async () => {
+  render(<AudioPlayer {...greeting} />);
+  await pressButton('Play greeting');
+  expect(setAudioModeAsync.mock.lastCall[0].interruptionMode).toBe('doNotMix');
+});
+
+test('pauses in the background, in a mode that does not resume by itself', async () => {
+  render(<AudioPlayer {...greeting} />);
+  await pressButton('Play greeting');
+  act(() => focusManager.setFocused(false));
+  expect(mockGetPlayer(greeting.url).pause).toHaveBeenCalledTimes(1);
+  expect(setAudioModeAsync.mock.lastCall[0].shouldPlayInBackground).toBe(true);
+});
+
+test('pauses when a call begins', async () => {
+  render(<AudioPlayer {...greeting} />);
+  await pressButton('Play greeting');
+  act(() => useAudioSessionStore.setState({ isCallInProgress: true }));
+  expect(mockGetPlayer(greeting.url).pause).toHaveBeenCalledTimes(1);
+});
+
+test("leaves a call's audio session untouched", async () => {
+  useAudioSessionStore.setState({ isCallInProgress: true });
+  render(<AudioPlayer {...greeting} />);
+  await pressButton('Play greeting');
+  expect(screen.getByText(/can’t play during a call/)).toBeOnTheScreen();
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+  expect(mockGetPlayer(greeting.url).pause).not.toHaveBeenCalled();
+});
+
+test('explains a refused audio session', async () => {
+  mockGetPlayer(greeting.url).play.mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+  render(<AudioPlayer {...greeting} />);
+  await pressButton('Play greeting');
+  expect(screen.getByText(/can’t play during a call/)).toBeOnTheScreen();
 });

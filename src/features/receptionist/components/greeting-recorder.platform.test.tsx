@@ -3,21 +3,19 @@ import { setAudioModeAsync } from 'expo-audio';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
-import { buildMenu } from '@/test/factories';
+import { buildLeg, buildMenu } from '@/test/factories';
 import { buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
+import { emitSocketEvent } from '@/test/fake-socket';
 import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
 const greeting = { id: 'greeting-1', name: 'Welcome greeting', audioUrl: 'url', durationSec: 3 };
-const mockPlayer = { play: jest.fn(), pause: jest.fn() };
 let mockRecorder;
 
 jest.mock('expo-audio', () => ({
+  ...require('@/test/fake-audio'),
   RecordingPresets: { HIGH_QUALITY: {} },
-  setAudioModeAsync: jest.fn(),
   useAudioRecorder: () => mockRecorder,
-  useAudioPlayer: () => mockPlayer,
-  useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 0 }),
 }));
 
 beforeEach(() => {
@@ -79,8 +77,27 @@ test('the audio mode is restored after recording', async () => {
   await pressButton('Stop recording');
 
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ allowsRecording: false }),
+    expect.not.objectContaining({ allowsRecording: true }),
   );
+});
+
+test("a call that interrupts the recording keeps the ringtone's audio mode", async () => {
+  await recordSeconds(3);
+  await emitSocketEvent('leg.updated', buildLeg());
+  await advancePolls();
+
+  expect(mockRecorder.stop).toHaveBeenCalledTimes(1);
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ playsInSilentMode: false });
+});
+
+test('recording is refused during a call', async () => {
+  await openRecorder();
+  await emitSocketEvent('leg.updated', buildLeg({ state: 'connecting', deviceId: 'device-1' }));
+  await pressButton('Minimize');
+  await pressButton('Start recording');
+
+  expect(screen.getByText(/End any call and try again/)).toBeOnTheScreen();
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
 });
 
 test('going to the background stops and keeps the recording', async () => {
