@@ -13,7 +13,7 @@ export interface SheetAction {
   icon: IconName;
   isDestructive?: boolean;
   isHidden?: boolean;
-  /** Delays `onPress` until this sheet has closed, since iOS cannot present two sibling modals. */
+  /** For a sheet or a system picker: delays `onPress` until this sheet has closed, as iOS needs. */
   opensSheet?: boolean;
   onPress: () => unknown;
 }

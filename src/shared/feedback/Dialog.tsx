@@ -1,8 +1,11 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import { Button } from '@/src/shared/ui/Button';
 import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, radius, spacing } from '@/src/theme';
+
+import { DialogLayer } from './DialogLayer';
 
 export interface DialogOptions {
   title: string;
@@ -26,14 +29,9 @@ export function Dialog({
   onClose,
 }: DialogProps) {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => onClose(false)}
-    >
+    <DialogLayer onRequestClose={() => onClose(false)}>
       <View style={styles.scrim}>
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.group}>
@@ -54,7 +52,7 @@ export function Dialog({
           </View>
         </View>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
   Keyboard,
   Modal,
@@ -25,6 +25,7 @@ import { createStyleHook, motion, radius, spacing } from '@/src/theme';
 
 import { DialogOutlet } from './DialogProvider';
 import { useSheetStackEntry } from './overlay-stack';
+import { ParentSheetContext, useSheetPresence } from './sheet-presence';
 import { ToastOutlet } from './ToastProvider';
 
 const DISMISS_DISTANCE = 80;
@@ -47,20 +48,20 @@ export interface SheetProps {
 /** Hides while its screen is not focused, so that it never covers an incoming call. */
 export function Sheet({ visible, ...props }: SheetProps) {
   const isScreenFocused = useIsScreenFocused();
-  const isOpen = visible && isScreenFocused;
-  const [isMounted, setIsMounted] = useState(isOpen);
-  if (isOpen && !isMounted) setIsMounted(true);
+  const presence = useSheetPresence(visible && isScreenFocused);
+  const { isOpen, isMounted } = presence;
 
   useEffect(() => {
-    if (!isMounted) return;
     // Dismisses the screen's keyboard on opening, and the sheet's own on closing.
-    Keyboard.dismiss();
-    if (isOpen) return;
-    const exitTimer = setTimeout(() => setIsMounted(false), motion.normal);
-    return () => clearTimeout(exitTimer);
+    if (isMounted) Keyboard.dismiss();
   }, [isOpen, isMounted]);
 
-  return isMounted ? <SheetModal {...props} visible={isOpen} /> : null;
+  if (!isMounted) return null;
+  return (
+    <ParentSheetContext value={presence}>
+      <SheetModal {...props} visible={isOpen} />
+    </ParentSheetContext>
+  );
 }
 
 function SheetModal({

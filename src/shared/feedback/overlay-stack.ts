@@ -1,8 +1,8 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
-// A native modal covers every view outside it, and iOS presents a second modal only from inside the
-// first. Dialogs and toasts therefore render in the topmost sheet, or at the root when there is none.
+// A native modal covers every view outside it. Dialogs and toasts therefore render in the topmost
+// sheet, or at the root when there is none.
 const useSheetStackStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
 
 export function useHasOpenSheet(): boolean {

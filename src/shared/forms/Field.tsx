@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, opacity, radius, sizes, spacing } from '@/src/theme';
@@ -46,6 +47,7 @@ export function Field({
 /** Renders nothing when `message` is empty. */
 export function FieldError({ message }: { message?: string }) {
   const styles = useStyles();
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View style={[styles.error, styles.inset]}>

@@ -1,10 +1,11 @@
 import { tz } from '@date-fns/tz';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from '@/src/services';
+import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 import { useColors, useColorSchemeName } from '@/src/theme';
 
 import { Field } from './Field';
@@ -35,7 +36,15 @@ function InlinePicker({ label, timeZone, onChange, ...props }: DateTimePickerPro
 }
 
 function DialogPicker({ label, timeZone, onChange, ...props }: DateTimePickerProps): ReactElement {
-  const { icon, pattern } = FIELD_MODES[props.mode];
+  const { mode } = props;
+  const { icon, pattern } = FIELD_MODES[mode];
+  const isScreenFocused = useIsScreenFocused();
+
+  // The dialog has its own window, which would cover an incoming call.
+  useEffect(() => {
+    if (!isScreenFocused) void DateTimePickerAndroid.dismiss(mode);
+  }, [isScreenFocused, mode]);
+
   return (
     <SelectField
       label={label}

@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Sheet } from '@/src/shared/feedback/Sheet';
+import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { IconButton } from '@/src/shared/ui/IconButton';
-import { IconTile } from '@/src/shared/ui/IconTile';
-import { ListGroup } from '@/src/shared/ui/ListGroup';
-import { ListRow } from '@/src/shared/ui/ListRow';
 import { createStyleHook, radius, sizes, useColors } from '@/src/theme';
 
 import { PHOTO_LIMIT_MESSAGE, usePhotoPicker, type PhotoSource } from '../hooks/usePhotoPicker';
@@ -23,9 +20,7 @@ export function PhotoButton({ remainingCount, onAdd }: PhotoButtonProps): ReactE
   const colors = useColors();
   const showToast = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = (): void => setIsSheetOpen(false);
-  // The sheet stays open beneath the picker: iOS presents nothing from a modal that is closing.
-  const picker = usePhotoPicker({ remainingCount, onAdd, onPickerClose: closeSheet });
+  const picker = usePhotoPicker({ remainingCount, onAdd });
 
   function openSheet(): void {
     if (remainingCount > 0) setIsSheetOpen(true);
@@ -40,7 +35,7 @@ export function PhotoButton({ remainingCount, onAdd }: PhotoButtonProps): ReactE
     <>
       {picker.isPending ? (
         <View style={styles.button}>
-          <ActivityIndicator aria-label="Adding photos" color={colors.primary} />
+          <ActivityIndicator accessibilityLabel="Adding photos" color={colors.primary} />
         </View>
       ) : (
         <IconButton
@@ -51,29 +46,30 @@ export function PhotoButton({ remainingCount, onAdd }: PhotoButtonProps): ReactE
           style={styles.button}
         />
       )}
-      <Sheet
+      <ActionSheet
         visible={isSheetOpen}
-        onClose={closeSheet}
+        onClose={() => setIsSheetOpen(false)}
         title="Add photos"
         subtitle={
           remainingCount < MAX_PHOTO_COUNT
             ? `Room for ${remainingCount} more in this text`
             : `Up to ${MAX_PHOTO_COUNT} in one text`
         }
-      >
-        <ListGroup>
-          <ListRow
-            leading={<IconTile icon="camera-outline" />}
-            title="Take a photo"
-            onPress={() => openPicker('camera')}
-          />
-          <ListRow
-            leading={<IconTile icon="image-multiple-outline" />}
-            title="Choose from library"
-            onPress={() => openPicker('library')}
-          />
-        </ListGroup>
-      </Sheet>
+        actions={[
+          {
+            label: 'Take a photo',
+            icon: 'camera-outline',
+            opensSheet: true,
+            onPress: () => openPicker('camera'),
+          },
+          {
+            label: 'Choose from library',
+            icon: 'image-multiple-outline',
+            opensSheet: true,
+            onPress: () => openPicker('library'),
+          },
+        ]}
+      />
     </>
   );
 }

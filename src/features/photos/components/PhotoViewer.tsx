@@ -25,16 +25,24 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-/** Hides while its screen is not focused, so that it never covers an incoming call. */
-export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
-  return useIsScreenFocused() ? <ViewerModal {...props} /> : null;
+interface ViewerModalProps extends PhotoViewerProps {
+  share: ReturnType<typeof useShareFile>;
 }
 
-function ViewerModal({ photos, initialIndex, onClose }: PhotoViewerProps): ReactElement {
+/**
+ * Hides while its screen is not focused, so that it never covers an incoming call. It first waits
+ * for the share sheet: on iOS, a modal that unmounts beneath one stays and blocks every touch.
+ */
+export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
+  const isScreenFocused = useIsScreenFocused();
+  const share = useShareFile();
+  return isScreenFocused || share.isPending ? <ViewerModal {...props} share={share} /> : null;
+}
+
+function ViewerModal({ photos, initialIndex, share, onClose }: ViewerModalProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTopmost = useSheetStackEntry();
-  const share = useShareFile();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const downloadUrl = photos[index]?.downloadUrl;

@@ -20,14 +20,12 @@ const PICKER_ERROR_MESSAGES: Record<PhotoSource, string> = {
 
 interface PhotoPickerOptions {
   remainingCount: number;
-  onPickerClose: () => void;
   onAdd: (photos: LocalPhoto[]) => void;
 }
 
 /** The mutation presents the system's picker, then resizes and stores the chosen photos. */
 export function usePhotoPicker({
   remainingCount,
-  onPickerClose,
   onAdd,
 }: PhotoPickerOptions): UseMutationResult<void, Error, PhotoSource> {
   const { cameraPermission, photoStorage } = useServices();
@@ -72,7 +70,6 @@ export function usePhotoPicker({
           orderedSelection: true,
           selectionLimit: remainingCount,
         }));
-    onPickerClose();
     if (!assets) return;
 
     // Some Android pickers ignore `selectionLimit`.

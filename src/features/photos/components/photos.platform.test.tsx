@@ -1,11 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
+import { Modal } from 'react-native';
 
+import { motion } from '@/src/theme';
+import { buildLeg } from '@/test/factories';
 import { createFakePermission, createFakeServices } from '@/test/fake-services';
-import { pressButton, renderApp } from '@/test/render-app';
+import { emitSocketEvent } from '@/test/fake-socket';
+import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
 import { DraftPhotos, MAX_PHOTO_COUNT, MessageAttachments, PhotoButton } from '..';
 
@@ -47,10 +51,17 @@ function renderAttachments(attachments) {
   return renderScreen(() => <MessageAttachments attachments={attachments} />);
 }
 
+async function chooseSource(name) {
+  await pressButton('Add photos');
+  await pressButton(name);
+  await act(() => jest.advanceTimersByTimeAsync(motion.normal));
+  await act(() => jest.advanceTimersByTimeAsync(motion.slow - motion.normal));
+  await flushUpdates();
+}
+
 async function choosePhotos(names) {
   launchImageLibraryAsync.mockResolvedValue({ assets: names.map((uri) => ({ uri })) });
-  await pressButton('Add photos');
-  await pressButton(/Choose from library/);
+  await chooseSource(/Choose from library/);
 }
 
 const getDraftPhotoCount = () => screen.queryAllByRole('button', { name: /Remove photo/ }).length;
@@ -105,13 +116,40 @@ test('removing a photo deletes its file', async () => {
 test('a blocked camera leads to system settings', async () => {
   const cameraPermission = createFakePermission('blocked');
   await renderScreen(Composer, { ...createFakeServices(), cameraPermission });
-  await pressButton('Add photos');
 
-  await pressButton(/Take a photo/);
+  await chooseSource(/Take a photo/);
   await pressButton('Open settings');
 
   expect(cameraPermission.openSettings).toHaveBeenCalled();
   expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('the system picker opens only after the sheet has closed', async () => {
+  await renderScreen(Composer);
+  let modalCount;
+  launchImageLibraryAsync.mockImplementation(async () => {
+    modalCount = screen.UNSAFE_queryAllByType(Modal).length;
+    return { assets: null };
+  });
+
+  await chooseSource(/Choose from library/);
+
+  expect(modalCount).toBe(0);
+});
+
+test('an incoming call closes the viewer only after the share sheet', async () => {
+  const { services } = await renderAttachments([buildAttachment('a')]);
+  let closeShareSheet;
+  services.files.shareFile.mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
+  await pressButton(/^Photo/);
+  await pressButton('Share photo');
+
+  await emitSocketEvent('leg.updated', buildLeg());
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+
+  closeShareSheet();
+  await flushUpdates();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
 });
 
 test('the viewer opens at the pressed photo and shares it', async () => {

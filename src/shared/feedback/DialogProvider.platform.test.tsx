@@ -1,5 +1,13 @@
-import { act, renderHook, screen, userEvent, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
 
 import type { DialogOptions } from './Dialog';
 import { DialogProvider, useConfirm } from './DialogProvider';
@@ -20,6 +28,18 @@ test.each([
   await userEvent.press(screen.getByRole('button', { name }));
   expect(onResult).toHaveBeenCalledWith(expected);
   expect(screen.queryByText('Delete this menu?')).toBeNull();
+});
+
+test('a dialog is a native modal on Android only', () => {
+  openDialog({ title: 'Delete this menu?' });
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test("the platform's back action cancels the dialog", async () => {
+  const onResult = openDialog({ title: 'Delete this menu?' });
+  const eventName = Platform.OS === 'android' ? 'requestClose' : 'accessibilityEscape';
+  await act(async () => fireEvent(screen.getByText('Delete this menu?'), eventName));
+  expect(onResult).toHaveBeenCalledWith(false);
 });
 
 test('a notice has one button', () => {
