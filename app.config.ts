@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Firebase's client configuration. Without it an Android build gets no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
@@ -30,6 +32,7 @@ const config: ExpoConfig = {
     // WRITE_EXTERNAL_STORAGE stays allowed: expo-image-picker's camera needs it on Android 7 to 9.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],

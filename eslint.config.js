@@ -22,6 +22,23 @@ const IMPORT_ZONES = [
   },
 ];
 
+// TypeScript, Node and Chromium all accept these, so only a phone would show the crash.
+const HERMES_MESSAGE = 'Hermes may lack this API, and the app has no polyfill for it.';
+const UNSAFE_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+];
+const BROWSER_GLOBALS = ['crypto', 'document', 'localStorage', 'location'];
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/]' +
+  '[object.callee.object.name!="Object"][property.name!="next"]';
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
@@ -42,6 +59,21 @@ module.exports = defineConfig([
   {
     ignores: TEST_FILES,
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
+  },
+  {
+    files: ['index.tsx', 'app/**', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-properties': [
+        'error',
+        ...UNSAFE_HERMES_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+      ],
+    },
   },
   {
     files: TEST_FILES,
