@@ -195,7 +195,8 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     paddingStart: spacing.gutter,
     paddingEnd: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
   block: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   footer: {
