@@ -60,7 +60,7 @@ export function ListRow({
       {leading}
       <View style={styles.content}>
         <View style={styles.texts}>
-          <View style={styles.titleLine}>
+          <View style={[styles.titleLine, numberOfLines > 1 && styles.wrap]}>
             <Text
               variant="rowTitle"
               color={titleColor}
@@ -132,12 +132,8 @@ const useStyles = createStyleHook((colors) => ({
     borderTopColor: colors.border,
   },
   texts: { flex: 1, paddingVertical: spacing.md },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
+  titleLine: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrap: { flexWrap: 'wrap' },
   title: { flexShrink: 1 },
   value: { maxWidth: '45%' },
   chevron: { marginEnd: -spacing.xs },
