@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { MEMOS_QUERY_KEY } from '@/src/api/memos';
 import { useLiveCallStore } from '@/src/features/live-call/lib/live-call-store';
@@ -7,14 +7,16 @@ import { useSession } from '@/src/shared/hooks/useSession';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 import { useIsConnected } from '@/src/stores/connection-store';
 
-import { addPrompt, getDraft } from '../lib/draft-store';
+import { addPrompt, getDraft, useMemoDraftStore } from '../lib/draft-store';
 import { startQueueSender } from '../lib/queue-sender';
+import { ContactDraftWatcher } from './ContactDraftWatcher';
 
-/** Sends queued memo changes, and prompts for a memo when a call on this device ends. */
-export function MemoController(): null {
+/** Sends queued memo changes, watches drafts, and prompts for a memo after a call on this device. */
+export function MemoController(): ReactNode {
   const queryClient = useQueryClient();
   const { deviceId } = useSession();
   const isConnected = useIsConnected();
+  const drafts = useMemoDraftStore((state) => state.drafts);
 
   // Restarting on reconnection skips the remaining retry delay.
   useEffect(() => startQueueSender(queryClient), [queryClient, isConnected]);
@@ -37,5 +39,10 @@ export function MemoController(): null {
     [deviceId],
   );
 
-  return null;
+  return Object.entries(drafts).map(
+    ([draftId, draft]) =>
+      draft?.subject?.kind === 'contact' && (
+        <ContactDraftWatcher key={draftId} draftId={draftId} subject={draft.subject} />
+      ),
+  );
 }

@@ -50,10 +50,10 @@ function MemoForm({ subject, memo, visible, onClose, onSaved }: MemoEditorProps)
       formState: { values: true },
       callback: ({ values }) => {
         const isChanged = values.text.trim() !== savedText || values.contactName.trim() !== '';
-        setDraft(draftId, isChanged ? { ...values } : undefined);
+        setDraft(draftId, isChanged ? { ...values, subject } : undefined);
       },
     });
-  }, [visible, subscribe, draftId, savedText]);
+  }, [visible, subscribe, draftId, savedText, subject]);
 
   function closeEditor(): void {
     setDraft(draftId, undefined);

@@ -1,12 +1,10 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { Memo } from '@/src/api/memos';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 
 import { removePrompt } from '../lib/draft-store';
 import type { MemoValues } from '../lib/memo-form';
-import type { MemoSubject } from '../lib/memo-subject';
+import { buildNewMemo, type MemoSubject } from '../lib/memo-subject';
 import { enqueueChange } from '../lib/queue-store';
 
 interface MemoActions {
@@ -16,22 +14,14 @@ interface MemoActions {
   confirmDeleteMemo(memo: Memo): Promise<boolean>;
 }
 
-export function useMemoActions({ kind, id, contactId, partyName }: MemoSubject): MemoActions {
+export function useMemoActions(subject: MemoSubject): MemoActions {
+  const { kind, id, partyName } = subject;
   const member = useCurrentMember();
   const confirm = useConfirm();
 
   return {
     addMemo({ text, contactName }) {
-      const memo = {
-        id: randomUUID(),
-        contactId,
-        callId: kind === 'call' ? id : null,
-        authorId: member.id,
-        authorName: member.displayName,
-        text,
-        createdAt: new Date().toISOString(),
-        editedAt: null,
-      };
+      const memo = buildNewMemo(subject, member, text);
       enqueueChange({ kind: 'create', memo, partyName, contactName });
       if (kind === 'call') removePrompt(id);
     },

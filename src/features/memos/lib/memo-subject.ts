@@ -1,5 +1,7 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { Memo, MemoScope } from '@/src/api/memos';
-import type { Call } from '@/src/api/types';
+import type { Call, Member } from '@/src/api/types';
 import { getFirstName } from '@/src/shared/lib/names';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 
@@ -24,6 +26,23 @@ export function getCallSubject(call: Call): MemoSubject {
 
 export function getContactSubject({ id, name }: { id: string; name: string }): MemoSubject {
   return { kind: 'contact', id, partyName: name, contactId: id, isUnknownNumber: false };
+}
+
+export function buildNewMemo(
+  { kind, id, contactId }: MemoSubject,
+  author: Member,
+  text: string,
+): Memo {
+  return {
+    id: randomUUID(),
+    contactId,
+    callId: kind === 'call' ? id : null,
+    authorId: author.id,
+    authorName: author.displayName,
+    text,
+    createdAt: new Date().toISOString(),
+    editedAt: null,
+  };
 }
 
 export function describeAuthor({ authorName }: Memo): string {

@@ -56,6 +56,12 @@ export function rejectChange(change: MemoChange, reason: string): void {
   }));
 }
 
+export function addRejectedChange(change: Omit<RejectedChange, 'operationId'>): void {
+  useMemoQueueStore.setState(({ rejected }) => ({
+    rejected: [...rejected, { ...change, operationId: randomUUID() }],
+  }));
+}
+
 /** Counts each memo that has a pending change, a rejected change or a draft. */
 export function getUnsyncedMemoCount(): number {
   const { pending, rejected } = useMemoQueueStore.getState();
