@@ -1,11 +1,7 @@
-import {
-  focusManager,
-  onlineManager,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { updateCachedMember } from '@/src/api/members';
+import { restartQuery } from '@/src/api/paged-cache';
 import { SESSION_QUERY_KEY } from '@/src/api/session';
 import { MAX_RECONNECTION_DELAY_MS, type EventSocket } from '@/src/api/socket';
 import { useConnectionStore } from '@/src/stores/connection-store';
@@ -14,12 +10,6 @@ import { useConnectionStore } from '@/src/stores/connection-store';
 export function maintainConnection(socket: EventSocket, queryClient: QueryClient): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Invalidation alone would keep a first request that started before the change. */
-  async function refetchQueries(queryKey?: QueryKey): Promise<void> {
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  }
-
   /** Disconnecting first cancels the pending backoff delay. */
   function reconnectNow(): void {
     if (!socket.connected) socket.disconnect().connect();
@@ -27,7 +17,7 @@ export function maintainConnection(socket: EventSocket, queryClient: QueryClient
 
   socket.on('connect', () => {
     useConnectionStore.setState({ isSocketFailing: false });
-    void refetchQueries();
+    void restartQuery(queryClient);
   });
 
   // socket.io does not reconnect by itself after the server closes or refuses a connection.
@@ -43,9 +33,9 @@ export function maintainConnection(socket: EventSocket, queryClient: QueryClient
     retryTimer = setTimeout(reconnectNow, MAX_RECONNECTION_DELAY_MS);
   });
 
-  socket.on('resync', () => refetchQueries());
+  socket.on('resync', () => restartQuery(queryClient));
   socket.on('member.updated', (member) => updateCachedMember(queryClient, member));
-  socket.on('resource.changed', ({ resource }) => refetchQueries([resource]));
+  socket.on('resource.changed', ({ resource }) => restartQuery(queryClient, [resource]));
 
   const unsubscribeFocus = focusManager.subscribe((isFocused) => isFocused && reconnectNow());
   const unsubscribeOnline = onlineManager.subscribe((isOnline) => isOnline && reconnectNow());
