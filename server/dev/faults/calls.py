@@ -27,11 +27,13 @@ class ScriptedCall:
         self.phones = phones
         self.remote = remote
         self.call_id: str | None = None
+        self.is_placed = False
 
     async def run(self, script: "CallScript") -> bool:
         """Return whether `script` ran to its end. After a timeout or refusal, everyone hangs up."""
         try:
             await script(self)
+            await wait_until(self._has_ended_on_phones, timeout_seconds=STEP_TIMEOUT_SECONDS)
         except (TimeoutError, httpx.HTTPStatusError):
             await self._hang_up_remote()
             if self.call_id:
@@ -68,7 +70,9 @@ class ScriptedCall:
         phone = self.phones[0]
         self.call_id = str(uuid4())
         body = {"id": self.call_id, "numberId": str(self.business.number.id), "to": self.remote}
-        await self._connect_media(phone, await phone.send_request("POST", "/calls", body))
+        leg = await phone.send_request("POST", "/calls", body)
+        self.is_placed = True
+        await self._connect_media(phone, leg)
         remote_leg = await wait_until(
             filter_live_legs(to_number=self.remote).afirst, timeout_seconds=STEP_TIMEOUT_SECONDS
         )
@@ -80,6 +84,7 @@ class ScriptedCall:
         leg_id = await sync_to_async(outside.place_call)(
             from_number=self.remote, to_number=self.business.number.e164
         )
+        self.is_placed = True
         await wait_until(
             filter_live_legs(id=leg_id, state="answered").aexists,
             timeout_seconds=STEP_TIMEOUT_SECONDS,
@@ -119,6 +124,10 @@ class ScriptedCall:
             )
 
         return await wait_until(find_leg, timeout_seconds=STEP_TIMEOUT_SECONDS)
+
+    def _has_ended_on_phones(self) -> bool:
+        legs = [phone.legs_by_call_id.get(str(self.call_id)) for phone in self.phones]
+        return all(leg is None or leg["state"] == "ended" for leg in legs)
 
     @sync_to_async
     def _hang_up_remote(self) -> None:

@@ -49,7 +49,7 @@ def check_calls(businesses: Sequence[LoadBusiness], log: TrafficLog) -> list[str
     return _describe_counts(
         {
             "Calls not logged exactly once": sum(
-                row_counts[call.remote] != 1 for call in log.calls
+                row_counts[call.remote] != 1 for call in log.calls if call.is_placed
             ),
             "Calls that have not ended": calls.filter(ended_at=None).count(),
             "Calls still being routed": RoutingState.objects.count(),

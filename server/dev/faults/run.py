@@ -87,8 +87,9 @@ class FaultRun:
 
     def _report_traffic(self) -> None:
         completed_count = sum(call.is_completed for call in self.log.calls)
+        placed_count = sum(call.is_placed for call in self.log.calls)
         self.write_line(
-            f"{len(self.log.calls)} calls ({completed_count} ran to the end of their script), "
+            f"{placed_count} calls ({completed_count} ran to the end of their script), "
             f"{len(self.log.inbound_bodies)} inbound and "
             f"{len(self.log.outbound_bodies)} outbound texts. {len(self.phones)} phones "
             f"connected {sum(phone.connect_count for phone in self.phones)} times and "

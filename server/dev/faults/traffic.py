@@ -23,6 +23,7 @@ MAX_TEXT_INTERVAL_SECONDS = 1.5
 class CallResult:
     remote: str
     script: CallScript
+    is_placed: bool
     is_completed: bool
 
 
@@ -68,7 +69,7 @@ class BusinessTraffic:
         for customer_index, script in enumerate(scripts, start=first_customer_index):
             call = ScriptedCall(self.business, self.phones, get_customer_number(customer_index))
             is_completed, _ = await asyncio.gather(call.run(script), self._exchange_texts())
-            self.log.calls.append(CallResult(call.remote, script, is_completed))
+            self.log.calls.append(CallResult(call.remote, script, call.is_placed, is_completed))
 
     async def _exchange_texts(self) -> None:
         for _ in range(TEXT_PAIRS_PER_CALL):
