@@ -83,7 +83,7 @@ function Checkout({ e164, locality }: { e164: string; locality?: string }): Reac
     <Screen title="Checkout" footer={footer}>
       <NumberCard heading="Your new business number" e164={e164} caption={locality} />
       {failure && <Banner tone={failure.tone} title={failure.title} message={failure.message} />}
-      {offer?.isPaid && <PaidSlotBanner />}
+      {offer?.isPaid && !purchase.isPending && <PaidSlotBanner />}
       <QueryContent query={offerQuery} skeleton={<ListSkeleton rowCount={4} avatar={false} />}>
         {(loadedOffer) => <OfferSummary offer={loadedOffer} />}
       </QueryContent>

@@ -14,6 +14,7 @@ import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { Badge } from '@/src/shared/ui/Badge';
 
+import { useCanRelease } from '../hooks/useCanRelease';
 import { numberSchema, type NumberValues } from '../lib/schemas';
 import { NUMBER_BADGES } from '../lib/states';
 import { AssignedMembersField } from './AssignedMembersField';
@@ -25,6 +26,7 @@ import { RouteField } from './RouteField';
 export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const canRelease = useCanRelease(number);
   const form = useForm({
     resolver: yupResolver(numberSchema),
     defaultValues: {
@@ -70,7 +72,7 @@ export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
       />
       <RouteField control={form.control} />
       <AssignedMembersField control={form.control} />
-      {number.state !== 'porting' && <ReleaseButton number={number} control={form.control} />}
+      {canRelease && <ReleaseButton number={number} control={form.control} />}
     </Screen>
   );
 }

@@ -25,6 +25,8 @@ interface ReleaseSheetProps {
 export function ReleaseSheet({ number, route, visible, onClose }: ReleaseSheetProps): ReactElement {
   const release = useReleaseNumber(number);
   const subscription = useSubscriptions().data?.find((row) => row.number?.id === number.id);
+  // Only a ported number can lack a subscription; for any other, the list has not loaded.
+  const isBilled = subscription ? canStillCharge(subscription) : number.state !== 'porting';
 
   function closeSheet(): void {
     if (release.isPending) return;
@@ -50,7 +52,7 @@ export function ReleaseSheet({ number, route, visible, onClose }: ReleaseSheetPr
         </>
       }
     >
-      {(!subscription || canStillCharge(subscription)) && (
+      {isBilled && (
         <StoreBillingWarning
           message="Releasing doesn’t cancel the subscription. Cancel it in the store, or use it for another number."
           sku={subscription?.sku}

@@ -3,20 +3,24 @@ import type { ReactElement } from 'react';
 import type { PhoneNumber } from '@/src/api/types';
 import { useSubscriptions } from '@/src/features/billing/hooks/useSubscriptions';
 import { Screen } from '@/src/shared/layout/Screen';
-import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { Button } from '@/src/shared/ui/Button';
 import { ExplanationRow } from '@/src/shared/ui/ExplanationRow';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 
+import { useResetToNumbers } from '../hooks/useResetToNumbers';
 import { NumberCard } from './NumberCard';
 import { StoreBillingWarning } from './StoreBillingWarning';
 
 export function ReleasedNumberScreen({ number }: { number: PhoneNumber }): ReactElement {
+  const resetToNumbers = useResetToNumbers();
   const unusedSubscription = useSubscriptions().data?.find(
     (subscription) => !subscription.number && subscription.state === 'active',
   );
   return (
-    <Screen title="Number released" footer={<Button label="Done" onPress={navigateBack} />}>
+    <Screen
+      title="Number released"
+      footer={<Button label="Done" onPress={() => resetToNumbers()} />}
+    >
       <NumberCard
         heading={number.label}
         e164={number.e164}

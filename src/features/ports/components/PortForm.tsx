@@ -74,6 +74,7 @@ export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): R
         control={form.control}
         name="e164"
         label="Number to port"
+        icon="phone-outline"
         inputMode="tel"
         autoComplete="tel"
         {...getNextFieldProps('carrier')}
@@ -82,6 +83,7 @@ export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): R
         control={form.control}
         name="carrier"
         label="Current carrier"
+        icon="radio-tower"
         autoCapitalize="words"
         autoCorrect={false}
         {...getNextFieldProps('accountNumber')}
@@ -90,6 +92,7 @@ export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): R
         control={form.control}
         name="accountNumber"
         label="Account number"
+        icon="pound"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -99,6 +102,7 @@ export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): R
         control={form.control}
         name="pin"
         label="Transfer PIN"
+        icon="lock-outline"
         hint={
           port
             ? 'Leave this empty to keep the PIN you gave us.'
@@ -114,6 +118,7 @@ export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): R
         control={form.control}
         name="holderName"
         label="Account holder"
+        icon="account-outline"
         hint="The name exactly as it is on the bill."
         autoCapitalize="words"
         autoComplete="name"

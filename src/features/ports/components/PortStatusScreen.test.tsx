@@ -119,6 +119,34 @@ describe('a rejected port', () => {
   });
 });
 
+describe('a completed port that is unpaid', () => {
+  const number = buildNumber({ state: 'porting' });
+  const port = buildPort({ state: 'completed', numberId: number.id, needsPayment: true });
+  const releaseRequest = `DELETE /numbers/${number.id}`;
+
+  async function openReleaseSheet() {
+    await renderPort(port, {
+      responses: { 'GET /numbers': [number], [releaseRequest]: undefined },
+    });
+    await pressButton(/Don’t need this number/);
+    await pressButton('Release number');
+  }
+
+  test('lets its number be released', async () => {
+    await openReleaseSheet();
+
+    await pressButton('Yes, release it');
+
+    expect(fakeServer.getRequests(releaseRequest)).toHaveLength(1);
+  });
+
+  test('has no billing warning in its release sheet', async () => {
+    await openReleaseSheet();
+
+    expect(screen.queryByText('Billing continues until you cancel')).toBeNull();
+  });
+});
+
 test('the editor of an open port redirects to its status', async () => {
   await renderPort(buildPort(), { path: '/ports/edit/port-1' });
 

@@ -90,6 +90,17 @@ function PortDetails({ port, isActive }: { port: Port; isActive: boolean }): Rea
           <FactRow label="Subscription" value={port.needsPayment ? 'Not paid yet' : 'Paid'} />
         )}
       </ListGroup>
+      {port.state === 'completed' && port.needsPayment && (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="phone-remove-outline" tone="error" />}
+            title="Don’t need this number?"
+            subtitle="Release it in its settings"
+            chevron
+            onPress={() => router.push(`/numbers/${port.numberId}`)}
+          />
+        </ListGroup>
+      )}
       {port.state === 'rejected' && <RemovePortButton port={port} />}
     </>
   );
