@@ -89,5 +89,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.background,
   },
   actions: { width: '100%', maxWidth: 320, gap: spacing.sm, marginTop: spacing.lg },
-  compactActions: { marginTop: spacing.xs },
+  compactActions: { marginTop: spacing.sm },
 }));

@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,8 @@ import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, motion, radius, shadows, sizes, spacing } from '@/src/theme';
 
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const;
+/** Clears a footer with two buttons, the composer, or the tab bar and its floating button. */
+const BOTTOM_CLEARANCE = 148;
 
 export interface ToastOptions {
   tone?: keyof typeof TONE_ICONS;
@@ -20,7 +23,7 @@ interface ToastProps extends ToastOptions {
 }
 
 /**
- * Sits under the header, clear of its buttons, the keyboard and footers. With an action, a tap
+ * Sits above the keyboard and the controls at the bottom of a screen. With an action, a tap
  * dismisses it. Without one, it lets touches through.
  */
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps) {
@@ -29,43 +32,45 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
   const isError = tone === 'error';
   const color = isError ? 'onError' : 'onInverseSurface';
   return (
-    <Animated.View
-      entering={FadeIn.duration(motion.normal)}
-      role={isError ? 'alert' : 'status'}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
       style={[
-        styles.toast,
-        { top: insets.top + sizes.header + spacing.sm },
-        isError && styles.error,
-        action ? styles.interactive : styles.passThrough,
+        styles.frame,
+        { bottom: insets.bottom + BOTTOM_CLEARANCE },
+        !action && styles.passThrough,
       ]}
     >
-      <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.content}>
-        <Icon name={TONE_ICONS[tone]} size={20} color={color} />
-        <Text color={color} weight="semiBold" style={styles.message}>
-          {message}
-        </Text>
-      </Pressable>
-      {action && (
-        <Button
-          variant="text"
-          size="small"
-          color={isError ? 'onError' : 'accent'}
-          label={action.label}
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        />
-      )}
-    </Animated.View>
+      <Animated.View
+        entering={FadeIn.duration(motion.normal)}
+        role={isError ? 'alert' : 'status'}
+        style={[styles.toast, isError && styles.error, action && styles.interactive]}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.content}>
+          <Icon name={TONE_ICONS[tone]} size={20} color={color} />
+          <Text color={color} weight="semiBold" style={styles.message}>
+            {message}
+          </Text>
+        </Pressable>
+        {action && (
+          <Button
+            variant="text"
+            size="small"
+            color={isError ? 'onError' : 'accent'}
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  frame: { position: 'absolute', start: spacing.md, end: spacing.md },
   toast: {
-    position: 'absolute',
-    start: spacing.md,
-    end: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
