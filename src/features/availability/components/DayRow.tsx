@@ -12,7 +12,7 @@ import { DayBar } from './DayBar';
 
 /** The text columns have the same width in every row, so that the bars share one scale. */
 const DAY_NAME_WIDTH = 38;
-const LABELS_WIDTH = '44%';
+const LABELS_WIDTH = 112;
 const EMPTY_LABEL = 'No hours';
 
 interface DayRowProps {
@@ -36,7 +36,7 @@ export function DayRow({ day, segments, onPress }: DayRowProps): ReactElement {
         {formatShortDayName(day)}
       </Text>
       <DayBar segments={segments} />
-      <View style={styles.labels}>
+      <View style={[styles.labels, { width: LABELS_WIDTH * fontScale }]}>
         {segments.map(({ row, label }) => (
           <Text
             key={row.id}
@@ -70,5 +70,5 @@ const useStyles = createStyleHook((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  labels: { width: LABELS_WIDTH },
+  labels: { maxWidth: '48%' },
 }));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Field } from '@/src/shared/forms/Field';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { Chip } from '@/src/shared/ui/Chip';
 import { Text } from '@/src/shared/ui/Text';
@@ -16,9 +17,6 @@ const SHORTCUTS = [
   { label: 'Every day', days: ALL_DAYS },
 ];
 
-/** The narrowest window in which seven touch targets of 44 dp fit between the gutters. */
-const MIN_SINGLE_ROW_WIDTH = 7 * 44 + 2 * spacing.gutter;
-
 interface DaysFieldProps {
   /** In the order of `ALL_DAYS`. */
   value: number[];
@@ -28,7 +26,8 @@ interface DaysFieldProps {
 
 export function DaysField({ value, error, onChange }: DaysFieldProps): ReactElement {
   const styles = useStyles();
-  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
+  // Seven touch targets of 44 dp do not fit in one row of a narrow screen.
+  const isSingleRow = !useIsNarrowScreen();
 
   function toggleDay(toggledDay: number): void {
     playSelectionHaptic();

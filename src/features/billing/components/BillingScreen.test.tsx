@@ -49,6 +49,20 @@ test('a paid slot without a number leads to the number search', async () => {
   expect(screen).toHavePathname('/numbers/search');
 });
 
+test('an unpaid slot without a number opens its subscription in the store', async () => {
+  const billing = await renderBilling([buildSubscription({ number: null, state: 'unpaid' })]);
+
+  await pressButton('Open the store');
+
+  expect(billing.openSubscriptionManagement).toHaveBeenCalledWith('number_slot_1');
+});
+
+test('several subscriptions show their names in the store', async () => {
+  await renderBilling([buildSubscription(), buildSubscription({ id: 'subscription-3', slot: 3 })]);
+
+  expect(screen.getByText('The store lists it as “Subscription 3”.')).toBeOnTheScreen();
+});
+
 test('a failed invoice shows its reason', async () => {
   const invoice = buildInvoice({ state: 'failed', failureReason: 'Your card has expired.' });
   await renderBilling([buildSubscription()], { invoices: [invoice] });

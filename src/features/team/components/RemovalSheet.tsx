@@ -10,9 +10,9 @@ import {
 } from '@/src/api/members';
 import type { Member } from '@/src/api/types';
 import { QueryContent } from '@/src/shared/components/QueryContent';
-import { Banner } from '@/src/shared/feedback/Banner';
 import { Sheet } from '@/src/shared/feedback/Sheet';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
+import { FieldError } from '@/src/shared/forms/Field';
 import { getFirstName } from '@/src/shared/lib/names';
 import { Button } from '@/src/shared/ui/Button';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -88,7 +88,7 @@ export function RemovalSheet({
       subtitle={action.subtitle}
       footer={
         <>
-          {removal.error && <Banner tone="error" message={getErrorMessage(removal.error)} />}
+          <FieldError message={removal.error ? getErrorMessage(removal.error) : undefined} />
           <Button
             label={action.confirmLabel}
             variant="destructive"

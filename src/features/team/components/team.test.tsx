@@ -39,6 +39,24 @@ test('the online count leaves out invitations', async () => {
   expect(screen.getByText('2 of 2 online')).toBeOnTheScreen();
 });
 
+test.each([
+  [['active', 'active', 'porting'], '2 active'],
+  [['active', 'suspended'], '1 suspended'],
+  [['porting'], '1 porting'],
+])('numbers in the states %j are summarised as "%s"', async (states, expected) => {
+  const numbers = states.map((state, index) => buildNumber({ id: `number-${index}`, state }));
+
+  await renderTeam('/team', { 'GET /numbers': numbers });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a member checklist lists invitees last', async () => {
+  await renderTeam('/ring-groups/new', { 'GET /members': [invitation, buildMember()] });
+
+  expect(screen.getAllByRole('checkbox').at(-1)).toHaveTextContent(/Rosa Diaz/);
+});
+
 test('a member who starts a call is shown on a call', async () => {
   await renderTeam('/team');
 
