@@ -1,6 +1,7 @@
 """A member's app: it applies socket events by version, and refetches on connect and `resync`."""
 
 import asyncio
+import time
 from collections.abc import Sequence
 from contextlib import suppress
 from itertools import cycle
@@ -33,14 +34,15 @@ class Phone:
     async def send_request(self, method: str, path: str, body: Row | None = None) -> Any:
         """Repeat the request while the server is down or failing. A 4xx raises HTTPStatusError."""
         headers = {"Authorization": f"Bearer {self.token}"}
-        async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
-            while True:
-                with suppress(httpx.TransportError):
-                    url = next(self.api_urls) + path
-                    response = await self.http.request(method, url, json=body, headers=headers)
-                    if not response.is_server_error:
-                        return response.raise_for_status().json()
-                await asyncio.sleep(RETRY_SECONDS)
+        deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
+        while time.monotonic() < deadline:
+            with suppress(httpx.TransportError):
+                url = next(self.api_urls) + path
+                response = await self.http.request(method, url, json=body, headers=headers)
+                if not response.is_server_error:
+                    return response.raise_for_status().json()
+            await asyncio.sleep(RETRY_SECONDS)
+        raise TimeoutError(f"{method} {path} kept failing for {REQUEST_TIMEOUT_SECONDS} s")
 
     async def maintain_connection(self) -> None:
         while True:

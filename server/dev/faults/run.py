@@ -100,18 +100,15 @@ class FaultRun:
         """Return the violations that remain after RECOVERY_TIMEOUT_SECONDS."""
 
         async def has_recovered() -> bool:
-            return not await self._check_invariants()
+            return not (await self._check_storage() or await check_phones(self.phones))
 
         with suppress(TimeoutError):
             await wait_until(
                 has_recovered, timeout_seconds=RECOVERY_TIMEOUT_SECONDS, interval_seconds=2
             )
             return []
-        return await self._check_invariants()
+        return await self._check_storage() + await check_phones(self.phones)
 
-    async def _check_invariants(self) -> list[str]:
-        violations = [
-            *await sync_to_async(check_texts)(self.businesses, self.log),
-            *await sync_to_async(check_calls)(self.businesses, self.log),
-        ]
-        return violations or await check_phones(self.phones)
+    @sync_to_async
+    def _check_storage(self) -> list[str]:
+        return check_texts(self.businesses, self.log) + check_calls(self.businesses, self.log)
