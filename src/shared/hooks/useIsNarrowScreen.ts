@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
+/** Large text counts as a narrower screen, since fewer characters fit on a line. */
 export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
 }

@@ -17,6 +17,7 @@ import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { Screen } from '@/src/shared/layout/Screen';
 import { formatDayAndTime } from '@/src/shared/lib/date-time';
+import { isLongName } from '@/src/shared/lib/names';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { AudioPlayer } from '@/src/shared/ui/AudioPlayer';
@@ -103,6 +104,7 @@ function CallActivity({ query }: { query: UseQueryResult<CallDetail> }): ReactEl
 
 function CallHeading({ call }: { call: Call }): ReactElement {
   const now = useNow();
+  const { name } = describeRemoteParty(call);
   const facts = [
     describeDirection(call),
     formatDayAndTime(call.startedAt, now),
@@ -112,8 +114,8 @@ function CallHeading({ call }: { call: Call }): ReactElement {
     <View style={styles.heading}>
       <CallAvatar call={call} size={AVATAR_SIZE} />
       <View style={styles.headingTexts}>
-        <Text role="heading" variant="title">
-          {describeRemoteParty(call).name}
+        <Text role="heading" variant={isLongName(name) ? 'heading' : 'title'}>
+          {name}
         </Text>
         {!!call.contact?.company && <Text variant="detail">{call.contact.company}</Text>}
         <Text variant="detail" color="textSecondary">

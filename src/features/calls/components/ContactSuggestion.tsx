@@ -33,7 +33,7 @@ export function ContactSuggestion({
       <Text variant="detail" weight="bold" numberOfLines={1} style={styles.name}>
         {contact.name}
       </Text>
-      <Text variant="detail" color="textSecondary">
+      <Text variant="detail" color="textSecondary" style={styles.number}>
         {formatPhoneNumber(phone)}
       </Text>
     </Touchable>
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  number: { flexShrink: 0 },
 });

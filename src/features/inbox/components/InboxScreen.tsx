@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { InboxFilter } from '@/src/api/conversations';
 import { NumberFilterHeader } from '@/src/shared/components/NumberFilterHeader';
 import { SearchField } from '@/src/shared/forms/SearchField';
 import { useDebouncedValue } from '@/src/shared/hooks/useDebouncedValue';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { useNumberFilter } from '@/src/shared/hooks/useNumberFilter';
 import { Screen } from '@/src/shared/layout/Screen';
 import { FloatingButton } from '@/src/shared/ui/FloatingButton';
@@ -18,12 +18,10 @@ import { SearchResultList } from './SearchResultList';
 
 const SEARCH_DEBOUNCE_MS = 250;
 const SEARCH_LABEL = 'Search names, numbers and texts';
-/** On a narrower screen the field would cut `SEARCH_LABEL` off. */
-const MIN_SEARCH_LABEL_WIDTH = 360;
 
 export function InboxScreen(): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const [filter, setFilter] = useState<InboxFilter>('open');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
@@ -38,7 +36,7 @@ export function InboxScreen(): ReactElement {
       <SearchField
         filled
         label={SEARCH_LABEL}
-        placeholder={width < MIN_SEARCH_LABEL_WIDTH ? 'Search messages' : SEARCH_LABEL}
+        placeholder={isNarrowScreen ? 'Search messages' : SEARCH_LABEL}
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Call } from '@/src/api/types';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
+import { isLongName } from '@/src/shared/lib/names';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { Text } from '@/src/shared/ui/Text';
 import { ColorSchemeOverride, spacing } from '@/src/theme';
@@ -32,6 +33,7 @@ export function CallLayout({
 }: CallLayoutProps): ReactElement {
   const { avatarSize, controlGap, blockGap } = useCallMetrics();
   const isCondensed = useWindowDimensions().height < MIN_DENSE_AVATAR_HEIGHT && isDense;
+  const { name } = describeRemoteParty(call);
 
   return (
     <>
@@ -47,12 +49,12 @@ export function CallLayout({
         )}
         <Text
           role="heading"
-          variant={isCondensed ? 'title' : 'display'}
+          variant={isCondensed || isLongName(name) ? 'title' : 'display'}
           color="onBrand"
           align="center"
           numberOfLines={avatar === 'hidden' ? 1 : 2}
         >
-          {describeRemoteParty(call).name}
+          {name}
         </Text>
         {children}
       </ScrollView>
@@ -65,7 +67,7 @@ export function CallLayout({
 
 export function CallDetailLine({ children }: { children: string }): ReactElement {
   return (
-    <Text color="onBrandSecondary" align="center" numberOfLines={2}>
+    <Text color="onBrandSecondary" align="center" numberOfLines={3}>
       {children}
     </Text>
   );
