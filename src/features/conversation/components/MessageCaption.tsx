@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
   },
-  description: { flexShrink: 1, paddingHorizontal: spacing.xs },
+  description: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });
