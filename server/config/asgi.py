@@ -7,6 +7,7 @@ django_application = get_asgi_application()
 
 # These modules need the app registry that the call above loads.
 from deskbell.core.body_limits import BodyLimitMiddleware  # noqa: E402
+from deskbell.core.charsets import ForceUtf8Middleware  # noqa: E402
 from deskbell.realtime.server import create_asgi_application  # noqa: E402
 
-application = create_asgi_application(BodyLimitMiddleware(django_application))
+application = create_asgi_application(ForceUtf8Middleware(BodyLimitMiddleware(django_application)))

@@ -1,13 +1,13 @@
 from django.urls import include, path
 
-from config.urls import handler404
+from config.urls import handler400, handler404
 from dev.benchmark.views import BaselineView
 from dev.generated_history import GeneratedHistoryView
 from dev.logins import DemoLoginsView
 from dev.mail import list_sign_in_codes
 from dev.schedule_clock import ScheduleClockView
 
-__all__ = ["handler404", "urlpatterns"]
+__all__ = ["handler400", "handler404", "urlpatterns"]
 
 urlpatterns = [
     path("dev/baseline", BaselineView.as_view()),

@@ -28,7 +28,8 @@ class SendCodeView(APIView):
     @extend_schema(request=SendCodeSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         body = validate_input(SendCodeSerializer, request, request.data)
-        send_code(email=body["email"], client_address=BaseThrottle().get_ident(request))
+        # A connection over a Unix socket has no address.
+        send_code(email=body["email"], client_address=BaseThrottle().get_ident(request) or "")
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

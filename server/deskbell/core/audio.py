@@ -8,6 +8,8 @@ from django.core.files.base import ContentFile
 
 SAMPLE_RATE = 24_000
 BIT_RATE = 48_000
+INPUT_SAMPLE_RATES = range(4_000, 192_001)
+MAX_CHANNEL_COUNT = 8
 # Playlist formats would make FFmpeg open the files and URLs that an upload names.
 INPUT_OPTIONS = {"format_whitelist": "mov,matroska,wav,ogg,mp3,aac"}
 
@@ -37,10 +39,11 @@ def transcode_audio(source: IO[bytes], *, max_seconds: float) -> Audio:
             av.open(output, "w", format="ipod") as output_container,
         ):
             if not input_container.streams.audio:
-                raise UnreadableAudioError("source has no audio stream")
+                raise ValueError("it has no audio stream")
             stream = output_container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
             stream.cctx.bit_rate = BIT_RATE
             for frame in input_container.decode(audio=0):
+                _check_frame(frame)
                 if duration_seconds >= max_seconds:
                     is_truncated = True
                     break
@@ -48,7 +51,15 @@ def transcode_audio(source: IO[bytes], *, max_seconds: float) -> Audio:
                 frame.pts = None
                 output_container.mux(stream.encode(frame))
             output_container.mux(stream.encode(None))
-    except av.FFmpegError as error:
+    # PyAV raises ValueError when the sample rate or layout changes within the stream.
+    except (av.FFmpegError, ValueError) as error:
         raise UnreadableAudioError(f"source cannot be decoded: {error}") from error
     file = ContentFile(output.getvalue(), name=f"{uuid.uuid4()}.m4a")
     return Audio(file, min(duration_seconds, max_seconds), is_truncated)
+
+
+def _check_frame(frame: av.AudioFrame) -> None:
+    """Bound the work per second of audio, which a small file of silence could make enormous."""
+    channel_count = frame.layout.nb_channels
+    if frame.sample_rate not in INPUT_SAMPLE_RATES or channel_count > MAX_CHANNEL_COUNT:
+        raise ValueError(f"sample_rate={frame.sample_rate}, channel_count={channel_count}")

@@ -90,3 +90,13 @@ def test_corrupt_input_is_transcoded_or_raises_unreadable(format_name, offset, r
     except UnreadableAudioError:
         return
     assert 0 <= audio.duration_seconds <= 0.5
+
+
+def test_sample_rate_that_changes_within_the_stream_raises_unreadable():
+    content = b"".join(
+        encode_tone(1, container_format="adts", codec="aac", sample_rate=sample_rate)
+        for sample_rate in (48_000, 8_000)
+    )
+
+    with pytest.raises(UnreadableAudioError):
+        transcode_audio(io.BytesIO(content), max_seconds=120)

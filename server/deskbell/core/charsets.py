@@ -1,0 +1,22 @@
+import re
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from typing import Any
+
+from deskbell.core.body_limits import Receive, Send
+
+CHARSET_PATTERN = re.compile(rb";\s*charset[^;]*", re.IGNORECASE)
+
+
+@dataclass(frozen=True)
+class ForceUtf8Middleware:
+    """Django would decode the query with any codec that Content-Type names, and fail on "hex"."""
+
+    application: Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+
+    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
+        headers = [
+            (name, CHARSET_PATTERN.sub(b"", value) if name == b"content-type" else value)
+            for name, value in scope["headers"]
+        ]
+        await self.application({**scope, "headers": headers}, receive, send)
