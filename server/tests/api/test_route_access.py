@@ -1,19 +1,12 @@
-"""Every endpoint needs a member of a business, unless it is listed here."""
+"""Every endpoint needs a member of a business, unless it is public or listed here."""
 
 import pytest
 from rest_framework.test import APIClient
 
 from tests.factories import UserFactory
 from tests.support.api import create_client
-from tests.support.routes import build_path, list_endpoints
+from tests.support.routes import PUBLIC_ENDPOINTS, build_path, list_endpoints
 
-PUBLIC_ENDPOINTS = {
-    ("GET", "/health"),
-    ("GET", "/ready"),
-    ("GET", "/media/<str:token>/<str:file_name>"),
-    ("POST", "/auth/code"),
-    ("POST", "/auth/verify"),
-}
 USER_ENDPOINTS = {
     ("DELETE", "/account"),
     ("POST", "/auth/sign-out"),
