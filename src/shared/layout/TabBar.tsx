@@ -48,6 +48,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               weight={isSelected ? 'bold' : 'medium'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={maxFontScale.compact}
             >
               {title}
@@ -66,7 +67,13 @@ const useStyles = createStyleHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
   iconFrame: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center' },
   pill: {
     position: 'absolute',

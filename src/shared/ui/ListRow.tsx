@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   createStyleHook,
@@ -13,6 +13,9 @@ import {
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** The narrowest window, at a font scale of 1, in which a title and a value fit side by side. */
+const MIN_INLINE_VALUE_WIDTH = 300;
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -29,6 +32,7 @@ export interface ListRowProps extends Pick<
   numberOfLines?: number;
   /** An Avatar or IconTile. The separator starts after it. */
   leading?: ReactNode;
+  /** At the row's end. With large text it takes the position of a missing subtitle. */
   value?: string;
   trailing?: ReactNode;
   chevron?: boolean;
@@ -55,6 +59,9 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isValueStacked = !subtitle && width / fontScale < MIN_INLINE_VALUE_WIDTH;
+  const secondLine = isValueStacked ? value : subtitle;
   const content = (
     <>
       {leading}
@@ -72,15 +79,15 @@ export function ListRow({
             </Text>
             {titleAccessory}
           </View>
-          {typeof subtitle === 'string' ? (
+          {typeof secondLine === 'string' ? (
             <Text variant="detail" color="textSecondary" numberOfLines={numberOfLines}>
-              {subtitle}
+              {secondLine}
             </Text>
           ) : (
-            subtitle
+            secondLine
           )}
         </View>
-        {!!value && (
+        {!!value && !isValueStacked && (
           <Text
             variant="detail"
             color="textSecondary"

@@ -30,7 +30,7 @@ test('an owner sees the held numbers and the employees that are affected', async
 
   expect(screen.getByText(/^\(415\) 555-0132 is released/)).toBeOnTheScreen();
   expect(screen.getByText(/^Theo Brooks loses access/)).toBeOnTheScreen();
-  expect(screen.getByText('Port out the numbers you want')).toBeOnTheScreen();
+  expect(screen.getByText('Port out numbers to keep')).toBeOnTheScreen();
 });
 
 test('another word sends no request', async () => {

@@ -50,7 +50,7 @@ export function OwnerDeletionScreen(): ReactElement {
             <ExplanationRow
               icon="swap-horizontal"
               tone="warning"
-              title="Port out the numbers you want"
+              title="Port out numbers to keep"
               message="Wait until your new carrier has them. A released number can’t be ported."
             />
           )}

@@ -12,7 +12,7 @@ import { DayBar } from './DayBar';
 
 /** The text columns have the same width in every row, so that the bars share one scale. */
 const DAY_NAME_WIDTH = 38;
-const LABELS_WIDTH = 112;
+const LABELS_WIDTH = 128;
 const EMPTY_LABEL = 'No hours';
 
 interface DayRowProps {

@@ -18,7 +18,7 @@ export function NumberCard({ heading, e164, caption }: NumberCardProps): ReactEl
       <Text variant="detail" weight="bold" color="accent">
         {heading}
       </Text>
-      <Text variant="display" color="onBrand">
+      <Text variant="display" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
         {formatPhoneNumber(e164)}
       </Text>
       {!!caption && <Text color="onBrandSecondary">{caption}</Text>}

@@ -14,8 +14,12 @@ import { Button } from '@/src/shared/ui/Button';
 
 import { NUMBER_SOURCES, type NumberSource } from '../lib/number-sources';
 
+/** A longer name would push the options out of view on a small phone. */
+const MAX_HEADING_NAME_LENGTH = 30;
+
 export function NumberStartScreen(): ReactElement {
-  const business = useBusiness();
+  const { name } = useBusiness();
+  const headingName = name.length > MAX_HEADING_NAME_LENGTH ? 'your business' : name;
   const [selectedSource, setSelectedSource] = useState<NumberSource>(NUMBER_SOURCES.new);
   return (
     <Screen
@@ -27,7 +31,7 @@ export function NumberStartScreen(): ReactElement {
         </>
       }
     >
-      <PageIntro title={`How will customers reach ${business.name}?`}>
+      <PageIntro title={`How will customers reach ${headingName}?`}>
         Your personal number stays private either way.
       </PageIntro>
       {Object.values(NUMBER_SOURCES).map((source) => (
