@@ -56,6 +56,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   await page.emulateMedia({ colorScheme: 'light' });
+  await waitUntilIdle(page);
   if (initialViewport) await page.setViewportSize(initialViewport);
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
   await cdpSession.detach();
