@@ -1,11 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { callApi, signInDemoMember } from '../support/api';
 import { changeSubscription } from '../support/billing';
 import { createBusiness } from '../support/business';
 import { pressButton } from '../support/buttons';
 import { createConversation } from '../support/conversation';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import {
   DECLINED_CARD,
   openCheckout,
@@ -14,15 +12,12 @@ import {
   subscribeWithCard,
 } from '../support/number-screens';
 import { buyNumber, findAvailableNumber, payForSlot } from '../support/numbers';
-import { captureScreen } from '../support/screenshots';
+import { restartOffline } from '../support/offline';
+import { captureLoadStates } from '../support/request-states';
+import { captureWithText } from '../support/screenshots';
 import { sendCustomerText } from '../support/texts';
 
 const LONG_LABEL = 'Emergency repairs and after-hours line for the northern bays';
-
-async function captureWithText(phone: Page, text: string, name: string): Promise<void> {
-  await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 test('billing: the demo business', async ({ openPhone }) => {
   const { token } = await signInDemoMember('owner');
@@ -35,13 +30,7 @@ test('billing: empty, loading, error and pending', async ({ openPhone }) => {
   const phone = await openPhone({ token, path: '/billing' });
   await captureWithText(phone, 'Nothing to pay yet', 'billing-empty');
 
-  await phone.route('**/billing/subscriptions', () => {});
-  await phone.reload();
-  await captureWithText(phone, 'Billing', 'billing-loading');
-  await phone.route('**/billing/subscriptions', (route) => route.fulfill({ status: 500 }));
-  await phone.reload();
-  await captureWithText(phone, 'Retry', 'billing-error');
-  await phone.unrouteAll();
+  await captureLoadStates(phone, '/billing/subscriptions', 'billing');
 
   await phone.goto('/numbers/search');
   await openCheckout(phone, await findAvailableNumber(token, '206'));
@@ -49,6 +38,17 @@ test('billing: empty, loading, error and pending', async ({ openPhone }) => {
   await captureWithText(phone, 'Your payment is pending', 'checkout-pending');
   await phone.goto('/billing');
   await captureWithText(phone, 'No number yet', 'billing-pending');
+});
+
+test('billing: offline, and an unpaid slot without a number', async ({ openPhone }) => {
+  const { token } = await createBusiness();
+  await payForSlot(token);
+  await changeSubscription(token, 1, 'fail_renewal', 'skip_grace_period');
+  const phone = await openPhone({ token, path: '/billing' });
+  await captureWithText(phone, 'Open the store', 'billing-unpaid-slot');
+
+  await restartOffline(phone, '/billing');
+  await captureWithText(phone, 'No connection', 'billing-offline');
 });
 
 test('billing: cancelled, unused and invoices', async ({ openPhone, openSimulator }) => {

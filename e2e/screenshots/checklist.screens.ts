@@ -1,12 +1,14 @@
-import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { callApi } from '../support/api';
+import { changeSubscription } from '../support/billing';
 import { createBusiness, inviteEmployee } from '../support/business';
 import { pressButton } from '../support/buttons';
 import { sendText } from '../support/conversation';
 import { test } from '../support/fixtures';
-import { buyNumber, payForSlot } from '../support/numbers';
+import { buyNumber } from '../support/numbers';
+import { openPortCard, pressCardButton, submitPort } from '../support/ports';
 import { createMenu } from '../support/receptionist';
-import { captureScreen } from '../support/screenshots';
+import { captureLoadStates } from '../support/request-states';
+import { captureScreen, captureWithText } from '../support/screenshots';
 import { hangUp, placeCall } from '../support/simulator';
 import { createCustomerNumber } from '../support/texts';
 
@@ -47,31 +49,30 @@ test('checklist', async ({ openPhone }) => {
   await captureScreen(phone, 'checklist-completed');
 });
 
+test('checklist with a port', async ({ openPhone, openSimulator }) => {
+  const { token } = await createBusiness();
+  const { e164 } = await submitPort(token, createCustomerNumber());
+  const phone = await openPhone({ token, path: '/checklist' });
+  await captureWithText(phone, 'is moving to Deskbell', 'checklist-porting');
+
+  const simulator = await openSimulator();
+  const card = await openPortCard(simulator, e164);
+  for (const name of ['Start review', 'Reject…', 'Reject port']) await pressCardButton(card, name);
+  await captureWithText(phone, 'See why and resubmit', 'checklist-port-rejected');
+
+  await pressButton(phone, /Move your number/);
+  await pressButton(phone, 'Edit and resubmit');
+  await pressButton(phone, 'Resubmit request');
+  for (const name of ['Start review', 'Approve', 'Complete']) await pressCardButton(card, name);
+  await phone.goto('/checklist');
+  await captureWithText(phone, 'Pay to turn it on', 'checklist-port-unpaid');
+});
+
 test('checklist states', async ({ openPhone }) => {
   const { token } = await createBusiness();
-  const phone = await openPhone({ token, path: '/settings' });
-  await payForSlot(token);
-  const body = {
-    e164: createCustomerNumber(),
-    carrier: 'Coastline Wireless',
-    accountNumber: '48213-07',
-    pin: '739184',
-    holderName: 'Maya Chen',
-  };
-  await callApi('POST', '/ports', { token, body });
-  await phone.getByRole('tab', { name: 'Calls' }).click();
-  await pressButton(phone, CARD_NAME);
-  await phone.getByText('is moving to Deskbell').waitFor();
-  await captureScreen(phone, 'checklist-porting');
-
-  // The offline cache would otherwise show the steps in place of the error.
-  await phone.addInitScript(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.includes('cache'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
-  await phone.route(`${E2E_API_URL}/checklist`, (route) => route.fulfill({ status: 500 }));
-  await phone.reload();
-  await phone.getByText('We couldn’t load this').waitFor();
-  await captureScreen(phone, 'checklist-error');
+  await buyNumber(token);
+  await changeSubscription(token, 1, 'refund');
+  const phone = await openPhone({ token, path: '/checklist' });
+  await captureWithText(phone, 'Your number is suspended', 'checklist-suspended');
+  await captureLoadStates(phone, '/checklist', 'checklist');
 });

@@ -1,20 +1,15 @@
-import { callApi } from '../support/api';
 import { createBusiness } from '../support/business';
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { APPROVED_CARD, DECLINED_CARD, subscribeWithCard } from '../support/number-screens';
 import { buyNumber, findAvailableNumber } from '../support/numbers';
-import { fillPortRequest, openPortCard, pressCardButton } from '../support/ports';
+import { fillPortRequest, openPortCard, pressCardButton, submitPort } from '../support/ports';
+import { captureLoadStates, captureSavingState } from '../support/request-states';
 import { captureScreen, captureWithText } from '../support/screenshots';
 import { CUSTOMER_NUMBER, setFault } from '../support/simulator';
 import { sendCustomerText } from '../support/texts';
 
 const LONG_NAME = 'Northern Coastline Wireless and Telegraph Cooperative, Inc.';
-
-function submitPort(token: string, e164: string, carrier: string): Promise<void> {
-  const body = { e164, carrier, accountNumber: '48213-07', pin: '1234', holderName: 'Maya Chen' };
-  return callApi('POST', '/ports', { token, body });
-}
 
 test('a port that is rejected and resubmitted', async ({ openPhone, openSimulator }) => {
   const { token } = await createBusiness();
@@ -70,16 +65,30 @@ test('a port that completes unpaid', async ({ openPhone, openSimulator }) => {
   await captureScreen(phone, 'port-approved');
   await pressCardButton(card, 'Complete');
   await captureWithText(phone, 'isn’t taking calls', 'port-completed-unpaid');
+  await phone.getByText('Don’t need this number?').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'port-completed-unpaid-end');
   await subscribeWithCard(phone, DECLINED_CARD);
   await captureWithText(phone, 'Your payment was declined', 'port-declined');
   await subscribeWithCard(phone, APPROVED_CARD);
   await captureWithText(phone, 'Ready for calls and texts', 'port-completed');
 });
 
+test('port states', async ({ openPhone }) => {
+  const { token } = await createBusiness();
+  const port = await submitPort(token, await findAvailableNumber(token, '503'));
+  const phone = await openPhone({ token, path: `/ports/${port.id}` });
+  await captureLoadStates(phone, `/ports/${port.id}`, 'port-status');
+
+  await phone.goto('/ports/new');
+  await fillPortRequest(phone, await findAvailableNumber(token, '602'));
+  const submitButton = phone.getByRole('button', { name: 'Submit request' });
+  await captureSavingState(submitButton, '/ports', 'port-request-saving');
+});
+
 test('a business whose only number is porting', async ({ openPhone }) => {
   const { token } = await createBusiness();
   const e164 = await findAvailableNumber(token, '702');
-  await submitPort(token, e164, 'Coastline Wireless');
+  await submitPort(token, e164);
   const phone = await openPhone({ token, path: '/calls' });
   await captureWithText(phone, 'Your number is on its way', 'calls-porting');
 

@@ -1,19 +1,12 @@
-import type { Page } from '@playwright/test';
-
-import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { addEmployee, createBusiness, inviteEmployee } from '../support/business';
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { buyNumber } from '../support/numbers';
 import { createMenu, createRingGroup } from '../support/receptionist';
-import { captureScreen } from '../support/screenshots';
+import { captureLoadStates } from '../support/request-states';
+import { captureScreen, captureWithText } from '../support/screenshots';
 
 const LONG_NAME = 'After-hours emergency repairs and weekend call-outs downtown';
-
-async function captureAfterText(phone: Page, text: string, name: string): Promise<void> {
-  await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 async function createReceptionist() {
   const owner = await createBusiness();
@@ -48,30 +41,25 @@ test('receptionist: first use', async ({ openPhone }) => {
     path: '/menus',
     storage: { microphonePermission: 'blocked' },
   });
-  await captureAfterText(phone, 'Create a receptionist', 'menus-empty');
+  await captureWithText(phone, 'Create a receptionist', 'menus-empty');
   await pressButton(phone, 'Create a receptionist');
-  await captureAfterText(phone, 'No greeting yet', 'menu-new');
+  await captureWithText(phone, 'No greeting yet', 'menu-new');
   await pressButton(phone, 'Record');
-  await captureAfterText(phone, 'Tap to record', 'greeting-idle');
+  await captureWithText(phone, 'Tap to record', 'greeting-idle');
   await pressButton(phone, 'Start recording');
-  await captureAfterText(phone, 'Open settings', 'greeting-microphone-denied');
+  await captureWithText(phone, 'Open settings', 'greeting-microphone-denied');
 
   await phone.goto('/ring-groups');
-  await captureAfterText(phone, 'Create a ring group', 'ring-groups-empty');
+  await captureWithText(phone, 'Create a ring group', 'ring-groups-empty');
   await pressButton(phone, 'Create a ring group');
   await pressButton(phone, 'Save ring group');
-  await captureAfterText(phone, 'Enter a name', 'ring-group-errors');
+  await captureWithText(phone, 'Enter a name', 'ring-group-errors');
 });
 
 test('receptionist: loading and error', async ({ openPhone }) => {
   const { token } = await createBusiness();
-  const phone = await openPhone({ token, path: '/ring-groups' });
-  await phone.route(`${E2E_API_URL}/menus`, () => undefined);
-  await phone.goto('/menus');
-  await captureAfterText(phone, 'Receptionist', 'menus-loading');
-  await phone.route(`${E2E_API_URL}/menus`, (route) => route.fulfill({ status: 500 }));
-  await phone.reload();
-  await captureAfterText(phone, 'We couldn’t load this', 'menus-error');
+  const phone = await openPhone({ token, path: '/menus' });
+  await captureLoadStates(phone, '/menus', 'menus');
 });
 
 test('receptionist: recorder and editor', async ({ openPhone }) => {
@@ -80,23 +68,23 @@ test('receptionist: recorder and editor', async ({ openPhone }) => {
   await expect(phone.getByText('2 of 3 online')).toBeVisible();
   await pressButton(phone, 'Record');
   await pressButton(phone, 'Start recording');
-  await captureAfterText(phone, '0:02', 'greeting-recording');
+  await captureWithText(phone, '0:02', 'greeting-recording');
   await pressButton(phone, 'Stop recording');
-  await captureAfterText(phone, 'Save greeting', 'greeting-review');
+  await captureWithText(phone, 'Save greeting', 'greeting-review');
   await phone.context().setOffline(true);
   await pressButton(phone, 'Save greeting');
-  await captureAfterText(phone, 'Your recording is still here', 'greeting-offline');
+  await captureWithText(phone, 'Your recording is still here', 'greeting-offline');
   await phone.context().setOffline(false);
   await expect(phone.getByText('No connection', { exact: true })).toHaveCount(0);
   await pressButton(phone, 'Save greeting');
-  await captureAfterText(phone, 'Welcome greeting', 'menu-editor');
+  await captureWithText(phone, 'Welcome greeting', 'menu-editor');
 
   await pressButton(phone, /After 5 seconds/);
-  await captureAfterText(phone, 'If they press nothing', 'menu-timeout-sheet');
+  await captureWithText(phone, 'If they press nothing', 'menu-timeout-sheet');
   await pressButton(phone, 'Close');
   await pressButton(phone, /^Key 9/);
   await phone.getByRole('radio', { name: 'Key 8' }).click();
-  await captureAfterText(phone, 'Remove key 8', 'menu-key-sheet');
+  await captureWithText(phone, 'Remove key 8', 'menu-key-sheet');
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Save receptionist');
   await expect(phone.getByText('clashes with')).toBeVisible();
@@ -107,12 +95,12 @@ test('receptionist: recorder and editor', async ({ openPhone }) => {
 test('receptionist: lists and ring group', async ({ openPhone }) => {
   const { token } = await createReceptionist();
   const phone = await openPhone({ token, path: '/menus' });
-  await captureAfterText(phone, '1 · Bookings', 'menus');
+  await captureWithText(phone, '1 · Bookings', 'menus');
   await phone.goto('/ring-groups');
-  await captureAfterText(phone, '2 of 3 online', 'ring-groups');
+  await captureWithText(phone, '2 of 3 online', 'ring-groups');
   await pressButton(phone, /Bookings/);
-  await captureAfterText(phone, 'Who rings', 'ring-group-editor');
+  await captureWithText(phone, 'Who rings', 'ring-group-editor');
   await pressButton(phone, 'Delete ring group');
   await pressButton(phone, 'Delete');
-  await captureAfterText(phone, 'Can’t delete Bookings', 'ring-group-in-use');
+  await captureWithText(phone, 'Can’t delete Bookings', 'ring-group-in-use');
 });

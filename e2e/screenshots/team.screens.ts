@@ -1,8 +1,8 @@
-import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { callApi } from '../support/api';
 import { addEmployee, createBusiness, inviteEmployee } from '../support/business';
 import { test } from '../support/fixtures';
 import { buyNumber } from '../support/numbers';
+import { captureLoadStates, captureSavingState } from '../support/request-states';
 import { captureScreen } from '../support/screenshots';
 import { clickButton } from '../support/sign-in';
 
@@ -16,7 +16,7 @@ test('team', async ({ openPhone }) => {
   await callApi('PUT', '/session/status', { token, body: { status: 'offline' } });
   await inviteEmployee(owner, { displayName: 'Rosa Diaz' });
   const phone = await openPhone({ token: owner.token, path: '/team' });
-  await phone.getByText('1 number').waitFor();
+  await phone.getByText('1 active').waitFor();
   await captureScreen(phone, 'team');
 
   await phone.getByText(LONG_NAME).click();
@@ -38,6 +38,10 @@ test('team', async ({ openPhone }) => {
   await clickButton(phone, 'Send invitation');
   await phone.getByText('This clashes with').waitFor();
   await captureScreen(phone, 'invite-error');
+
+  await phone.getByLabel('Extension').fill('810');
+  const sendButton = phone.getByRole('button', { name: 'Send invitation' });
+  await captureSavingState(sendButton, '/members', 'invite-saving');
 });
 
 test('team states', async ({ openPhone }) => {
@@ -46,23 +50,7 @@ test('team states', async ({ openPhone }) => {
   await phone.getByText('It’s just you so far').waitFor();
   await captureScreen(phone, 'team-empty');
 
-  // The offline cache would otherwise show the team in place of these two states.
-  await phone.addInitScript(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.includes('cache'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
-  await phone.route(`${E2E_API_URL}/members`, () => {});
-  await phone.reload();
-  await phone.getByText('None yet').first().waitFor();
-  await captureScreen(phone, 'team-loading');
-
-  await phone.route(`${E2E_API_URL}/members`, (route) => route.fulfill({ status: 500 }));
-  await phone.reload();
-  await phone.getByText('We couldn’t load this').waitFor();
-  await captureScreen(phone, 'team-error');
-
-  await phone.unrouteAll();
+  await captureLoadStates(phone, '/members', 'team');
   await clickButton(phone, 'Retry');
   await phone.getByText('It’s just you so far').waitFor();
   await phone.context().setOffline(true);

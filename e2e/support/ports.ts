@@ -1,6 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { Schemas } from '../../src/api/types';
 import { formatPhoneNumber } from '../../src/shared/lib/phone-number';
+
+import { callApi } from './api';
+
+export function submitPort(
+  token: string,
+  e164: string,
+  carrier = 'Coastline Wireless',
+): Promise<Schemas['Port']> {
+  const body = { e164, carrier, accountNumber: '48213-07', pin: '1234', holderName: 'Maya Chen' };
+  return callApi('POST', '/ports', { token, body });
+}
 
 export async function fillPortRequest(phone: Page, e164: string): Promise<void> {
   await phone.getByLabel('Number to port').fill(formatPhoneNumber(e164));
