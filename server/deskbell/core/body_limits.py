@@ -6,13 +6,13 @@ from http import HTTPStatus
 from typing import Any
 
 from django.conf import settings
-from django.core.handlers.asgi import ASGIHandler
 
 from deskbell.core.errors import build_error_response
 
 Message = Mapping[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
+Application = Callable[..., Awaitable[None]]
 
 # Above each upload's own limit, which has the more specific message.
 MAX_MULTIPART_BYTES = 30 * 2**20
@@ -20,7 +20,7 @@ MAX_MULTIPART_BYTES = 30 * 2**20
 
 @dataclass(frozen=True)
 class BodyLimitMiddleware:
-    application: ASGIHandler
+    application: Application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
         headers = dict(scope["headers"])

@@ -1,9 +1,8 @@
 import re
-from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from typing import Any
 
-from deskbell.core.body_limits import Receive, Send
+from deskbell.core.body_limits import Application, Receive, Send
 
 CHARSET_PATTERN = re.compile(rb";\s*charset[^;]*", re.IGNORECASE)
 
@@ -12,7 +11,7 @@ CHARSET_PATTERN = re.compile(rb";\s*charset[^;]*", re.IGNORECASE)
 class ForceUtf8Middleware:
     """Django would decode the query with any codec that Content-Type names, and fail on "hex"."""
 
-    application: Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+    application: Application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
         headers = [
