@@ -8,6 +8,7 @@ import {
   getDirectionIcon,
   summarizeCall,
 } from '@/src/features/calls/lib/call-summary';
+import { describeContent } from '@/src/features/inbox/lib/preview';
 import { formatTime } from '@/src/shared/lib/date-time';
 import { getFirstName } from '@/src/shared/lib/names';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -34,8 +35,7 @@ function buildTextProps(text: Schemas['HistoryText'], entryId: string): ListRowP
   const sender = text.memberName ? getFirstName(text.memberName) : 'Sent';
   const origin = text.direction === 'in' ? 'Received' : sender;
   return {
-    title:
-      text.body.replace(/\s+/g, ' ').trim() || (text.attachmentCount ? 'Attachment' : 'Empty text'),
+    title: describeContent(text.body, text.attachmentCount),
     subtitle: `${text.numberLabel} · ${isFailed ? 'Not delivered' : origin}`,
     leading: (
       <IconTile

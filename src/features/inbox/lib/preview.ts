@@ -22,7 +22,7 @@ export function formatAuthorPrefix(authorName: string | undefined): string {
   return authorName ? `${authorName}: ` : '';
 }
 
-function describeContent(text: string, photoCount: number): string {
+export function describeContent(text: string, photoCount: number): string {
   if (text.trim()) return text.trim().replace(/\s+/g, ' ');
   if (photoCount === 0) return 'Empty message';
   return photoCount === 1 ? 'Photo' : `${photoCount} photos`;

@@ -21,7 +21,7 @@ export function TransferCard({ icon, title, message }: TransferCardProps): React
           {title}
         </Text>
         {!!message && (
-          <Text variant="detail" color="onBrandSecondary" numberOfLines={2}>
+          <Text variant="detail" color="onBrandSecondary">
             {message}
           </Text>
         )}
