@@ -1,6 +1,7 @@
 import io
 import uuid
 from dataclasses import dataclass
+from fractions import Fraction
 from typing import IO
 
 import av
@@ -47,8 +48,10 @@ def transcode_audio(source: IO[bytes], *, max_seconds: float) -> Audio:
                 if duration_seconds >= max_seconds:
                     is_truncated = True
                     break
+                # Without timestamps, the muxer guesses them and rejects some final packets.
+                frame.time_base = Fraction(1, frame.sample_rate)
+                frame.pts = round(duration_seconds * frame.sample_rate)
                 duration_seconds += frame.samples / frame.sample_rate
-                frame.pts = None
                 output_container.mux(stream.encode(frame))
             output_container.mux(stream.encode(None))
     # PyAV raises ValueError when the sample rate or layout changes within the stream.

@@ -3,7 +3,7 @@ import io
 
 import av
 import pytest
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from deskbell.core.audio import SAMPLE_RATE, UnreadableAudioError, transcode_audio
@@ -40,6 +40,14 @@ def test_output_has_the_duration_and_sound_of_the_input(format_name):
     assert len(samples) / SAMPLE_RATE == pytest.approx(3, abs=0.1)
     assert max(samples) > 0.05
     assert not audio.is_truncated
+
+
+@given(sample_count=st.integers(8_000, 12_000))
+@example(sample_count=18_104)
+def test_audio_of_any_length_is_readable(sample_count):
+    seconds = sample_count / 8_000
+
+    assert transcode_bytes(create_wav(seconds)).duration_seconds == pytest.approx(seconds)
 
 
 def test_output_is_mono_aac():
