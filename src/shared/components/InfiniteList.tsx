@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 import { useRefreshControl } from '@/src/shared/hooks/useRefreshControl';
 import { Button } from '@/src/shared/ui/Button';
 import { sizes, spacing, useColors } from '@/src/theme';
@@ -24,6 +25,8 @@ export function InfiniteList<Item>({
 }: InfiniteListProps<Item>): ReactElement {
   const colors = useColors();
   const refreshControl = useRefreshControl(query.refetch);
+  // A covered list can measure zero, which puts it at both of its ends whatever it has loaded.
+  const isFocused = useIsScreenFocused();
 
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
@@ -34,8 +37,8 @@ export function InfiniteList<Item>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      onStartReached={query.dropDistantPages}
-      onEndReached={loadNextPage}
+      onStartReached={isFocused ? query.dropDistantPages : undefined}
+      onEndReached={isFocused ? loadNextPage : undefined}
       onEndReachedThreshold={1}
       ListFooterComponent={
         query.hasNextPage ? (
