@@ -123,7 +123,8 @@ class ScriptedCall:
                 None,
             )
 
-        return await wait_until(find_leg, timeout_seconds=STEP_TIMEOUT_SECONDS)
+        found_leg: Row = await wait_until(find_leg, timeout_seconds=STEP_TIMEOUT_SECONDS)
+        return found_leg
 
     def _has_ended_on_phones(self) -> bool:
         legs = [phone.legs_by_call_id.get(str(self.call_id)) for phone in self.phones]

@@ -11,7 +11,7 @@ from dev.faults.injection import redeliver_deferred_events
 from dev.faults.invariants import check_calls, check_phones, check_texts
 from dev.faults.phone import REQUEST_TIMEOUT_SECONDS, Phone
 from dev.faults.processes import ServerProcess
-from dev.faults.schedule import PROVIDER_FAULTS, Fault, list_infrastructure_faults
+from dev.faults.schedule import Fault, list_infrastructure_faults, list_provider_faults
 from dev.faults.traffic import BusinessTraffic, TrafficLog
 from dev.load.businesses import LoadBusiness
 from dev.load.polling import wait_until
@@ -56,7 +56,7 @@ class FaultRun:
             await asyncio.gather(
                 *(traffic.run() for traffic in self.traffic),
                 self._inject_faults(list_infrastructure_faults(self.processes)),
-                self._inject_faults(PROVIDER_FAULTS),
+                self._inject_faults(list_provider_faults()),
             )
             self._report_traffic()
             self.violations += await self._wait_for_recovery()

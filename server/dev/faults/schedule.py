@@ -3,18 +3,15 @@
 from collections.abc import Awaitable, Callable, Mapping
 from functools import partial
 
-from dev.carrier.faults import ALL_EVENTS
+from dev.carrier.faults import ALL_EVENTS, CommandFault, EventFault
 from dev.faults import injection
 from dev.faults.processes import ServerProcess
 
 Fault = tuple[str, Callable[[], Awaitable[int]]]
 
-PROVIDER_FAULTS: list[Fault] = [
-    (
-        f"Provider: {fault} on {method}",
-        partial(injection.inject_provider_fault, method, fault, min_hit_count=min_hit_count),
-    )
-    for method, fault, min_hit_count in (
+
+def list_provider_faults() -> list[Fault]:
+    faults: list[tuple[str, CommandFault | EventFault, int]] = [
         (ALL_EVENTS, "duplicate", 150),
         ("send_sms", "stall_after", 4),
         ("dial_leg", "stall_after", 2),
@@ -22,8 +19,14 @@ PROVIDER_FAULTS: list[Fault] = [
         ("send_sms", "stall", 4),
         ("answer_leg", "stall", 2),
         ("hang_up_leg", "stall", 2),
-    )
-]
+    ]
+    return [
+        (
+            f"Provider: {fault} on {method}",
+            partial(injection.inject_provider_fault, method, fault, min_hit_count=min_hit_count),
+        )
+        for method, fault, min_hit_count in faults
+    ]
 
 
 def list_infrastructure_faults(processes: Mapping[str, ServerProcess]) -> list[Fault]:
