@@ -6,7 +6,7 @@ from deskbell.calls.models import Call
 from deskbell.contacts.models import Contact, ContactPhone
 from deskbell.core.search import build_word_condition, extract_search_digits, normalize_search_text
 
-MAX_INLINE_REMOTE_COUNT = 100
+MAX_INLINE_REMOTE_COUNT = 500
 
 
 def search_calls(calls: QuerySet[Call], *, business_id: UUID, query: str) -> QuerySet[Call]:

@@ -10,25 +10,17 @@ from deskbell.core.pagination import PAGE_SIZE, Cursor
 from deskbell.messaging.models import Message
 from deskbell.messaging.selectors import list_visible_conversations
 
-# LATERAL, which the ORM lacks, reads each conversation's index in order. A filter on all of the
-# conversations would sort every text that they hold.
+# Through the ORM, these joins take longer to compile and to instantiate than to run.
 TEXTS_SQL = """
     SELECT message.id, message.conversation_id, message.origin, message.state, message.body,
         message.attachment_count, entry.occurred_at,
         (SELECT label FROM phone_numbers_phonenumber WHERE id = message.number_id) AS number_label,
         (SELECT display_name FROM businesses_member WHERE id = entry.actor_id) AS member_name
-    FROM unnest(%(conversation_ids)s::uuid[]) AS conversation (id)
-    CROSS JOIN LATERAL (
-        SELECT message_id, occurred_at, actor_id
-        FROM messaging_timelineentry
-        WHERE conversation_id = conversation.id
-            AND message_id IS NOT NULL
-            AND (%(id)s::uuid IS NULL OR (occurred_at, id) < (%(occurred_at)s, %(id)s))
-        ORDER BY occurred_at DESC, id DESC
-        LIMIT %(limit)s
-    ) AS entry
+    FROM messaging_timelineentry AS entry
     JOIN messaging_message AS message ON message.id = entry.message_id
-    ORDER BY entry.occurred_at DESC, message.id DESC
+    WHERE entry.conversation_id = %(conversation_id)s
+        AND (%(id)s::uuid IS NULL OR (entry.occurred_at, entry.id) < (%(occurred_at)s, %(id)s))
+    ORDER BY entry.occurred_at DESC, entry.id DESC
     LIMIT %(limit)s
 """
 
@@ -59,7 +51,10 @@ def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) ->
         call.contact = {"id": contact.id, "name": contact.name, "company": contact.company}
 
     items = [HistoryItem(call.id, call.created_at, call=call) for call in call_page.results]
-    items += _list_text_items(member, contact, cursor)
+    conversations = list_visible_conversations(member).filter(remote__in=contact.e164_numbers)
+    # One query per conversation reads its index in order. One for all would sort every text.
+    for conversation_id in conversations.values_list("id", flat=True):
+        items += _list_text_items(conversation_id, cursor)
     items.sort(key=lambda item: (item.occurred_at, item.id), reverse=True)
     if len(items) <= PAGE_SIZE and call_page.next_cursor is None:
         return HistoryPage(items, None)
@@ -67,11 +62,10 @@ def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) ->
     return HistoryPage(items[:PAGE_SIZE], Cursor(last_item.occurred_at, last_item.id))
 
 
-def _list_text_items(member: Member, contact: Contact, cursor: Cursor | None) -> list[HistoryItem]:
+def _list_text_items(conversation_id: UUID, cursor: Cursor | None) -> list[HistoryItem]:
     """Return the texts after `cursor`: a page of them, and one more if there is a next page."""
-    conversations = list_visible_conversations(member).filter(remote__in=contact.e164_numbers)
     parameters = {
-        "conversation_ids": list(conversations.values_list("id", flat=True)),
+        "conversation_id": conversation_id,
         "occurred_at": cursor and cursor.key,
         "id": cursor and cursor.id,
         "limit": PAGE_SIZE + 1,

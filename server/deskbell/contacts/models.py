@@ -8,7 +8,7 @@ from django.db import connection, models
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
 from deskbell.core.models import BaseModel
 from deskbell.core.phone_numbers import format_remote_party
-from deskbell.core.search import build_substring_index
+from deskbell.core.search import NonAsciiCharacters, build_substring_index
 
 # Every list and event runs this. Through the ORM it takes three times as much CPU time.
 CONTACTS_BY_NUMBER_SQL = """
@@ -37,6 +37,7 @@ class Contact(BaseModel):
         indexes = [
             models.Index(fields=["business", "sort_key", "id"], name="contact_list"),
             GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="contact_search"),
+            GinIndex(NonAsciiCharacters("search_text"), name="contact_search_characters"),
         ]
 
     @property

@@ -1,9 +1,19 @@
 import re
 import unicodedata
 
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
-from django.db.models import Q
+from django.db.models import Q, TextField, Transform
 from django.db.models.functions import Upper
+
+
+@TextField.register_lookup
+class NonAsciiCharacters(Transform):
+    """An index on these finds words that have no trigram, such as emoji."""
+
+    lookup_name = "non_ascii_characters"
+    template = "string_to_array(regexp_replace(%(expressions)s, '[[:ascii:]]+', '', 'g'), NULL)"
+    output_field = ArrayField(TextField())
 
 
 def normalize_search_text(text: str) -> str:
@@ -14,7 +24,15 @@ def normalize_search_text(text: str) -> str:
 
 def build_word_condition(query: str) -> Q:
     """Return the condition that a row's `search_text` contains every word of `query`."""
-    return Q(*(Q(search_text__contains=word) for word in normalize_search_text(query).split()))
+    text = normalize_search_text(query)
+    condition = Q(*(Q(search_text__contains=word) for word in text.split()))
+    if characters := list_non_ascii_characters(text):
+        condition &= Q(search_text__non_ascii_characters__contains=characters)
+    return condition
+
+
+def list_non_ascii_characters(text: str) -> list[str]:
+    return [character for character in text if not character.isascii()]
 
 
 def extract_search_digits(query: str) -> str:

@@ -48,13 +48,18 @@ def list_visible_conversations(member: Member) -> QuerySet[Conversation]:
     return conversations.filter(number_id__in=list_assigned_number_ids(member))
 
 
-def list_conversations_with_unread_state(member: Member) -> QuerySet[Conversation]:
-    """Return the conversations that `member` may see, as ConversationSerializer reads them."""
+def annotate_unread_state(
+    conversations: QuerySet[Conversation], member: Member
+) -> QuerySet[Conversation]:
+    """Add the unread state of `member`, which ConversationSerializer reads."""
     own_state = FilteredRelation("unread_states", condition=Q(unread_states__member=member))
-    conversations = list_visible_conversations(member).alias(unread_state=own_state)
-    return conversations.annotate(  # type: ignore[no-redef]
+    return conversations.alias(unread_state=own_state).annotate(  # type: ignore[no-redef]
         read_count=F("unread_state__read_count"), first_unread_at=F("unread_state__first_unread_at")
     )
+
+
+def list_conversations_with_unread_state(member: Member) -> QuerySet[Conversation]:
+    return annotate_unread_state(list_visible_conversations(member), member)
 
 
 def list_inbox(member: Member) -> QuerySet[Conversation]:

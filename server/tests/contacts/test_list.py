@@ -28,6 +28,23 @@ def test_digits_also_match_a_name(owner_client, create_contact):
     assert list_names(owner_client, query="987") == ["Pier 987 Grill"]
 
 
+def test_finds_number_when_matches_are_too_many_for_the_index(
+    owner_client, create_contact, monkeypatch
+):
+    monkeypatch.setattr("deskbell.contacts.selectors.MAX_INDEXED_MATCH_COUNT", 0)
+    create_contact("Omar", ["+15105550135"])
+    create_contact("Dana", ["+14155550118"])
+
+    assert list_names(owner_client, query="510") == ["Omar"]
+
+
+@pytest.mark.parametrize("query", ["🎂", "王", "伟 cakes"])
+def test_finds_name_by_characters_without_a_trigram(owner_client, create_contact, query):
+    create_contact("王伟 🎂 Cakes")
+
+    assert list_names(owner_client, query=query) == ["王伟 🎂 Cakes"]
+
+
 @pytest.mark.parametrize("query", ["%", "_", "Omar 555"])
 @pytest.mark.usefixtures("contact_path")
 def test_unrelated_query_matches_nothing(owner_client, query):

@@ -1,11 +1,13 @@
 from uuid import uuid4
 
-from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
+from django.db.models.functions import TruncMonth
 
 from deskbell.businesses.models import Member
 from deskbell.core.models import BaseModel
+from deskbell.core.search import NonAsciiCharacters
 from deskbell.messaging.models.conversations import Conversation
 from deskbell.phone_numbers.models import PhoneNumber
 
@@ -66,13 +68,13 @@ class Message(BaseModel):
                 condition=Q(state="queued"),
                 name="message_conversation_queue",
             ),
-            # A search reads the trigram index for a rare word. For a common one, it reads the
-            # newest texts until its page is full.
+            # The SQL in `message_search` repeats these expressions, in order to use the index.
             GinIndex(
-                fields=["search_text"],
-                opclasses=["gin_trgm_ops"],
+                TruncMonth("created_at"),
+                OpClass("search_text", "gin_trgm_ops"),
+                NonAsciiCharacters("search_text"),
                 fastupdate=False,
-                name="message_search",
+                name="message_search_by_month",
             ),
             models.Index(fields=["-created_at", "-id"], name="message_by_time"),
             models.Index(fields=["number", "-created_at", "-id"], name="message_by_number"),
