@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
@@ -35,14 +35,15 @@ class CursorField(serializers.CharField):
         try:
             key, row_id = urlsafe_base64_decode(str(data)).decode().rsplit(" ", 1)
             return Cursor(self.parse_key(key), UUID(row_id))
-        except ValueError:
+        except (ValueError, OverflowError):
             self.fail("invalid")
 
     def to_representation(self, value: Cursor) -> str:  # type: ignore[override]
         return urlsafe_base64_encode(f"{value.key} {value.id}".encode())
 
     def parse_key(self, key: str) -> datetime | str:
-        return datetime.fromisoformat(key)
+        # Python accepts larger UTC offsets than PostgreSQL.
+        return datetime.fromisoformat(key).astimezone(UTC)
 
 
 class TextCursorField(CursorField):
