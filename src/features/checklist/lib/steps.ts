@@ -85,7 +85,7 @@ function getTextState(progress: ChecklistProgress): StepState {
   if (unfinishedPort) {
     return {
       status: 'blocked',
-      description: 'Needs an active number. Wait for yours, or get a temporary one.',
+      description: 'Needs an active number. You can get a temporary one.',
       destination: NUMBER_SOURCES.new.route,
     };
   }

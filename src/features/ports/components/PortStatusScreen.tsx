@@ -64,6 +64,17 @@ function PortDetails({ port, isActive }: { port: Port; isActive: boolean }): Rea
     <>
       <NumberCard heading={getHeading(port)} e164={port.e164} caption={`From ${port.carrier}`} />
       <PortNotice port={port} isActive={isActive} />
+      {port.state === 'completed' && port.needsPayment && (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="phone-remove-outline" tone="error" />}
+            title="Don’t need this number?"
+            subtitle="Release it in its settings"
+            chevron
+            onPress={() => router.push(`/numbers/${port.numberId}`)}
+          />
+        </ListGroup>
+      )}
       <PortTimeline port={port} />
       {port.state !== 'completed' && (
         <>
@@ -90,17 +101,6 @@ function PortDetails({ port, isActive }: { port: Port; isActive: boolean }): Rea
           <FactRow label="Subscription" value={port.needsPayment ? 'Not paid yet' : 'Paid'} />
         )}
       </ListGroup>
-      {port.state === 'completed' && port.needsPayment && (
-        <ListGroup>
-          <ListRow
-            leading={<IconTile icon="phone-remove-outline" tone="error" />}
-            title="Don’t need this number?"
-            subtitle="Release it in its settings"
-            chevron
-            onPress={() => router.push(`/numbers/${port.numberId}`)}
-          />
-        </ListGroup>
-      )}
       {port.state === 'rejected' && <RemovePortButton port={port} />}
     </>
   );
