@@ -13,6 +13,7 @@ import { SectionedList } from '@/src/shared/components/SectionedList';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { Screen } from '@/src/shared/layout/Screen';
 import { formatDay } from '@/src/shared/lib/date-time';
+import { isLongName } from '@/src/shared/lib/names';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -79,7 +80,12 @@ function ContactHeading({ contact }: { contact: Contact }): ReactElement {
     <>
       <View style={styles.heading}>
         <Avatar id={contact.id} name={contact.name} size={AVATAR_SIZE} />
-        <Text role="heading" variant="title" align="center" style={styles.name}>
+        <Text
+          role="heading"
+          variant={isLongName(contact.name) ? 'heading' : 'title'}
+          align="center"
+          style={styles.name}
+        >
           {contact.name}
         </Text>
         {!!contact.company && (

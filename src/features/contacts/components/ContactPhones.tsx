@@ -75,7 +75,7 @@ export function ContactPhones({ phones }: { phones: string[] }): ReactElement {
       <PickerSheet
         visible={isPickerOpen}
         title={`${pendingAction.verb} from`}
-        subtitle={`${formatPhoneNumber(pendingAction.to)} sees this number.`}
+        subtitle={`The person you ${pendingAction.verb.toLowerCase()} sees this number.`}
         options={buildNumberOptions(numbers)}
         value={undefined}
         onSelect={(numberId) => runAction(pendingAction, numberId)}
