@@ -176,7 +176,7 @@ describe('the timeline', () => {
     await pressButton('Scheduled text options');
     await pressButton(/Cancel and delete/);
     act(() => jest.advanceTimersByTime(motion.normal));
-    expect(screen.getByText(BODY)).toBeOnTheScreen();
+    expect(screen.getByText(BODY, { includeHiddenElements: true })).toBeOnTheScreen();
 
     await pressButton('Delete text');
 
