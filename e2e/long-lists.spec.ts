@@ -119,7 +119,7 @@ test('a cold start shows the cached lists before any response', async ({ openPho
   const phone = await openPhone({ token: business.token, path: business.conversationPath });
   await waitUntilCached(phone, formatRowText(CONVERSATION, 1));
   await phone.goto('/messages');
-  await waitUntilCached(phone, formatRowText(INBOX, 10));
+  await waitUntilCached(phone, '["conversations","inbox"');
 
   await holdResponses(phone);
   await phone.reload();

@@ -32,15 +32,17 @@ export function ConversationList({ filter, query }: ConversationListProps): Reac
   // The selection outlives `visibleSheet`, so that a sheet keeps its content while it closes.
   const [selection, setSelection] = useState<Conversation | null>(null);
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
-  const listActions = useRowActions({
-    onAssign: (conversation) => openSheet('assign', conversation),
-  });
 
   function openSheet(sheetName: SheetName, conversation: Conversation): void {
     playSelectionHaptic();
     setSelection(conversation);
     setVisibleSheet(sheetName);
   }
+
+  // React Compiler does not memoize `openSheet` if it is used above its declaration.
+  const listActions = useRowActions({
+    onAssign: (conversation) => openSheet('assign', conversation),
+  });
 
   return (
     <>
