@@ -1,7 +1,5 @@
-module.exports = {
-  preset: 'jest-expo',
+const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-  testMatch: ['**/*.test.{ts,tsx}'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // The entry that Metro uses. Babel cannot find the worklets of the CommonJS build.
@@ -10,6 +8,13 @@ module.exports = {
   },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   clearMocks: true,
+};
+
+module.exports = {
+  projects: [
+    { ...sharedOptions, preset: 'jest-expo/ios', testMatch: ['**/*.test.{ts,tsx}'] },
+    { ...sharedOptions, preset: 'jest-expo/android', testMatch: ['**/*.platform.test.{ts,tsx}'] },
+  ],
   // The first test of a file also pays for transforming the modules that it loads.
   testTimeout: 120_000,
 };
