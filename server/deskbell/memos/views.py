@@ -53,7 +53,7 @@ class CallMemoListView(APIView):
     def get(self, request: Request, call_id: UUID) -> Response:
         """List a call's memos, newest first."""
         member = get_member(request)
-        get_object_or_404(list_visible_calls(member).values("id"), pk=call_id)
+        get_object_or_404(list_visible_calls(member).only("id"), pk=call_id)
         memos = selectors.list_memos(member.business_id).filter(call_id=call_id)
         return _build_page_response(request, memos)
 

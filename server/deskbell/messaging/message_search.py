@@ -1,11 +1,12 @@
-"""Finds texts by their words, one month at a time.
+"""Finds texts by their words.
 
 PostgreSQL cannot estimate how many texts contain a word, and a trigram index returns its matches
-in no order. One scan over all texts would therefore read every match of a common word. A scan per
-month, newest first, stops at the month that fills the page.
+in no order. One scan over all texts would therefore read every match of a common word. So recent
+months are searched first, one at a time. A query that fills no page there has few matches in all.
 """
 
 import re
+from typing import Any
 from uuid import UUID
 
 from deskbell.core.pagination import PAGE_SIZE, Cursor, Page, build_page
@@ -14,31 +15,39 @@ from deskbell.messaging.models import Message
 
 TRIGRAM_LENGTH = 3
 
-# LATERAL runs its subquery for the months in order. The month is given twice: as a key of the index
-# `message_search_by_month`, and as a range for a scan in time order. The range compares rows, since
-# the planner takes a range of plain values to be so narrow that it would always choose that scan.
 MATCHES_SQL = """
-    SELECT message.*,
-        (SELECT actor_id FROM messaging_timelineentry WHERE id = message.id) AS actor_id
-    FROM (SELECT min(created_at), max(created_at) FROM messaging_message) AS span (oldest, newest)
-    CROSS JOIN generate_series(
-        date_trunc('month', least(span.newest, %(created_at)s) AT TIME ZONE 'UTC'),
-        date_trunc('month', span.oldest AT TIME ZONE 'UTC'),
-        interval '-1 month'
-    ) AS month
-    CROSS JOIN LATERAL (
-        SELECT id, conversation_id, created_at, body
-        FROM messaging_message
-        WHERE date_trunc('month', created_at AT TIME ZONE 'UTC') = month
-            AND (created_at, id) >= (month AT TIME ZONE 'UTC', %(min_id)s)
-            AND (created_at, id) < ((month + interval '1 month') AT TIME ZONE 'UTC', %(min_id)s)
-            AND (%(id)s::uuid IS NULL OR (created_at, id) < (%(created_at)s, %(id)s))
-            AND number_id = ANY(%(number_ids)s::uuid[])
-            AND {word_conditions}
-        ORDER BY created_at DESC, id DESC
-        LIMIT %(limit)s
-    ) AS message
+    SELECT id, conversation_id, created_at, body
+    FROM messaging_message
+    WHERE number_id = ANY(%(number_ids)s::uuid[])
+        AND (%(id)s::uuid IS NULL OR (created_at, id) < (%(created_at)s, %(id)s))
+        AND {conditions}
+"""
+# The month is given twice: as a key of the index `message_search_by_month`, and as a range for a
+# scan in time order. The range compares rows, since the planner takes a range of plain values to be
+# so narrow that it would always choose that scan.
+IS_IN_MONTH_SQL = """
+    date_trunc('month', created_at AT TIME ZONE 'UTC') = month
+    AND (created_at, id) >= (month AT TIME ZONE 'UTC', %(min_id)s)
+    AND (created_at, id) < ((month + interval '1 month') AT TIME ZONE 'UTC', %(min_id)s)
+"""
+# LATERAL runs `matches` for three months, newest first, and stops at the one that fills the page.
+RECENT_MATCHES_SQL = """
+    SELECT match.*
+    FROM date_trunc(
+        'month',
+        least((SELECT max(created_at) FROM messaging_message), %(created_at)s) AT TIME ZONE 'UTC'
+    ) AS newest
+    CROSS JOIN generate_series(newest, newest - interval '2 months', '-1 month') AS month
+    CROSS JOIN LATERAL ({matches} ORDER BY created_at DESC, id DESC LIMIT %(limit)s) AS match
     LIMIT %(limit)s
+"""
+# OFFSET 0 rules out a scan in time order, which would read far to fill a page with few matches.
+ALL_MATCHES_SQL = """
+    SELECT * FROM ({matches} OFFSET 0) AS match ORDER BY created_at DESC, id DESC LIMIT %(limit)s
+"""
+WITH_ACTOR_SQL = """
+    SELECT *, (SELECT actor_id FROM messaging_timelineentry WHERE id = message.id) AS actor_id
+    FROM ({matches}) AS message
 """
 CHARACTERS_SQL = NonAsciiCharacters.template % {"expressions": "search_text"}
 
@@ -54,7 +63,16 @@ def get_match_page(*, number_ids: list[UUID], query: str, cursor: Cursor | None)
         "min_id": UUID(int=0),
         "limit": PAGE_SIZE + 1,
     }
-    messages = Message.objects.raw(MATCHES_SQL.format(word_conditions=word_conditions), parameters)
+    month_matches = MATCHES_SQL.format(conditions=f"{IS_IN_MONTH_SQL} AND {word_conditions}")
+    page = _fetch_page(RECENT_MATCHES_SQL.format(matches=month_matches), parameters)
+    if page.next_cursor is None:
+        all_matches = MATCHES_SQL.format(conditions=word_conditions)
+        page = _fetch_page(ALL_MATCHES_SQL.format(matches=all_matches), parameters)
+    return page
+
+
+def _fetch_page(matches_sql: str, parameters: dict[str, Any]) -> Page[Message]:
+    messages = Message.objects.raw(WITH_ACTOR_SQL.format(matches=matches_sql), parameters)
     return build_page(list(messages), key_field="created_at")
 
 

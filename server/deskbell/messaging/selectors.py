@@ -118,8 +118,8 @@ def get_timeline_page(
     next_cursor = previous_cursor = None
     page_size = PAGE_SIZE
     if around is not None:
-        anchor = get_object_or_404(all_entries.values("occurred_at"), pk=around)
-        cursor = after = Cursor(anchor["occurred_at"], around)
+        anchor = get_object_or_404(all_entries.only("occurred_at"), pk=around)
+        cursor = after = Cursor(anchor.occurred_at, around)
         page_size //= 2
 
     if after is not None:

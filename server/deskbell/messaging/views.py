@@ -81,7 +81,7 @@ class TimelineView(APIView):
     )
     def get(self, request: Request, conversation_id: UUID) -> Response:
         conversations = selectors.list_visible_conversations(get_member(request))
-        get_object_or_404(conversations.values("id"), pk=conversation_id)
+        get_object_or_404(conversations.only("id"), pk=conversation_id)
         query = validate_input(requests.TimelineQuerySerializer, request, request.query_params)
         page = selectors.get_timeline_page(conversation_id, **query)
         return Response(serialize(serializers.TimelinePageSerializer, page))
