@@ -8,6 +8,8 @@ import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, motion, radius, shadows, sizes, spacing } from '@/src/theme';
 
+import { useToastPosition } from './toast-position';
+
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const;
 /** Clears a footer with two buttons, the composer, or the tab bar and its floating button. */
 const BOTTOM_CLEARANCE = 148;
@@ -29,14 +31,16 @@ interface ToastProps extends ToastOptions {
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isAtTop } = useToastPosition();
   const isError = tone === 'error';
   const color = isError ? 'onError' : 'onInverseSurface';
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: insets.bottom }}
       style={[
         styles.frame,
-        { bottom: insets.bottom + BOTTOM_CLEARANCE },
+        isAtTop ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_CLEARANCE },
         !action && styles.passThrough,
       ]}
     >

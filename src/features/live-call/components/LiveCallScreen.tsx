@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBar } from '@/src/shared/components/ConnectionBar';
+import { useToastsAtTop } from '@/src/shared/feedback/toast-position';
 import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
@@ -25,6 +26,7 @@ const OUTCOME_DURATION_MS = 2500;
 const OWN_OUTCOME_DURATION_MS = 700;
 
 export function LiveCallScreen(): ReactElement {
+  useToastsAtTop();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsScreenFocused();
   const memberId = useCurrentMember().id;
