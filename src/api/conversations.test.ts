@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { buildConversation } from '@/test/factories';
 
 import { INBOX_QUERY_KEY, updateCachedConversation } from './conversations';
-import { flattenPages } from './paged-cache';
+import { getLoadedRows } from './paged-cache';
 
 const NEEDS_REPLY_KEY = [...INBOX_QUERY_KEY, { filter: 'needs_reply' }];
 const buildWaitingConversation = (day, overrides = {}) =>
@@ -14,7 +14,7 @@ function listIdsAfterUpdates(firstPage, updates) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   queryClient.setQueryData(NEEDS_REPLY_KEY, { pages: [firstPage], pageParams: [undefined] });
   updates.forEach((conversation) => updateCachedConversation(queryClient, conversation));
-  return flattenPages(queryClient.getQueryData(NEEDS_REPLY_KEY)).map(({ id }) => id);
+  return getLoadedRows(queryClient.getQueryData(NEEDS_REPLY_KEY)).map(({ id }) => id);
 }
 
 test('updates in any order leave the unanswered conversations, longest wait first', () => {

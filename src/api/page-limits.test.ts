@@ -1,7 +1,7 @@
 import { focusManager, InfiniteQueryObserver, onlineManager } from '@tanstack/react-query';
 
 import { keepFirstRows, MAX_REFETCHED_ROW_COUNT, RETAINED_ROW_COUNT } from './page-limits';
-import { flattenPages, restartQuery } from './paged-cache';
+import { getLoadedRows, restartQuery } from './paged-cache';
 import { createQueryClient } from './query-client';
 
 const PAGE_SIZE = 20;
@@ -31,7 +31,7 @@ function observeList(rowCount) {
   return { queryClient, queryFn, unsubscribe: observer.subscribe(() => {}) };
 }
 
-const getRowCount = (queryClient) => flattenPages(queryClient.getQueryData(QUERY_KEY)).length;
+const getRowCount = (queryClient) => getLoadedRows(queryClient.getQueryData(QUERY_KEY)).length;
 
 beforeEach(() => jest.useFakeTimers());
 

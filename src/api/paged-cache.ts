@@ -23,7 +23,7 @@ interface RowPlacement<Row> {
   isAscending?: boolean;
 }
 
-export function flattenPages<Row>(list: PagedList<Row>): Row[] {
+export function getLoadedRows<Row>(list: PagedList<Row>): Row[] {
   return list.pages.flatMap((page) => page.results);
 }
 
@@ -33,7 +33,7 @@ export function applyRowToPages<Row extends VersionedRow>(
   row: Row,
   { isListed, getTimestamp, isAscending = false }: RowPlacement<Row>,
 ): PagedList<Row> {
-  const cachedRow = flattenPages(list).find(({ id }) => id === row.id);
+  const cachedRow = getLoadedRows(list).find(({ id }) => id === row.id);
   if (cachedRow && cachedRow.version > row.version) return list;
 
   const getTime = (other: Row): number => new Date(getTimestamp(other) ?? 0).getTime();

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { useThemeStore } from '@/src/stores/theme-store';
+import { useAppearanceStore } from '@/src/stores/appearance-store';
 
 import { colorSchemes, type Colors, type ColorSchemeName } from './colors';
 
@@ -10,7 +10,7 @@ export const ColorSchemeOverride = createContext<ColorSchemeName | null>(null);
 
 export function useColorSchemeName(): ColorSchemeName {
   const override = use(ColorSchemeOverride);
-  const preference = useThemeStore((state) => state.preference);
+  const preference = useAppearanceStore((state) => state.preference);
   const systemScheme = useColorScheme();
   if (override) return override;
   if (preference !== 'system') return preference;

@@ -1,1 +1,1 @@
-export { BusinessProfileScreen as default } from '@/src/features/settings/components/BusinessProfileScreen';
+export { BusinessDetailsScreen as default } from '@/src/features/settings/components/BusinessDetailsScreen';

@@ -1,6 +1,6 @@
 import { Appearance } from 'react-native';
 
-import { useThemeStore } from '@/src/stores/theme-store';
+import { useAppearanceStore } from '@/src/stores/appearance-store';
 
 import { syncNativeAppearance } from './appearance';
 
@@ -12,7 +12,7 @@ test.each([
 ])('the preference %s sets the native color scheme to %s', (preference, expected) => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
 
-  useThemeStore.getState().setPreference(preference);
+  useAppearanceStore.getState().setPreference(preference);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

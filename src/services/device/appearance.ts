@@ -1,10 +1,10 @@
 import { Appearance } from 'react-native';
 
-import { useThemeStore } from '@/src/stores/theme-store';
+import { useAppearanceStore } from '@/src/stores/appearance-store';
 
 /** Applies the theme preference to the system's own views, such as the keyboard and pickers. */
 export function syncNativeAppearance(): void {
-  useThemeStore.subscribe(({ preference }) =>
+  useAppearanceStore.subscribe(({ preference }) =>
     Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
   );
 }

@@ -2,9 +2,9 @@ import { isNoConnectionError } from '@/src/api/errors';
 import type { Snapshot } from '@/src/data/snapshots';
 import { useIsConnected } from '@/src/stores/connection-store';
 
-import type { PagedQuery } from './usePagedList';
+import type { PagedQuery } from './useCursorList';
 
-export type ListQuery<Row> = PagedQuery<Row> & {
+export type OfflineListQuery<Row> = PagedQuery<Row> & {
   /** The snapshot's row count, when `data` comes from a snapshot that is not the whole list. */
   partialRowCount?: number;
 };
@@ -14,7 +14,7 @@ export function useOfflineFallback<Row>(
   query: PagedQuery<Row>,
   { rows, isComplete }: Snapshot<Row>,
   isMatch: (row: Row) => boolean,
-): ListQuery<Row> {
+): OfflineListQuery<Row> {
   const isConnected = useIsConnected();
   const isOffline = !isConnected || query.isPaused || isNoConnectionError(query.failureReason);
   if (!isOffline || rows === null) return query;
@@ -31,5 +31,5 @@ export function useOfflineFallback<Row>(
     partialRowCount,
     hasNextPage: false,
     isPlaceholderData: false,
-  } as ListQuery<Row>;
+  } as OfflineListQuery<Row>;
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createStyleHook, radius, sizes, useColorSchemeName } from '@/src/theme';
 
-import { getAvatarColors, getInitials } from './avatar-appearance';
+import { getAvatarColors, extractInitials } from './avatar-appearance';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -20,7 +20,7 @@ export function Avatar({ name, id, icon = 'account', size = sizes.avatar, presen
   const styles = useStyles();
   const { light, dark } = getAvatarColors(id ?? name ?? '');
   const [backgroundColor, color] = useColorSchemeName() === 'dark' ? [dark, light] : [light, dark];
-  const initials = getInitials(name ?? '');
+  const initials = extractInitials(name ?? '');
   const dotSize = Math.min(Math.round(size * 0.32), 24);
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>

@@ -1,4 +1,4 @@
-import { getInitials } from './avatar-appearance';
+import { extractInitials } from './avatar-appearance';
 
 test.each([
   ['Dana Whitfield', 'DW'],
@@ -9,5 +9,5 @@ test.each([
   ['(415) 555-0132', ''],
   ['🙂', ''],
 ])('the initials of "%s" are "%s"', (name, expected) => {
-  expect(getInitials(name)).toBe(expected);
+  expect(extractInitials(name)).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import { avatarColors } from '@/src/theme';
 
 /** First letters of the first and last words. Empty when `name` has no letters, as in a phone number. */
-export function getInitials(name: string): string {
+export function extractInitials(name: string): string {
   const letters = name
     .normalize('NFC')
     .split(/\s+/)

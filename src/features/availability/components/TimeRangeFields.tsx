@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/src/services';
 import { spacing } from '@/src/theme';
 
-import { parseTimeOfDay, serializeTimeOfDay, TIME_OF_DAY_ZONE } from '../lib/hours';
+import { parseClockTime, serializeClockTime, CLOCK_TIME_ZONE } from '../lib/hours';
 import type { HoursValues } from '../lib/hours-form';
 
 /** Below this width a picker would wrap its time, so the two are stacked instead. */
@@ -25,9 +25,9 @@ function TimeField({ control, name, label }: TimeFieldProps): ReactElement {
       <DateTimePicker
         label={label}
         mode="time"
-        timeZone={TIME_OF_DAY_ZONE}
-        value={parseTimeOfDay(field.value)}
-        onChange={(date) => field.onChange(serializeTimeOfDay(date))}
+        timeZone={CLOCK_TIME_ZONE}
+        value={parseClockTime(field.value)}
+        onChange={(date) => field.onChange(serializeClockTime(date))}
       />
     </View>
   );

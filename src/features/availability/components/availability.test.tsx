@@ -6,7 +6,7 @@ import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake
 import { emitSocketEvent } from '@/test/fake-socket';
 import { pressButton, renderApp } from '@/test/render-app';
 
-import { parseTimeOfDay } from '../lib/hours';
+import { parseClockTime } from '../lib/hours';
 
 // Monday, 9:00 AM in the business's zone, America/Los_Angeles.
 const NOW = new Date('2027-01-11T17:00:00Z');
@@ -36,7 +36,7 @@ function getSavedRows() {
 }
 
 function pickTime(label, time) {
-  fireEvent(screen.getByLabelText(label), 'change', parseTimeOfDay(time));
+  fireEvent(screen.getByLabelText(label), 'change', parseClockTime(time));
 }
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));

@@ -3,7 +3,7 @@ import { minutesInDay } from 'date-fns/constants';
 import type { ScheduleRow } from '@/src/api/schedule';
 
 import { getPreviousDay } from './days';
-import { formatHours, formatTimeOfDay, getMinuteRange, isOvernight } from './hours';
+import { formatHours, formatClockTime, getMinuteRange, isOvernight } from './hours';
 
 /** The part of a row that lies within one calendar day. */
 export interface DaySegment {
@@ -21,7 +21,7 @@ export function listDaySegments(rows: ScheduleRow[], day: number): DaySegment[] 
       row,
       startMinute: 0,
       endMinute: getMinuteRange(row).endMinute - minutesInDay,
-      label: `${row.state === 'online' ? 'Until' : 'Off until'} ${formatTimeOfDay(row.end)}`,
+      label: `${row.state === 'online' ? 'Until' : 'Off until'} ${formatClockTime(row.end)}`,
     }));
   const ownSegments = rows
     .filter((row) => row.day === day)

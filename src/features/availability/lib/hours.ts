@@ -9,28 +9,28 @@ export type Hours = Omit<ScheduleRowInput, 'day'>;
 
 export const MIDNIGHT = '00:00';
 /** A time of day is held as a date in a zone without DST, where every time exists once. */
-export const TIME_OF_DAY_ZONE = 'UTC';
+export const CLOCK_TIME_ZONE = 'UTC';
 
-const OPTIONS = { in: tz(TIME_OF_DAY_ZONE) };
+const OPTIONS = { in: tz(CLOCK_TIME_ZONE) };
 const REFERENCE_DATE = Date.UTC(2027, 0, 1);
 
-export function parseTimeOfDay(time: string): Date {
+export function parseClockTime(time: string): Date {
   return new Date(+parse(time, 'HH:mm', REFERENCE_DATE, OPTIONS));
 }
 
-export function serializeTimeOfDay(date: Date): string {
+export function serializeClockTime(date: Date): string {
   return format(date, 'HH:mm', OPTIONS);
 }
 
 /** Formats as "9 AM" or "9:30 AM", with a no-break space. */
-export function formatTimeOfDay(time: string): string {
-  return format(parseTimeOfDay(time), time.endsWith(':00') ? 'h\u00A0a' : 'h:mm\u00A0a', OPTIONS);
+export function formatClockTime(time: string): string {
+  return format(parseClockTime(time), time.endsWith(':00') ? 'h\u00A0a' : 'h:mm\u00A0a', OPTIONS);
 }
 
 /** Returns minutes since the row's midnight. `endMinute` exceeds one day for an overnight row. */
 export function getMinuteRange({ start, end }: Hours): { startMinute: number; endMinute: number } {
-  const startMinute = differenceInMinutes(parseTimeOfDay(start), REFERENCE_DATE);
-  const endMinute = differenceInMinutes(parseTimeOfDay(end), REFERENCE_DATE);
+  const startMinute = differenceInMinutes(parseClockTime(start), REFERENCE_DATE);
+  const endMinute = differenceInMinutes(parseClockTime(end), REFERENCE_DATE);
   return { startMinute, endMinute: endMinute > startMinute ? endMinute : endMinute + minutesInDay };
 }
 
@@ -46,6 +46,6 @@ export function isOvernight(hours: Hours): boolean {
 export function formatHours(hours: Hours): string {
   const isOnline = hours.state === 'online';
   if (isAllDay(hours)) return isOnline ? 'All day' : 'Off all day';
-  const range = `${formatTimeOfDay(hours.start)} – ${formatTimeOfDay(hours.end)}`;
+  const range = `${formatClockTime(hours.start)} – ${formatClockTime(hours.end)}`;
   return isOnline ? range : `Off ${range}`;
 }

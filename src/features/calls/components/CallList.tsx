@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Call } from '@/src/api/types';
 import { SectionedList } from '@/src/shared/components/SectionedList';
 import { useNow } from '@/src/shared/hooks/useNow';
-import type { PagedQuery } from '@/src/shared/hooks/usePagedList';
+import type { PagedQuery } from '@/src/shared/hooks/useCursorList';
 import { formatDay } from '@/src/shared/lib/date-time';
 
 import { CallRow } from './CallRow';

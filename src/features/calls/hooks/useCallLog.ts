@@ -6,13 +6,13 @@ import {
 } from '@/src/api/calls';
 import type { Call } from '@/src/api/types';
 import { useCallSnapshot } from '@/src/data/snapshots';
-import { useOfflineFallback, type ListQuery } from '@/src/shared/hooks/useOfflineFallback';
-import { usePagedList } from '@/src/shared/hooks/usePagedList';
+import { useOfflineFallback, type OfflineListQuery } from '@/src/shared/hooks/useOfflineFallback';
+import { useCursorList } from '@/src/shared/hooks/useCursorList';
 
 import { createCallMatcher } from '../lib/call-log';
 
-export function useCallLog(params: CallLogParams): ListQuery<Call> {
-  const serverQuery = usePagedList({
+export function useCallLog(params: CallLogParams): OfflineListQuery<Call> {
+  const serverQuery = useCursorList({
     queryKey: [...(params.query ? CALL_SEARCH_QUERY_KEY : CALL_LOG_QUERY_KEY), params],
     getPage: (cursor) => listCalls(params, cursor),
     // The previous rows remain while a search loads.

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { CALL_LOG_QUERY_KEY } from '@/src/api/calls';
-import { flattenPages } from '@/src/api/paged-cache';
+import { getLoadedRows } from '@/src/api/paged-cache';
 import type { Call } from '@/src/api/types';
 import { useCallSnapshot } from '@/src/data/snapshots';
 
@@ -16,7 +16,7 @@ export function useSavedCall(callId: string): Call | undefined {
     snapshotCall ??
     queryClient
       .getQueriesData<CallLog>({ queryKey: CALL_LOG_QUERY_KEY })
-      .flatMap(([, log]) => (log ? flattenPages(log) : []))
+      .flatMap(([, log]) => (log ? getLoadedRows(log) : []))
       .find(hasCallId)
   );
 }

@@ -6,7 +6,7 @@ import { QueryContent } from '@/src/shared/components/QueryContent';
 import { SectionedList } from '@/src/shared/components/SectionedList';
 import { SnapshotNotice } from '@/src/shared/components/SnapshotNotice';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
-import type { ListQuery } from '@/src/shared/hooks/useOfflineFallback';
+import type { OfflineListQuery } from '@/src/shared/hooks/useOfflineFallback';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { spacing } from '@/src/theme';
@@ -14,7 +14,7 @@ import { spacing } from '@/src/theme';
 import { formatContactCount, summarizeContact } from '../lib/contact-text';
 
 interface ContactResultsProps {
-  query: ListQuery<Contact>;
+  query: OfflineListQuery<Contact>;
   emptyState: ReactNode;
   onSelect: (contact: Contact) => void;
 }

@@ -6,14 +6,14 @@ import {
   type HistoryItem,
 } from '@/src/api/contacts';
 import { hasPagesBeyond, RETAINED_ROW_COUNT } from '@/src/api/page-limits';
-import { usePagedList, type PagedQuery } from '@/src/shared/hooks/usePagedList';
+import { useCursorList, type PagedQuery } from '@/src/shared/hooks/useCursorList';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 import type { RemotePartySource } from '@/src/shared/lib/remote-party';
 
 export function useContactHistory(contactId: string): PagedQuery<HistoryItem> {
   const queryClient = useQueryClient();
   const queryKey = getContactHistoryQueryKey(contactId);
-  const query = usePagedList({
+  const query = useCursorList({
     queryKey,
     getPage: (cursor) => listContactHistory(contactId, cursor),
     // Socket events reach this query only while it is mounted.

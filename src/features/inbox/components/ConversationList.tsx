@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Conversation, InboxFilter } from '@/src/api/conversations';
 import { InfiniteList } from '@/src/shared/components/InfiniteList';
 import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
-import type { PagedQuery } from '@/src/shared/hooks/usePagedList';
+import type { PagedQuery } from '@/src/shared/hooks/useCursorList';
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { sizes } from '@/src/theme';

@@ -11,12 +11,12 @@ import {
   INBOX_QUERY_KEY,
   type Conversation,
 } from '@/src/api/conversations';
-import { flattenPages, type PagedList } from '@/src/api/paged-cache';
+import { getLoadedRows, type PagedList } from '@/src/api/paged-cache';
 
 function findInboxRow(queryClient: QueryClient, conversationId: string): Conversation | undefined {
   return queryClient
     .getQueriesData<PagedList<Conversation>>({ queryKey: INBOX_QUERY_KEY })
-    .flatMap(([, inbox]) => (inbox ? flattenPages(inbox) : []))
+    .flatMap(([, inbox]) => (inbox ? getLoadedRows(inbox) : []))
     .find(({ id }) => id === conversationId);
 }
 

@@ -4,10 +4,10 @@ import {
   type Conversation,
   type InboxParams,
 } from '@/src/api/conversations';
-import { usePagedList, type PagedQuery } from '@/src/shared/hooks/usePagedList';
+import { useCursorList, type PagedQuery } from '@/src/shared/hooks/useCursorList';
 
 export function useInbox(params: InboxParams): PagedQuery<Conversation> {
-  return usePagedList({
+  return useCursorList({
     queryKey: [...INBOX_QUERY_KEY, params],
     getPage: (cursor) => listConversations(params, cursor),
     // Socket events keep the pages current, and a reconnect invalidates them.

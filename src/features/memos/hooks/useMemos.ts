@@ -1,7 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { getMemoListQueryKey, listMemos, type Memo, type MemoScope } from '@/src/api/memos';
-import { flattenPages } from '@/src/api/paged-cache';
+import { getLoadedRows } from '@/src/api/paged-cache';
 
 import { applyPendingChanges, type ListedMemo } from '../lib/memo-list';
 import { useMemoQueueStore } from '../lib/queue-store';
@@ -19,7 +19,7 @@ export function useMemos(scope: MemoScope): MemoListState {
     queryFn: ({ pageParam }) => listMemos(scope, pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<Memo>,
+    select: getLoadedRows<Memo>,
   });
   return { memos: applyPendingChanges(query.data ?? [], pendingChanges, scope), query };
 }

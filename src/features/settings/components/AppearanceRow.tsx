@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { PickerSheet } from '@/src/shared/forms/PickerSheet';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListRow } from '@/src/shared/ui/ListRow';
-import { useThemeStore } from '@/src/stores/theme-store';
+import { useAppearanceStore } from '@/src/stores/appearance-store';
 
 const OPTIONS = [
   {
@@ -17,7 +17,7 @@ const OPTIONS = [
 ] as const;
 
 export function AppearanceRow(): ReactElement {
-  const { preference, setPreference } = useThemeStore();
+  const { preference, setPreference } = useAppearanceStore();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

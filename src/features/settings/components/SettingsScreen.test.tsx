@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { useThemeStore } from '@/src/stores/theme-store';
+import { useAppearanceStore } from '@/src/stores/appearance-store';
 import { buildEmployee, buildSession } from '@/test/factories';
 import { createFakeServices } from '@/test/fake-services';
 import { pressButton, renderApp } from '@/test/render-app';
@@ -11,7 +11,7 @@ test('the appearance is chosen in a sheet', async () => {
   await pressButton(/Appearance/);
   await pressButton('Dark', 'radio');
 
-  expect(useThemeStore.getState().preference).toBe('dark');
+  expect(useAppearanceStore.getState().preference).toBe('dark');
 });
 
 test('an employee sees no business settings', async () => {

@@ -6,7 +6,7 @@ import {
   listBlockedNumbers,
   type BlockedNumber,
 } from '@/src/api/blocked-numbers';
-import { flattenPages } from '@/src/api/paged-cache';
+import { getLoadedRows } from '@/src/api/paged-cache';
 
 export function useBlockedNumbers(): UseInfiniteQueryResult<BlockedNumber[]> {
   return useInfiniteQuery({
@@ -14,7 +14,7 @@ export function useBlockedNumbers(): UseInfiniteQueryResult<BlockedNumber[]> {
     queryFn: ({ pageParam }) => listBlockedNumbers(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<BlockedNumber>,
+    select: getLoadedRows<BlockedNumber>,
   });
 }
 

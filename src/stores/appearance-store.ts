@@ -4,12 +4,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
-interface ThemeState {
+interface AppearanceState {
   preference: ThemePreference;
   setPreference: (preference: ThemePreference) => void;
 }
 
-export const useThemeStore = create<ThemeState>()(
+export const useAppearanceStore = create<AppearanceState>()(
   persist(
     (set) => ({
       preference: 'system',

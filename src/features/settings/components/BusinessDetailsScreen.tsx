@@ -13,7 +13,7 @@ import { useBusiness } from '@/src/shared/hooks/useSession';
 
 import { SettingsForm } from './SettingsForm';
 
-export function BusinessProfileScreen(): ReactElement {
+export function BusinessDetailsScreen(): ReactElement {
   const queryClient = useQueryClient();
   const { name, timeZone } = useBusiness();
   const form = useForm({

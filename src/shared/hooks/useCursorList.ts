@@ -7,14 +7,14 @@ import {
 } from '@tanstack/react-query';
 
 import { dropPagesBeyond, hasPagesBeyond, RETAINED_ROW_COUNT } from '@/src/api/page-limits';
-import { flattenPages, type Page } from '@/src/api/paged-cache';
+import { getLoadedRows, type Page } from '@/src/api/paged-cache';
 
 export type PagedQuery<Row> = UseInfiniteQueryResult<Row[]> & {
   /** Call when the list is back at its start. Stale rows are then refetched. */
   dropDistantPages: () => void;
 };
 
-interface PagedListOptions<Row> extends Pick<
+interface CursorListOptions<Row> extends Pick<
   UseInfiniteQueryOptions<Page<Row>, Error, Row[], QueryKey, string | undefined>,
   'queryKey' | 'staleTime' | 'placeholderData'
 > {
@@ -22,14 +22,17 @@ interface PagedListOptions<Row> extends Pick<
 }
 
 /** Loads a list by cursor. Its data is the rows of the loaded pages. */
-export function usePagedList<Row>({ getPage, ...options }: PagedListOptions<Row>): PagedQuery<Row> {
+export function useCursorList<Row>({
+  getPage,
+  ...options
+}: CursorListOptions<Row>): PagedQuery<Row> {
   const queryClient = useQueryClient();
   const result = useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam }) => getPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    select: getLoadedRows,
     // Sharing compares by index, so one inserted row would copy and re-render every later one.
     structuralSharing: false,
   });
