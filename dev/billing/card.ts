@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, string } from 'yup';
 
 export type CardOutcome = 'approve' | 'decline' | 'pending';
 
@@ -40,5 +40,3 @@ export const cardSchema = object({
     .trim()
     .matches(/^\d{3,4}$/, 'Enter 3 or 4 digits'),
 });
-
-export type CardValues = InferType<typeof cardSchema>;

@@ -4,7 +4,7 @@ import type { StoreAction } from '../../server/dev/simulator/static/types';
 import type { Schemas } from '../../src/api/types';
 import { callApi } from './api';
 
-export function listSubscriptions(token: string): Promise<Schemas['Subscription'][]> {
+function listSubscriptions(token: string): Promise<Schemas['Subscription'][]> {
   return callApi('GET', '/billing/subscriptions', { token });
 }
 

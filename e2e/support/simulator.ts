@@ -43,7 +43,7 @@ export async function leaveVoicemail(callId: string): Promise<OutsideCall> {
 }
 
 /** Waits until the business number `fromNumber` rings an outside party, and returns that call. */
-export async function waitForOutboundCall(fromNumber: string): Promise<OutsideCall> {
+async function waitForOutboundCall(fromNumber: string): Promise<OutsideCall> {
   let call: OutsideCall | undefined;
   await expect(async () => {
     const { outboundCalls } = await callApi<Overview>('GET', '/dev/overview');

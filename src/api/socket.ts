@@ -3,7 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import { API_URL } from './client';
 import type { SocketEvents } from './types';
 
-export type SocketListeners = {
+type SocketListeners = {
   [Name in keyof SocketEvents]: (payload: SocketEvents[Name]) => void;
 };
 

@@ -21,7 +21,7 @@ type DehydratedQuery = DehydratedState['queries'][number];
 export const MAX_CONVERSATION_COUNT = 20;
 const MAX_MEMO_LIST_COUNT = 50;
 /** In UTF-16 code units of at most 3 bytes each. Android cannot read a row over 2 MB. */
-export const MAX_CACHE_LENGTH = 400_000;
+const MAX_CACHE_LENGTH = 400_000;
 
 /** Key prefixes, in order of priority. */
 const LIST_QUERY_KEYS: QueryKey[] = [

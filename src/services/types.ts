@@ -29,14 +29,14 @@ export interface ConversationPushData {
   conversationId: string;
 }
 
-export interface PortPushData {
+interface PortPushData {
   type: 'port.status';
   portId: string;
 }
 
 export type PushData = CallPushData | ConversationPushData | PortPushData;
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface NotificationService {
   permission: Permission;
@@ -57,7 +57,7 @@ export interface NotificationService {
   setBadgeCount(count: number): Promise<void>;
 }
 
-export type AudioRoute = 'earpiece' | 'speaker';
+type AudioRoute = 'earpiece' | 'speaker';
 export type MediaState = 'connecting' | 'connected' | 'disconnected';
 
 /** Carries a call's media only. Ringing, dialing and hanging up go through the API. */
@@ -84,7 +84,7 @@ export interface BillingService {
   openSubscriptionManagement(sku?: string): Promise<void>;
 }
 
-export interface LocalFile {
+interface LocalFile {
   uri: string;
   name: string;
   type: string;

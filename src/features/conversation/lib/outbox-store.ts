@@ -26,7 +26,7 @@ export interface OutboxText extends OutboxItemBase {
 }
 
 /** Has no `body`, so code that sends a text cannot read a note's content. */
-export interface OutboxNote extends OutboxItemBase {
+interface OutboxNote extends OutboxItemBase {
   kind: 'note';
   note: TeamNote;
 }

@@ -8,7 +8,7 @@ import { compareTimestamps } from './timeline';
 
 const MAX_GROUP_GAP_MS = 5 * 60_000;
 
-export interface MessageRow {
+interface MessageRow {
   type: 'message';
   key: string;
   entry: TimelineEntry;

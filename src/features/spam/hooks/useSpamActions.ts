@@ -6,7 +6,7 @@ import { useCallSettings } from '@/src/features/settings/hooks/useCallSettings';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 
-export interface SpamTarget {
+interface SpamTarget {
   /** The name that the confirmation shows. */
   name: string;
   remotes: string[];
