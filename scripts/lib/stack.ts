@@ -23,6 +23,9 @@ const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379/0';
 
 const PYTHON_PATH = '.venv/bin/python';
 const CELERY_QUEUES = ['calls', 'texts', 'default,pushes'];
+// Compression would add about 45 KB to each socket.
+const API_OPTIONS =
+  '--log-level warning --timeout-graceful-shutdown 2 --ws-per-message-deflate false';
 const RELOAD_OPTIONS = '--reload --reload-dir config --reload-dir deskbell --reload-dir dev';
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 250;
@@ -93,7 +96,7 @@ export function getServerCommands(stack: Stack, { reload }: ServerOptions): Reco
   return {
     api:
       `${python} uvicorn config.asgi:application --host ${hostname} --port ${port} ` +
-      `--log-level warning --timeout-graceful-shutdown 2 ${reload ? RELOAD_OPTIONS : ''}`,
+      `${API_OPTIONS} ${reload ? RELOAD_OPTIONS : ''}`,
     ...Object.fromEntries(workers),
     beat: `${celery} beat --schedule ${schedulePath}`,
   };
