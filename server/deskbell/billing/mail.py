@@ -10,7 +10,6 @@ from django.utils import dateformat, timezone
 
 from deskbell.billing.models import Subscription
 from deskbell.billing.selectors import find_number
-from deskbell.businesses.models import Member
 from deskbell.core.database import hold_advisory_lock
 from deskbell.core.jobs import enqueue_on_commit
 from deskbell.core.phone_numbers import format_remote_party
@@ -47,7 +46,7 @@ def send_subscription_mail(subscription_id: str) -> None:
             return
         if mail := _compose_mail(subscription):
             subject, text = mail
-            owner = subscription.business.members.get(role=Member.Role.OWNER)
+            owner = subscription.business.get_owner()
             send_mail(subject, f"Hi {owner.display_name},\n\n{text}\n", None, [owner.email])
         requests.filter(mail_requested_at=subscription.mail_requested_at).update(
             mail_requested_at=None

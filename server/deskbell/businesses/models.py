@@ -27,6 +27,9 @@ class Business(BaseModel):
         max_length=16, choices=ChecklistState, default=ChecklistState.OPEN
     )
 
+    def get_owner(self) -> "Member":
+        return self.members.get(role=Member.Role.OWNER)
+
 
 class CurrentMemberManager(models.Manager["Member"]):
     def get_queryset(self) -> models.QuerySet["Member"]:

@@ -12,7 +12,7 @@ def send_invitation_mail(member_id: str) -> None:
     if invitation is None:
         return
     business = invitation.business
-    owner = business.members.get(role=Member.Role.OWNER)
+    owner = business.get_owner()
     body = (
         f"Hi {invitation.display_name},\n\n"
         f"{owner.display_name} invited you to answer calls for {business.name} on Deskbell. "

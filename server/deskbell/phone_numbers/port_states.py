@@ -4,7 +4,6 @@ from datetime import datetime
 
 from django.utils import timezone
 
-from deskbell.businesses.models import Member
 from deskbell.phone_numbers.models import PortRequest
 from deskbell.phone_numbers.port_numbers import create_port_number, release_port_number
 from deskbell.phone_numbers.port_payments import update_ported_number
@@ -28,7 +27,7 @@ def start_port(port: PortRequest) -> None:
     port.state = State.SUBMITTED
     port.reject_reason = ""
     port.submitted_at = timezone.now()
-    create_port_number(port, owner=_get_owner(port))
+    create_port_number(port, owner=port.business.get_owner())
     port.save()
     port.timeline.all().delete()
     port.timeline.create(state=State.SUBMITTED, occurred_at=port.submitted_at)
@@ -65,8 +64,4 @@ def advance_port(
         port.pin_encrypted = ""
         update_ported_number(port)
     port.save()
-    send_port_push(port, owner=_get_owner(port))
-
-
-def _get_owner(port: PortRequest) -> Member:
-    return Member.objects.get(business_id=port.business_id, role=Member.Role.OWNER)
+    send_port_push(port, owner=port.business.get_owner())

@@ -4,7 +4,6 @@ from typing import NotRequired, TypedDict
 from django.db import transaction
 
 from deskbell.businesses.locks import check_rows_exist, lock_business
-from deskbell.businesses.models import Member
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.phone_numbers.selectors import list_business_numbers
 from deskbell.realtime.publishing import Resource, publish_resource_change
@@ -53,7 +52,7 @@ def save_menu(
 
 def _route_numbers(menu: Menu, numbers: Sequence[PhoneNumber]) -> None:
     """Route exactly `numbers` to `menu`. A number that leaves it routes to the owner."""
-    owner = Member.objects.get(business_id=menu.business_id, role=Member.Role.OWNER)
+    owner = menu.business.get_owner()
     held_numbers = list_business_numbers(menu.business_id)
     held_numbers.filter(target_menu=menu).update(target_menu=None, target_member=owner)
     held_numbers.filter(pk__in=[number.pk for number in numbers]).update(

@@ -1,6 +1,6 @@
 """The demo business's customers and suppliers."""
 
-from deskbell.businesses.models import Business, Member
+from deskbell.businesses.models import Business
 from deskbell.contacts.models import Contact
 from deskbell.contacts.services import save_contact
 
@@ -44,7 +44,7 @@ CONTACTS = [
 
 
 def create_contacts(business: Business) -> None:
-    owner = business.members.get(role=Member.Role.OWNER)
+    owner = business.get_owner()
     for name, company, phone_numbers in CONTACTS:
         contact = Contact(business=business, created_by=owner)
         save_contact(contact=contact, name=name, company=company, phones=phone_numbers)
