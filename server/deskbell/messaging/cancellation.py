@@ -1,6 +1,6 @@
 """Cancels the texts that a released number can no longer send."""
 
-from deskbell.messaging.messages import advance_state
+from deskbell.messaging.messages import fail_messages
 from deskbell.messaging.models import Conversation, Message, ScheduledText
 from deskbell.messaging.transactions import change_conversation
 from deskbell.phone_numbers.models import PhoneNumber
@@ -18,10 +18,5 @@ def cancel_pending_texts(number: PhoneNumber) -> None:
         with change_conversation(number, conversation.remote) as locked:
             deleted_count, _ = conversation.scheduled_texts.all().delete()
             locked.has_schedule_change = deleted_count > 0
-            for message in queued_messages.filter(conversation=conversation):
-                advance_state(
-                    locked,
-                    send_key=message.send_key,
-                    state=Message.State.FAILED,
-                    failure_reason=Message.FailureReason.NUMBER_INACTIVE,
-                )
+            messages = queued_messages.filter(conversation=conversation)
+            fail_messages(locked, messages, Message.FailureReason.NUMBER_INACTIVE)

@@ -7,7 +7,7 @@ from functools import partial
 from deskbell.businesses.models import Member
 from deskbell.core.phone_numbers import format_remote_party
 from deskbell.messaging.consent import list_consent_records
-from deskbell.messaging.messages import advance_state, get_next_entry_time, queue_message
+from deskbell.messaging.messages import fail_messages, get_next_entry_time, queue_message
 from deskbell.messaging.models import (
     ConsentRecord,
     Conversation,
@@ -73,14 +73,9 @@ def _apply_records(locked: LockedConversation, records: list[ConsentRecord]) -> 
     _sync_timeline_lines(locked, records)
     if locked.conversation.is_opted_out:
         hold_scheduled_texts(locked, ScheduledText.ReviewReason.OPTED_OUT)
-        pending_messages = locked.conversation.messages.filter(state=Message.State.QUEUED)
-        for message in pending_messages.exclude(origin=Message.Origin.CONSENT_REPLY):
-            advance_state(
-                locked,
-                send_key=message.send_key,
-                state=Message.State.FAILED,
-                failure_reason=Message.FailureReason.OPTED_OUT,
-            )
+        queued_messages = locked.conversation.messages.filter(state=Message.State.QUEUED)
+        blocked_messages = queued_messages.exclude(origin=Message.Origin.CONSENT_REPLY)
+        fail_messages(locked, blocked_messages, Message.FailureReason.OPTED_OUT)
 
 
 def _sync_timeline_lines(locked: LockedConversation, records: list[ConsentRecord]) -> None:

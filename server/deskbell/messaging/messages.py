@@ -1,6 +1,6 @@
 """Adds texts to a conversation and moves their state forward."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -32,6 +32,13 @@ STATE_ORDER = [
 TIME_RESOLUTION = timedelta(microseconds=1)
 
 
+class IdInUseError(ConflictError):
+    """A client-generated id belongs to another conversation's or member's row."""
+
+    default_code = "id_in_use"
+    default_detail = "This couldn’t be saved. Try again."
+
+
 def check_not_released(number: PhoneNumber) -> None:
     if number.state == PhoneNumber.State.RELEASED:
         message = f"{number.label} was released, so it can’t send texts."
@@ -55,7 +62,7 @@ def find_repeated_entry(
         # A scheduled text needs its id for the entry that replaces it.
         is_id_in_use = ScheduledText.objects.filter(pk=entry_id).exists()
     if is_id_in_use:
-        raise ConflictError("This couldn’t be saved. Try again.", code="id_in_use")
+        raise IdInUseError
     return entry
 
 
@@ -132,3 +139,12 @@ def advance_state(
         message.state, message.failure_reason = state, failure_reason
         message.save(update_fields=["state", "failure_reason"])
         locked.save_entry(message.entry)
+
+
+def fail_messages(
+    locked: LockedConversation, messages: Iterable[Message], reason: Message.FailureReason
+) -> None:
+    for message in messages:
+        advance_state(
+            locked, send_key=message.send_key, state=Message.State.FAILED, failure_reason=reason
+        )

@@ -10,7 +10,7 @@ from rest_framework.exceptions import NotFound
 
 from deskbell.businesses.models import Member
 from deskbell.core.errors import ConflictError
-from deskbell.messaging.messages import check_can_reply, queue_message
+from deskbell.messaging.messages import IdInUseError, check_can_reply, queue_message
 from deskbell.messaging.models import Conversation, Message, ScheduledText, TimelineEntry
 from deskbell.messaging.pushes import PushType, send_conversation_push
 from deskbell.messaging.teamwork import reopen_if_done
@@ -41,7 +41,7 @@ def create_scheduled_text(
         )
         if existing_row is not None:
             if existing_row.conversation_id != conversation.id:
-                raise ConflictError("This couldn’t be saved. Try again.", code="id_in_use")
+                raise IdInUseError
             return
         if conversation.scheduled_texts.count() >= MAX_SCHEDULED_COUNT:
             message = f"A conversation can have up to {MAX_SCHEDULED_COUNT} scheduled texts."
