@@ -1,10 +1,10 @@
 import re
-import unicodedata
 from typing import Any
 
 from rest_framework import serializers
 
 from deskbell.accounts.models import CODE_LENGTH
+from deskbell.core.text import remove_categories
 
 EMAIL_MAX_LENGTH = 254
 INVALID_EMAIL = "Enter a valid email address"
@@ -24,7 +24,7 @@ class EmailAddressField(serializers.EmailField):
         super().__init__(max_length=EMAIL_MAX_LENGTH, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        text = _remove_categories(super().to_internal_value(data), {"Cf"})
+        text = remove_categories(super().to_internal_value(data), {"Cf"})
         email = text.strip().lower().removeprefix("mailto:")
         try:
             # EmailValidator accepts Unicode domains that a mail header cannot encode.
@@ -40,13 +40,7 @@ class SignInCodeField(serializers.CharField):
     default_error_messages = dict.fromkeys(["invalid", "required", "null", "blank"], INVALID_CODE)
 
     def to_internal_value(self, data: Any) -> str:
-        code = _remove_categories(super().to_internal_value(data), {"Cf", "Pd", "Zs"})
+        code = remove_categories(super().to_internal_value(data), {"Cf", "Pd", "Zs"})
         if not re.fullmatch(rf"[0-9]{{{CODE_LENGTH}}}", code):
             self.fail("invalid")
         return code
-
-
-def _remove_categories(text: str, categories: set[str]) -> str:
-    """Return `text` in NFKC form, without the characters of the Unicode `categories`."""
-    characters = unicodedata.normalize("NFKC", text)
-    return "".join(char for char in characters if unicodedata.category(char) not in categories)

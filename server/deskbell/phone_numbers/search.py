@@ -1,8 +1,8 @@
 import re
-import unicodedata
 from dataclasses import dataclass
 from uuid import UUID
 
+from deskbell.core.text import remove_categories
 from deskbell.phone_numbers.models import NumberOrder
 from deskbell.phone_numbers.selectors import list_held_numbers, list_open_ports
 from deskbell.telephony.api_errors import use_provider_in_request
@@ -29,9 +29,7 @@ class SearchQuery:
 
 def parse_search_query(text: str) -> SearchQuery:
     """Parse an area code, the start of a phone number, or a city with an optional state."""
-    characters = unicodedata.normalize("NFKC", text)
-    visible_text = "".join(char for char in characters if unicodedata.category(char) != "Cf")
-    words = " ".join(visible_text.split())
+    words = " ".join(remove_categories(text, {"Cf"}).split())
     if digits := re.sub(r"[^0-9]", "", words):
         # Five digits alone are a ZIP code, whose prefix is unrelated to its area code.
         match = re.match(r"1?([2-9][0-9]{2})", digits)
