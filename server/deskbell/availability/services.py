@@ -18,7 +18,10 @@ from deskbell.availability.models import ScheduleRow
 from deskbell.availability.week import check_overlaps
 from deskbell.businesses.events import publish_member
 from deskbell.businesses.models import Member
-from deskbell.realtime.publishing import Resource, get_member_room, publish_event
+from deskbell.realtime.publishing import (
+    Resource,
+    publish_member_resource_change,
+)
 
 
 @transaction.atomic
@@ -43,9 +46,7 @@ def save_schedule(*, member: Member, rows: Sequence[ScheduleRow]) -> None:
         row.member = member
     ScheduleRow.objects.bulk_create(rows)
     _save_availability(member, now)
-    publish_event(
-        "resource.changed", {"resource": Resource.SCHEDULE}, rooms=[get_member_room(member.id)]
-    )
+    publish_member_resource_change(member.id, Resource.SCHEDULE)
 
 
 @transaction.atomic

@@ -20,7 +20,10 @@ from deskbell.calls.selectors import list_legs
 from deskbell.core.errors import ConflictError
 from deskbell.core.phone_numbers import is_allowed_destination
 from deskbell.phone_numbers.models import PhoneNumber
-from deskbell.realtime.publishing import Resource, get_member_room, publish_event
+from deskbell.realtime.publishing import (
+    Resource,
+    publish_member_resource_change,
+)
 from deskbell.telephony.api_errors import use_provider_in_request
 from deskbell.telephony.provider import LegEndedError
 
@@ -97,9 +100,7 @@ def send_dtmf(*, call: Call, member: Member, digit: str) -> None:
 
 def mark_calls_seen(*, member: Member) -> None:
     Member.objects.filter(pk=member.pk).update(calls_seen_at=timezone.now())
-    publish_event(
-        "resource.changed", {"resource": Resource.CALL_SUMMARY}, rooms=[get_member_room(member.id)]
-    )
+    publish_member_resource_change(member.id, Resource.CALL_SUMMARY)
 
 
 def _lock_member(member: Member) -> None:

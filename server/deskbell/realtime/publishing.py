@@ -74,6 +74,11 @@ def publish_resource_change(business_id: UUID, *resources: Resource) -> None:
         )
 
 
+def publish_member_resource_change(member_id: UUID, resource: Resource) -> None:
+    """Tell only the devices of `member_id` to refetch `resource`."""
+    publish_event("resource.changed", {"resource": resource}, rooms=[get_member_room(member_id)])
+
+
 def disconnect_device(device_id: UUID) -> None:
     message = {"type": "disconnect", "room": get_device_room(device_id)}
     transaction.on_commit(lambda: _send_message(message), robust=True)
