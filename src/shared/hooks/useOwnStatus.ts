@@ -1,9 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/src/api/errors';
 import { setOwnStatus, updateCachedMember } from '@/src/api/members';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 
+import { useErrorToast } from './useErrorToast';
 import { useCurrentMember } from './useSession';
 
 interface OwnStatus {
@@ -15,13 +14,13 @@ interface OwnStatus {
 export function useOwnStatus(): OwnStatus {
   const member = useCurrentMember();
   const queryClient = useQueryClient();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const mutation = useMutation({
     mutationFn: setOwnStatus,
     // A shared scope sends rapid toggles in order, so the last one wins on the server.
     scope: { id: 'own-status' },
     onSuccess: (updatedMember) => updateCachedMember(queryClient, updatedMember),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   const isOnline = (mutation.isPending ? mutation.variables : member.status) === 'online';

@@ -1,6 +1,5 @@
-import { getErrorMessage } from '@/src/api/errors';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useSession } from '@/src/shared/hooks/useSession';
 
 import { useDeleteAccount } from './useDeleteAccount';
@@ -14,7 +13,7 @@ interface AccountDeletion {
 export function useConfirmAccountDeletion(): AccountDeletion {
   const { email } = useSession();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const deletion = useDeleteAccount();
 
   async function confirmDeletion(): Promise<void> {
@@ -26,7 +25,7 @@ export function useConfirmAccountDeletion(): AccountDeletion {
     });
     if (!isConfirmed) return;
     deletion.mutate(undefined, {
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     });
   }
 

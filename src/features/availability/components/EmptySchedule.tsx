@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/src/api/errors';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 import { useUpdateSchedule } from '../hooks/useSchedule';
 import { useTimeZoneName } from '../hooks/useTimeZoneName';
@@ -16,10 +16,11 @@ export function EmptySchedule(): ReactElement {
   const timeZoneName = useTimeZoneName();
   const updateSchedule = useUpdateSchedule();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const officeHoursMutation = useMutation({
     mutationFn: () => updateSchedule((rows) => applyHours(rows, getDefaultValues(WEEKDAYS))),
     onSuccess: () => showToast('Hours saved'),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   return (

@@ -2,19 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/src/api/errors';
 import type { Call } from '@/src/api/types';
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { spacing } from '@/src/theme';
 
 import { ActionTile } from './ActionTile';
 
 export function CallActions({ call }: { call: Call }): ReactElement | null {
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { numbers } = useCallingNumbers();
   const placeCallMutation = usePlaceCall();
   const openConversation = useOpenConversation();
@@ -30,7 +29,7 @@ export function CallActions({ call }: { call: Call }): ReactElement | null {
     }
     placeCallMutation.mutate(
       { numberId: call.numberId, to: phoneNumber },
-      { onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }) },
+      { onError: showErrorToast },
     );
   };
 

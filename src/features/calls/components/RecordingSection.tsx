@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { deleteRecording, getCallQueryKey, type Recording } from '@/src/api/calls';
-import { getErrorMessage } from '@/src/api/errors';
 import type { Call } from '@/src/api/types';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useCurrentMember, useIsOwner } from '@/src/shared/hooks/useSession';
 import { getFirstName } from '@/src/shared/lib/names';
 import { AudioPlayer } from '@/src/shared/ui/AudioPlayer';
@@ -72,13 +72,14 @@ function DeleteRecordingButton({ call, recording }: RecordingProps): ReactElemen
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const deleteMutation = useMutation({
     mutationFn: () => deleteRecording(call.id, recording.id),
     onSuccess: () => {
       showToast('Recording deleted');
       return queryClient.invalidateQueries({ queryKey: getCallQueryKey(call.id) });
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   async function confirmDeletion(): Promise<void> {

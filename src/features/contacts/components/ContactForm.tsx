@@ -12,11 +12,11 @@ import {
   updateContact,
   type Contact,
 } from '@/src/api/contacts';
-import { getErrorMessage } from '@/src/api/errors';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
@@ -55,6 +55,7 @@ export function ContactForm({
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const form = useForm({
     resolver: yupResolver(contactSchema),
     defaultValues: buildDefaultValues(contact, addedPhone),
@@ -87,7 +88,7 @@ export function ContactForm({
       finishEditing('Contact deleted');
       router.dismissTo('/contacts');
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   function submitForm(): void {

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/src/api/errors';
 import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { buildNumberOptions } from '@/src/shared/lib/number-options';
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { PickerSheet } from '@/src/shared/forms/PickerSheet';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { IconButton } from '@/src/shared/ui/IconButton';
@@ -21,7 +20,7 @@ interface PendingAction {
 }
 
 export function ContactPhones({ phones }: { phones: string[] }): ReactElement {
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { numbers = [] } = useCallingNumbers();
   const placeCallMutation = usePlaceCall();
   const openConversation = useOpenConversation();
@@ -32,10 +31,7 @@ export function ContactPhones({ phones }: { phones: string[] }): ReactElement {
     if (verb === 'Text') return openConversation({ to, numberId });
     // The dialpad explains how to get a business number.
     if (!numberId) return router.push({ pathname: '/dialpad', params: { to } });
-    placeCallMutation.mutate(
-      { numberId, to },
-      { onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }) },
-    );
+    placeCallMutation.mutate({ numberId, to }, { onError: showErrorToast });
   }
 
   function startAction(action: PendingAction): void {

@@ -1,9 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { optOutConversation, updateCachedConversation } from '@/src/api/conversations';
-import { getErrorMessage } from '@/src/api/errors';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 export interface ConversationActions {
   /** Calls `to` from the conversation's business number. */
@@ -16,17 +15,16 @@ export function useConversationActions(
   numberId: string,
 ): ConversationActions {
   const queryClient = useQueryClient();
-  const showToast = useToast();
-  const showError = (error: Error): void => showToast(getErrorMessage(error), { tone: 'error' });
+  const showErrorToast = useErrorToast();
   const { mutate: placeCall } = usePlaceCall();
   const { mutate: optOut } = useMutation({
     mutationFn: () => optOutConversation(conversationId),
     onSuccess: (conversation) => updateCachedConversation(queryClient, conversation),
-    onError: showError,
+    onError: showErrorToast,
   });
 
   return {
-    placeCall: (to) => placeCall({ numberId, to }, { onError: showError }),
+    placeCall: (to) => placeCall({ numberId, to }, { onError: showErrorToast }),
     optOut: () => optOut(),
   };
 }

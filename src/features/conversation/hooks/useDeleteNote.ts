@@ -1,10 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/src/api/errors';
 import { deleteNote } from '@/src/api/timeline';
 import { useServices } from '@/src/services';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 import { findOutboxItem, removeOutboxItems } from '../lib/outbox-store';
 import { patchTimelines } from '../lib/timeline-cache';
@@ -14,11 +13,11 @@ export function useDeleteNote(conversationId: string): (id: string) => Promise<v
   const queryClient = useQueryClient();
   const services = useServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { mutate: deleteOnServer } = useMutation({
     mutationFn: (id: string) => deleteNote(conversationId, id),
     onSuccess: (_, removedId) => patchTimelines(queryClient, conversationId, { removedId }),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   return async (id) => {

@@ -1,10 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/src/api/errors';
 import { deleteMessage, retryMessage } from '@/src/api/timeline';
 import { useServices } from '@/src/services';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 import { findOutboxItem, removeOutboxItems, retryOutboxItem } from '../lib/outbox-store';
 import { patchTimelines } from '../lib/timeline-cache';
@@ -19,8 +18,7 @@ export function useFailedTextActions(conversationId: string): FailedTextActions 
   const queryClient = useQueryClient();
   const services = useServices();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const onError = (error: Error): void => showToast(getErrorMessage(error), { tone: 'error' });
+  const showErrorToast = useErrorToast();
 
   const { mutate: retryOnServer } = useMutation({
     mutationFn: (id: string) => retryMessage(conversationId, id),
@@ -28,12 +26,12 @@ export function useFailedTextActions(conversationId: string): FailedTextActions 
       patchTimelines(queryClient, conversationId, { removedId });
       patchTimelines(queryClient, conversationId, { entry });
     },
-    onError,
+    onError: showErrorToast,
   });
   const { mutate: deleteOnServer } = useMutation({
     mutationFn: (id: string) => deleteMessage(conversationId, id),
     onSuccess: (_, removedId) => patchTimelines(queryClient, conversationId, { removedId }),
-    onError,
+    onError: showErrorToast,
   });
 
   function retryText(id: string): void {

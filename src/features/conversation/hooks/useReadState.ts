@@ -7,8 +7,7 @@ import {
   updateCachedConversation,
   type Conversation,
 } from '@/src/api/conversations';
-import { getErrorMessage } from '@/src/api/errors';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useIsAppActive } from '@/src/shared/hooks/useIsAppActive';
 import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
@@ -18,7 +17,7 @@ import { useIsConnected } from '@/src/stores/connection-store';
 export function useReadState(conversation: Conversation, isTimelineLoaded: boolean): () => void {
   const { id, inboundCount, unreadCount } = conversation;
   const queryClient = useQueryClient();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const isFocused = useIsScreenFocused();
   const isAppActive = useIsAppActive();
   const isConnected = useIsConnected();
@@ -37,7 +36,7 @@ export function useReadState(conversation: Conversation, isTimelineLoaded: boole
     onSuccess: (updated) => updateCachedConversation(queryClient, updated),
     onError: (error) => {
       setIsKeptUnread(false);
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     },
   });
 

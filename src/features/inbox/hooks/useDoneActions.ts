@@ -9,8 +9,8 @@ import {
   updateCachedConversation,
   type Conversation,
 } from '@/src/api/conversations';
-import { getErrorMessage } from '@/src/api/errors';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 
 interface DoneActions {
@@ -57,6 +57,7 @@ function buildUndoMarkDoneChange(conversation: Conversation): DoneChange {
 export function useDoneActions(): DoneActions {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { mutate } = useMutation({
     mutationFn: ({ sendRequest }: DoneChange) => sendRequest(),
     // A shared scope sends an Undo after the request that it reverses.
@@ -81,7 +82,7 @@ export function useDoneActions(): DoneActions {
       if (snapshot) updateCachedConversation(queryClient, snapshot);
       // After a timeout, the server may have applied the change.
       void queryClient.invalidateQueries({ queryKey: CONVERSATIONS_QUERY_KEY });
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     },
   });
 

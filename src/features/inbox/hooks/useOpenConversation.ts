@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
-import { getErrorMessage } from '@/src/api/errors';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 import { useGetOrCreateConversation } from './useGetOrCreateConversation';
 
@@ -13,7 +12,7 @@ interface ConversationTarget {
 
 /** Without `numberId`, a member who has several business numbers chooses one on New message. */
 export function useOpenConversation(): (target: ConversationTarget) => void {
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { numbers } = useCallingNumbers();
   const { mutate } = useGetOrCreateConversation();
   const onlyNumberId = numbers?.length === 1 ? numbers[0]?.id : undefined;
@@ -24,7 +23,7 @@ export function useOpenConversation(): (target: ConversationTarget) => void {
       { numberId, to },
       {
         onSuccess: ({ id }) => router.navigate(`/conversations/${id}`),
-        onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+        onError: showErrorToast,
       },
     );
   };

@@ -6,9 +6,8 @@ import {
   updateCachedConversation,
   type Conversation,
 } from '@/src/api/conversations';
-import { getErrorMessage } from '@/src/api/errors';
 import type { SheetAction } from '@/src/shared/feedback/ActionSheet';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 import { useDoneActions } from './useDoneActions';
 
@@ -26,12 +25,12 @@ export function useRowActions({
   onAssign,
 }: RowActionOptions): (conversation: Conversation) => RowAction[] {
   const queryClient = useQueryClient();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { markDone, reopen } = useDoneActions();
   const { mutate } = useMutation({
     mutationFn: (sendRequest: () => Promise<Conversation>) => sendRequest(),
     onSuccess: (conversation) => updateCachedConversation(queryClient, conversation),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   function buildDoneAction(conversation: Conversation): RowAction {

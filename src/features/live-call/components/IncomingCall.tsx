@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { answerCall, type CallLeg } from '@/src/api/calls';
-import { getErrorMessage } from '@/src/api/errors';
 import { LastMemo } from '@/src/features/memos/components/LastMemo';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useEnsureMicrophone } from '@/src/shared/hooks/useEnsureMicrophone';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useSession } from '@/src/shared/hooks/useSession';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 
@@ -21,12 +20,12 @@ export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
   const { detail } = describeRemoteParty(call);
   const { deviceId } = useSession();
   const ensureMicrophone = useEnsureMicrophone();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const answerMutation = useMutation({
     mutationFn: async () => {
       if (await ensureMicrophone()) applyLegUpdate(await answerCall(call.id));
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   const controls = (

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { sendDtmf } from '@/src/api/calls';
-import { getErrorMessage } from '@/src/api/errors';
 import { useServices } from '@/src/services';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 import { useLiveCallStore } from '../lib/live-call-store';
 
@@ -19,12 +18,8 @@ interface CallControls {
 /** Each control shows its new state only after the change has taken effect. */
 export function useCallControls(callId: string): CallControls {
   const { voiceClient } = useServices();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { isMuted, isSpeakerOn, sentDigits } = useLiveCallStore();
-
-  function showError(error: unknown): void {
-    showToast(getErrorMessage(error), { tone: 'error' });
-  }
 
   const dtmfMutation = useMutation({
     // Mutations in one scope run serially, so digits reach the other party in order.
@@ -32,7 +27,7 @@ export function useCallControls(callId: string): CallControls {
     mutationFn: (digit: string) => sendDtmf(callId, digit),
     onSuccess: (_result, digit) =>
       useLiveCallStore.setState((state) => ({ sentDigits: state.sentDigits + digit })),
-    onError: showError,
+    onError: showErrorToast,
   });
 
   return {
@@ -42,11 +37,11 @@ export function useCallControls(callId: string): CallControls {
     toggleMute: () =>
       void voiceClient
         .setMuted(!isMuted)
-        .then(() => useLiveCallStore.setState({ isMuted: !isMuted }), showError),
+        .then(() => useLiveCallStore.setState({ isMuted: !isMuted }), showErrorToast),
     toggleSpeaker: () =>
       void voiceClient
         .setAudioRoute(isSpeakerOn ? 'earpiece' : 'speaker')
-        .then(() => useLiveCallStore.setState({ isSpeakerOn: !isSpeakerOn }), showError),
+        .then(() => useLiveCallStore.setState({ isSpeakerOn: !isSpeakerOn }), showErrorToast),
     sendDigit: dtmfMutation.mutate,
   };
 }

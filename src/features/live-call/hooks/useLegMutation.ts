@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { CallLeg } from '@/src/api/calls';
-import { getErrorMessage } from '@/src/api/errors';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 import { applyLegUpdate } from '../lib/live-call-store';
 
@@ -10,10 +9,10 @@ import { applyLegUpdate } from '../lib/live-call-store';
 export function useLegMutation(
   sendRequest: () => Promise<CallLeg>,
 ): UseMutationResult<CallLeg, Error, void> {
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: sendRequest,
     onSuccess: applyLegUpdate,
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 }

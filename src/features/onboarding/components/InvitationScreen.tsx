@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/src/api/errors';
 import { acceptInvitation, declineInvitation } from '@/src/api/onboarding';
 import type { Schemas } from '@/src/api/types';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useSession, useSetSession } from '@/src/shared/hooks/useSession';
 import { PageIntro } from '@/src/shared/layout/PageIntro';
 import { Screen } from '@/src/shared/layout/Screen';
@@ -28,10 +27,10 @@ export function InvitationScreen({
   const setSession = useSetSession();
   const refreshSession = useRefreshSession();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   function handleError(error: Error): void {
-    showToast(getErrorMessage(error), { tone: 'error' });
+    showErrorToast(error);
     void refreshSession();
   }
   const accept = useMutation({

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { getErrorMessage } from '@/src/api/errors';
 import { getSession } from '@/src/api/session';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useSetSession } from '@/src/shared/hooks/useSession';
 import { PageIntro } from '@/src/shared/layout/PageIntro';
 import { Screen } from '@/src/shared/layout/Screen';
@@ -21,13 +21,14 @@ export function OwnerNameScreen(): ReactElement {
   const form = useFormContext<OnboardingValues>();
   const setSession = useSetSession();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const checkInvitations = useMutation({
     mutationFn: getSession,
     onSuccess: (session) => {
       setSession(session);
       if (session.invitations.length === 0) showToast('No invitation yet', { tone: 'info' });
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   async function openNextStep(): Promise<void> {

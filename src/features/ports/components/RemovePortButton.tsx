@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/src/api/errors';
 import type { Port } from '@/src/api/ports';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Button } from '@/src/shared/ui/Button';
 
@@ -14,6 +14,7 @@ export function RemovePortButton({ port }: { port: Port }): ReactElement {
   const deletion = useDeletePort(port.id);
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
@@ -28,7 +29,7 @@ export function RemovePortButton({ port }: { port: Port }): ReactElement {
         router.dismissTo('/numbers');
         showToast('Request removed');
       },
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     });
   }
 

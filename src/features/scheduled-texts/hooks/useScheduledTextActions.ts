@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/src/api/errors';
 import {
   deleteScheduledText,
   getScheduleQueryKey,
@@ -10,6 +9,7 @@ import {
 import { getTimelineQueryKey } from '@/src/api/timeline';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 export interface ScheduledTextActions {
   sendText: (textId: string) => void;
@@ -21,9 +21,10 @@ export function useScheduledTextActions(conversationId: string): ScheduledTextAc
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   function reportFailure(error: Error): void {
-    showToast(getErrorMessage(error), { tone: 'error' });
+    showErrorToast(error);
     void queryClient.invalidateQueries({ queryKey: getScheduleQueryKey(conversationId) });
   }
 

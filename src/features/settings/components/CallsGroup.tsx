@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { CallSettingsChanges } from '@/src/api/call-settings';
-import { getErrorMessage } from '@/src/api/errors';
 import { getLoadFailure } from '@/src/shared/components/QueryContent';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useIsOwner } from '@/src/shared/hooks/useSession';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
@@ -33,11 +32,11 @@ function OwnerRows(): ReactElement {
   const query = useCallSettings();
   const updateMutation = useUpdateCallSettings();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   function saveChanges(changes: CallSettingsChanges): void {
     updateMutation.mutate(changes, {
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     });
   }
 

@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { BLOCKED_NUMBERS_QUERY_KEY, blockNumbers, unblockNumbers } from '@/src/api/blocked-numbers';
-import { getErrorMessage } from '@/src/api/errors';
 import { useCallSettings } from '@/src/features/settings/hooks/useCallSettings';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
 interface SpamTarget {
   /** The name that the confirmation shows. */
@@ -26,6 +26,7 @@ export function useSpamActions(): SpamActions {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const isBlockingOff = useCallSettings().data?.spamBlocking === false;
   const { mutate } = useMutation({
     mutationFn: ({ remotes, isBlocked }: { remotes: string[]; isBlocked: boolean }) =>
@@ -34,7 +35,7 @@ export function useSpamActions(): SpamActions {
       showToast(isBlocked ? 'Marked as spam' : 'Unblocked');
       return queryClient.invalidateQueries({ queryKey: BLOCKED_NUMBERS_QUERY_KEY });
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   async function markSpam({ name, remotes }: SpamTarget): Promise<void> {
