@@ -1,13 +1,9 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import { INVOICES_QUERY_KEY, listInvoices, type Invoice } from '@/src/api/billing';
+import { useCursorList, type PagedQuery } from '@/src/shared/hooks/useCursorList';
 
-export function useInvoices(): UseInfiniteQueryResult<Invoice[]> {
-  return useInfiniteQuery({
+export function useInvoices(): PagedQuery<Invoice> {
+  return useCursorList({
     queryKey: INVOICES_QUERY_KEY,
-    queryFn: ({ pageParam }) => listInvoices(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (list) => list.pages.flatMap((page) => page.results),
+    getPage: listInvoices,
   });
 }

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { CHECKLIST_QUERY_KEY } from '@/src/api/checklist';
+import { restartQuery } from '@/src/api/paged-cache';
 import type { SocketEvents } from '@/src/api/types';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 
@@ -19,17 +20,12 @@ export function ChecklistSync(): null {
   const queryClient = useQueryClient();
   const progress = useChecklist().data?.progress;
 
-  /** Invalidation alone would keep a first request that started before the change. */
-  async function refetchChecklist(): Promise<void> {
-    await queryClient.cancelQueries({ queryKey: CHECKLIST_QUERY_KEY });
-    await queryClient.invalidateQueries({ queryKey: CHECKLIST_QUERY_KEY });
-  }
-
   useSocketEvent('resource.changed', ({ resource }) => {
-    if (SOURCE_RESOURCES.includes(resource)) void refetchChecklist();
+    if (SOURCE_RESOURCES.includes(resource)) void restartQuery(queryClient, CHECKLIST_QUERY_KEY);
   });
   useSocketEvent('timeline.updated', ({ message }) => {
-    if (message?.origin === 'member' && !progress?.hasSentText) void refetchChecklist();
+    if (message?.origin === 'member' && !progress?.hasSentText)
+      void restartQuery(queryClient, CHECKLIST_QUERY_KEY);
   });
   return null;
 }

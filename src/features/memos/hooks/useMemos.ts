@@ -1,7 +1,5 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import { getMemoListQueryKey, listMemos, type Memo, type MemoScope } from '@/src/api/memos';
-import { getLoadedRows } from '@/src/api/paged-cache';
+import { useCursorList, type PagedQuery } from '@/src/shared/hooks/useCursorList';
 
 import { applyPendingChanges, type ListedMemo } from '../lib/memo-list';
 import { useMemoQueueStore } from '../lib/queue-store';
@@ -9,17 +7,14 @@ import { useMemoQueueStore } from '../lib/queue-store';
 interface MemoListState {
   /** Newest first, with pending changes applied, even before `query` has loaded. */
   memos: ListedMemo[];
-  query: UseInfiniteQueryResult<Memo[]>;
+  query: PagedQuery<Memo>;
 }
 
 export function useMemos(scope: MemoScope): MemoListState {
   const pendingChanges = useMemoQueueStore((state) => state.pending);
-  const query = useInfiniteQuery({
+  const query = useCursorList({
     queryKey: getMemoListQueryKey(scope),
-    queryFn: ({ pageParam }) => listMemos(scope, pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: getLoadedRows<Memo>,
+    getPage: (cursor) => listMemos(scope, cursor),
   });
   return { memos: applyPendingChanges(query.data ?? [], pendingChanges, scope), query };
 }

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQueries, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 
 import {
   BLOCKED_NUMBERS_QUERY_KEY,
@@ -6,15 +6,12 @@ import {
   listBlockedNumbers,
   type BlockedNumber,
 } from '@/src/api/blocked-numbers';
-import { getLoadedRows } from '@/src/api/paged-cache';
+import { useCursorList, type PagedQuery } from '@/src/shared/hooks/useCursorList';
 
-export function useBlockedNumbers(): UseInfiniteQueryResult<BlockedNumber[]> {
-  return useInfiniteQuery({
+export function useBlockedNumbers(): PagedQuery<BlockedNumber> {
+  return useCursorList({
     queryKey: [...BLOCKED_NUMBERS_QUERY_KEY, 'list'],
-    queryFn: ({ pageParam }) => listBlockedNumbers(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: getLoadedRows<BlockedNumber>,
+    getPage: listBlockedNumbers,
   });
 }
 

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { Card } from '@/src/shared/ui/Card';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
@@ -11,13 +12,10 @@ import { spacing } from '@/src/theme';
 import { useSetupLinks } from '../hooks/useSetupLinks';
 import { SetupRows } from './SetupRows';
 
-/** The narrowest window, at a font scale of 1, in which three equal tiles fit their titles. */
-const MIN_WINDOW_WIDTH = 360;
-
 export function SetupTiles(): ReactElement {
   const links = useSetupLinks();
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_WINDOW_WIDTH) {
+  // Three equal tiles do not fit their titles on a narrow screen.
+  if (useIsNarrowScreen()) {
     return (
       <ListGroup>
         <SetupRows />
