@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { applyRowToPages, patchQueries, restartQuery, type PagedList } from './paged-cache';
+import { applyRowToPages, type PagedList } from './paged-cache';
+import { patchQueries, restartQuery } from './query-updates';
 import { api } from './request';
 import type { paths } from './schema';
 import { SESSION_QUERY_KEY } from './session';

@@ -48,6 +48,10 @@ export function createApiError({
   ]);
 }
 
+export function getErrorCode(error: unknown): string | null {
+  return error instanceof ApiError ? error.code : null;
+}
+
 export function isNoConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }

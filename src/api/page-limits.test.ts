@@ -1,8 +1,9 @@
 import { focusManager, InfiniteQueryObserver, onlineManager } from '@tanstack/react-query';
 
 import { keepFirstRows, MAX_REFETCHED_ROW_COUNT, RETAINED_ROW_COUNT } from './page-limits';
-import { getLoadedRows, restartQuery } from './paged-cache';
+import { getLoadedRows } from './paged-cache';
 import { createQueryClient } from './query-client';
+import { restartQuery } from './query-updates';
 
 const PAGE_SIZE = 20;
 const QUERY_KEY = ['rows'];

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { updateCachedMember } from '@/src/api/members';
-import { restartQuery } from '@/src/api/paged-cache';
+import { restartQuery } from '@/src/api/query-updates';
 import { SESSION_QUERY_KEY } from '@/src/api/session';
 import { MAX_RECONNECTION_DELAY_MS, type EventSocket } from '@/src/api/socket';
 import { useConnectionStore } from '@/src/stores/connection-store';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useOpenStore } from '@/src/features/billing/hooks/useOpenStore';
 import { useSubscriptions } from '@/src/features/billing/hooks/useSubscriptions';
-import { canStillCharge } from '@/src/features/numbers/lib/store-billing';
+import { canStillCharge } from '@/src/features/billing/lib/subscription-status';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { useMembers } from '@/src/shared/hooks/useMembers';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';

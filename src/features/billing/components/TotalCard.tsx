@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Subscription } from '@/src/api/billing';
-import { canStillCharge } from '@/src/features/numbers/lib/store-billing';
 import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
 import { formatBillingDate } from '../lib/billing-date';
+import { canStillCharge } from '../lib/subscription-status';
 import { formatMonthlyTotal } from '../lib/totals';
 
 function describeRenewals(subscriptions: Subscription[]): string {

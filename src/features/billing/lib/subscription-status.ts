@@ -30,6 +30,11 @@ export function isAwaitingPayment({ state }: Subscription): boolean {
   return state !== 'active' && state !== 'cancelled';
 }
 
+/** Includes a subscription whose payment failed, since the store retries it. */
+export function canStillCharge({ state }: Subscription): boolean {
+  return state !== 'cancelled' && state !== 'expired' && state !== 'refunded';
+}
+
 export function describeSubscription(subscription: Subscription): SubscriptionStatus {
   const { state, number, periodEndsAt, graceEndsAt } = subscription;
   const periodEnd = periodEndsAt && formatBillingDate(periodEndsAt);

@@ -1,6 +1,7 @@
 import type { Subscription } from '@/src/api/billing';
 import { formatPrice } from '@/src/features/numbers/lib/price';
-import { canStillCharge } from '@/src/features/numbers/lib/store-billing';
+
+import { canStillCharge } from './subscription-status';
 
 /** Formats the sum of what the store will charge, by currency. Returns null for no charges. */
 export function formatMonthlyTotal(subscriptions: Subscription[]): string | null {

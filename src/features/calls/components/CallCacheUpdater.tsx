@@ -8,7 +8,7 @@ import {
   getCallQueryKey,
   type CallLogParams,
 } from '@/src/api/calls';
-import { patchQueries, restartQuery } from '@/src/api/paged-cache';
+import { patchQueries, restartQuery } from '@/src/api/query-updates';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 
 import { applyCallToLog, isUnanswered, type CallLog } from '../lib/call-log';

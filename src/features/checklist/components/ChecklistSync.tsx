@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { CHECKLIST_QUERY_KEY } from '@/src/api/checklist';
-import { restartQuery } from '@/src/api/paged-cache';
+import { restartQuery } from '@/src/api/query-updates';
 import type { SocketEvents } from '@/src/api/types';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 

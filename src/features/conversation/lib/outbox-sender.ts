@@ -1,6 +1,6 @@
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 
-import { ApiError, getErrorMessage, isNoConnectionError } from '@/src/api/errors';
+import { getErrorCode, getErrorMessage, isNoConnectionError } from '@/src/api/errors';
 import { addNote, sendMessage, type TimelineEntry } from '@/src/api/timeline';
 import { uploadPhoto } from '@/src/features/photos';
 import type { Services } from '@/src/services';
@@ -72,7 +72,7 @@ function recordFailure(item: OutboxItem, error: unknown): void {
     }
     return;
   }
-  const hasExpiredUploads = error instanceof ApiError && error.code === 'attachment_missing';
+  const hasExpiredUploads = getErrorCode(error) === 'attachment_missing';
   updateOutboxItem(
     id,
     hasExpiredUploads

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { patchQueries } from '@/src/api/paged-cache';
+import { patchQueries } from '@/src/api/query-updates';
 import { getTimelineQueryKey } from '@/src/api/timeline';
 
 import { applyChange, type Timeline, type TimelineChange } from './timeline';

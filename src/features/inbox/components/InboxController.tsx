@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { CONVERSATIONS_QUERY_KEY, updateCachedConversation } from '@/src/api/conversations';
-import { restartQuery } from '@/src/api/paged-cache';
+import { restartQuery } from '@/src/api/query-updates';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 
 import { useMessageNotifications } from '../hooks/useMessageNotifications';

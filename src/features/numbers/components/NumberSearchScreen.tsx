@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ApiError } from '@/src/api/errors';
+import { ApiError, getErrorCode } from '@/src/api/errors';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
@@ -12,7 +12,6 @@ import { ListRow } from '@/src/shared/ui/ListRow';
 
 import { useNumberSearch } from '../hooks/useNumberSearch';
 import { useOffer } from '../hooks/useOffer';
-import { getErrorCode } from '../lib/purchase';
 import { AvailableNumberList } from './AvailableNumberList';
 import { PaidSlotBanner } from './PaidSlotBanner';
 import { SlotLimitState } from './SlotLimitState';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '@/src/api/errors';
 import type { PhoneNumber } from '@/src/api/types';
 import { useSubscriptions } from '@/src/features/billing/hooks/useSubscriptions';
+import { canStillCharge } from '@/src/features/billing/lib/subscription-status';
 import { Sheet } from '@/src/shared/feedback/Sheet';
 import { FieldError } from '@/src/shared/forms/Field';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
@@ -11,7 +12,6 @@ import { ExplanationRow } from '@/src/shared/ui/ExplanationRow';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 
 import { useReleaseNumber } from '../hooks/useReleaseNumber';
-import { canStillCharge } from '../lib/store-billing';
 import { StoreBillingWarning } from './StoreBillingWarning';
 
 interface ReleaseSheetProps {

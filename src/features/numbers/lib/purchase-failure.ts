@@ -1,7 +1,5 @@
-import { getErrorMessage, NO_CONNECTION_MESSAGE } from '@/src/api/errors';
+import { getErrorCode, getErrorMessage, NO_CONNECTION_MESSAGE } from '@/src/api/errors';
 import { BillingError } from '@/src/services';
-
-import { getErrorCode } from './purchase';
 
 export interface PurchaseFailure {
   tone: 'error' | 'primary';

@@ -1,10 +1,6 @@
 import { getOffer, verifyReceipt } from '@/src/api/billing';
-import { ApiError } from '@/src/api/errors';
+import { ApiError, getErrorCode } from '@/src/api/errors';
 import { BillingError, type BillingService } from '@/src/services';
-
-export function getErrorCode(error: unknown): string | null {
-  return error instanceof ApiError ? error.code : null;
-}
 
 function isReceiptRejection(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 402 || error.status === 409);

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { getCallSnapshot } from '@/src/api/calls';
 import { getContactSnapshot } from '@/src/api/contacts';
-import { patchQueries } from '@/src/api/paged-cache';
+import { patchQueries } from '@/src/api/query-updates';
 import {
   buildSnapshot,
   MAX_SNAPSHOT_CALL_COUNT,
