@@ -50,7 +50,7 @@ export function Badge({ label, tone = 'primary', icon, size = 'regular', dot, st
   );
 }
 
-export function formatCount(count: number): string {
+export function formatBadgeCount(count: number): string {
   return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
 }
 
@@ -69,7 +69,7 @@ export function CountBadge({ count, variant = 'alert', style }: CountBadgeProps)
   return (
     <View style={[styles.count, styles[variant], style]}>
       <Text variant="micro" color={color} align="center" allowFontScaling={false}>
-        {formatCount(count)}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

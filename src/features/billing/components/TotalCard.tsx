@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Subscription } from '@/src/api/billing';
+import { formatQuantity } from '@/src/shared/lib/quantity';
 import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
@@ -14,7 +15,7 @@ import { formatMonthlyTotal } from '../lib/totals';
 function describeRenewals(subscriptions: Subscription[]): string {
   const renewing = subscriptions.filter(canStillCharge);
   if (renewing.length === 0) return 'No subscription is set to renew.';
-  const countText = renewing.length === 1 ? '1 subscription' : `${renewing.length} subscriptions`;
+  const countText = formatQuantity(renewing.length, 'subscription');
   const dates = renewing.flatMap(({ state, periodEndsAt }) =>
     state === 'active' && periodEndsAt ? [periodEndsAt] : [],
   );

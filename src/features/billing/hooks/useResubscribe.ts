@@ -10,7 +10,7 @@ import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { isAwaitingPayment } from '../lib/subscription-status';
 
 /** Presents the payment sheet only if no earlier payment covers `sku`, so a retry is safe. */
-async function resubscribe(billing: BillingService, sku: string): Promise<void> {
+async function restoreSubscription(billing: BillingService, sku: string): Promise<void> {
   await redeemUnverifiedReceipts(billing);
   const subscriptions = (await listSubscriptions()).filter((row) => row.sku === sku);
   if (subscriptions.some(({ state }) => state === 'pending')) throw new BillingError('pending');
@@ -22,7 +22,7 @@ export function useResubscribe(sku: string): UseMutationResult<void, Error, void
   const queryClient = useQueryClient();
   const showToast = useToast();
   return useMutation({
-    mutationFn: () => resubscribe(billing, sku),
+    mutationFn: () => restoreSubscription(billing, sku),
     scope: { id: 'resubscribe' },
     onSuccess: () => showToast('Your subscription is active again'),
     onError: playErrorHaptic,

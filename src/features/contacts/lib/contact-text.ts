@@ -1,5 +1,6 @@
 import type { Contact } from '@/src/api/contacts';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
+import { formatQuantity } from '@/src/shared/lib/quantity';
 
 /** Formats as "Whitfield Dental · (415) 555-0118 · 1 more". */
 export function summarizeContact({ company, phones }: Pick<Contact, 'company' | 'phones'>): string {
@@ -10,5 +11,5 @@ export function summarizeContact({ company, phones }: Pick<Contact, 'company' | 
 }
 
 export function formatContactCount(count: number): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? 'contact' : 'contacts'}`;
+  return formatQuantity(count, 'contact');
 }

@@ -39,8 +39,10 @@ export function listEntries({ pages }: Timeline): TimelineEntry[] {
 /** An entry outside the loaded range would hide a gap, and arrives with its own page. */
 function isInLoadedRange({ pages }: Timeline, entry: TimelineEntry): boolean {
   const entries = pages.flatMap((page) => page.results);
-  const isTooOld = !!pages.at(-1)?.nextCursor && entries.every((e) => compareEntries(entry, e) < 0);
-  const isTooNew = !!pages[0]?.previousCursor && entries.every((e) => compareEntries(entry, e) > 0);
+  const isTooOld =
+    !!pages.at(-1)?.nextCursor && entries.every((other) => compareEntries(entry, other) < 0);
+  const isTooNew =
+    !!pages[0]?.previousCursor && entries.every((other) => compareEntries(entry, other) > 0);
   return !isTooOld && !isTooNew;
 }
 
@@ -70,7 +72,11 @@ export function applyChange(timeline: Timeline, change: TimelineChange): Timelin
     results.some((other) => compareEntries(other, entry) <= 0),
   );
   return updatePage(timeline, pageIndex < 0 ? timeline.pages.length - 1 : pageIndex, (page) => {
-    const isCurrent = page.results.some((e) => e.id === entry.id && e.version >= entry.version);
-    return isCurrent ? {} : { results: [...page.results.filter((e) => e.id !== entry.id), entry] };
+    const isCurrent = page.results.some(
+      (other) => other.id === entry.id && other.version >= entry.version,
+    );
+    return isCurrent
+      ? {}
+      : { results: [...page.results.filter((other) => other.id !== entry.id), entry] };
   });
 }

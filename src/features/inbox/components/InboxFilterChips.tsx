@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import type { InboxFilter } from '@/src/api/conversations';
-import { formatCount } from '@/src/shared/ui/Badge';
+import { formatBadgeCount } from '@/src/shared/ui/Badge';
 import { Chip, ChipRow } from '@/src/shared/ui/Chip';
 
 import { INBOX_FILTERS } from '../lib/filters';
@@ -33,7 +33,7 @@ export function InboxFilterChips({ value, counts, onChange }: InboxFilterChipsPr
         return (
           <Chip
             key={filter}
-            label={count ? `${label} · ${formatCount(count)}` : label}
+            label={count ? `${label} · ${formatBadgeCount(count)}` : label}
             selected={filter === value}
             onPress={() => selectFilter(filter)}
           />

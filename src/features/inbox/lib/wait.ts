@@ -1,6 +1,8 @@
 import { differenceInMinutes, type DateArg } from 'date-fns';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
+import { formatQuantity } from '@/src/shared/lib/quantity';
+
 /** Formats in the largest whole unit: "Waiting 12 min", "Waiting 3 hr" or "Waiting 2 days". */
 export function formatWait(waitingSince: DateArg<Date>, now: DateArg<Date>): string {
   const minuteCount = differenceInMinutes(now, waitingSince);
@@ -8,5 +10,5 @@ export function formatWait(waitingSince: DateArg<Date>, now: DateArg<Date>): str
   if (minuteCount < minutesInHour) return `Waiting ${minuteCount} min`;
   if (minuteCount < minutesInDay) return `Waiting ${Math.floor(minuteCount / minutesInHour)} hr`;
   const dayCount = Math.floor(minuteCount / minutesInDay);
-  return `Waiting ${dayCount} ${dayCount === 1 ? 'day' : 'days'}`;
+  return `Waiting ${formatQuantity(dayCount, 'day')}`;
 }

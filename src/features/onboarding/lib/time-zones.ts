@@ -43,7 +43,7 @@ const EXTRA_CITIES: Record<string, string[]> = {
   'America/Los_Angeles': ['Las Vegas', 'Oakland', 'Portland', 'Sacramento', 'Seattle'],
 };
 
-function normalizeSearchText(text: string): string {
+function normalizeZoneText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -65,12 +65,12 @@ function getSearchText(zone: RawTimeZone): string {
     ...zone.group,
     ...(EXTRA_CITIES[zone.name] ?? []),
   ];
-  return normalizeSearchText(` ${terms.join(' ')}`);
+  return normalizeZoneText(` ${terms.join(' ')}`);
 }
 
 /** Returns the zones in which every word of `query` starts a word of a city, country or zone name. */
 export function searchTimeZones(query: string): TimeZoneOption[] {
-  const words = normalizeSearchText(query).split(/\s+/);
+  const words = normalizeZoneText(query).split(/\s+/);
   return rawTimeZones
     .filter((zone) => {
       const searchText = getSearchText(zone);

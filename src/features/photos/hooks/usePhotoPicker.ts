@@ -5,6 +5,7 @@ import { useServices } from '@/src/services';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useSession } from '@/src/shared/hooks/useSession';
+import { formatQuantity } from '@/src/shared/lib/quantity';
 
 import { MAX_PHOTO_COUNT, type LocalPhoto } from '../lib/local-photo';
 import { resizePhoto } from '../lib/resize-photo';
@@ -79,7 +80,7 @@ export function usePhotoPicker({
 
     const failedCount = uris.length - photos.length;
     if (failedCount > 0) {
-      const subject = failedCount === 1 ? '1 photo' : `${failedCount} photos`;
+      const subject = formatQuantity(failedCount, 'photo');
       showToast(`${subject} couldn’t be read. Choose another.`, { tone: 'error' });
     } else if (assets.length > uris.length) {
       showToast(PHOTO_LIMIT_MESSAGE, { tone: 'info' });

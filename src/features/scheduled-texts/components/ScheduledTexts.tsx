@@ -7,8 +7,8 @@ import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { spacing } from '@/src/theme';
 
-import { useSchedule } from '../hooks/useSchedule';
 import { useScheduledTextActions } from '../hooks/useScheduledTextActions';
+import { useScheduledTexts } from '../hooks/useScheduledTexts';
 import { EditSheet } from './EditSheet';
 import { ScheduledBubble } from './ScheduledBubble';
 
@@ -22,7 +22,7 @@ interface SheetState {
 
 /** The timeline's last rows. */
 export function ScheduledTexts({ conversation }: { conversation: Conversation }): ReactElement {
-  const { data: schedule, isLoadingError, refetch } = useSchedule(conversation);
+  const { data: schedule, isLoadingError, refetch } = useScheduledTexts(conversation);
   const { sendText, deleteText } = useScheduledTextActions(conversation.id);
   const [sheet, setSheet] = useState<SheetState>();
 

@@ -4,6 +4,7 @@ import type { PhoneNumber } from '@/src/api/types';
 import { useMenus } from '@/src/features/receptionist/hooks/useMenus';
 import { useRingGroups } from '@/src/features/receptionist/hooks/useRingGroups';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
+import { formatQuantity } from '@/src/shared/lib/quantity';
 import type { IconName } from '@/src/shared/ui/Icon';
 
 const EMPTY_SUMMARY = 'None yet';
@@ -16,10 +17,10 @@ interface SetupLink {
   summary: string | undefined;
 }
 
-function formatCount(items: unknown[] | undefined, noun: string): string | undefined {
+function describeItemCount(items: unknown[] | undefined, noun: string): string | undefined {
   if (!items) return undefined;
   if (items.length === 0) return EMPTY_SUMMARY;
-  return `${items.length} ${noun}${items.length === 1 ? '' : 's'}`;
+  return formatQuantity(items.length, noun);
 }
 
 /** Counts the numbers in the state that the owner most needs to know about. */
@@ -47,13 +48,13 @@ export function useSetupLinks(): SetupLink[] {
       title: 'Receptionist',
       icon: 'room-service-outline',
       href: '/menus',
-      summary: formatCount(menus, 'menu'),
+      summary: describeItemCount(menus, 'menu'),
     },
     {
       title: 'Ring groups',
       icon: 'account-multiple-outline',
       href: '/ring-groups',
-      summary: formatCount(ringGroups, 'group'),
+      summary: describeItemCount(ringGroups, 'group'),
     },
   ];
 }

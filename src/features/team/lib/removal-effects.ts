@@ -1,5 +1,6 @@
 import type { RemovalPreview } from '@/src/api/members';
 import type { Member } from '@/src/api/types';
+import { formatQuantity } from '@/src/shared/lib/quantity';
 import type { IconName } from '@/src/shared/ui/Icon';
 
 export interface RemovalEffect {
@@ -31,15 +32,14 @@ export function listRemovalEffects(
   if (conversationCount > 0) {
     effects.push({
       icon: 'message-outline',
-      title: conversationCount === 1 ? '1 conversation' : `${conversationCount} conversations`,
+      title: formatQuantity(conversationCount, 'conversation'),
       detail: 'Unassigned, for anyone to pick up.',
     });
   }
   if (scheduledTextCount > 0) {
     effects.push({
       icon: 'clock-outline',
-      title:
-        scheduledTextCount === 1 ? '1 scheduled text' : `${scheduledTextCount} scheduled texts`,
+      title: formatQuantity(scheduledTextCount, 'scheduled text'),
       detail: 'Held for your team to send or delete.',
     });
   }

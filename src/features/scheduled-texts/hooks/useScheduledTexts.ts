@@ -9,7 +9,7 @@ import {
 } from '@/src/api/scheduled-texts';
 
 /** Makes no request for a conversation that has no scheduled text. */
-export function useSchedule(conversation: Conversation): UseQueryResult<Schedule> {
+export function useScheduledTexts(conversation: Conversation): UseQueryResult<Schedule> {
   const queryClient = useQueryClient();
   const hasTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
   return useQuery({
