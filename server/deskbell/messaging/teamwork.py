@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, QuerySet
 from rest_framework.exceptions import ValidationError
 
 from deskbell.businesses.models import Member
@@ -43,7 +43,7 @@ def count_customer_activity(locked: LockedConversation) -> None:
 
 
 def assign_conversation(
-    *, conversation: Conversation, member: Member | None, assignee: Member | None
+    *, conversation: Conversation, member: Member, assignee: Member | None
 ) -> None:
     with change_conversation(conversation.number, conversation.remote) as locked:
         if assignee is not None and assignee.id not in locked.member_ids:
@@ -54,7 +54,7 @@ def assign_conversation(
         locked.conversation.assignee = assignee
         kind = TimelineEntry.Kind.ASSIGNED if assignee else TimelineEntry.Kind.UNASSIGNED
         _add_line(locked, kind, actor=member, assignee=assignee)
-        if member and assignee and assignee != member:
+        if assignee and assignee != member:
             reopen_if_done(locked, actor=member)
             make_unread(locked, member_id=assignee.id)
             body = f"{member.display_name} assigned this conversation to you"
@@ -67,12 +67,14 @@ def unassign_inaccessible_conversations(member_id: UUID) -> None:
     conversations = Conversation.objects.filter(
         ~Exists(access), assignee=member_id, assignee__role=Member.Role.EMPLOYEE
     )
-    for conversation in conversations.select_related("number"):
-        assign_conversation(conversation=conversation, member=None, assignee=None)
+    _unassign_conversations(conversations)
 
 
 def unassign_removed_members() -> None:
-    conversations = Conversation.objects.filter(assignee__removed_at__isnull=False)
+    _unassign_conversations(Conversation.objects.filter(assignee__removed_at__isnull=False))
+
+
+def _unassign_conversations(conversations: QuerySet[Conversation]) -> None:
     for conversation in conversations.select_related("number"):
         with change_conversation(conversation.number, conversation.remote) as locked:
             # A teammate may have taken the conversation since the query.

@@ -1,5 +1,8 @@
 import pytest
 
+from deskbell.messaging import teamwork
+from deskbell.messaging.models import Conversation
+from deskbell.messaging.transactions import change_conversation
 from tests.support.api import get_error
 
 
@@ -96,3 +99,18 @@ def test_conversation_without_texts_leaves_the_inbox_when_unassigned(
     owner_messenger.client.put(f"{owner_messenger.path}/assignee", {"assigneeId": None})
 
     assert owner_messenger.list_inbox() == []
+
+
+def test_release_keeps_an_assignment_made_since_its_query(
+    monkeypatch, assignee_messenger, owner_messenger, owner, employee, number
+):
+    def change_after_reassignment(*args):
+        Conversation.objects.update(assignee=owner)
+        return change_conversation(*args)
+
+    number.assigned_members.remove(employee)
+    monkeypatch.setattr(teamwork, "change_conversation", change_after_reassignment)
+
+    teamwork.unassign_inaccessible_conversations(employee.id)
+
+    assert owner_messenger.get_conversation()["assigneeId"] == str(owner.id)
