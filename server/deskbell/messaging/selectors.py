@@ -1,35 +1,15 @@
-from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import F, FilteredRelation, Prefetch, Q, QuerySet, prefetch_related_objects
-from django.shortcuts import get_object_or_404
+from django.db.models import F, FilteredRelation, Q, QuerySet
 
 from deskbell.businesses.models import Member
-from deskbell.calls.models import Call
 from deskbell.contacts.models import prefetch_contacts
-from deskbell.core.pagination import PAGE_SIZE, Cursor, Page, get_page
-from deskbell.messaging.models import IS_OPEN, NEEDS_REPLY, Conversation, TimelineEntry
+from deskbell.core.pagination import Cursor, Page, get_page
+from deskbell.messaging.models import IS_OPEN, NEEDS_REPLY, Conversation
 from deskbell.phone_numbers.selectors import list_assigned_number_ids
 
 MAX_BADGE_COUNT = 100
-# The columns that TimelineEntrySerializer reads.
-ENTRY_FIELDS = [
-    *("conversation", "version", "kind", "occurred_at", "call", "note", "assignee"),
-    *("message__origin", "message__body", "message__attachment_count", "message__state"),
-    *("message__failure_reason", "message__is_possible_opt_out", "actor__display_name"),
-]
-ENTRY_CALL_FIELDS = [
-    *("direction", "state", "answered_at", "ended_at"),
-    *("voicemail__audio", "voicemail__duration_sec", "voicemail__heard_at"),
-]
-# Most entries have none of these. Joining them all takes PostgreSQL longer to plan than to run.
-PREFETCH_LOOKUPS: dict[str, Any] = {
-    "assignee": "assignee",
-    "note": "note",
-    "call": Prefetch("call", Call.objects.select_related("voicemail").only(*ENTRY_CALL_FIELDS)),
-}
 
 
 class InboxFilter(models.TextChoices):
@@ -95,55 +75,3 @@ def get_inbox_page(
 def count_unread_conversations(member: Member) -> int:
     conversations = list_inbox(member).filter(get_filter_condition(member, InboxFilter.UNREAD))
     return conversations.values("id")[:MAX_BADGE_COUNT].count()
-
-
-@dataclass(frozen=True)
-class TimelinePage:
-    results: list[TimelineEntry]
-    next_cursor: Cursor | None
-    previous_cursor: Cursor | None
-
-
-def get_timeline_page(
-    conversation_id: UUID,
-    *,
-    cursor: Cursor | None = None,
-    after: Cursor | None = None,
-    around: UUID | None = None,
-) -> TimelinePage:
-    """Return entries newest first: those before `cursor`, after `after`, or `around` one entry."""
-    all_entries = TimelineEntry.objects.filter(conversation=conversation_id)
-    entries = all_entries.select_related("actor", "message").only(*ENTRY_FIELDS)
-    results: list[TimelineEntry] = []
-    next_cursor = previous_cursor = None
-    page_size = PAGE_SIZE
-    if around is not None:
-        anchor = get_object_or_404(all_entries.only("occurred_at"), pk=around)
-        cursor = after = Cursor(anchor.occurred_at, around)
-        page_size //= 2
-
-    if after is not None:
-        newer_page = get_page(
-            entries, key_field="occurred_at", cursor=after, size=page_size, is_ascending=True
-        )
-        results = [*reversed(newer_page.results)]
-        previous_cursor = newer_page.next_cursor
-        # A client refetches from its newest page backwards, so this page links to older ones too.
-        next_cursor = Cursor(results[-1].occurred_at, results[-1].id) if results else after
-    if after is None or around is not None:
-        has_anchor = around is not None
-        older_page = get_page(
-            entries,
-            key_field="occurred_at",
-            cursor=cursor,
-            size=page_size + has_anchor,
-            includes_cursor=has_anchor,
-        )
-        results += older_page.results
-        next_cursor = older_page.next_cursor
-
-    messages = [entry.message for entry in results if entry.message]
-    prefetch_related_objects([m for m in messages if m.attachment_count], "attachments")
-    for relation, lookup in PREFETCH_LOOKUPS.items():
-        prefetch_related_objects([e for e in results if getattr(e, f"{relation}_id")], lookup)
-    return TimelinePage(results, next_cursor, previous_cursor)

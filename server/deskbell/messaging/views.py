@@ -16,6 +16,7 @@ from deskbell.messaging import selectors, serializers, services
 from deskbell.messaging.attachments import upload_photo
 from deskbell.messaging.consent_changes import opt_out_customer
 from deskbell.messaging.models import Conversation
+from deskbell.messaging.timeline_pages import get_timeline_page
 from deskbell.messaging.unread import mark_read, mark_unread
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
@@ -83,7 +84,7 @@ class TimelineView(APIView):
         conversations = selectors.list_visible_conversations(get_member(request))
         get_object_or_404(conversations.only("id"), pk=conversation_id)
         query = validate_input(requests.TimelineQuerySerializer, request, request.query_params)
-        page = selectors.get_timeline_page(conversation_id, **query)
+        page = get_timeline_page(conversation_id, **query)
         return Response(serialize(serializers.TimelinePageSerializer, page))
 
 
