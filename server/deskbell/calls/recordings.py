@@ -12,7 +12,7 @@ from deskbell.calls.models import Leg, Recording
 from deskbell.calls.provider_audio import AudioNotReadyError, fetch_audio
 from deskbell.calls.routing.recording import start_recording, stop_recording
 from deskbell.calls.routing.transactions import change_call
-from deskbell.calls.services import get_connected_leg, get_latest_leg, get_talking_leg
+from deskbell.calls.services import get_bridged_leg, get_connected_leg, get_latest_leg
 from deskbell.core.errors import ConflictError
 
 MAX_RECORDING_SECONDS = 8 * 60 * 60
@@ -21,7 +21,7 @@ FETCH_RETRY_DELAY = timedelta(seconds=30)
 
 def start_call_recording(*, call_id: UUID, member: Member) -> Leg:
     with change_call(call_id) as locked:
-        get_talking_leg(locked, member)
+        get_bridged_leg(locked, member)
         start_recording(locked, member)
     leg = get_latest_leg(call_id, member)
     if leg.call.recording_started_at is None:

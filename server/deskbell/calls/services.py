@@ -128,7 +128,7 @@ def get_connected_leg(locked: LockedCall, member: Member) -> Leg:
     return leg
 
 
-def get_talking_leg(locked: LockedCall, member: Member) -> Leg:
+def get_bridged_leg(locked: LockedCall, member: Member) -> Leg:
     """Return the leg of `member` if it is bridged to the remote party."""
     leg = get_connected_leg(locked, member)
     if locked.routing.phase != RoutingState.Phase.CONNECTED:

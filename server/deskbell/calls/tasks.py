@@ -8,7 +8,7 @@ from deskbell.calls.models import Call, Leg, QueuedCommand, Recording, RoutingSt
 from deskbell.calls.recordings import store_recording
 from deskbell.calls.routing.deadlines import handle_deadline
 from deskbell.calls.routing.legs import handle_leg_end
-from deskbell.calls.routing.provider_events import apply_pending_events, hang_up_stray_leg
+from deskbell.calls.routing.provider_events import apply_pending_events, hang_up_orphaned_leg
 from deskbell.calls.routing.transactions import change_call, send_queued_commands
 from deskbell.calls.voicemails import store_voicemail
 from deskbell.core.jobs import enqueue_on_commit
@@ -76,7 +76,7 @@ def reconcile_legs() -> None:
             with change_call(leg.call_id) as locked:
                 handle_leg_end(locked, locked.get_leg(leg.id), Leg.EndReason.HUNG_UP)
     for leg in Leg.objects.filter(pk__in=active_leg_ids, state=Leg.State.ENDED):
-        hang_up_stray_leg(leg.id)
+        hang_up_orphaned_leg(leg.id)
 
 
 @shared_task
@@ -88,7 +88,9 @@ def end_removed_member_legs() -> None:
             leg = locked.get_leg(leg_id)
             # A call with no participant sends its missed-call push to everyone on the number.
             call = locked.call
-            call.participant_ids = [id for id in call.participant_ids if id != leg.member_id]
+            call.participant_ids = [
+                member_id for member_id in call.participant_ids if member_id != leg.member_id
+            ]
             is_ringing = leg.state == Leg.State.RINGING
             reason = Leg.EndReason.NO_ANSWER if is_ringing else Leg.EndReason.HUNG_UP
             handle_leg_end(locked, leg, reason)

@@ -7,7 +7,7 @@ from deskbell.calls.models import Leg
 from deskbell.calls.routing.legs import handle_leg_end
 from deskbell.calls.routing.transactions import change_call
 from deskbell.calls.routing.transfers import cancel_transfer, start_transfer
-from deskbell.calls.services import check_not_busy, get_latest_leg, get_talking_leg
+from deskbell.calls.services import check_not_busy, get_bridged_leg, get_latest_leg
 from deskbell.core.errors import ConflictError
 
 
@@ -16,7 +16,7 @@ def transfer_call(*, call_id: UUID, member: Member, target: Member, is_announced
         transfer = locked.call.transfer or {}
         is_repeated = locked.call.member == member and transfer.get("target_id") == str(target.id)
         if not is_repeated:
-            leg = get_talking_leg(locked, member)
+            leg = get_bridged_leg(locked, member)
             _check_target(target, member)
             start_transfer(locked, leg, target=target, is_announced=is_announced)
     return get_latest_leg(call_id, member)

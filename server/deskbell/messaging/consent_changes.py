@@ -70,7 +70,7 @@ def _change_customer_conversations(
 
 def _apply_records(locked: LockedConversation, records: list[ConsentRecord]) -> None:
     locked.conversation.is_opted_out = records[-1].is_opted_out
-    _sync_timeline_lines(locked, records)
+    _sync_timeline_entries(locked, records)
     if locked.conversation.is_opted_out:
         hold_scheduled_texts(locked, ScheduledText.ReviewReason.OPTED_OUT)
         queued_messages = locked.conversation.messages.filter(state=Message.State.QUEUED)
@@ -78,16 +78,16 @@ def _apply_records(locked: LockedConversation, records: list[ConsentRecord]) -> 
         fail_messages(locked, blocked_messages, Message.FailureReason.OPTED_OUT)
 
 
-def _sync_timeline_lines(locked: LockedConversation, records: list[ConsentRecord]) -> None:
-    """Show a line for each of this conversation's `records` that differs from the one before."""
-    lines = locked.conversation.entries.in_bulk([record.id for record in records])
+def _sync_timeline_entries(locked: LockedConversation, records: list[ConsentRecord]) -> None:
+    """Keep an entry for each of this conversation's `records` that changes the consent."""
+    entries = locked.conversation.entries.in_bulk([record.id for record in records])
     was_opted_out = False
     for record in records:
         is_change = record.is_opted_out != was_opted_out
         was_opted_out = record.is_opted_out
         if record.conversation_id != locked.conversation.id:
             continue
-        if is_change and record.id not in lines:
+        if is_change and record.id not in entries:
             kinds = TimelineEntry.Kind
             kind = kinds.OPTED_OUT if record.is_opted_out else kinds.OPTED_IN
             locked.save_entry(
@@ -95,5 +95,5 @@ def _sync_timeline_lines(locked: LockedConversation, records: list[ConsentRecord
                     id=record.id, kind=kind, occurred_at=record.created_at, actor=record.member
                 )
             )
-        elif not is_change and record.id in lines:
-            locked.remove_entry(lines[record.id])
+        elif not is_change and record.id in entries:
+            locked.remove_entry(entries[record.id])

@@ -22,7 +22,7 @@ def mark_done(*, conversation: Conversation, member: Member, activity_count: int
         if not locked.conversation.is_done and activity_count >= locked.conversation.activity_count:
             locked.conversation.is_done = True
             conversation.unread_states.filter(member=member).delete()
-            _add_line(locked, TimelineEntry.Kind.MARKED_DONE, actor=member)
+            _add_entry(locked, TimelineEntry.Kind.MARKED_DONE, actor=member)
 
 
 def reopen_conversation(*, conversation: Conversation, member: Member) -> None:
@@ -33,7 +33,7 @@ def reopen_conversation(*, conversation: Conversation, member: Member) -> None:
 def reopen_if_done(locked: LockedConversation, *, actor: Member | None) -> None:
     if locked.conversation.is_done:
         locked.conversation.is_done = False
-        _add_line(locked, TimelineEntry.Kind.REOPENED, actor=actor)
+        _add_entry(locked, TimelineEntry.Kind.REOPENED, actor=actor)
 
 
 def count_customer_activity(locked: LockedConversation) -> None:
@@ -53,7 +53,7 @@ def assign_conversation(
             return
         locked.conversation.assignee = assignee
         kind = TimelineEntry.Kind.ASSIGNED if assignee else TimelineEntry.Kind.UNASSIGNED
-        _add_line(locked, kind, actor=member, assignee=assignee)
+        _add_entry(locked, kind, actor=member, assignee=assignee)
         if assignee and assignee != member:
             reopen_if_done(locked, actor=member)
             make_unread(locked, member_id=assignee.id)
@@ -80,7 +80,7 @@ def _unassign_conversations(conversations: QuerySet[Conversation]) -> None:
             # A teammate may have taken the conversation since the query.
             if locked.conversation.assignee_id == conversation.assignee_id:
                 locked.conversation.assignee = None
-                _add_line(locked, TimelineEntry.Kind.UNASSIGNED, actor=None)
+                _add_entry(locked, TimelineEntry.Kind.UNASSIGNED, actor=None)
 
 
 def publish_typing(*, conversation: Conversation, member: Member) -> None:
@@ -92,7 +92,7 @@ def publish_typing(*, conversation: Conversation, member: Member) -> None:
     )
 
 
-def _add_line(
+def _add_entry(
     locked: LockedConversation,
     kind: TimelineEntry.Kind,
     *,

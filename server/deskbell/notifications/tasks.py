@@ -63,7 +63,11 @@ def deliver_push(
         return
     enqueue_on_commit(
         deliver_push,
-        *(member_ids, message_fields, created_at, retryable_tokens, attempt_count + 1),
+        member_ids,
+        message_fields,
+        created_at,
+        retryable_tokens,
+        attempt_count + 1,
         countdown=2 ** (attempt_count - 1),
     )
 

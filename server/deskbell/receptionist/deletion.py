@@ -18,7 +18,9 @@ def delete_target(*, target: Menu | RingGroup) -> None:
     lock_business(target.business_id)
     _check_unused(target.name, describe_routes(target))
     # Only released numbers match here. They keep their rows for the call history.
-    PhoneNumber.objects.filter(_match_routes(target)).update(target_menu=None, target_group=None)
+    PhoneNumber.objects.filter(_build_route_condition(target)).update(
+        target_menu=None, target_group=None
+    )
     target.delete()
     resource = Resource.MENUS if isinstance(target, Menu) else Resource.RING_GROUPS
     publish_resource_change(target.business_id, resource)
@@ -37,7 +39,7 @@ def delete_greeting(*, greeting: Greeting) -> None:
 
 def describe_routes(target: Member | Menu | RingGroup) -> list[str]:
     """Describe each route to `target`, except for a menu's routes to itself."""
-    routes_to_target = _match_routes(target)
+    routes_to_target = _build_route_condition(target)
     numbers = list_business_numbers(target.business_id).filter(routes_to_target)
     options = MenuOption.objects.filter(routes_to_target).exclude(menu_id=target.pk)
     menus = Menu.objects.filter(routes_to_target).exclude(pk=target.pk)
@@ -50,7 +52,7 @@ def describe_routes(target: Member | Menu | RingGroup) -> list[str]:
     ]
 
 
-def _match_routes(target: Member | Menu | RingGroup) -> Q:
+def _build_route_condition(target: Member | Menu | RingGroup) -> Q:
     if isinstance(target, Member):
         return Q(target_member=target.pk)
     return Q(target_menu=target.pk) if isinstance(target, Menu) else Q(target_group=target.pk)

@@ -38,9 +38,10 @@ def create_history(business: Business) -> None:
     schedule_reminder(business, local_now)
 
 
-def subtract_business_minutes(moment: datetime, minutes: int) -> datetime:
-    """Go back from the local time `moment`, counting only the minutes of opening hours."""
+def subtract_business_minutes(local_time: datetime, minutes: int) -> datetime:
+    """Go back from `local_time`, counting only the minutes of opening hours."""
     while minutes:
-        moment -= timedelta(minutes=1)
-        minutes -= OPENING_HOUR <= moment.hour < CLOSING_HOUR
-    return moment
+        local_time -= timedelta(minutes=1)
+        if OPENING_HOUR <= local_time.hour < CLOSING_HOUR:
+            minutes -= 1
+    return local_time

@@ -8,11 +8,11 @@ from deskbell.billing.models import Payment
 from dev.models import FakeStoreSubscription
 
 
-def add_months(moment: datetime, month_count: int) -> datetime:
-    """Shift `moment` by calendar months. A day that the month lacks becomes its last day."""
-    year, month_index = divmod(moment.year * 12 + moment.month - 1 + month_count, 12)
-    day = min(moment.day, monthrange(year, month_index + 1)[1])
-    return moment.replace(year=year, month=month_index + 1, day=day)
+def add_months(instant: datetime, month_count: int) -> datetime:
+    """Shift `instant` by calendar months. A day that the month lacks becomes its last day."""
+    year, month_index = divmod(instant.year * 12 + instant.month - 1 + month_count, 12)
+    day = min(instant.day, monthrange(year, month_index + 1)[1])
+    return instant.replace(year=year, month=month_index + 1, day=day)
 
 
 def create_charge(

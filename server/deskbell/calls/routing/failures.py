@@ -22,7 +22,7 @@ from deskbell.telephony.provider import Prompt
 def handle_command_failure(locked: LockedCall, command: Command, *, has_timed_out: bool) -> None:
     """`has_timed_out` means that an attempt may have taken effect at the provider."""
     leg = locked.get_leg(command.leg_id)
-    is_talking = (
+    is_bridged = (
         leg.state == Leg.State.CONNECTED and locked.routing.phase == RoutingState.Phase.CONNECTED
     )
     match command:
@@ -30,7 +30,7 @@ def handle_command_failure(locked: LockedCall, command: Command, *, has_timed_ou
             _abort_recording(locked, command, has_timed_out=has_timed_out)
         case UnbridgeLeg():
             handle_hold_failure(locked)
-        case TransferCall() if is_talking:
+        case TransferCall() if is_bridged:
             handle_bridge_failure(
                 locked, leg, previous_transferrer_id=command.previous_transferrer_id
             )

@@ -66,7 +66,8 @@ class LockedCall:
         self.set_leg_state(leg, Leg.State.ENDED)
 
     def add_participants(self, members: Iterable[Member]) -> None:
-        self.call.participant_ids = sorted({*self.call.participant_ids, *(m.id for m in members)})
+        member_ids = {member.id for member in members}
+        self.call.participant_ids = sorted(member_ids.union(self.call.participant_ids))
 
     def add_step(self, kind: CallStep.Kind, *names: str, digits: str = "") -> None:
         self.new_steps.append(

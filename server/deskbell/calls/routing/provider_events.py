@@ -2,7 +2,7 @@
 
 import logging
 from contextlib import suppress
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from celery import signature
@@ -66,14 +66,14 @@ def _apply_rows(leg_id: UUID, pending_rows: QuerySet[ProviderEvent]) -> None:
             return
         call_id = _create_call(leg_events[0])
     if call_id is None:
-        transaction.on_commit(lambda: hang_up_stray_leg(leg_id))
+        transaction.on_commit(lambda: hang_up_orphaned_leg(leg_id))
         pending_rows.update(applied_at=now)
         return
 
     with change_call(call_id) as locked:
         for event in leg_events:
-            has_waited = rows[event.event_id].received_at < now - MISSING_DIGIT_TIMEOUT
-            if _is_after_missing_digit(locked, event) and not has_waited:
+            has_timed_out = rows[event.event_id].received_at < now - MISSING_DIGIT_TIMEOUT
+            if _is_after_missing_digit(locked, event) and not has_timed_out:
                 del rows[event.event_id]
             else:
                 locked.occurred_at = max(event.occurred_at, locked.call.created_at)
@@ -81,13 +81,13 @@ def _apply_rows(leg_id: UUID, pending_rows: QuerySet[ProviderEvent]) -> None:
     pending_rows.filter(pk__in=rows).update(applied_at=now)
 
 
-def hang_up_stray_leg(leg_id: UUID) -> None:
+def hang_up_orphaned_leg(leg_id: UUID) -> None:
     """End a provider leg that belongs to no live call."""
     with suppress(ProviderError):
         get_telephony_provider().hang_up_leg(leg_id=leg_id)
 
 
-def _get_sort_key(event: events.Event) -> tuple[bool, object, bool, int]:
+def _get_sort_key(event: events.Event) -> tuple[bool, datetime, bool, int]:
     return (
         not isinstance(event, events.CallIncoming),
         event.occurred_at,

@@ -110,16 +110,16 @@ def _return_call(locked: LockedCall) -> None:
 
 def _resume_call(locked: LockedCall, transferrer_leg: Leg) -> None:
     locked.add_step(CallStep.Kind.RETURNED, *transferrer_leg.list_names())
-    _give_caller_to(locked, transferrer_leg)
+    _bridge_caller(locked, transferrer_leg)
 
 
 def _complete_transfer(locked: LockedCall, target_leg: Leg) -> None:
-    _give_caller_to(locked, target_leg)
+    _bridge_caller(locked, target_leg)
     locked.call.transferred_from, locked.call.member = locked.call.member, target_leg.member
     locked.add_step(CallStep.Kind.TRANSFERRED, *target_leg.list_names())
 
 
-def _give_caller_to(locked: LockedCall, leg: Leg) -> None:
+def _bridge_caller(locked: LockedCall, leg: Leg) -> None:
     locked.stop_playback()
     locked.queue_command(
         TransferCall(
