@@ -33,10 +33,15 @@ def test_each_member_has_their_own_schedule(employee_client, owner_client):
     assert (get_rows(employee_client), get_rows(owner_client)) == ([MONDAY_HOURS], [])
 
 
-def test_saving_keeps_the_status_and_names_the_next_change(employee_client):
+def test_saving_keeps_the_status(employee_client):
     member = put_rows(employee_client, build_row(TUESDAY, "09:00", "17:00")).json()["member"]
 
     assert (member["status"], member["statusSource"]) == ("online", "manual")
+
+
+def test_saving_names_the_next_change(employee_client):
+    member = put_rows(employee_client, build_row(TUESDAY, "09:00", "17:00")).json()["member"]
+
     assert member["statusUntil"] == "2027-01-13T01:00:00Z"
 
 

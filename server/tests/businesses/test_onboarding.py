@@ -72,12 +72,15 @@ def test_session_lists_the_invitation(invited_client):
     assert invitation["businessName"] == "Harbor Plumbing"
 
 
-def test_accepting_joins_online_and_tells_the_team(
-    invited_client, invitation, owner, get_socket_payloads
-):
+def test_accepting_joins_online(invited_client, invitation):
     member = invited_client.post(f"/invitations/{invitation.id}/accept").json()["member"]
 
     assert (member["inviteState"], member["status"]) == ("accepted", "online")
+
+
+def test_accepting_is_published(invited_client, invitation, owner, get_socket_payloads):
+    member = invited_client.post(f"/invitations/{invitation.id}/accept").json()["member"]
+
     assert get_socket_payloads(owner, "member.updated") == [member]
 
 

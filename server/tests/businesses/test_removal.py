@@ -68,7 +68,8 @@ def test_each_device_is_told_why_it_is_signed_out(employee):
     remove_member(member=employee)
 
     responses = [client.get("/session") for client in clients]
-    assert {(r.status_code, get_error(r)["code"]) for r in responses} == {(401, "member_removed")}
+    outcomes = {(response.status_code, get_error(response)["code"]) for response in responses}
+    assert outcomes == {(401, "member_removed")}
 
 
 @pytest.mark.usefixtures("employee_client")

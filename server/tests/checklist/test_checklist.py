@@ -155,10 +155,15 @@ def test_completion_stays_after_a_step_is_undone(number, owner_client):
     assert get_state(owner_client) == get_session_state(owner_client) == "completed"
 
 
-def test_dismissal_is_stored_and_published(owner, owner_client, get_socket_payloads):
+def test_dismissal_is_stored(owner_client):
     set_dismissed(owner_client, True)
 
     assert get_session_state(owner_client) == "dismissed"
+
+
+def test_dismissal_is_published(owner, owner_client, get_socket_payloads):
+    set_dismissed(owner_client, True)
+
     assert get_socket_payloads(owner, "resource.changed") == [{"resource": "session"}]
 
 

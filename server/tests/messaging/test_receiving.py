@@ -30,9 +30,15 @@ def test_duplicate_event_adds_no_message_but_the_same_words_do(customer):
     assert Message.objects.count() == 2
 
 
-def test_text_is_pushed_once_and_opens_its_conversation(customer, owner_messenger):
+def test_duplicated_text_is_pushed_once(customer, owner_messenger):
     set_fault("sms.received", "duplicate")
 
+    customer.send_text("Hello")
+
+    assert len(owner_messenger.list_pushes("message.received")) == 1
+
+
+def test_push_describes_the_text(customer, owner_messenger):
     customer.send_text("Hello")
 
     (push,) = owner_messenger.list_pushes("message.received")

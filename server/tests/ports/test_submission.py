@@ -17,11 +17,16 @@ def test_port_is_submitted_and_listed(owner_client):
     assert owner_client.get(f"/ports/{port['id']}").json() == port
 
 
-def test_pin_is_encrypted_and_never_returned(owner_client):
+def test_pin_is_not_returned(owner_client):
     response = submit_port(owner_client)
 
-    port = PortRequest.objects.get()
     assert not [key for key in response.json() if "pin" in key.lower()]
+
+
+def test_pin_is_stored_encrypted(owner_client):
+    submit_port(owner_client)
+
+    port = PortRequest.objects.get()
     assert PORT_BODY["pin"] not in port.pin_encrypted
     assert build_submission(port).pin == PORT_BODY["pin"]
 
