@@ -18,7 +18,7 @@ from deskbell.messaging.models import Conversation, Message, TimelineEntry
 from deskbell.phone_numbers.models import PhoneNumber
 from dev.benchmark.customers import build_remote_sql
 from dev.benchmark.series import build_id_sql, compute_id, insert_series
-from dev.benchmark.vocabulary import build_sentence_sql
+from dev.benchmark.vocabulary import build_preview_sql, build_sentence_sql
 
 MAX_ROW_COUNT = 10_000
 TIMESTAMP_SQL = "now() - i * interval '10 minutes'"
@@ -74,8 +74,7 @@ def _generate_conversations(number: PhoneNumber, indexes: range) -> None:
         remote=build_remote_sql("i"),
         can_reply="true",
         last_activity_at=TIMESTAMP_SQL,
-        preview=f"jsonb_build_object('kind', 'text', 'text', {build_sentence_sql()}, "
-        "'attachment_count', 0, 'is_failed', false, 'author_id', null, 'duration_sec', 0)",
+        preview=build_preview_sql(),
     )
 
 
