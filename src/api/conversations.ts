@@ -156,3 +156,7 @@ export function updateCachedConversation(
   );
   void restartQuery(queryClient, INBOX_SUMMARY_QUERY_KEY);
 }
+
+export function hasScheduledTexts({ nextScheduledAt, hasTextToReview }: Conversation): boolean {
+  return nextScheduledAt !== null || hasTextToReview;
+}

@@ -76,7 +76,9 @@ function prepareQuery(query: DehydratedQuery): DehydratedQuery {
 
 /** Selects the lists and the recent conversations and memos that fit in `MAX_CACHE_LENGTH`. */
 export function selectPersistedQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
-  const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const newestFirst = [...queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
   const findQueries = (prefix: QueryKey): DehydratedQuery[] =>
     newestFirst.filter(({ queryKey }) => partialMatchKey(queryKey, prefix));
 

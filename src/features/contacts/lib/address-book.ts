@@ -1,7 +1,7 @@
 import type { ImportOutcome } from '@/src/api/contacts';
 import type { AddressBookEntry } from '@/src/services';
 import { formatPhoneNumber, stripPhoneFormatting } from '@/src/shared/lib/phone-number';
-import { normalizeSearchText } from '@/src/shared/lib/search-text';
+import { createWordMatcher, normalizeSearchText } from '@/src/shared/lib/search-text';
 
 import { MAX_PHONE_COUNT } from './contact-form';
 
@@ -28,15 +28,14 @@ export function sortEntries(entries: AddressBookEntry[]): AddressBookEntry[] {
 
 /** Matches every word of `query` in the name or company, or its digits in a number. */
 export function filterEntries(entries: AddressBookEntry[], query: string): AddressBookEntry[] {
-  const words = normalizeSearchText(query).split(/\s+/);
+  const matchesWords = createWordMatcher(query);
   const digits = stripPhoneFormatting(query).replace(/^\+1?/, '');
-  return entries.filter(({ name, company, phones }) => {
-    const text = normalizeSearchText(`${name} ${company}`);
-    return (
-      words.every((word) => text.includes(word)) ||
-      (/^\d+$/.test(digits) && phones.some((phone) => stripPhoneFormatting(phone).includes(digits)))
-    );
-  });
+  return entries.filter(
+    ({ name, company, phones }) =>
+      matchesWords(`${name} ${company}`) ||
+      (/^\d+$/.test(digits) &&
+        phones.some((phone) => stripPhoneFormatting(phone).includes(digits))),
+  );
 }
 
 function describeSkippedPhone(skippedPhone: ImportOutcome['skippedPhones'][number]): string {

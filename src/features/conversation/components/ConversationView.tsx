@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { Linking, ScrollView, StyleSheet } from 'react-native';
 
-import type { Conversation } from '@/src/api/conversations';
+import { hasScheduledTexts, type Conversation } from '@/src/api/conversations';
 import { ScheduledTexts } from '@/src/features/scheduled-texts/components/ScheduledTexts';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
@@ -69,7 +69,6 @@ export function ConversationView({
   const isLineInService = line?.state !== 'released' && line?.state !== 'porting';
   const replyRestriction = getReplyRestriction(conversation, line);
   const canText = replyRestriction === null;
-  const hasScheduledTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
   const rows = buildRows({ entries, hasOlderEntries: timelineQuery.hasNextPage, firstUnreadAt });
   const sheetEntry = entries.find((entry) => entry.id === sheet.entryId);
   const sheetProps = {
@@ -119,7 +118,7 @@ export function ConversationView({
         />
       }
     >
-      {rows.length > 0 || (isLoaded && hasScheduledTexts) ? (
+      {rows.length > 0 || (isLoaded && hasScheduledTexts(conversation)) ? (
         <TimelineList
           key={`${anchorEntryId}-${isLoaded}`}
           ref={listRef}

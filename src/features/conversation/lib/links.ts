@@ -29,7 +29,9 @@ export function splitIntoSpans(body: string): TextSpan[] {
 
   const spans: TextSpan[] = [];
   let offset = 0;
-  for (const { start, end, link } of [...urls, ...phoneNumbers].sort((a, b) => a.start - b.start)) {
+  for (const { start, end, link } of [...urls, ...phoneNumbers].sort(
+    (first, second) => first.start - second.start,
+  )) {
     // Digits inside a URL belong to the URL.
     if (start < offset) continue;
     spans.push({ text: body.slice(offset, start) }, { text: body.slice(start, end), link });

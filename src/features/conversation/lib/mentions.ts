@@ -33,7 +33,9 @@ export function splitMentions(body: string, members: MentionTarget[]): NoteSpan[
     const lengths = members.map((member) => measureNameMatch(body.slice(index + 1), member));
     const nameLength = Math.max(0, ...lengths);
     if (nameLength === 0 || index < offset) continue;
-    const memberIds = members.filter((_, i) => lengths[i] === nameLength).map(({ id }) => id);
+    const memberIds = members
+      .filter((_, memberIndex) => lengths[memberIndex] === nameLength)
+      .map(({ id }) => id);
     spans.push({ text: body.slice(offset, index), memberIds: [] });
     offset = index + 1 + nameLength;
     spans.push({ text: body.slice(index, offset), memberIds });

@@ -1,7 +1,7 @@
 import type { CallLeg, CallStep } from '@/src/api/calls';
 import type { Call, Member } from '@/src/api/types';
 import { getFirstName } from '@/src/shared/lib/names';
-import { normalizeSearchText } from '@/src/shared/lib/search-text';
+import { createWordMatcher, normalizeSearchText } from '@/src/shared/lib/search-text';
 
 const EXTENSION_QUERY_PATTERN = /^(?:ext(?:ension)?\.?|x|#)?\s*(\d+)#?$/;
 const FAILURE_PHRASES: Partial<Record<CallStep['kind'], string>> = {
@@ -46,11 +46,11 @@ export function parseExtension(query: string): string | null {
 /** Filters by name or extension prefix. Members who can receive a transfer come first. */
 export function searchTeammates(teammates: Member[], query: string): Member[] {
   const extension = parseExtension(query);
-  const terms = normalizeSearchText(query).split(/\s+/);
+  const matchesWords = createWordMatcher(query);
   return teammates
     .filter((member) =>
       extension === null
-        ? terms.every((term) => normalizeSearchText(member.displayName).includes(term))
+        ? matchesWords(member.displayName)
         : member.extension.startsWith(extension),
     )
     .sort(

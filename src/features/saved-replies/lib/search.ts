@@ -1,13 +1,9 @@
 import type { SavedReply } from '@/src/api/saved-replies';
-import { normalizeSearchText } from '@/src/shared/lib/search-text';
+import { createWordMatcher } from '@/src/shared/lib/search-text';
 
 /** Returns the replies that contain every word of `query`, with title matches first. */
 export function searchReplies(replies: SavedReply[], query: string): SavedReply[] {
-  const words = normalizeSearchText(query).split(/\s+/);
-  function isMatch(text: string): boolean {
-    const normalizedText = normalizeSearchText(text);
-    return words.every((word) => normalizedText.includes(word));
-  }
+  const isMatch = createWordMatcher(query);
 
   const matches = replies.filter(({ title, body }) => isMatch(`${title} ${body}`));
   return [

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Conversation } from '@/src/api/conversations';
+import { hasScheduledTexts, type Conversation } from '@/src/api/conversations';
 import {
   getSchedule,
   getScheduleQueryKey,
@@ -11,7 +11,7 @@ import {
 /** Makes no request for a conversation that has no scheduled text. */
 export function useScheduledTexts(conversation: Conversation): UseQueryResult<Schedule> {
   const queryClient = useQueryClient();
-  const hasTexts = conversation.nextScheduledAt !== null || conversation.hasTextToReview;
+  const hasTexts = hasScheduledTexts(conversation);
   return useQuery({
     queryKey: getScheduleQueryKey(conversation.id),
     queryFn: async () => updateCachedSchedule(queryClient, await getSchedule(conversation.id)),

@@ -10,12 +10,12 @@ import {
   roundToNearestMinutes,
   type DateArg,
 } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 
 import { formatTime } from '@/src/shared/lib/date-time';
 
 const QUIET_START_HOUR = 21;
 const QUIET_END_HOUR = 8;
-const DAYS_PER_WEEK = 7;
 /** Leaves time to confirm a preset before it is in the past. */
 const MIN_PRESET_LEAD_MINUTES = 10;
 
@@ -73,7 +73,7 @@ function formatFutureDay(date: TZDate, now: TZDate): string {
   const dayCount = differenceInCalendarDays(date, now);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Tomorrow';
-  if (dayCount > 1 && dayCount < DAYS_PER_WEEK) return format(date, 'EEEE');
+  if (dayCount > 1 && dayCount < daysInWeek) return format(date, 'EEEE');
   return format(date, isSameYear(date, now) ? 'EEE, MMM d' : 'MMM d, yyyy');
 }
 
