@@ -11,6 +11,7 @@ test.each([
   ['america/new_york', 'America/New_York'],
   ['detroit', 'America/New_York'],
   ['sao paulo', 'America/Sao_Paulo'],
+  ['St. John’s', 'America/St_Johns'],
   ['pacific time', 'America/Los_Angeles'],
 ])('"%s" finds %s first', (query, expectedName) => {
   expect(searchTimeZones(query)[0].name).toBe(expectedName);

@@ -1,6 +1,8 @@
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import { getCalendars } from 'expo-localization';
 
+import { normalizeSearchText } from '@/src/shared/lib/search-text';
+
 export interface TimeZoneOption {
   /** The IANA name. */
   name: string;
@@ -44,11 +46,7 @@ const EXTRA_CITIES: Record<string, string[]> = {
 };
 
 function normalizeZoneText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[_/.,-]/g, ' ')
-    .toLowerCase();
+  return normalizeSearchText(text).replace(/[_/.,-]/g, ' ');
 }
 
 function getCountryRank({ countryCode }: RawTimeZone): number {
