@@ -27,11 +27,10 @@ export function splitIntoSpans(body: string): TextSpan[] {
     link: { kind: 'phone', target: match.number.number } as const,
   }));
 
+  const matches = [...urls, ...phoneNumbers].sort((first, second) => first.start - second.start);
   const spans: TextSpan[] = [];
   let offset = 0;
-  for (const { start, end, link } of [...urls, ...phoneNumbers].sort(
-    (first, second) => first.start - second.start,
-  )) {
+  for (const { start, end, link } of matches) {
     // Digits inside a URL belong to the URL.
     if (start < offset) continue;
     spans.push({ text: body.slice(offset, start) }, { text: body.slice(start, end), link });
