@@ -35,7 +35,7 @@ export function CallFromPicker(): ReactElement | null {
         variant="tonal"
         size="small"
         icon="plus"
-        label="Add a business number"
+        label="Add a number"
         onPress={() => router.push('/numbers')}
       />
     ) : (

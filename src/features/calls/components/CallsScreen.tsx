@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
   listChecklist: { marginTop: spacing.lg },
   state: {
     flexGrow: 1,
+    gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.lg,
     paddingBottom: sizes.floatingButtonClearance,
