@@ -51,7 +51,7 @@ def path_values(worker, number, owner, owner_client, employee):
         ("/conversations/{conversation}", 4),
         ("/conversations/{conversation}/timeline", 6),
         ("/conversations/{conversation}/timeline?around={entry}", 8),
-        ("/conversations/search?query=cake", 8),
+        ("/conversations/search?query=cake", 9),
         ("/calls", 4),
         ("/calls?query=dana", 5),
         ("/calls/{call}", 6),

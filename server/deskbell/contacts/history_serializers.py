@@ -10,10 +10,10 @@ from deskbell.messaging.models import Message
 class HistoryTextSerializer(serializers.Serializer[Any]):
     conversation_id = serializers.UUIDField()
     number_label = serializers.CharField()
-    direction = serializers.ChoiceField(Message.Direction.choices)
-    state = serializers.ChoiceField(Message.State.choices)
-    body = serializers.CharField()
-    attachment_count = serializers.IntegerField()
+    direction = serializers.ChoiceField(Message.Direction.choices, source="message.direction")
+    state = serializers.ChoiceField(Message.State.choices, source="message.state")
+    body = serializers.CharField(source="message.body")
+    attachment_count = serializers.IntegerField(source="message.attachment_count")
     member_name = serializers.CharField(allow_null=True)
 
 

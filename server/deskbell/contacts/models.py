@@ -3,20 +3,12 @@ from functools import cached_property
 from uuid import UUID
 
 from django.contrib.postgres.indexes import GinIndex
-from django.db import connection, models
+from django.db import models
 
 from deskbell.businesses.models import NAME_MAX_LENGTH, Business, Member
 from deskbell.core.models import BaseModel
 from deskbell.core.phone_numbers import format_remote_party
 from deskbell.core.search import NonAsciiCharacters, build_substring_index
-
-# Every list and event runs this. Through the ORM it takes three times as much CPU time.
-CONTACTS_BY_NUMBER_SQL = """
-    SELECT phone.e164, contact.id, contact.name, contact.company
-    FROM contacts_contactphone AS phone
-    JOIN contacts_contact AS contact ON contact.id = phone.contact_id
-    WHERE phone.business_id = %s AND phone.e164 = ANY(%s)
-"""
 
 
 class Contact(BaseModel):
@@ -81,9 +73,10 @@ def prefetch_contacts(rows: Sequence[RemotePartyMixin]) -> None:
 
 
 def find_contacts(business_id: UUID, remotes: Sequence[str]) -> dict[str, dict[str, object]]:
-    with connection.cursor() as cursor:
-        cursor.execute(CONTACTS_BY_NUMBER_SQL, [business_id, list(remotes)])
-        return {
-            e164: {"id": contact_id, "name": name, "company": company}
-            for e164, contact_id, name, company in cursor.fetchall()
-        }
+    phones = ContactPhone.objects.filter(business_id=business_id, e164__in=remotes)
+    return {
+        e164: {"id": contact_id, "name": name, "company": company}
+        for e164, contact_id, name, company in phones.values_list(
+            "e164", "contact_id", "contact__name", "contact__company"
+        )
+    }

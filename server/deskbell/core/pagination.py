@@ -75,11 +75,6 @@ def get_page(
             Q((f"{key_field}__{lookup}", cursor.key)) | Q((f"id__{id_lookup}", cursor.id)),
         )
     rows = list(queryset.order_by(f"{sign}{key_field}", f"{sign}id")[: size + 1])
-    return build_page(rows, key_field=key_field, size=size)
-
-
-def build_page(rows: list[Row], *, key_field: str, size: int = PAGE_SIZE) -> Page[Row]:
-    """Return the first `size` of the sorted `rows`. One more row means there is a next page."""
     if len(rows) <= size:
         return Page(rows, None)
     last_row = rows[size - 1]

@@ -3,8 +3,11 @@ import unicodedata
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
-from django.db.models import Q, TextField, Transform
-from django.db.models.functions import Upper
+from django.db.models import Q, TextField, Transform, Value
+from django.db.models.functions import StrIndex, Upper
+from django.db.models.lookups import GreaterThan
+
+TRIGRAM_LENGTH = 3
 
 
 @TextField.register_lookup
@@ -24,15 +27,17 @@ def normalize_search_text(text: str) -> str:
 
 def build_word_condition(query: str) -> Q:
     """Return the condition that a row's `search_text` contains every word of `query`."""
-    text = normalize_search_text(query)
-    condition = Q(*(Q(search_text__contains=word) for word in text.split()))
-    if characters := list_non_ascii_characters(text):
+    return Q(*map(_build_substring_condition, normalize_search_text(query).split()))
+
+
+def _build_substring_condition(word: str) -> Q:
+    if len(word) >= TRIGRAM_LENGTH and any(character.isalnum() for character in word):
+        return Q(search_text__contains=word)
+    # A LIKE pattern without a trigram would make the planner avoid the index.
+    condition = Q(GreaterThan(StrIndex("search_text", Value(word)), 0))
+    if characters := [character for character in word if not character.isascii()]:
         condition &= Q(search_text__non_ascii_characters__contains=characters)
     return condition
-
-
-def list_non_ascii_characters(text: str) -> list[str]:
-    return [character for character in text if not character.isascii()]
 
 
 def extract_search_digits(query: str) -> str:

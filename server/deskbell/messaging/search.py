@@ -9,15 +9,18 @@ from django.db.models import Q
 from deskbell.businesses.models import Member
 from deskbell.contacts.models import Contact, prefetch_contacts
 from deskbell.core.pagination import Cursor, Page
-from deskbell.core.search import build_word_condition, extract_search_digits, normalize_search_text
+from deskbell.core.search import (
+    TRIGRAM_LENGTH,
+    build_word_condition,
+    extract_search_digits,
+    normalize_search_text,
+)
 from deskbell.messaging.message_search import get_match_page
 from deskbell.messaging.models import IS_NOT_E164, Conversation, Message
 from deskbell.messaging.selectors import annotate_unread_state
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
 MAX_CONVERSATION_COUNT = 20
-# A shorter query has no trigram, so no index could serve it.
-MIN_TEXT_QUERY_LENGTH = 3
 
 
 @dataclass(frozen=True)
@@ -40,7 +43,8 @@ def get_search_page(
     if query and cursor is None:
         conversation_ids = _find_conversation_ids(member.business_id, number_ids, query)
     page: Page[Message] = Page([], None)
-    if len(query) >= MIN_TEXT_QUERY_LENGTH:
+    # A shorter query has no trigram, so no index could serve it.
+    if len(query) >= TRIGRAM_LENGTH:
         page = get_match_page(number_ids=number_ids, query=query, cursor=cursor)
 
     conversations = _load_conversations(

@@ -3,7 +3,8 @@ from typing import Any
 from rest_framework import serializers
 
 from deskbell.core.pagination import CursorField
-from deskbell.messaging.search import MAX_CONVERSATION_COUNT, MIN_TEXT_QUERY_LENGTH
+from deskbell.core.search import TRIGRAM_LENGTH
+from deskbell.messaging.search import MAX_CONVERSATION_COUNT
 from deskbell.messaging.serializers import ConversationSerializer
 
 MAX_QUERY_LENGTH = 200
@@ -37,6 +38,6 @@ class SearchPageSerializer(serializers.Serializer[Any]):
     results = MessageMatchSerializer(
         many=True,
         help_text="Texts that contain every word of `query`, newest first. "
-        f"Empty for fewer than {MIN_TEXT_QUERY_LENGTH} characters.",
+        f"Empty for fewer than {TRIGRAM_LENGTH} characters.",
     )
     next_cursor = CursorField(allow_null=True)

@@ -1,7 +1,6 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db import connection
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from deskbell.businesses.models import Member
@@ -10,10 +9,6 @@ from deskbell.phone_numbers.models import NumberOrder, PhoneNumber, PortRequest
 
 # The largest expected difference between an event's `occurred_at` and the server's clock.
 MAX_CLOCK_SKEW = timedelta(minutes=5)
-# Each list of an employee runs this. Through the ORM it takes three times as much CPU time.
-ASSIGNED_NUMBER_IDS_SQL = """
-    SELECT phonenumber_id FROM phone_numbers_phonenumber_assigned_members WHERE member_id = %s
-"""
 
 
 def list_accessible_numbers(member: Member) -> QuerySet[PhoneNumber]:
@@ -86,6 +81,5 @@ def list_member_ids_with_access(number: PhoneNumber) -> set[UUID]:
 
 def list_assigned_number_ids(member: Member) -> list[UUID]:
     """Literal ids, unlike a subquery, let the planner choose an index by their selectivity."""
-    with connection.cursor() as cursor:
-        cursor.execute(ASSIGNED_NUMBER_IDS_SQL, [member.id])
-        return [number_id for (number_id,) in cursor.fetchall()]
+    assignments = PhoneNumber.assigned_members.through.objects.filter(member_id=member.id)
+    return list(assignments.values_list("phonenumber_id", flat=True))

@@ -9,6 +9,7 @@ from django.test.utils import CaptureQueriesContext
 from hypothesis import given
 from hypothesis import strategies as st
 
+from deskbell.core.pagination import Cursor
 from deskbell.core.search import normalize_search_text
 from deskbell.messaging.message_search import get_match_page
 from deskbell.messaging.models import Conversation, Message
@@ -75,14 +76,18 @@ def test_pages_cross_months_newest_first(conversation):
 
 
 @pytest.mark.parametrize(("query", "key"), [("cake", "~~"), ("🎂🎂🎂", "@>")])
-def test_query_repeats_the_expressions_of_the_index(conversation, query, key):
+def test_recent_search_can_use_the_index_by_month(conversation, query, key):
+    # The planner uses the month only when it excludes many matches.
+    create_messages(conversation, [(query, TIMES[0])] * 2_000)
+    cursor = Cursor(TIMES[-1], UUID(int=0))
     with CaptureQueriesContext(connection) as queries:
-        list_matches(conversation, query)
+        get_match_page(number_ids=[conversation.number_id], query=query, cursor=cursor)
 
-    with connection.cursor() as cursor:
+    with connection.cursor() as database_cursor:
         # The test's transaction restores these.
-        cursor.execute("DROP INDEX message_by_time, message_by_number")
-        cursor.execute("SET LOCAL enable_seqscan = off")
-        cursor.execute(f"EXPLAIN {queries[0]['sql']}")
-        lines = [line for (line,) in cursor.fetchall()]
+        database_cursor.execute("ANALYZE messaging_message")
+        database_cursor.execute("DROP INDEX message_by_time, message_by_number")
+        database_cursor.execute("SET LOCAL enable_seqscan = off")
+        database_cursor.execute(f"EXPLAIN {queries[0]['sql']}")
+        lines = [line for (line,) in database_cursor.fetchall()]
     assert any("Index Cond" in line and "date_trunc" in line and key in line for line in lines)

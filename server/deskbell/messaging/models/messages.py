@@ -68,7 +68,6 @@ class Message(BaseModel):
                 condition=Q(state="queued"),
                 name="message_conversation_queue",
             ),
-            # The SQL in `message_search` repeats these expressions, in order to use the index.
             GinIndex(
                 TruncMonth("created_at"),
                 OpClass("search_text", "gin_trgm_ops"),
