@@ -69,10 +69,6 @@ class InvoiceSerializer(serializers.ModelSerializer[Payment]):
         ]
 
 
-class InvoiceQuerySerializer(serializers.Serializer[Any]):
-    cursor = CursorField(required=False)
-
-
 class InvoicePageSerializer(serializers.Serializer[Any]):
     results = InvoiceSerializer(many=True)
     next_cursor = CursorField(allow_null=True)

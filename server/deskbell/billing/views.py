@@ -9,7 +9,6 @@ from deskbell.billing.receipts import redeem_receipt
 from deskbell.billing.selectors import list_current_subscriptions, list_payments
 from deskbell.billing.serializers import (
     InvoicePageSerializer,
-    InvoiceQuerySerializer,
     OfferSerializer,
     ReceiptSerializer,
     SubscriptionSerializer,
@@ -18,6 +17,7 @@ from deskbell.billing.slots import get_offer
 from deskbell.billing.tasks import request_checks
 from deskbell.businesses.permissions import IsOwner, get_member
 from deskbell.core.pagination import get_page
+from deskbell.core.query_serializers import PageQuerySerializer
 from deskbell.core.validation import validate_input
 
 
@@ -67,10 +67,10 @@ class RefreshView(APIView):
 class InvoiceListView(APIView):
     permission_classes = [IsOwner]
 
-    @extend_schema(parameters=[InvoiceQuerySerializer], responses=InvoicePageSerializer)
+    @extend_schema(parameters=[PageQuerySerializer], responses=InvoicePageSerializer)
     def get(self, request: Request) -> Response:
         """List the payments, newest first."""
-        query = validate_input(InvoiceQuerySerializer, request, request.query_params)
+        query = validate_input(PageQuerySerializer, request, request.query_params)
         payments = list_payments(get_member(request).business_id)
         page = get_page(payments, key_field="created_at", cursor=query.get("cursor"))
         return Response(InvoicePageSerializer(page).data)

@@ -6,9 +6,10 @@ from deskbell.businesses.fields import BusinessRelatedField
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, CallStep, Leg, Recording, Voicemail
 from deskbell.calls.selectors import CallFilter
-from deskbell.contacts.serializers import ContactSummarySerializer, SearchQuerySerializer
+from deskbell.contacts.serializers import ContactSummarySerializer
 from deskbell.core.fields import MediaUrlField, PhoneNumberField
 from deskbell.core.pagination import CursorField
+from deskbell.core.query_serializers import SearchQuerySerializer
 
 
 class VoicemailSummarySerializer(serializers.Serializer[Voicemail]):

@@ -29,7 +29,3 @@ class HistoryItemSerializer(serializers.Serializer[Any]):
 class HistoryPageSerializer(serializers.Serializer[Any]):
     results = HistoryItemSerializer(many=True)
     next_cursor = CursorField(allow_null=True)
-
-
-class HistoryQuerySerializer(serializers.Serializer[Any]):
-    cursor = CursorField(required=False)

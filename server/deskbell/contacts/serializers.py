@@ -9,8 +9,8 @@ from deskbell.contacts.importing import MAX_ENTRY_COUNT, ImportStatus, SkipReaso
 from deskbell.contacts.services import MAX_PHONE_COUNT
 from deskbell.core.fields import PhoneNumberField
 from deskbell.core.pagination import TextCursorField
+from deskbell.core.query_serializers import SearchQuerySerializer
 
-MAX_QUERY_LENGTH = 200
 MAX_ENTRY_PHONE_COUNT = 100
 
 
@@ -28,15 +28,6 @@ class ContactSerializer(ContactSummarySerializer):
 class ContactPageSerializer(serializers.Serializer[Any]):
     results = ContactSerializer(many=True)
     next_cursor = TextCursorField(allow_null=True)
-
-
-class SearchQuerySerializer(serializers.Serializer[Any]):
-    query = serializers.CharField(
-        default="",
-        allow_blank=True,
-        max_length=MAX_QUERY_LENGTH,
-        error_messages={"max_length": "Search for {max_length} characters or fewer."},
-    )
 
 
 class ContactQuerySerializer(SearchQuerySerializer):

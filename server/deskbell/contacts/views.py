@@ -10,7 +10,7 @@ from rest_framework.views import APIView
 from deskbell.businesses.permissions import get_member
 from deskbell.contacts import selectors, services
 from deskbell.contacts.history import get_history_page
-from deskbell.contacts.history_serializers import HistoryPageSerializer, HistoryQuerySerializer
+from deskbell.contacts.history_serializers import HistoryPageSerializer
 from deskbell.contacts.importing import import_contacts
 from deskbell.contacts.models import Contact
 from deskbell.contacts.serializers import (
@@ -22,6 +22,7 @@ from deskbell.contacts.serializers import (
     ImportSerializer,
 )
 from deskbell.core.pagination import get_page
+from deskbell.core.query_serializers import PageQuerySerializer
 from deskbell.core.serialization import serialize
 from deskbell.core.validation import validate_input
 
@@ -90,10 +91,10 @@ class ContactDetailView(APIView):
 
 
 class ContactHistoryView(APIView):
-    @extend_schema(parameters=[HistoryQuerySerializer], responses=HistoryPageSerializer)
+    @extend_schema(parameters=[PageQuerySerializer], responses=HistoryPageSerializer)
     def get(self, request: Request, contact_id: UUID) -> Response:
         contact = _get_contact(request, contact_id)
-        query = validate_input(HistoryQuerySerializer, request, request.query_params)
+        query = validate_input(PageQuerySerializer, request, request.query_params)
         page = get_history_page(get_member(request), contact, query.get("cursor"))
         return Response(serialize(HistoryPageSerializer, page))
 

@@ -27,10 +27,6 @@ class MemoResultSerializer(serializers.Serializer[Any]):
     memo = MemoSerializer(allow_null=True, help_text="Null on a replay after its deletion.")
 
 
-class MemoQuerySerializer(serializers.Serializer[Any]):
-    cursor = CursorField(required=False)
-
-
 class MemoOperationSerializer(serializers.Serializer[Any]):
     operation_id = serializers.UUIDField(help_text="The idempotency key.")
 

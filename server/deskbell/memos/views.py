@@ -13,6 +13,7 @@ from deskbell.businesses.permissions import get_member
 from deskbell.calls.selectors import list_visible_calls
 from deskbell.contacts.models import Contact
 from deskbell.core.pagination import get_page
+from deskbell.core.query_serializers import PageQuerySerializer
 from deskbell.core.serialization import serialize
 from deskbell.core.validation import validate_input
 from deskbell.memos import selectors, services
@@ -21,14 +22,13 @@ from deskbell.memos.serializers import (
     MemoCreateSerializer,
     MemoOperationSerializer,
     MemoPageSerializer,
-    MemoQuerySerializer,
     MemoResultSerializer,
     MemoUpdateSerializer,
 )
 
 
 def _build_page_response(request: Request, memos: QuerySet[Memo]) -> Response:
-    query = validate_input(MemoQuerySerializer, request, request.query_params)
+    query = validate_input(PageQuerySerializer, request, request.query_params)
     page = get_page(memos, key_field="created_at", cursor=query.get("cursor"))
     return Response(serialize(MemoPageSerializer, page))
 
@@ -39,7 +39,7 @@ def _build_result_response(member: Member, memo_id: UUID) -> Response:
 
 
 class ContactMemoListView(APIView):
-    @extend_schema(parameters=[MemoQuerySerializer], responses=MemoPageSerializer)
+    @extend_schema(parameters=[PageQuerySerializer], responses=MemoPageSerializer)
     def get(self, request: Request, contact_id: UUID) -> Response:
         """List a contact's memos, newest first."""
         business_id = get_member(request).business_id
@@ -49,7 +49,7 @@ class ContactMemoListView(APIView):
 
 
 class CallMemoListView(APIView):
-    @extend_schema(parameters=[MemoQuerySerializer], responses=MemoPageSerializer)
+    @extend_schema(parameters=[PageQuerySerializer], responses=MemoPageSerializer)
     def get(self, request: Request, call_id: UUID) -> Response:
         """List a call's memos, newest first."""
         member = get_member(request)

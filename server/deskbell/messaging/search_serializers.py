@@ -3,20 +3,13 @@ from typing import Any
 from rest_framework import serializers
 
 from deskbell.core.pagination import CursorField
+from deskbell.core.query_serializers import SearchQuerySerializer
 from deskbell.core.search import TRIGRAM_LENGTH
 from deskbell.messaging.search import MAX_CONVERSATION_COUNT
 from deskbell.messaging.serializers import ConversationSerializer
 
-MAX_QUERY_LENGTH = 200
 
-
-class SearchQuerySerializer(serializers.Serializer[Any]):
-    query = serializers.CharField(
-        allow_blank=True,
-        default="",
-        max_length=MAX_QUERY_LENGTH,
-        error_messages={"max_length": "Search for up to {max_length} characters."},
-    )
+class InboxSearchQuerySerializer(SearchQuerySerializer):
     number_id = serializers.UUIDField(required=False)
     cursor = CursorField(required=False)
 

@@ -7,12 +7,12 @@ from deskbell.businesses.permissions import get_member
 from deskbell.core.serialization import serialize
 from deskbell.core.validation import validate_input
 from deskbell.messaging.search import get_search_page
-from deskbell.messaging.search_serializers import SearchPageSerializer, SearchQuerySerializer
+from deskbell.messaging.search_serializers import InboxSearchQuerySerializer, SearchPageSerializer
 
 
 class SearchView(APIView):
-    @extend_schema(parameters=[SearchQuerySerializer], responses=SearchPageSerializer)
+    @extend_schema(parameters=[InboxSearchQuerySerializer], responses=SearchPageSerializer)
     def get(self, request: Request) -> Response:
-        query = validate_input(SearchQuerySerializer, request, request.query_params)
+        query = validate_input(InboxSearchQuerySerializer, request, request.query_params)
         page = get_search_page(get_member(request), **query)
         return Response(serialize(SearchPageSerializer, page))

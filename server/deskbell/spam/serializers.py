@@ -97,7 +97,3 @@ class BlockedNumberSerializer(serializers.ModelSerializer[SpamRule]):
 class BlockedNumberPageSerializer(serializers.Serializer[Any]):
     results = BlockedNumberSerializer(many=True)
     next_cursor = CursorField(allow_null=True)
-
-
-class BlockedNumberQuerySerializer(serializers.Serializer[Any]):
-    cursor = CursorField(required=False)

@@ -5,13 +5,13 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from deskbell.businesses.permissions import get_member
+from deskbell.core.query_serializers import PageQuerySerializer
 from deskbell.core.serialization import serialize
 from deskbell.core.validation import validate_input
 from deskbell.spam.blocking import find_block
 from deskbell.spam.selectors import get_blocked_number_page
 from deskbell.spam.serializers import (
     BlockedNumberPageSerializer,
-    BlockedNumberQuerySerializer,
     BlockQuerySerializer,
     BlockStatusSerializer,
     RemoteListSerializer,
@@ -20,9 +20,9 @@ from deskbell.spam.services import mark_spam, unblock_remotes
 
 
 class BlockedNumberListView(APIView):
-    @extend_schema(parameters=[BlockedNumberQuerySerializer], responses=BlockedNumberPageSerializer)
+    @extend_schema(parameters=[PageQuerySerializer], responses=BlockedNumberPageSerializer)
     def get(self, request: Request) -> Response:
-        query = validate_input(BlockedNumberQuerySerializer, request, request.query_params)
+        query = validate_input(PageQuerySerializer, request, request.query_params)
         page = get_blocked_number_page(get_member(request).business_id, query.get("cursor"))
         return Response(serialize(BlockedNumberPageSerializer, page))
 
