@@ -22,7 +22,8 @@ class NonAsciiCharacters(Transform):
 def normalize_search_text(text: str) -> str:
     """Return `text` without case, accents or curly quotes, with single spaces."""
     decomposed = unicodedata.normalize("NFKD", text.replace("’", "'")).casefold()
-    return " ".join("".join(c for c in decomposed if not unicodedata.combining(c)).split())
+    unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
+    return " ".join(unaccented.split())
 
 
 def build_word_condition(query: str) -> Q:

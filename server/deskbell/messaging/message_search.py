@@ -46,5 +46,5 @@ def _get_newest_time() -> datetime:
 
 def _filter_recent(messages: QuerySet[Message], end: datetime) -> QuerySet[Message]:
     """Return the `messages` of the months that the RECENT_SPAN before `end` touches."""
-    months = [TruncMonth(Value(moment)) for moment in [end - RECENT_SPAN, end]]
+    months = [TruncMonth(Value(instant)) for instant in [end - RECENT_SPAN, end]]
     return messages.alias(month=TruncMonth("created_at")).filter(month__in=months)

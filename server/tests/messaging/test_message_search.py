@@ -65,8 +65,12 @@ def test_search_equals_a_scan_of_every_text(worker, conversation, texts, query):
 
         matches = list_matches(conversation, query)
 
-    expected_matches = [m for m in messages if all(word in m.body for word in query.split())]
-    assert matches == sorted(expected_matches, key=lambda m: (m.created_at, m.id), reverse=True)
+    expected_matches = [
+        message for message in messages if all(word in message.body for word in query.split())
+    ]
+    assert matches == sorted(
+        expected_matches, key=lambda message: (message.created_at, message.id), reverse=True
+    )
 
 
 def test_pages_cross_months_newest_first(conversation):
