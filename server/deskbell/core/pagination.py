@@ -10,6 +10,8 @@ from rest_framework import serializers
 
 # About two phone screens of rows. The time of a list request is mostly per row.
 PAGE_SIZE = 20
+# No row is older. Subtracting from a date near year 1 would overflow.
+MIN_CURSOR_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 
 Row = TypeVar("Row", bound=Model)
 
@@ -43,7 +45,10 @@ class CursorField(serializers.CharField):
 
     def parse_key(self, key: str) -> datetime | str:
         # Python accepts larger UTC offsets than PostgreSQL.
-        return datetime.fromisoformat(key).astimezone(UTC)
+        instant = datetime.fromisoformat(key).astimezone(UTC)
+        if instant < MIN_CURSOR_TIME:
+            raise ValueError(f"key={key!r} is before {MIN_CURSOR_TIME}")
+        return instant
 
 
 class TextCursorField(CursorField):

@@ -103,3 +103,9 @@ def test_malformed_cursor_is_refused(tenant, cursor):
     results = iterate_query_statuses(tenant, cursor, names={"cursor", "after"})
 
     assert [result for result in results if result[2] != 400] == []
+
+
+def test_search_refuses_a_cursor_at_the_earliest_date(owner_client, number):
+    query = {"query": "leak", "cursor": encode_cursor("0001-01-01T00:00:00+00:00")}
+
+    assert owner_client.get("/conversations/search", query).status_code == 400
