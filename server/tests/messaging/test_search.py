@@ -1,8 +1,8 @@
 import pytest
 
 from deskbell.core.pagination import PAGE_SIZE
+from deskbell.core.query_serializers import MAX_QUERY_LENGTH
 from deskbell.messaging.search import MAX_CONVERSATION_COUNT
-from deskbell.messaging.search_serializers import MAX_QUERY_LENGTH
 from tests.factories import PhoneNumberFactory
 from tests.messaging.phones import Customer
 from tests.messaging.test_inbox import count_queries
