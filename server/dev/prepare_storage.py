@@ -32,9 +32,10 @@ def prepare_database(*, url: str, reset: bool) -> None:
             url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
         )
     except (psycopg.Error, ValueError) as error:
-        sys.exit(
-            format_failure(service="PostgreSQL", variable_name="DATABASE_URL", url=url, error=error)
+        failure = format_failure(
+            service="PostgreSQL", variable_name="DATABASE_URL", url=url, error=error
         )
+        sys.exit(f"{failure} Its role, by default your user name, must exist and have CREATEDB.")
 
     if not database_name:
         sys.exit("DATABASE_URL must end with a database name, as in postgres://localhost/deskbell.")
