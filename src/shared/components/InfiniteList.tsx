@@ -3,6 +3,8 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { RETAINED_ROW_COUNT } from '@/src/api/page-limits';
+import { useDelayedAction } from '@/src/shared/hooks/useDelayedAction';
 import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 import { useRefreshControl } from '@/src/shared/hooks/useRefreshControl';
 import { Button } from '@/src/shared/ui/Button';
@@ -10,6 +12,8 @@ import { sizes, spacing, useColors } from '@/src/theme';
 
 /** Within this distance of the top, a new row scrolls into view. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.row };
+/** FlashList throws if its data loses a row whose layout event is still pending. */
+export const PAGE_DROP_DELAY_MS = 500;
 
 export interface InfiniteListProps<Item> extends FlashListProps<Item> {
   query: UseInfiniteQueryResult<unknown> & { dropDistantPages?: () => void };
@@ -27,6 +31,11 @@ export function InfiniteList<Item>({
   const refreshControl = useRefreshControl(query.refetch);
   // A covered list can measure zero, which puts it at both of its ends whatever it has loaded.
   const isFocused = useIsScreenFocused();
+  const hasDistantRows = (listProps.data?.length ?? 0) > RETAINED_ROW_COUNT;
+  const schedulePageDrop = useDelayedAction(query.dropDistantPages, {
+    delayMs: PAGE_DROP_DELAY_MS,
+    isEnabled: isFocused,
+  });
 
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
@@ -37,7 +46,7 @@ export function InfiniteList<Item>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      onStartReached={isFocused ? query.dropDistantPages : undefined}
+      onStartReached={isFocused && hasDistantRows ? schedulePageDrop : undefined}
       onEndReached={isFocused ? loadNextPage : undefined}
       onEndReachedThreshold={1}
       ListFooterComponent={

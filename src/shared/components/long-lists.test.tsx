@@ -10,6 +10,8 @@ import { flushUpdates, renderApp } from '@/test/render-app';
 // Without layout, the real list is always at its end, and would load pages forever.
 jest.mock('@shopify/flash-list', () => ({ FlashList: () => null }));
 
+import { PAGE_DROP_DELAY_MS } from './InfiniteList';
+
 const PAGE_SIZE = 20;
 const LOADED_PAGE_COUNT = 27;
 const CONTACT = { id: 'dana', name: 'Dana', company: '', phones: ['+14155550118'], section: 'D' };
@@ -36,6 +38,12 @@ const getListProps = () => screen.UNSAFE_getAllByType(FlashList).at(-1).props;
 
 async function reachListEdge(handlerName) {
   act(() => getListProps()[handlerName]());
+  await flushUpdates();
+}
+
+async function restAtListStart() {
+  await reachListEdge('onStartReached');
+  act(() => jest.advanceTimersByTime(PAGE_DROP_DELAY_MS));
   await flushUpdates();
 }
 
@@ -75,7 +83,7 @@ test.each([
 
 test.each([CALL_LOG, INBOX, CONTACTS])('a pull refetches 3 pages of $path', async (list) => {
   await renderScrolledList(list);
-  await reachListEdge('onStartReached');
+  await restAtListStart();
 
   act(() => getListProps().refreshControl.props.onRefresh());
   await flushUpdates();
@@ -101,7 +109,7 @@ test('a contact’s history defers the refetch for a new call until it is back a
   await emitSocketEvent('call.updated', buildCall({ contact: CONTACT }));
   expect(countRequestedPages(HISTORY)).toBe(0);
 
-  await reachListEdge('onStartReached');
+  await restAtListStart();
   expect(countRequestedPages(HISTORY)).toBe(3);
 });
 
@@ -112,4 +120,15 @@ test('a covered list neither loads nor drops pages', async () => {
   await flushUpdates();
 
   expect(getListProps()).toMatchObject({ onStartReached: undefined, onEndReached: undefined });
+});
+
+test('a list that is covered just after reaching its start keeps its rows', async () => {
+  await renderScrolledList(CALL_LOG);
+  await reachListEdge('onStartReached');
+
+  act(() => router.push('/profile'));
+  act(() => jest.advanceTimersByTime(PAGE_DROP_DELAY_MS));
+  await flushUpdates();
+
+  expect(getListProps().data).toHaveLength(LOADED_PAGE_COUNT * PAGE_SIZE);
 });
