@@ -7,10 +7,10 @@ import { fakeServer } from '@/test/fake-server';
 import { emitSocketEvent } from '@/test/fake-socket';
 import { flushUpdates, renderApp } from '@/test/render-app';
 
+import { PAGE_DROP_DELAY_MS } from './InfiniteList';
+
 // Without layout, the real list is always at its end, and would load pages forever.
 jest.mock('@shopify/flash-list', () => ({ FlashList: () => null }));
-
-import { PAGE_DROP_DELAY_MS } from './InfiniteList';
 
 const PAGE_SIZE = 20;
 const LOADED_PAGE_COUNT = 27;
