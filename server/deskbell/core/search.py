@@ -28,11 +28,19 @@ def normalize_search_text(text: str) -> str:
 
 def build_word_condition(query: str) -> Q:
     """Return the condition that a row's `search_text` contains every word of `query`."""
-    return Q(*map(_build_substring_condition, normalize_search_text(query).split()))
+    text = normalize_search_text(query)
+    if text.isascii() and not any(map(_has_trigram, text.split())):
+        # No index applies, and the planner estimates only LIKE from the column's statistics.
+        return Q(*(Q(search_text__contains=word) for word in text.split()))
+    return Q(*map(_build_substring_condition, text.split()))
+
+
+def _has_trigram(word: str) -> bool:
+    return len(word) >= TRIGRAM_LENGTH and any(character.isalnum() for character in word)
 
 
 def _build_substring_condition(word: str) -> Q:
-    if len(word) >= TRIGRAM_LENGTH and any(character.isalnum() for character in word):
+    if _has_trigram(word):
         return Q(search_text__contains=word)
     # A LIKE pattern without a trigram would make the planner avoid the index.
     condition = Q(GreaterThan(StrIndex("search_text", Value(word)), 0))
