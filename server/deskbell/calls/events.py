@@ -3,7 +3,7 @@ from deskbell.calls.models import Leg
 from deskbell.calls.routing.locked_call import LockedCall
 from deskbell.calls.selectors import list_viewer_ids
 from deskbell.calls.serializers import CallLegSerializer, CallSerializer
-from deskbell.core.serialization import serialize
+from deskbell.core.serialization import serialize_instance
 from deskbell.realtime.publishing import get_member_room, publish_event
 
 
@@ -14,11 +14,13 @@ def publish_call_change(locked: LockedCall) -> None:
         # After a blind transfer, the transferrer follows its progress through their ended leg.
         is_transferred = leg.end_reason == Leg.EndReason.TRANSFERRED
         if leg.id in locked.changed_legs or leg.state != Leg.State.ENDED or is_transferred:
-            payload = serialize(CallLegSerializer, leg)
+            payload = serialize_instance(CallLegSerializer, leg)
             publish_event("leg.updated", payload, rooms=[get_member_room(member.id)])
 
     viewer_rooms = map(get_member_room, list_viewer_ids(locked.call))
-    publish_event("call.updated", serialize(CallSerializer, locked.call), rooms=viewer_rooms)
+    publish_event(
+        "call.updated", serialize_instance(CallSerializer, locked.call), rooms=viewer_rooms
+    )
 
     for leg in locked.changed_legs.values():
         # A device takes a leg when its member's `is_on_call` changes.

@@ -23,7 +23,7 @@ from deskbell.calls.serializers import (
 )
 from deskbell.calls.voicemails import mark_voicemail_heard
 from deskbell.contacts.models import prefetch_contacts
-from deskbell.core.serialization import serialize
+from deskbell.core.serialization import serialize_instance
 from deskbell.core.validation import validate_input
 from deskbell.phone_numbers.selectors import list_accessible_numbers
 
@@ -49,7 +49,7 @@ class CallListView(APIView):
         calls = search_calls(calls, business_id=member.business_id, query=query["query"])
         page = selectors.get_call_page(calls, cursor=query.get("cursor"))
         prefetch_contacts(page.results)
-        return Response(serialize(CallPageSerializer, page))
+        return Response(serialize_instance(CallPageSerializer, page))
 
     @extend_schema(request=PlaceCallSerializer, responses={201: CallLegSerializer})
     def post(self, request: Request) -> Response:
@@ -62,7 +62,7 @@ class CallListView(APIView):
             number=get_object_or_404(list_accessible_numbers(member), pk=body["number_id"]),
             remote=body["to"],
         )
-        return Response(serialize(CallLegSerializer, leg), status=status.HTTP_201_CREATED)
+        return Response(serialize_instance(CallLegSerializer, leg), status=status.HTTP_201_CREATED)
 
 
 class CallSnapshotView(APIView):
@@ -72,7 +72,7 @@ class CallSnapshotView(APIView):
         calls = selectors.list_visible_calls(get_member(request))
         page = selectors.get_call_page(calls, cursor=None, size=SNAPSHOT_SIZE)
         prefetch_contacts(page.results)
-        return Response(serialize(CallPageSerializer, page))
+        return Response(serialize_instance(CallPageSerializer, page))
 
 
 class LiveCallsView(APIView):
@@ -87,7 +87,7 @@ class CallSummaryView(APIView):
     @extend_schema(responses=CallSummarySerializer)
     def get(self, request: Request) -> Response:
         unseen_count = selectors.count_unseen_calls(get_member(request))
-        return Response(serialize(CallSummarySerializer, {"unseen_count": unseen_count}))
+        return Response(serialize_instance(CallSummarySerializer, {"unseen_count": unseen_count}))
 
 
 class CallsSeenView(APIView):
@@ -102,7 +102,7 @@ class CallDetailView(APIView):
     def get(self, request: Request, call_id: UUID) -> Response:
         calls = selectors.list_visible_calls(get_member(request))
         call = get_object_or_404(selectors.select_serialized_fields(calls), pk=call_id)
-        return Response(serialize(CallDetailSerializer, call))
+        return Response(serialize_instance(CallDetailSerializer, call))
 
 
 class AnswerCallView(APIView):
@@ -114,7 +114,7 @@ class AnswerCallView(APIView):
             member=get_member(request),
             device_id=get_device(request).device_id,
         )
-        return Response(serialize(CallLegSerializer, leg))
+        return Response(serialize_instance(CallLegSerializer, leg))
 
 
 class HangUpCallView(APIView):
@@ -124,7 +124,7 @@ class HangUpCallView(APIView):
         leg = services.hang_up_call(
             call_id=get_visible_call(request, call_id).id, member=get_member(request)
         )
-        return Response(serialize(CallLegSerializer, leg))
+        return Response(serialize_instance(CallLegSerializer, leg))
 
 
 class DeclineCallView(APIView):
@@ -134,7 +134,7 @@ class DeclineCallView(APIView):
         leg = services.decline_call(
             call_id=get_visible_call(request, call_id).id, member=get_member(request)
         )
-        return Response(serialize(CallLegSerializer, leg))
+        return Response(serialize_instance(CallLegSerializer, leg))
 
 
 class DtmfView(APIView):

@@ -23,7 +23,7 @@ from deskbell.contacts.serializers import (
 )
 from deskbell.core.pagination import get_page
 from deskbell.core.query_serializers import PageQuerySerializer
-from deskbell.core.serialization import serialize
+from deskbell.core.serialization import serialize_instance
 from deskbell.core.validation import validate_input
 
 SNAPSHOT_SIZE = 3000
@@ -47,7 +47,7 @@ class ContactListView(APIView):
         page = get_page(
             contacts, key_field="sort_key", cursor=query.get("cursor"), is_ascending=True
         )
-        return Response(serialize(ContactPageSerializer, page))
+        return Response(serialize_instance(ContactPageSerializer, page))
 
     @extend_schema(request=ContactInputSerializer, responses={201: ContactSerializer})
     def post(self, request: Request) -> Response:
@@ -56,7 +56,7 @@ class ContactListView(APIView):
         contact = Contact(business_id=member.business_id, created_by=member)
         services.save_contact(contact=contact, **body)
         return Response(
-            serialize(ContactSerializer, _get_contact(request, contact.id)),
+            serialize_instance(ContactSerializer, _get_contact(request, contact.id)),
             status=status.HTTP_201_CREATED,
         )
 
@@ -69,20 +69,20 @@ class ContactSnapshotView(APIView):
         page = get_page(
             contacts, key_field="sort_key", cursor=None, size=SNAPSHOT_SIZE, is_ascending=True
         )
-        return Response(serialize(ContactPageSerializer, page))
+        return Response(serialize_instance(ContactPageSerializer, page))
 
 
 class ContactDetailView(APIView):
     @extend_schema(responses=ContactSerializer)
     def get(self, request: Request, contact_id: UUID) -> Response:
-        return Response(serialize(ContactSerializer, _get_contact(request, contact_id)))
+        return Response(serialize_instance(ContactSerializer, _get_contact(request, contact_id)))
 
     @extend_schema(request=ContactInputSerializer, responses=ContactSerializer)
     def put(self, request: Request, contact_id: UUID) -> Response:
         contact = _get_contact(request, contact_id)
         body = validate_input(ContactInputSerializer, request, request.data)
         services.save_contact(contact=contact, **body)
-        return Response(serialize(ContactSerializer, _get_contact(request, contact_id)))
+        return Response(serialize_instance(ContactSerializer, _get_contact(request, contact_id)))
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, contact_id: UUID) -> Response:
@@ -96,7 +96,7 @@ class ContactHistoryView(APIView):
         contact = _get_contact(request, contact_id)
         query = validate_input(PageQuerySerializer, request, request.query_params)
         page = get_history_page(get_member(request), contact, query.get("cursor"))
-        return Response(serialize(HistoryPageSerializer, page))
+        return Response(serialize_instance(HistoryPageSerializer, page))
 
 
 class ContactImportView(APIView):

@@ -4,7 +4,7 @@ from typing import Any
 from rest_framework.serializers import Serializer
 
 
-def serialize(serializer_class: type[Serializer[Any]], instance: object) -> dict[str, Any]:
+def serialize_instance(serializer_class: type[Serializer[Any]], instance: object) -> dict[str, Any]:
     """Return `serializer_class(instance).data`, for a serializer that reads no `context`.
 
     A new serializer copies and introspects its fields, which takes about as long as serializing a

@@ -14,7 +14,7 @@ from deskbell.calls.selectors import list_visible_calls
 from deskbell.contacts.models import Contact
 from deskbell.core.pagination import get_page
 from deskbell.core.query_serializers import PageQuerySerializer
-from deskbell.core.serialization import serialize
+from deskbell.core.serialization import serialize_instance
 from deskbell.core.validation import validate_input
 from deskbell.memos import selectors, services
 from deskbell.memos.models import Memo
@@ -30,12 +30,12 @@ from deskbell.memos.serializers import (
 def _build_page_response(request: Request, memos: QuerySet[Memo]) -> Response:
     query = validate_input(PageQuerySerializer, request, request.query_params)
     page = get_page(memos, key_field="created_at", cursor=query.get("cursor"))
-    return Response(serialize(MemoPageSerializer, page))
+    return Response(serialize_instance(MemoPageSerializer, page))
 
 
 def _build_result_response(member: Member, memo_id: UUID) -> Response:
     memo = selectors.find_visible_memo(member, memo_id)
-    return Response(serialize(MemoResultSerializer, {"memo": memo}))
+    return Response(serialize_instance(MemoResultSerializer, {"memo": memo}))
 
 
 class ContactMemoListView(APIView):

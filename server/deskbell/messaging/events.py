@@ -3,7 +3,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from deskbell.core.serialization import serialize
+from deskbell.core.serialization import serialize_instance
 from deskbell.messaging.models import Conversation, TimelineEntry
 from deskbell.messaging.serializers import (
     ConversationScheduleSerializer,
@@ -25,7 +25,9 @@ def publish_entries(
         payload = {"id": entry_id, "conversation_id": conversation.id}
         publish_event("timeline.removed", payload, rooms=rooms)
     for entry in changed_entries:
-        publish_event("timeline.updated", serialize(TimelineEntrySerializer, entry), rooms=rooms)
+        publish_event(
+            "timeline.updated", serialize_instance(TimelineEntrySerializer, entry), rooms=rooms
+        )
 
 
 def publish_conversation(conversation: Conversation, *, member_ids: Iterable[UUID]) -> None:
@@ -41,10 +43,12 @@ def publish_conversation(conversation: Conversation, *, member_ids: Iterable[UUI
     for (read_count, first_unread_at), rooms in rooms_by_state.items():
         conversation.read_count, conversation.first_unread_at = read_count, first_unread_at
         publish_event(
-            "conversation.updated", serialize(ConversationSerializer, conversation), rooms=rooms
+            "conversation.updated",
+            serialize_instance(ConversationSerializer, conversation),
+            rooms=rooms,
         )
 
 
 def publish_schedule(conversation: Conversation, *, member_ids: Iterable[UUID]) -> None:
-    payload = serialize(ConversationScheduleSerializer, conversation)
+    payload = serialize_instance(ConversationScheduleSerializer, conversation)
     publish_event("scheduled-texts.updated", payload, rooms=map(get_member_room, member_ids))

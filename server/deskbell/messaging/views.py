@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from deskbell.businesses.permissions import get_member
-from deskbell.core.serialization import serialize
+from deskbell.core.serialization import serialize_instance
 from deskbell.core.validation import validate_input
 from deskbell.messaging import request_serializers as requests
 from deskbell.messaging import selectors, serializers, services
@@ -29,7 +29,7 @@ def get_visible_conversation(request: Request, conversation_id: UUID) -> Convers
 def respond_with_conversation(request: Request, conversation_id: UUID) -> Response:
     conversations = selectors.list_conversations_with_unread_state(get_member(request))
     conversation = get_object_or_404(conversations, pk=conversation_id)
-    return Response(serialize(serializers.ConversationSerializer, conversation))
+    return Response(serialize_instance(serializers.ConversationSerializer, conversation))
 
 
 class ConversationListView(APIView):
@@ -46,7 +46,7 @@ class ConversationListView(APIView):
             number_id=query.get("number_id"),
             cursor=query.get("cursor"),
         )
-        return Response(serialize(serializers.ConversationPageSerializer, page))
+        return Response(serialize_instance(serializers.ConversationPageSerializer, page))
 
     @extend_schema(
         request=requests.OpenConversationSerializer, responses=serializers.ConversationSerializer
@@ -66,7 +66,7 @@ class InboxSummaryView(APIView):
     def get(self, request: Request) -> Response:
         unread_count = selectors.count_unread_conversations(get_member(request))
         return Response(
-            serialize(serializers.InboxSummarySerializer, {"unread_count": unread_count})
+            serialize_instance(serializers.InboxSummarySerializer, {"unread_count": unread_count})
         )
 
 
@@ -85,7 +85,7 @@ class TimelineView(APIView):
         get_object_or_404(conversations.only("id"), pk=conversation_id)
         query = validate_input(requests.TimelineQuerySerializer, request, request.query_params)
         page = get_timeline_page(conversation_id, **query)
-        return Response(serialize(serializers.TimelinePageSerializer, page))
+        return Response(serialize_instance(serializers.TimelinePageSerializer, page))
 
 
 class ReadView(APIView):
@@ -132,7 +132,7 @@ class MessageListView(APIView):
             attachment_ids=body["attachment_ids"],
         )
         return Response(
-            serialize(serializers.TimelineEntrySerializer, entry), status.HTTP_201_CREATED
+            serialize_instance(serializers.TimelineEntrySerializer, entry), status.HTTP_201_CREATED
         )
 
 
@@ -154,7 +154,7 @@ class RetryMessageView(APIView):
             message_id=message_id,
             member=get_member(request),
         )
-        return Response(serialize(serializers.TimelineEntrySerializer, entry))
+        return Response(serialize_instance(serializers.TimelineEntrySerializer, entry))
 
 
 class AttachmentListView(APIView):
@@ -168,5 +168,6 @@ class AttachmentListView(APIView):
         body = validate_input(requests.UploadPhotoSerializer, request, request.data)
         attachment = upload_photo(member=get_member(request), upload=body["photo"])
         return Response(
-            serialize(serializers.AttachmentSerializer, attachment), status.HTTP_201_CREATED
+            serialize_instance(serializers.AttachmentSerializer, attachment),
+            status.HTTP_201_CREATED,
         )

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from deskbell.businesses.permissions import get_member
 from deskbell.core.query_serializers import PageQuerySerializer
-from deskbell.core.serialization import serialize
+from deskbell.core.serialization import serialize_instance
 from deskbell.core.validation import validate_input
 from deskbell.spam.blocking import find_block
 from deskbell.spam.selectors import get_blocked_number_page
@@ -24,7 +24,7 @@ class BlockedNumberListView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_input(PageQuerySerializer, request, request.query_params)
         page = get_blocked_number_page(get_member(request).business_id, query.get("cursor"))
-        return Response(serialize(BlockedNumberPageSerializer, page))
+        return Response(serialize_instance(BlockedNumberPageSerializer, page))
 
     @extend_schema(request=RemoteListSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
@@ -47,4 +47,4 @@ class BlockStatusView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_input(BlockQuerySerializer, request, request.query_params)
         block = find_block(get_member(request).business_id, query["remote"])
-        return Response(serialize(BlockStatusSerializer, {"block": block}))
+        return Response(serialize_instance(BlockStatusSerializer, {"block": block}))
