@@ -1,5 +1,13 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/src/shared/lib/haptics';
 import { createStyleHook, opacity, radius, sizes, spacing } from '@/src/theme';
@@ -7,6 +15,8 @@ import { createStyleHook, opacity, radius, sizes, spacing } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const ChipRowContext = createContext<RefObject<ScrollView | null> | null>(null);
 
 interface ChipProps {
   label: string;
@@ -30,6 +40,14 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'onPrimary' : 'textSecondary';
+  const rowRef = use(ChipRowContext);
+  const { width: rowWidth } = useWindowDimensions();
+  const [centerX, setCenterX] = useState(0);
+
+  useEffect(() => {
+    if (selected) rowRef?.current?.scrollTo({ x: Math.max(0, centerX - rowWidth / 2) });
+  }, [selected, rowRef, centerX, rowWidth]);
+
   return (
     <Touchable
       role={role}
@@ -40,6 +58,7 @@ export function Chip({
         playSelectionHaptic();
         onPress();
       }}
+      onLayout={({ nativeEvent: { layout } }) => setCenterX(layout.x + layout.width / 2)}
       style={[styles.touchTarget, disabled && styles.disabled]}
     >
       <View style={[styles.chip, selected && styles.selected, hideLabel && styles.iconOnly]}>
@@ -54,19 +73,23 @@ export function Chip({
   );
 }
 
-/** Scrolls from screen edge to screen edge, so its parent must be padded by the page gutter. */
-export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
+/**
+ * Scrolls from screen edge to screen edge, so its parent must be padded by the page gutter. It
+ * centres the selected chip as far as it can.
+ */
+export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const rowRef = useRef<ScrollView>(null);
   return (
     <ScrollView
-      ref={ref}
+      ref={rowRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <ChipRowContext value={rowRef}>{children}</ChipRowContext>
     </ScrollView>
   );
 }
