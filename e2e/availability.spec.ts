@@ -15,7 +15,7 @@ test('acceptance 7: a schedule takes a member online when the clock passes 09:00
 }) => {
   // The day is far enough ahead that the real clock cannot reach its hours during the test.
   const day = addDays(new Date(), 3, { in: tz(TIME_ZONE) });
-  const nextChange = `until ${format(day, 'EEE')}, 9:00 AM`;
+  const nextChange = `${format(day, 'EEE')}, 9:00 AM`;
   const owner = await createBusiness({ timeZone: TIME_ZONE });
   const { token } = await addEmployee(owner);
   const ownerPhone = await openPhone({ token: owner.token, path: '/team' });
@@ -28,8 +28,8 @@ test('acceptance 7: a schedule takes a member online when the clock passes 09:00
   await phone.getByLabel('Starts').fill('09:00');
   await phone.getByLabel('Ends').fill('16:30');
   await pressButton(phone, 'Save hours');
-  await expect(getStatusCard(phone)).toContainText(`You’re offlineSet by you, ${nextChange}`);
-  await expect(teamRow).toContainText(`Offline ${nextChange}`);
+  await expect(getStatusCard(phone)).toContainText(`You’re offlineUntil ${nextChange}`);
+  await expect(teamRow).toContainText(`Offline until ${nextChange}`);
 
   await evaluateSchedulesAt(token, set(day, { hours: 9, minutes: 0, seconds: 0 }));
 

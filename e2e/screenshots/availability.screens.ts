@@ -1,10 +1,10 @@
-import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { signInDemoMember } from '../support/api';
 import { getStatusCard, saveSchedule } from '../support/availability';
 import { createBusiness } from '../support/business';
 import { pressButton } from '../support/buttons';
 import { getButton } from '../support/calls';
 import { test } from '../support/fixtures';
+import { captureLoadStates } from '../support/request-states';
 import { captureScreen } from '../support/screenshots';
 
 test('first hours', async ({ openPhone }) => {
@@ -38,7 +38,7 @@ test('a varied week and its editor', async ({ openPhone }) => {
   ]);
   const phone = await openPhone({ token, path: '/availability' });
   await getStatusCard(phone).click();
-  await phone.getByText(/^Set by you/).waitFor();
+  await phone.getByText(/then by your schedule$/).waitFor();
   await captureScreen(phone, 'availability-week');
   await pressButton(phone, /^Tuesday/);
   await captureScreen(phone, 'availability-day');
@@ -56,18 +56,8 @@ test('a varied week and its editor', async ({ openPhone }) => {
 
 test('loading and error', async ({ openPhone }) => {
   const { token } = await createBusiness();
-  const phone = await openPhone({ token, path: '/settings' });
-  let releaseResponse = () => {};
-  const responseRelease = new Promise<void>((resolve) => (releaseResponse = resolve));
-  await phone.route(`${E2E_API_URL}/session/schedule`, async (route) => {
-    await responseRelease;
-    await route.fulfill({ status: 500 });
-  });
-  await pressButton(phone, /^Availability/);
-  await captureScreen(phone, 'availability-loading');
-  releaseResponse();
-  await getButton(phone, 'Retry').waitFor();
-  await captureScreen(phone, 'availability-error');
+  const phone = await openPhone({ token, path: '/availability' });
+  await captureLoadStates(phone, '/session/schedule', 'availability');
 });
 
 test('a teammate who is off', async ({ openPhone }) => {

@@ -44,8 +44,8 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }));
 describe('the status', () => {
   test.each([
     ['schedule', '2027-01-12T01:00:00Z', 'By your schedule, until 5:00 PM'],
-    ['manual', '2027-01-12T16:00:00Z', 'Set by you, until Tue, 8:00 AM'],
-    ['manual', '2027-01-18T16:00:00Z', 'Set by you, until Jan 18, 8:00 AM'],
+    ['manual', '2027-01-12T16:00:00Z', 'Until Tue, 8:00 AM, then by your schedule'],
+    ['manual', '2027-01-18T16:00:00Z', 'Until Jan 18, 8:00 AM, then by your schedule'],
     ['manual', null, 'Business calls ring you until you switch off'],
   ])('with source %s until %s reads "%s"', async (statusSource, statusUntil, expected) => {
     await renderAvailability([], buildMember({ statusSource, statusUntil }));

@@ -7,11 +7,14 @@ export function summarizeStatus(member: Member, now: number, timeZone: string): 
   return member.status === 'online' ? 'Online' : 'Offline';
 }
 
-/** Says what set the status of `member`, and when it next changes. */
+/** Says whether the status of `member` follows the schedule, and when it next changes. */
 export function explainStatus(member: Member, now: number, timeZone: string): string {
   if (member.statusUntil) {
-    const source = member.statusSource === 'schedule' ? 'By your schedule' : 'Set by you';
-    return `${source}, until ${formatStatusUntil(member.statusUntil, now, timeZone)}`;
+    const time = formatStatusUntil(member.statusUntil, now, timeZone);
+    // `manual` is also the source of a status that was never changed.
+    return member.statusSource === 'schedule'
+      ? `By your schedule, until ${time}`
+      : `Until ${time}, then by your schedule`;
   }
   return member.status === 'online'
     ? 'Business calls ring you until you switch off'
