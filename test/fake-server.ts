@@ -6,9 +6,10 @@ const handlers = new Map();
 
 /** A non-2xx response, or no response at all when `status` is null. */
 class Failure {
-  constructor(status, data) {
+  constructor(status, data, axiosCode = undefined) {
     this.status = status;
     this.data = data;
+    this.axiosCode = axiosCode;
   }
 }
 
@@ -19,6 +20,10 @@ export function buildErrorResponse(status, detail, { code = 'invalid', attr = nu
 
 export function buildNetworkFailure() {
   return new Failure(null, undefined);
+}
+
+export function buildTimeoutFailure() {
+  return new Failure(null, undefined, AxiosError.ECONNABORTED);
 }
 
 export const fakeServer = {
@@ -64,5 +69,5 @@ httpClient.defaults.adapter = async (config) => {
   if (!(result instanceof Failure)) return { status: 200, data: result, headers: {}, config };
 
   const response = result.status === null ? undefined : { ...result, headers: {}, config };
-  throw new AxiosError('Request failed', undefined, config, undefined, response);
+  throw new AxiosError('Request failed', result.axiosCode, config, undefined, response);
 };

@@ -1,5 +1,5 @@
 import type { Invoice } from '@/src/api/billing';
-import { formatPrice } from '@/src/features/numbers/lib/price';
+import { formatMoney } from '@/src/features/numbers/lib/price';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import type { Tone } from '@/src/theme';
 
@@ -11,7 +11,7 @@ export const INVOICE_BADGES: Record<Invoice['state'], { label: string; tone: Ton
 };
 
 export function formatAmount({ amount, currency }: Invoice): string {
-  return formatPrice({ monthlyPrice: amount, currency });
+  return formatMoney(amount, currency);
 }
 
 export function describeItem({ e164 }: Invoice): string {

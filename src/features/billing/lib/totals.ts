@@ -1,5 +1,5 @@
 import type { Subscription } from '@/src/api/billing';
-import { formatPrice } from '@/src/features/numbers/lib/price';
+import { formatMoney } from '@/src/features/numbers/lib/price';
 
 import { canStillCharge } from './subscription-status';
 
@@ -9,8 +9,6 @@ export function formatMonthlyTotal(subscriptions: Subscription[]): string | null
   for (const { currency, monthlyPrice } of subscriptions.filter(canStillCharge)) {
     totals.set(currency, (totals.get(currency) ?? 0) + monthlyPrice);
   }
-  const prices = [...totals].map(([currency, monthlyPrice]) =>
-    formatPrice({ currency, monthlyPrice }),
-  );
+  const prices = [...totals].map(([currency, total]) => formatMoney(total, currency));
   return prices.join(' + ') || null;
 }

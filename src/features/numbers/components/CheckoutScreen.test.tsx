@@ -3,7 +3,12 @@ import { router } from 'expo-router';
 
 import { BillingError } from '@/src/services';
 import { buildNumber, buildOffer } from '@/test/factories';
-import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake-server';
+import {
+  buildErrorResponse,
+  buildNetworkFailure,
+  buildTimeoutFailure,
+  fakeServer,
+} from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
 import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
@@ -86,6 +91,7 @@ test.each([
 
 test.each([
   ['a lost connection', buildNetworkFailure()],
+  ['a request timeout', buildTimeoutFailure()],
   ['a store timeout', buildErrorResponse(504, 'Too slow.', { code: 'store_timeout' })],
 ])('the receipt stays unfinished after %s', async (_name, failure) => {
   const billing = await renderCheckout({ responses: { 'POST /billing/receipts': failure } });

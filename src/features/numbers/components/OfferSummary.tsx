@@ -1,8 +1,9 @@
-import { addMonths, format } from 'date-fns';
+import { addMonths } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Offer } from '@/src/api/billing';
+import { formatBillingDate } from '@/src/features/billing/lib/billing-date';
 import { Card } from '@/src/shared/ui/Card';
 import { FactRow } from '@/src/shared/ui/FactRow';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -10,7 +11,7 @@ import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
-import { formatPrice } from '../lib/price';
+import { formatMoney, formatPrice } from '../lib/price';
 
 const BENEFITS = [
   'Calls and texts for your whole team',
@@ -32,9 +33,9 @@ export function OfferSummary({ offer }: { offer: Offer }): ReactElement {
       <ListGroup>
         <FactRow label="Monthly price" value={formatPrice(offer)} />
         {offer.isPaid ? (
-          <FactRow label="Due today" value={formatPrice({ ...offer, monthlyPrice: 0 })} />
+          <FactRow label="Due today" value={formatMoney(0, offer.currency)} />
         ) : (
-          <FactRow label="Renews" value={format(addMonths(new Date(), 1), 'MMM d, yyyy')} />
+          <FactRow label="Renews" value={formatBillingDate(addMonths(new Date(), 1))} />
         )}
         <FactRow label="Paid with" value="Your store account" />
       </ListGroup>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSubscription } from '@/test/billing-factories';
 import { buildMenu, buildNumber } from '@/test/factories';
 import { buildErrorResponse, fakeServer } from '@/test/fake-server';
 import { pressButton, renderApp } from '@/test/render-app';
@@ -11,8 +12,8 @@ const menu = buildMenu({ name: 'Front desk' });
 const menuNumber = buildNumber({ route: { type: 'menu', id: menu.id } });
 const releasedNumber = buildNumber({ state: 'released' });
 
-function buildSubscription(state) {
-  return { id: 'subscription-2', sku: 'number_slot_2', state, number: buildNumber() };
+function buildNumberSubscription(state) {
+  return buildSubscription({ sku: 'number_slot_2', state, number: buildNumber() });
 }
 
 function renderEditor({ number = buildNumber(), responses = {} } = {}) {
@@ -21,7 +22,7 @@ function renderEditor({ number = buildNumber(), responses = {} } = {}) {
       'GET /numbers': [number],
       'GET /menus': [menu],
       'GET /ring-groups': [],
-      'GET /billing/subscriptions': [buildSubscription('active')],
+      'GET /billing/subscriptions': [buildNumberSubscription('active')],
       [SAVE_ROUTE]: number,
       [RELEASE_ROUTE]: () => void fakeServer.on('GET /numbers', [releasedNumber]),
       ...responses,
@@ -51,7 +52,7 @@ test('the confirmation links to the number’s subscription in the store', async
 
 test('a cancelled subscription has no billing warning', async () => {
   await renderEditor({
-    responses: { 'GET /billing/subscriptions': [buildSubscription('cancelled')] },
+    responses: { 'GET /billing/subscriptions': [buildNumberSubscription('cancelled')] },
   });
 
   await pressButton('Release number');

@@ -1,11 +1,10 @@
-interface Price {
-  /** In minor units of `currency`. */
-  monthlyPrice: number;
-  currency: string;
-}
-
-export function formatPrice({ monthlyPrice, currency }: Price): string {
+/** `amount` is in minor units of `currency`. */
+export function formatMoney(amount: number, currency: string): string {
   const formatter = new Intl.NumberFormat('en-US', { style: 'currency', currency });
   const { maximumFractionDigits = 0 } = formatter.resolvedOptions();
-  return formatter.format(monthlyPrice / 10 ** maximumFractionDigits);
+  return formatter.format(amount / 10 ** maximumFractionDigits);
+}
+
+export function formatPrice(product: { monthlyPrice: number; currency: string }): string {
+  return formatMoney(product.monthlyPrice, product.currency);
 }

@@ -40,6 +40,7 @@ export function describePurchaseFailure(error: unknown): PurchaseFailure {
         message: `${failure.message} Try again. You won’t be charged twice.`,
       };
     case 'no_connection':
+    case 'timeout':
       return {
         ...failure,
         title: NO_CONNECTION_MESSAGE,

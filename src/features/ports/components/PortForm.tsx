@@ -7,6 +7,7 @@ import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
+import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { applyServerErrors } from '@/src/shared/lib/server-errors';
 
@@ -65,7 +66,7 @@ export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): R
           control={form.control}
           label={port ? 'Resubmit request' : 'Submit request'}
           loading={submission.isPending}
-          onPress={form.handleSubmit(submitValues)}
+          onPress={form.handleSubmit(submitValues, playErrorHaptic)}
         />
       }
     >

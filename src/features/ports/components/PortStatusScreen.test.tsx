@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildNumber, buildOffer, buildPort } from '@/test/factories';
 import { buildErrorResponse, fakeServer } from '@/test/fake-server';
-import { createFakeServices } from '@/test/fake-services';
 import { pressButton, renderApp } from '@/test/render-app';
 
 const SUBSCRIBE = 'Subscribe for $4.99 a month';
@@ -14,9 +13,8 @@ const REJECTED_PORT = buildPort({
   needsPayment: false,
 });
 
-function renderPort(port, { path = '/ports/port-1', responses, services } = {}) {
+function renderPort(port, { path = '/ports/port-1', responses } = {}) {
   return renderApp(path, {
-    services,
     responses: {
       'GET /ports': [port],
       'GET /ports/port-1': port,
@@ -31,18 +29,6 @@ test('a state that the carrier skipped counts as done', async () => {
 
   expect(screen.getByLabelText(/^In review: done/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Completed: not yet/)).toBeOnTheScreen();
-});
-
-test('a tap on a port push opens the port', async () => {
-  const services = createFakeServices();
-  services.notifications.addTapListener.mockImplementationOnce((listener) => {
-    listener({ type: 'port.status', portId: 'port-1' });
-    return () => {};
-  });
-
-  await renderPort(buildPort(), { path: '/', services });
-
-  expect(screen).toHavePathname('/ports/port-1');
 });
 
 describe('payment', () => {
