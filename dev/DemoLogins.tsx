@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { httpClient } from '@/src/api/client';
-import { getErrorMessage } from '@/src/api/errors';
 import type { Member, Session } from '@/src/api/types';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useSignIn } from '@/src/shared/hooks/useAuthentication';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { Chip } from '@/src/shared/ui/Chip';
 import { Section } from '@/src/shared/ui/Section';
 import { spacing } from '@/src/theme';
@@ -30,11 +29,11 @@ async function createDemoSession(email: string): Promise<{ token: string; sessio
 
 export function DemoLogins(): ReactElement | null {
   const signIn = useSignIn();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { data: logins } = useQuery({ queryKey: ['demo-logins'], queryFn: listDemoLogins });
   const demoSignIn = useMutation({
     mutationFn: async (email: string) => signIn(await createDemoSession(email)),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   if (!logins?.length) return null;

@@ -28,7 +28,7 @@ export function StartupScreen({ sessionQuery }: { sessionQuery: UseQueryResult }
   return (
     <Screen back="none">
       <EmptyState
-        icon="cloud-alert-outline"
+        icon="cloud-off-outline"
         tone="error"
         {...failure}
         action={{ label: 'Retry', icon: 'refresh', onPress: sessionQuery.refetch }}

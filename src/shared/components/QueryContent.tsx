@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage, isNoConnectionError, NO_CONNECTION_MESSAGE } from '@/src/api/errors';
-import { ErrorState } from '@/src/shared/feedback/ErrorState';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
 
 type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
@@ -35,5 +35,13 @@ export function QueryContent<Data>({
 }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   const failure = getLoadFailure(query);
-  return failure ? <ErrorState {...failure} onRetry={query.refetch} /> : skeleton;
+  if (!failure) return skeleton;
+  return (
+    <EmptyState
+      {...failure}
+      icon="cloud-off-outline"
+      tone="error"
+      action={{ label: 'Retry', icon: 'refresh', onPress: query.refetch }}
+    />
+  );
 }

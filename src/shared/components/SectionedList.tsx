@@ -10,7 +10,7 @@ import { InfiniteList, type InfiniteListProps } from './InfiniteList';
 
 interface SectionedListProps<Row> extends Pick<
   FlashListProps<unknown>,
-  'ListHeaderComponent' | 'ListEmptyComponent'
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'refreshControl'
 > {
   rows: Row[];
   /** Adjacent rows with the same label share a card. */

@@ -3,11 +3,10 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { getErrorMessage } from '@/src/api/errors';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
-import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
-import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
-import { applyServerErrors } from '@/src/shared/lib/server-errors';
+
+import { useCloseEditor } from './useCloseEditor';
+import { useSubmitForm, type FormSubmission } from './useSubmitForm';
 
 export interface Row {
   id: string;
@@ -25,9 +24,7 @@ export interface EditorOptions<Values extends FieldValues> {
   onSaved?: (row: Row) => void;
 }
 
-export interface EditorActions {
-  submitForm: () => void;
-  isSaving: boolean;
+export interface EditorActions extends FormSubmission {
   confirmDeletion: (row: Row) => void;
   isDeleting: boolean;
 }
@@ -44,19 +41,16 @@ export function useEditorActions<Values extends FieldValues>({
 }: EditorOptions<Values>): EditorActions {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const { allowNavigation } = useUnsavedChangesGuard(isDirty);
+  const closeEditor = useCloseEditor(isDirty);
 
-  function closeEditor(message: string): void {
-    allowNavigation();
-    navigateBack();
-    showToast(message);
+  async function saveValues(values: Values): Promise<Row> {
+    const row = await saveRow(values);
+    await queryClient.invalidateQueries({ queryKey });
+    return row;
   }
-
-  const saving = useMutation({
-    mutationFn: saveRow,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-    onError: (error) => applyServerErrors(form, error),
+  const submission = useSubmitForm(form, saveValues, (row) => {
+    onSaved?.(row);
+    closeEditor(`${row.name} saved`);
   });
 
   const deletion = useMutation({
@@ -70,21 +64,10 @@ export function useEditorActions<Values extends FieldValues>({
       void confirm({
         title: `Can’t delete ${row.name}`,
         message: getErrorMessage(error),
-        confirmLabel: 'OK',
         cancelLabel: null,
       });
     },
   });
-
-  function saveValues(values: Values): void {
-    // A callback given to `mutate` is skipped once the editor has unmounted.
-    saving.mutate(values, {
-      onSuccess: (row) => {
-        onSaved?.(row);
-        closeEditor(`${row.name} saved`);
-      },
-    });
-  }
 
   async function confirmDeletion(row: Row): Promise<void> {
     const isConfirmed = await confirm({
@@ -97,8 +80,7 @@ export function useEditorActions<Values extends FieldValues>({
   }
 
   return {
-    submitForm: () => void form.handleSubmit(saveValues, playErrorHaptic)(),
-    isSaving: saving.isPending,
+    ...submission,
     confirmDeletion: (row) => void confirmDeletion(row),
     isDeleting: deletion.isPending,
   };

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays, format, isSameDay, isSameYear, type DateArg } from 'date-fns';
-
-const DAYS_PER_WEEK = 7;
+import { daysInWeek } from 'date-fns/constants';
 
 /** Formats as "9:32 AM" in the phone's time zone. */
 export function formatTime(date: DateArg<Date>): string {
@@ -12,7 +11,7 @@ export function formatDay(date: DateArg<Date>, now: DateArg<Date>): string {
   const elapsedDayCount = differenceInCalendarDays(now, date);
   if (elapsedDayCount === 0) return 'Today';
   if (elapsedDayCount === 1) return 'Yesterday';
-  if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK) return format(date, 'EEEE');
+  if (elapsedDayCount > 1 && elapsedDayCount < daysInWeek) return format(date, 'EEEE');
   return format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
 }
 

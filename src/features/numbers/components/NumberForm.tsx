@@ -1,17 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { NUMBERS_QUERY_KEY, updateNumber } from '@/src/api/numbers';
 import type { PhoneNumber } from '@/src/api/types';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
-import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
+import { useCloseEditor } from '@/src/shared/hooks/useCloseEditor';
+import { useSubmitForm } from '@/src/shared/hooks/useSubmitForm';
 import { Screen } from '@/src/shared/layout/Screen';
-import { navigateBack } from '@/src/shared/layout/StackHeader';
-import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { Badge } from '@/src/shared/ui/Badge';
 
 import { useCanRelease } from '../hooks/useCanRelease';
@@ -25,7 +23,6 @@ import { RouteField } from './RouteField';
 
 export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
   const queryClient = useQueryClient();
-  const showToast = useToast();
   const canRelease = useCanRelease(number);
   const form = useForm({
     resolver: yupResolver(numberSchema),
@@ -35,18 +32,15 @@ export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
       assignedMemberIds: number.assignedMemberIds,
     },
   });
-  const { allowNavigation } = useUnsavedChangesGuard(form.formState.isDirty);
-  const save = useMutation({
-    mutationFn: (values: NumberValues) => updateNumber(number.id, values),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: NUMBERS_QUERY_KEY }),
-    onError: (error) => applyServerErrors(form, error),
-  });
+  const closeEditor = useCloseEditor(form.formState.isDirty);
 
-  function closeEditor(): void {
-    allowNavigation();
-    navigateBack();
-    showToast('Number saved');
+  async function saveNumber(values: NumberValues): Promise<void> {
+    await updateNumber(number.id, values);
+    await queryClient.invalidateQueries({ queryKey: NUMBERS_QUERY_KEY });
   }
+  const { submitForm, isSaving } = useSubmitForm(form, saveNumber, () =>
+    closeEditor('Number saved'),
+  );
 
   return (
     <Screen
@@ -56,8 +50,8 @@ export function NumberForm({ number }: { number: PhoneNumber }): ReactElement {
         <FormFooter
           control={form.control}
           label="Save number"
-          loading={save.isPending}
-          onPress={form.handleSubmit((values) => save.mutate(values, { onSuccess: closeEditor }))}
+          loading={isSaving}
+          onPress={submitForm}
         />
       }
     >

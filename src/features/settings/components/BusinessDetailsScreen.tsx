@@ -2,14 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import type { InferType } from 'yup';
 
 import { updateBusinessProfile, updateCachedBusiness } from '@/src/api/profiles';
 import { TimeZoneField } from '@/src/features/onboarding/components/TimeZoneField';
-import { businessSchema } from '@/src/features/onboarding/lib/profile-forms';
+import { businessSchema, type BusinessValues } from '@/src/features/onboarding/lib/profile-forms';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useBusiness } from '@/src/shared/hooks/useSession';
+import { pickDirtyValues } from '@/src/shared/lib/dirty-values';
 
 import { SettingsForm } from './SettingsForm';
 
@@ -23,12 +23,9 @@ export function BusinessDetailsScreen(): ReactElement {
   });
   const { dirtyFields } = useFormState({ control: form.control });
 
-  async function saveDetails(values: InferType<typeof businessSchema>): Promise<void> {
+  async function saveDetails(values: BusinessValues): Promise<void> {
     // An unedited field is omitted, so that a change made on another phone meanwhile stays.
-    const business = await updateBusinessProfile({
-      name: dirtyFields.name ? values.name : undefined,
-      timeZone: dirtyFields.timeZone ? values.timeZone : undefined,
-    });
+    const business = await updateBusinessProfile(pickDirtyValues(values, dirtyFields));
     updateCachedBusiness(queryClient, business);
   }
 

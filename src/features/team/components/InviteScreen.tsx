@@ -1,21 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getNextExtension, inviteMember } from '@/src/api/members';
-import type { PhoneNumber } from '@/src/api/types';
+import type { Member, PhoneNumber } from '@/src/api/types';
 import { QueryContent } from '@/src/shared/components/QueryContent';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
+import { useCloseEditor } from '@/src/shared/hooks/useCloseEditor';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
-import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
+import { useSubmitForm } from '@/src/shared/hooks/useSubmitForm';
 import { Screen } from '@/src/shared/layout/Screen';
-import { navigateBack } from '@/src/shared/layout/StackHeader';
-import { applyServerErrors } from '@/src/shared/lib/server-errors';
 
 import { useRefreshTeam } from '../hooks/useRefreshTeam';
-import { memberSchema } from '../lib/member-form';
+import { memberSchema, type MemberValues } from '../lib/member-form';
 import { MemberFields } from './MemberFields';
 
 const TITLE = 'Invite an employee';
@@ -48,7 +46,6 @@ function InviteForm({
   numbers: PhoneNumber[];
   extension: string;
 }): ReactElement {
-  const showToast = useToast();
   const refreshTeam = useRefreshTeam();
   const form = useForm({
     resolver: yupResolver(memberSchema),
@@ -59,17 +56,16 @@ function InviteForm({
       numberIds: numbers.map((number) => number.id),
     },
   });
-  const { allowNavigation } = useUnsavedChangesGuard(form.formState.isDirty);
-  const invite = useMutation({
-    mutationFn: inviteMember,
-    onSuccess: (member) => {
-      void refreshTeam();
-      showToast(`Invitation sent to ${member.email}`);
-      allowNavigation();
-      navigateBack();
-    },
-    onError: (error) => applyServerErrors(form, error),
-  });
+  const closeEditor = useCloseEditor(form.formState.isDirty);
+
+  async function sendInvitation(values: MemberValues): Promise<Member> {
+    const member = await inviteMember(values);
+    void refreshTeam();
+    return member;
+  }
+  const { submitForm, isSaving } = useSubmitForm(form, sendInvitation, ({ email }) =>
+    closeEditor(`Invitation sent to ${email}`),
+  );
 
   return (
     <Screen
@@ -78,8 +74,8 @@ function InviteForm({
         <FormFooter
           control={form.control}
           label="Send invitation"
-          loading={invite.isPending}
-          onPress={form.handleSubmit((values) => invite.mutate(values))}
+          loading={isSaving}
+          onPress={submitForm}
         />
       }
     >

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { formatDistanceToNow } from 'date-fns';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -8,15 +8,14 @@ import { useForm } from 'react-hook-form';
 import { updateCachedMember, updateMember } from '@/src/api/members';
 import type { Member, PhoneNumber } from '@/src/api/types';
 import { EditorPlaceholder } from '@/src/shared/components/EditorPlaceholder';
-import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
+import { useCloseEditor } from '@/src/shared/hooks/useCloseEditor';
 import { useMembers } from '@/src/shared/hooks/useMembers';
 import { useNumbers } from '@/src/shared/hooks/useNumbers';
-import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
+import { useSubmitForm } from '@/src/shared/hooks/useSubmitForm';
 import { Screen } from '@/src/shared/layout/Screen';
-import { navigateBack } from '@/src/shared/layout/StackHeader';
+import { pickDirtyValues } from '@/src/shared/lib/dirty-values';
 import { describePresence } from '@/src/shared/lib/member-status';
-import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { Button } from '@/src/shared/ui/Button';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
@@ -51,7 +50,6 @@ export function MemberScreen(): ReactElement {
 
 function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[] }): ReactElement {
   const queryClient = useQueryClient();
-  const showToast = useToast();
   const refreshTeam = useRefreshTeam();
   const { displayName, email, extension, numberIds } = member;
   const form = useForm({
@@ -59,28 +57,26 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
     defaultValues: { displayName, email, extension, numberIds },
   });
   const { isDirty, dirtyFields } = form.formState;
-  const { allowNavigation } = useUnsavedChangesGuard(isDirty);
+  const closeEditor = useCloseEditor(isDirty);
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   const isPending = member.inviteState === 'pending';
 
-  function closeForm(message: string): void {
+  async function saveMember(values: MemberValues): Promise<Member> {
+    // An unedited field is omitted, so that a change made on another phone meanwhile stays.
+    const savedMember = await updateMember(member.id, pickDirtyValues(values, dirtyFields));
+    updateCachedMember(queryClient, savedMember);
     void refreshTeam();
-    showToast(message);
-    allowNavigation();
-    navigateBack();
+    return savedMember;
   }
-  const save = useMutation({
-    // Untouched `numberIds` are omitted, so an assignment made elsewhere in the meantime stays.
-    mutationFn: (values: MemberValues) =>
-      updateMember(member.id, { ...values, numberIds: dirtyFields.numberIds && values.numberIds }),
-    onSuccess: (savedMember) => {
-      updateCachedMember(queryClient, savedMember);
-      closeForm(
-        savedMember.email === email ? 'Changes saved' : `Invitation sent to ${savedMember.email}`,
-      );
-    },
-    onError: (error) => applyServerErrors(form, error),
+  const { submitForm, isSaving } = useSubmitForm(form, saveMember, (savedMember) => {
+    const hasNewEmail = savedMember.email !== form.formState.defaultValues?.email;
+    closeEditor(hasNewEmail ? `Invitation sent to ${savedMember.email}` : 'Changes saved');
   });
+
+  function finishRemoval(message: string): void {
+    void refreshTeam();
+    closeEditor(message);
+  }
 
   return (
     <Screen
@@ -89,8 +85,8 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
         <FormFooter
           control={form.control}
           label="Save changes"
-          loading={save.isPending}
-          onPress={form.handleSubmit((values) => save.mutate(values))}
+          loading={isSaving}
+          onPress={submitForm}
         />
       }
     >
@@ -118,7 +114,7 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
             member={member}
             visible={isRemovalOpen}
             onClose={() => setIsRemovalOpen(false)}
-            onRemoved={closeForm}
+            onRemoved={finishRemoval}
           />
         </>
       )}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Member } from '@/src/api/types';
 import { QueryContent } from '@/src/shared/components/QueryContent';
+import { SectionedList } from '@/src/shared/components/SectionedList';
 import { TabScreenHeader } from '@/src/shared/components/TabScreenHeader';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { useMembers } from '@/src/shared/hooks/useMembers';
@@ -12,9 +11,7 @@ import { useNumbers } from '@/src/shared/hooks/useNumbers';
 import { useRefreshControl } from '@/src/shared/hooks/useRefreshControl';
 import { Screen } from '@/src/shared/layout/Screen';
 import { FloatingButton } from '@/src/shared/ui/FloatingButton';
-import { ListGroupItem } from '@/src/shared/ui/ListGroup';
-import { SectionLabel } from '@/src/shared/ui/Section';
-import { sizes, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
 import { useRefreshTeam } from '../hooks/useRefreshTeam';
 import { describeOnlineCount } from '../lib/member-description';
@@ -27,23 +24,11 @@ function openInviteForm(): void {
   router.push('/members/invite');
 }
 
-function listRows(members: Member[]): { member: Member; isFirst: boolean; isLast: boolean }[] {
-  return Object.keys(SECTION_LABELS).flatMap((inviteState) =>
-    members
-      .filter((member) => member.inviteState === inviteState)
-      .map((member, index, section) => ({
-        member,
-        isFirst: index === 0,
-        isLast: index === section.length - 1,
-      })),
-  );
-}
-
 export function TeamScreen(): ReactElement {
   const members = useMembers();
   const numbers = useNumbers().data ?? [];
   const refreshControl = useRefreshControl(useRefreshTeam());
-  const rows = listRows(members.data ?? []);
+  const rows = members.data ?? [];
 
   return (
     <Screen
@@ -64,14 +49,22 @@ export function TeamScreen(): ReactElement {
         )
       }
     >
-      <FlashList
-        data={rows}
-        keyExtractor={({ member }) => member.id}
-        getItemType={({ member }) => member.inviteState}
+      <SectionedList
+        rows={rows}
+        getSectionLabel={(member) => SECTION_LABELS[member.inviteState]}
+        renderRow={(member) =>
+          member.inviteState === 'pending' ? (
+            <InvitationRow key={member.id} member={member} />
+          ) : (
+            <MemberRow member={member} numbers={numbers} />
+          )
+        }
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={<SetupTiles />}
+        ListHeaderComponent={
+          <View style={styles.section}>
+            <SetupTiles />
+          </View>
+        }
         ListEmptyComponent={
           <View style={styles.section}>
             <QueryContent query={members}>{() => null}</QueryContent>
@@ -90,32 +83,9 @@ export function TeamScreen(): ReactElement {
             </View>
           ) : null
         }
-        renderItem={({ item: { member, isFirst, isLast } }) => (
-          <>
-            {isFirst && (
-              <SectionLabel style={styles.section}>
-                {SECTION_LABELS[member.inviteState]}
-              </SectionLabel>
-            )}
-            <ListGroupItem isFirst={isFirst} isLast={isLast}>
-              {member.inviteState === 'pending' ? (
-                <InvitationRow key={member.id} member={member} />
-              ) : (
-                <MemberRow member={member} numbers={numbers} />
-              )}
-            </ListGroupItem>
-          </>
-        )}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  list: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
-    paddingBottom: sizes.floatingButtonClearance,
-  },
-  section: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-});
+const styles = StyleSheet.create({ section: { paddingTop: spacing.lg } });

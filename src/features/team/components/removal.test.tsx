@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { createDeferred } from '@/test/deferred';
 import { buildEmployee, buildMember } from '@/test/factories';
 import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake-server';
-import { pressButton, renderApp } from '@/test/render-app';
+import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
 const PREVIEW_ROUTE = 'GET /members/member-theo/removal';
 const REMOVAL_ROUTE = 'DELETE /members/member-theo';
@@ -70,6 +72,20 @@ test('an employee whom another phone has removed counts as removed', async () =>
 
   await pressButton('Yes, remove');
 
+  expect(screen.getByText('Theo Brooks was removed')).toBeOnTheScreen();
+});
+
+test('a removal that finishes after the user left keeps their screen open', async () => {
+  const response = createDeferred();
+  await openRemovalSheet({ [REMOVAL_ROUTE]: () => response.promise });
+  await pressButton('Yes, remove');
+
+  act(() => router.back());
+  act(() => router.push('/profile'));
+  response.resolve();
+  await flushUpdates();
+
+  expect(screen).toHavePathname('/profile');
   expect(screen.getByText('Theo Brooks was removed')).toBeOnTheScreen();
 });
 
