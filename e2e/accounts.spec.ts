@@ -1,8 +1,8 @@
 import { callApi, createEmail } from './support/api';
 import { createBusiness, inviteEmployee } from './support/business';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import {
-  clickButton,
   enterCode,
   enterWrongCode,
   failNextCodeMail,
@@ -16,15 +16,15 @@ test('acceptance 1: a new business is offered a number or a port, and every list
   const phone = await openPhone();
   await signIn(phone, createEmail());
   await phone.getByLabel('Your name').fill('Dana Fox');
-  await clickButton(phone, 'Continue');
+  await pressButton(phone, 'Continue');
   await phone.getByLabel('Business name').fill('Fox Bikes');
   await expect(phone.getByText('Central Time (Chicago)')).toBeVisible();
-  await clickButton(phone, 'Create business');
+  await pressButton(phone, 'Create business');
 
   await expect(phone.getByRole('radio', { name: /Get a new number/ })).toBeVisible();
   await expect(phone.getByRole('radio', { name: /Port my number/ })).toBeVisible();
 
-  await clickButton(phone, 'I’ll do this later');
+  await pressButton(phone, 'I’ll do this later');
   await expect(phone.getByText('Add your first business number')).toBeVisible();
   for (const [tab, expectedText] of [
     ['Messages', 'Add your first business number'],
@@ -43,16 +43,16 @@ test('an invited employee joins, and the owner sees their status live', async ({
   const { token } = await createBusiness();
   const email = createEmail('theo');
   const ownerPhone = await openPhone({ token, path: '/team' });
-  await clickButton(ownerPhone, 'Invite an employee');
+  await pressButton(ownerPhone, 'Invite an employee');
   await ownerPhone.getByLabel('Name', { exact: true }).fill('Theo Brandt');
   await ownerPhone.getByLabel('Email', { exact: true }).fill(email);
-  await clickButton(ownerPhone, 'Send invitation');
+  await pressButton(ownerPhone, 'Send invitation');
   await expect(ownerPhone.getByRole('heading', { name: 'Invited' })).toBeVisible();
 
   const employeePhone = await openPhone();
   await signIn(employeePhone, email);
   await expect(employeePhone.getByText('Harbor Plumbing')).toBeVisible();
-  await clickButton(employeePhone, 'Join');
+  await pressButton(employeePhone, 'Join');
   await expect(ownerPhone.getByRole('button', { name: 'Theo Brandt Online 802' })).toBeVisible();
 
   await employeePhone.getByRole('switch', { name: 'Online' }).click();
@@ -65,8 +65,8 @@ test('declining an invitation leads to creating a business', async ({ openPhone 
   const phone = await openPhone();
   await signIn(phone, invitation.email);
 
-  await clickButton(phone, 'Decline and create my own business');
-  await clickButton(phone, 'Decline');
+  await pressButton(phone, 'Decline and create my own business');
+  await pressButton(phone, 'Decline');
 
   await expect(phone.getByLabel('Your name')).toBeVisible();
 });
@@ -90,7 +90,7 @@ test('Resend signs in after mail was down', async ({ openPhone }) => {
   await requestCode(phone, email);
   await expect(phone.getByText('We couldn’t send your code')).toBeVisible();
 
-  await clickButton(phone, 'Resend');
+  await pressButton(phone, 'Resend');
   await enterCode(phone, email);
 
   await expect(phone.getByLabel('Your name')).toBeVisible();
@@ -100,8 +100,8 @@ test('signing out revokes the token', async ({ openPhone }) => {
   const { token } = await createBusiness();
   const phone = await openPhone({ token, path: '/settings' });
 
-  await clickButton(phone, 'Sign out');
-  await clickButton(phone, 'Yes, sign out');
+  await pressButton(phone, 'Sign out');
+  await pressButton(phone, 'Yes, sign out');
 
   await expect(phone.getByRole('button', { name: 'Send code' })).toBeVisible();
   await expect(callApi('GET', '/session', { token })).rejects.toThrow('401');

@@ -1,17 +1,9 @@
-import type { Page } from '@playwright/test';
-
-import { createEmail, getSignInCode } from './support/api';
+import { createEmail } from './support/api';
 import { answerCall, getButton } from './support/calls';
 import { expect, test } from './support/fixtures';
+import { signIn } from './support/sign-in';
 
 const FORMATTED_NUMBER_PATTERN = /\(\d{3}\) \d{3}-\d{4}/;
-
-async function signIn(phone: Page, email: string): Promise<void> {
-  await phone.getByLabel('Email', { exact: true }).fill(email);
-  await getButton(phone, 'Send code').click();
-  await expect(phone.getByText('Check your email')).toBeVisible();
-  await phone.getByLabel('Sign-in code').fill(await getSignInCode(email));
-}
 
 test('a new business routes its first call to the right employee', async ({
   openPhone,

@@ -1,6 +1,6 @@
+import { createConversation } from './support/conversation';
 import { expect, test } from './support/fixtures';
 import { restartOffline, waitUntilCached } from './support/offline';
-import { createEmptyConversation } from './support/photos';
 import { listReceivedTexts, sendCustomerText } from './support/texts';
 
 const QUESTION = 'Can you come on Thursday?';
@@ -9,9 +9,9 @@ const REPLY = 'Yes, at 2 PM.';
 test('after a restart with no server, texts stay readable and a reply is kept', async ({
   openPhone,
 }) => {
-  const { token, inbound, outbound } = await createEmptyConversation();
+  const { owner, inbound, outbound } = await createConversation();
   await sendCustomerText({ ...inbound, body: QUESTION });
-  const phone = await openPhone({ token, path: '/messages' });
+  const phone = await openPhone({ token: owner.token, path: '/messages' });
   await phone.getByText(QUESTION).click();
   await waitUntilCached(phone, '"timeline"');
 

@@ -1,9 +1,10 @@
 import { callApi } from './support/api';
+import { pressButton } from './support/buttons';
 import { answerCall, getCallScreen } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { routeNumber } from './support/numbers';
 import { waitUntilCached } from './support/offline';
-import { clickButton, signIn } from './support/sign-in';
+import { signIn } from './support/sign-in';
 import { placeCall, waitForCall } from './support/simulator';
 import { createCustomerNumber, createTextingTeam } from './support/texts';
 
@@ -28,10 +29,10 @@ test('removing an employee ends their call, signs their phone out and keeps thei
   await answerCall(employeePhone);
 
   await ownerPhone.getByText('Theo Brandt').click();
-  await clickButton(ownerPhone, 'Remove from team');
+  await pressButton(ownerPhone, 'Remove from team');
   await expect(ownerPhone.getByText(/^Main line, \(/)).toBeVisible();
   await expect(ownerPhone.getByText('They’re on a call now')).toBeVisible();
-  await clickButton(ownerPhone, 'Yes, remove');
+  await pressButton(ownerPhone, 'Yes, remove');
 
   await expect(employeePhone.getByText('You’re no longer part of Harbor Plumbing')).toBeVisible();
   await expect(getCallScreen(employeePhone)).toBeHidden();

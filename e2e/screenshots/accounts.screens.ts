@@ -1,8 +1,9 @@
 import { createEmail, signUp } from '../support/api';
 import { createBusiness, inviteEmployee } from '../support/business';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { clickButton, enterWrongCode, failNextCodeMail, requestCode } from '../support/sign-in';
+import { enterWrongCode, failNextCodeMail, requestCode } from '../support/sign-in';
 
 const LONG_BUSINESS_NAME = 'Harbor Plumbing, Heating and Air Conditioning of the Bay Inc';
 
@@ -17,7 +18,7 @@ test('sign-in', async ({ openPhone }) => {
   await phone.getByText('We couldn’t send').waitFor();
   await captureScreen(phone, 'sign-in-mail-down');
 
-  await clickButton(phone, 'Resend');
+  await pressButton(phone, 'Resend');
   await phone.getByLabel('Sign-in code').fill('482');
   await captureScreen(phone, 'code');
 
@@ -31,8 +32,8 @@ test('onboarding', async ({ openPhone }) => {
   await phone.getByLabel('Your name').fill('Maya Chen');
   await captureScreen(phone, 'onboarding-name');
 
-  await clickButton(phone, 'Continue');
-  await clickButton(phone, 'Create business');
+  await pressButton(phone, 'Continue');
+  await pressButton(phone, 'Create business');
   await phone.getByText('Enter your business name').waitFor();
   await captureScreen(phone, 'onboarding-business-error');
 

@@ -1,8 +1,7 @@
-import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { callApi } from '../support/api';
 import { addEmployee, createBusiness } from '../support/business';
 import { pressButton } from '../support/buttons';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import {
   APPROVED_CARD,
   DECLINED_CARD,
@@ -10,6 +9,7 @@ import {
   subscribeWithCard,
 } from '../support/number-screens';
 import { buyNumber, findAvailableNumber } from '../support/numbers';
+import { captureLoadStates } from '../support/request-states';
 import { captureScreen, captureWithText } from '../support/screenshots';
 import { setFault } from '../support/simulator';
 
@@ -92,12 +92,5 @@ test('numbers and the editor', async ({ openPhone }) => {
 test('numbers without data', async ({ openPhone }) => {
   const { token } = await createBusiness();
   const phone = await openPhone({ token, path: '/numbers' });
-  await phone.route(`${E2E_API_URL}/numbers`, () => {});
-  await phone.reload();
-  await expect(phone.getByRole('heading', { name: 'Numbers' })).toBeVisible();
-  await captureScreen(phone, 'numbers-loading');
-
-  await phone.route(`${E2E_API_URL}/numbers`, (route) => route.fulfill({ status: 500 }));
-  await phone.reload();
-  await captureWithText(phone, 'We couldn’t load this', 'numbers-error');
+  await captureLoadStates(phone, '/numbers', 'numbers');
 });

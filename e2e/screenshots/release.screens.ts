@@ -1,17 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { signUp } from '../support/api';
 import { pressButton } from '../support/buttons';
 import { createConversation } from '../support/conversation';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { createMenu } from '../support/receptionist';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWithText } from '../support/screenshots';
 import { createTextingTeam, sendCustomerText } from '../support/texts';
-
-async function captureWithText(phone: Page, text: string, name: string): Promise<void> {
-  await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 test('releasing a number', async ({ openPhone }) => {
   const { owner, number, path, inbound } = await createConversation();

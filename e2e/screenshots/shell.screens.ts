@@ -23,3 +23,13 @@ test('an employee without a number', async ({ openPhone }) => {
   await getButton(phone, 'Dialpad').click();
   await captureWithText(phone, 'Enter a number', 'dialpad-unassigned');
 });
+
+test('a screen that crashes', async ({ openPhone }) => {
+  const phone = await openPhone(await createBusiness());
+  // React logs the render error that the null row causes, and a logged error fails the test.
+  await phone.addInitScript(() => (console.error = () => {}));
+  await phone.route('**/session/schedule', (route) => route.fulfill({ json: { rows: [null] } }));
+
+  await phone.goto('/availability');
+  await captureWithText(phone, 'Deskbell couldn’t show this screen', 'crash');
+});

@@ -1,10 +1,10 @@
 import { callApi } from '../support/api';
 import { inviteEmployee } from '../support/business';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { routeNumber } from '../support/numbers';
 import { createMenu, createRingGroup } from '../support/receptionist';
 import { captureScreen } from '../support/screenshots';
-import { clickButton } from '../support/sign-in';
 import { createTextingTeam } from '../support/texts';
 
 test('team removal', async ({ openPhone }) => {
@@ -18,30 +18,30 @@ test('team removal', async ({ openPhone }) => {
   const phone = await openPhone({ token: owner.token, path: '/team' });
 
   await phone.getByText('Rosa Diaz').click();
-  await clickButton(phone, 'Cancel invitation');
+  await pressButton(phone, 'Cancel invitation');
   await phone.getByText('What happens').waitFor();
   await captureScreen(phone, 'member-cancel-invitation');
-  await clickButton(phone, 'Yes, cancel it');
+  await pressButton(phone, 'Yes, cancel it');
 
   await phone.getByText('Invitation cancelled').waitFor();
   await phone.getByText('Theo Brandt').click();
   await phone.route('**/removal', () => {});
-  await clickButton(phone, 'Remove from team');
+  await pressButton(phone, 'Remove from team');
   await captureScreen(phone, 'member-remove-loading');
 
   await phone.unrouteAll();
   await phone.route('**/removal', (route) => route.fulfill({ status: 500 }), { times: 1 });
   await phone.reload();
-  await clickButton(phone, 'Remove from team');
+  await pressButton(phone, 'Remove from team');
   await phone.getByText('We couldn’t load this').waitFor();
   await captureScreen(phone, 'member-remove-error');
 
-  await clickButton(phone, 'Retry');
+  await pressButton(phone, 'Retry');
   await phone.getByText('Sales will be empty').waitFor();
   await captureScreen(phone, 'member-remove');
 
   await phone.context().setOffline(true);
-  await clickButton(phone, 'Yes, remove');
+  await pressButton(phone, 'Yes, remove');
   await phone.getByRole('dialog').getByText('No connection').waitFor();
   await captureScreen(phone, 'member-remove-offline');
 

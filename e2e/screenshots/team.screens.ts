@@ -1,10 +1,10 @@
 import { callApi } from '../support/api';
 import { addEmployee, createBusiness, inviteEmployee } from '../support/business';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { buyNumber } from '../support/numbers';
 import { captureLoadStates, captureSavingState } from '../support/request-states';
 import { captureScreen } from '../support/screenshots';
-import { clickButton } from '../support/sign-in';
 
 const LONG_NAME = 'Alexandria Konstantinopoulou-Featherstonehaugh de la Fuentes';
 
@@ -23,19 +23,19 @@ test('team', async ({ openPhone }) => {
   await phone.getByText('Save changes').waitFor();
   await captureScreen(phone, 'member');
 
-  await clickButton(phone, 'Back');
+  await pressButton(phone, 'Back');
   await phone.getByText('Rosa Diaz').click();
   await phone.getByText('Hasn’t joined yet').waitFor();
   await captureScreen(phone, 'member-invited');
 
-  await clickButton(phone, 'Back');
-  await clickButton(phone, 'Invite an employee');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Invite an employee');
   await phone.getByLabel('Name', { exact: true }).fill('June Okafor');
   await phone.getByLabel('Email', { exact: true }).fill('june@mail.example');
   await captureScreen(phone, 'invite');
 
   await phone.getByLabel('Extension').fill('8021');
-  await clickButton(phone, 'Send invitation');
+  await pressButton(phone, 'Send invitation');
   await phone.getByText('This clashes with').waitFor();
   await captureScreen(phone, 'invite-error');
 
@@ -51,10 +51,10 @@ test('team states', async ({ openPhone }) => {
   await captureScreen(phone, 'team-empty');
 
   await captureLoadStates(phone, '/members', 'team');
-  await clickButton(phone, 'Retry');
+  await pressButton(phone, 'Retry');
   await phone.getByText('It’s just you so far').waitFor();
   await phone.context().setOffline(true);
-  await clickButton(phone, 'Invite an employee');
+  await pressButton(phone, 'Invite an employee');
   await phone.getByText('Check your connection').waitFor();
   await captureScreen(phone, 'invite-offline');
 });

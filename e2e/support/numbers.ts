@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { components } from '../../src/api/schema';
+import type { Schemas } from '../../src/api/types';
 import { callApi } from './api';
-
-type Schemas = components['schemas'];
 
 /** Pays for the business's next slot, as the store's sheet and the app would. */
 export async function payForSlot(token: string): Promise<void> {

@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { getSignInCode } from './api';
-
-export function clickButton(phone: Page, name: string): Promise<void> {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './buttons';
 
 export async function requestCode(phone: Page, email: string): Promise<void> {
   await phone.getByLabel('Email', { exact: true }).fill(email);
-  await clickButton(phone, 'Send code');
+  await pressButton(phone, 'Send code');
 }
 
 export async function enterCode(phone: Page, email: string): Promise<void> {
