@@ -2,6 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { Sheet } from '@/src/shared/feedback/Sheet';
 import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -45,6 +46,21 @@ test('reports the picked date', async () => {
   (await openPicker()).onValueChange({}, pickedDate);
 
   expect(props.onChange).toHaveBeenCalledWith(pickedDate);
+});
+
+test("in a sheet, iOS's time picker is the spinner, which presents no popover", async () => {
+  useIsScreenFocused.mockReturnValue(true);
+
+  render(
+    <Sheet visible title="Send later" onClose={jest.fn()}>
+      <NativeDateTimePicker {...props} />
+    </Sheet>,
+  );
+  await screen.findByText(props.label);
+
+  expect(NativePicker.mock.lastCall?.[0].display).toBe(
+    Platform.OS === 'ios' ? 'spinner' : undefined,
+  );
 });
 
 test("dismisses Android's dialog when the screen loses focus", async () => {

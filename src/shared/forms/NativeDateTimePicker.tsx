@@ -1,10 +1,11 @@
 import { tz } from '@date-fns/tz';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns';
-import { useEffect, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from '@/src/services';
+import { ParentSheetContext } from '@/src/shared/feedback/sheet-presence';
 import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
 import { useColors, useColorSchemeName } from '@/src/theme';
 
@@ -19,12 +20,15 @@ const FIELD_MODES = {
 function InlinePicker({ label, timeZone, onChange, ...props }: DateTimePickerProps): ReactElement {
   const colors = useColors();
   const colorSchemeName = useColorSchemeName();
+  // The inline time picker presents a popover. A sheet that unmounts beneath it, as for an incoming
+  // call, stays on the screen and blocks every touch. The spinner presents nothing.
+  const isInSheet = use(ParentSheetContext) !== null;
   return (
     <Field label={label}>
       <NativePicker
         {...props}
         accessibilityLabel={label}
-        display="inline"
+        display={isInSheet && props.mode === 'time' ? 'spinner' : 'inline'}
         timeZoneName={timeZone}
         accentColor={colors.primary}
         themeVariant={colorSchemeName}
