@@ -3,13 +3,7 @@ import { pressButton } from './support/buttons';
 import { createConversation, getTimeline, getTimelineText } from './support/conversation';
 import { expect, test } from './support/fixtures';
 import { hangUp, placeCall, pressKeys, waitForCall } from './support/simulator';
-import { listReceivedTexts, sendCustomerText } from './support/texts';
-
-async function expectReceivedBodies(route: { from: string; to: string }, bodies: unknown[]) {
-  await expect
-    .poll(async () => (await listReceivedTexts(route)).map(({ body }) => body))
-    .toEqual(bodies);
-}
+import { listReceivedBodies, sendCustomerText } from './support/texts';
 
 test('two teammates see the customer answer a missed call’s auto-reply', async ({ openPhone }) => {
   const { owner, employee, number, customer, path, inbound, outbound } = await createConversation();
@@ -25,7 +19,7 @@ test('two teammates see the customer answer a missed call’s auto-reply', async
   const call = await placeCall(number.e164, customer);
   await waitForCall(call.id, { ringingNames: ['Maya Chen'] });
   await hangUp(call.id);
-  await expectReceivedBodies(outbound, ['Sorry we missed you!']);
+  await expect.poll(() => listReceivedBodies(outbound)).toEqual(['Sorry we missed you!']);
   await sendCustomerText({ ...inbound, body: 'Our heater is leaking' });
 
   await ownerPhone.goto(path);
@@ -52,7 +46,9 @@ test('texts that arrive while the team is away get one reply', async ({ openPhon
   }
 
   await sendCustomerText({ ...inbound, body: 'Are you open?' });
-  await expectReceivedBodies(outbound, [expect.stringContaining('away right now')]);
+  await expect
+    .poll(() => listReceivedBodies(outbound))
+    .toEqual([expect.stringContaining('away right now')]);
   await sendCustomerText({ ...inbound, body: 'Tomorrow then' });
 
   await phone.goto(path);
@@ -75,7 +71,7 @@ test('a key built in the editor texts the caller who presses it', async ({ openP
   const call = await placeCall(number.e164, customer);
   await waitForCall(call.id, { state: 'answered' });
   await pressKeys(call.id, '3');
-  await expectReceivedBodies(outbound, ['Book at harbor.example']);
+  await expect.poll(() => listReceivedBodies(outbound)).toEqual(['Book at harbor.example']);
   await waitForCall(call.id, { state: 'ended' });
 
   await phone.goto(path);

@@ -10,14 +10,10 @@ import {
 import { expect, test } from './support/fixtures';
 import {
   fillConversation,
-  listReceivedTexts,
+  listReceivedBodies,
   sendCustomerText,
   setDeliveryOutcome,
 } from './support/texts';
-
-async function listReceivedBodies(route: { from: string; to: string }) {
-  return (await listReceivedTexts(route)).map(({ body }) => body);
-}
 
 test('a customer and two teammates see each other’s texts', async ({ openPhone }) => {
   const { owner, employee, path, inbound, outbound } = await createConversation();
@@ -134,9 +130,9 @@ test.describe('scrolling', () => {
   test('loads an older page without a jump', async ({ openPhone }) => {
     const { owner, path } = await createLongConversation();
     const phone = await openPhone({ token: owner.token, path });
-    let releasePage = () => {};
-    const pageRelease = new Promise<void>((resolve) => (releasePage = resolve));
-    await phone.route('**/timeline?cursor=*', (route) => pageRelease.then(() => route.continue()));
+    let resolvePage = () => {};
+    const pagePromise = new Promise<void>((resolve) => (resolvePage = resolve));
+    await phone.route('**/timeline?cursor=*', (route) => pagePromise.then(() => route.continue()));
     await phone.reload();
     await expect(getTimelineText(phone, 'Text 150')).toBeInViewport();
     const oldestText = getTimelineText(phone, 'Text 131');
@@ -146,7 +142,7 @@ test.describe('scrolling', () => {
     }).toPass();
     const initialBox = await oldestText.boundingBox();
 
-    releasePage();
+    resolvePage();
 
     await expect(getTimelineText(phone, 'Text 130')).toBeAttached();
     await expect.poll(() => oldestText.boundingBox()).toEqual(initialBox);

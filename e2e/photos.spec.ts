@@ -1,10 +1,11 @@
+import { createConversation } from './support/conversation';
 import { expect, test } from './support/fixtures';
-import { choosePhotos, createEmptyConversation, PDF_FILE } from './support/photos';
+import { choosePhotos, PDF_FILE } from './support/photos';
 import { listReceivedTexts, readSamplePhoto, sendCustomerText } from './support/texts';
 
 test('a draft photo survives a restart and reaches the customer', async ({ openPhone }) => {
-  const { token, path, outbound } = await createEmptyConversation();
-  const phone = await openPhone({ token, path });
+  const { owner, path, outbound } = await createConversation();
+  const phone = await openPhone({ token: owner.token, path });
   const corruptFile = { name: 'bad.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
 
   await choosePhotos(phone, [await readSamplePhoto(), corruptFile]);
@@ -21,8 +22,8 @@ test('a draft photo survives a restart and reaches the customer', async ({ openP
 });
 
 test('inbound photos open in a viewer that swipes and zooms', async ({ openPhone }) => {
-  const { token, path, inbound } = await createEmptyConversation();
-  const phone = await openPhone({ token, path });
+  const { owner, path, inbound } = await createConversation();
+  const phone = await openPhone({ token: owner.token, path });
   const photo = await readSamplePhoto();
   await sendCustomerText({ ...inbound, files: [photo, photo] });
 
@@ -44,8 +45,8 @@ test('inbound photos open in a viewer that swipes and zooms', async ({ openPhone
 });
 
 test('an inbound PDF appears as a named file that can be shared', async ({ openPhone }) => {
-  const { token, path, inbound } = await createEmptyConversation();
-  const phone = await openPhone({ token, path });
+  const { owner, path, inbound } = await createConversation();
+  const phone = await openPhone({ token: owner.token, path });
 
   await sendCustomerText({ ...inbound, files: [PDF_FILE] });
 

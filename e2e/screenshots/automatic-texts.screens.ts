@@ -1,36 +1,22 @@
-import type { Page } from '@playwright/test';
-
-import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { callApi } from '../support/api';
 import { createBusiness } from '../support/business';
 import { pressButton } from '../support/buttons';
 import { createConversation } from '../support/conversation';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { buyNumber } from '../support/numbers';
 import { createMenu } from '../support/receptionist';
-import { captureScreen } from '../support/screenshots';
+import { captureLoadStates } from '../support/request-states';
+import { captureWithText } from '../support/screenshots';
 import { placeCall, pressKeys, waitForCall } from '../support/simulator';
 
 const LONG_NAME = 'After-hours emergency repairs and weekend call-outs downtown';
 const BOOKING_TEXT = 'Thanks for calling Harbor Plumbing! Book a visit at harbor.example/book';
 
-async function captureAfterText(phone: Page, text: string, name: string): Promise<void> {
-  await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
-
 test('auto-replies: loading, error and empty', async ({ openPhone }) => {
   const { token } = await createBusiness();
-  const phone = await openPhone({ token, path: '/menus' });
-  await phone.route(`${E2E_API_URL}/auto-replies`, () => undefined);
-  await phone.goto('/auto-replies');
-  await captureAfterText(phone, 'Auto-replies', 'auto-replies-loading');
-  await phone.route(`${E2E_API_URL}/auto-replies`, (route) => route.fulfill({ status: 500 }));
-  await phone.reload();
-  await captureAfterText(phone, 'We couldn’t load this', 'auto-replies-error');
-  await phone.unrouteAll();
-  await phone.reload();
-  await captureAfterText(phone, 'Add your first business number', 'auto-replies-empty');
+  const phone = await openPhone({ token, path: '/auto-replies' });
+  await captureWithText(phone, 'Add your first business number', 'auto-replies-empty');
+  await captureLoadStates(phone, '/auto-replies', 'auto-replies');
 });
 
 test('auto-replies: list and editor', async ({ openPhone }) => {
@@ -41,21 +27,21 @@ test('auto-replies: list and editor', async ({ openPhone }) => {
   await callApi('PUT', `/numbers/${id}`, { token, body });
   const phone = await openPhone({ token, path: '/auto-replies' });
   await pressButton(phone, /^Main line/);
-  await captureAfterText(phone, 'Save auto-replies', 'auto-replies-editor-off');
+  await captureWithText(phone, 'Save auto-replies', 'auto-replies-editor-off');
   await phone.getByRole('switch', { name: /Missed call/ }).click();
-  await captureAfterText(phone, 'Fits in 1 text', 'auto-replies-editor');
+  await captureWithText(phone, 'Fits in 1 text', 'auto-replies-editor');
   await pressButton(phone, 'Save auto-replies');
-  await captureAfterText(phone, 'Missed call · On', 'auto-replies-list');
+  await captureWithText(phone, 'Missed call · On', 'auto-replies-list');
 
   await pressButton(phone, /^After-hours/);
   await phone.getByRole('switch', { name: /Away/ }).click();
   await phone.getByRole('textbox', { name: 'Away reply' }).fill('');
   await pressButton(phone, 'Save auto-replies');
-  await captureAfterText(phone, 'Write a text.', 'auto-replies-editor-error');
+  await captureWithText(phone, 'Write a text.', 'auto-replies-editor-error');
   await pressButton(phone, 'Use the suggested text');
   await phone.context().setOffline(true);
   await pressButton(phone, 'Save auto-replies');
-  await captureAfterText(phone, 'No connection', 'auto-replies-editor-offline');
+  await captureWithText(phone, 'No connection', 'auto-replies-editor-offline');
 });
 
 test('texting key: editor and call', async ({ openPhone }) => {
@@ -68,16 +54,16 @@ test('texting key: editor and call', async ({ openPhone }) => {
   await waitForCall(call.id, { state: 'answered' });
   await pressKeys(call.id, '3');
   const phone = await openPhone({ token: owner.token, path: `/menus/${menu.id}` });
-  await captureAfterText(phone, 'Text the caller', 'texting-key-row');
+  await captureWithText(phone, 'Text the caller', 'texting-key-row');
   await pressButton(phone, /^Key 3/);
-  await captureAfterText(phone, 'Remove key 3', 'texting-key-sheet');
+  await captureWithText(phone, 'Remove key 3', 'texting-key-sheet');
   await phone.getByRole('radio', { name: /Text the caller/ }).click();
-  await captureAfterText(phone, 'Use this text', 'texting-key-text');
+  await captureWithText(phone, 'Use this text', 'texting-key-text');
 
   await phone.goto('/calls');
-  await captureAfterText(phone, 'Texted', 'texting-key-log');
+  await captureWithText(phone, 'Texted', 'texting-key-log');
   await phone.goto(path);
-  await captureAfterText(phone, 'Called and asked for a text', 'texting-key-timeline');
+  await captureWithText(phone, 'Called and asked for a text', 'texting-key-timeline');
   await phone.getByText('Called and asked for a text').click();
-  await captureAfterText(phone, 'was sent a text', 'texting-key-call');
+  await captureWithText(phone, 'was sent a text', 'texting-key-call');
 });

@@ -10,7 +10,7 @@ import {
   sendText,
 } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWithText } from '../support/screenshots';
 import { hangUp, leaveVoicemail, placeCall } from '../support/simulator';
 import { fillConversation, sendCustomerText, setDeliveryOutcome } from '../support/texts';
 import type { Schemas } from '../../src/api/types';
@@ -48,6 +48,9 @@ test('timeline and sheets', async ({ openPhone }) => {
   await getButton(phone, 'Close').click();
   await getButton(phone, 'More options').click();
   await captureScreen(phone, 'conversation-menu');
+
+  await getButton(phone, 'Opt out of texts').click();
+  await captureWithText(phone, 'Stop texting this customer?', 'conversation-opt-out');
 });
 
 test('empty, failed, offline and long texts', async ({ openPhone }) => {

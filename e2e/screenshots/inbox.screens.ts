@@ -90,6 +90,10 @@ test('new message', async ({ openPhone }) => {
   await expect(phone.getByRole('button', { name: /, \(\d{3}\) 555/ }).first()).toBeVisible();
   await captureScreen(phone, 'new-message');
 
+  await pressButton(phone, /^From/);
+  await captureScreen(phone, 'new-message-from');
+  await pressButton(phone, 'Close');
+
   await phone.getByLabel('To', { exact: true }).fill('555 01');
   await pressButton(phone, 'Write message');
   await expect(phone.getByText('Enter a valid phone number')).toBeVisible();

@@ -1,14 +1,19 @@
+import { createConversation } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
 import { restartOffline, waitUntilCached } from '../support/offline';
-import { choosePhotos, createEmptyConversation, PDF_FILE } from '../support/photos';
+import { choosePhotos, PDF_FILE } from '../support/photos';
 import { captureScreen } from '../support/screenshots';
 import { readSamplePhoto, sendCustomerText } from '../support/texts';
 
 test('adding photos', async ({ openPhone }) => {
-  const { token, path, inbound } = await createEmptyConversation();
+  const { owner, path, inbound } = await createConversation();
   const photo = await readSamplePhoto();
   await sendCustomerText({ ...inbound, body: 'This is the one that leaks.', files: [photo] });
-  const phone = await openPhone({ token, path, storage: { cameraPermission: 'blocked' } });
+  const phone = await openPhone({
+    token: owner.token,
+    path,
+    storage: { cameraPermission: 'blocked' },
+  });
 
   await choosePhotos(phone, [photo, photo, photo, photo]);
   await expect(phone.getByRole('button', { name: 'Remove photo 4' })).toBeVisible();
@@ -20,14 +25,14 @@ test('adding photos', async ({ openPhone }) => {
 });
 
 test('received attachments', async ({ openPhone }) => {
-  const { token, path, inbound } = await createEmptyConversation();
+  const { owner, path, inbound } = await createConversation();
   const photo = await readSamplePhoto();
   const file = {
     ...PDF_FILE,
     name: 'Inspection report for the rear unit at Harbor Street, v2.pdf',
   };
   await sendCustomerText({ ...inbound, files: [photo, photo, photo, file] });
-  const phone = await openPhone({ token, path });
+  const phone = await openPhone({ token: owner.token, path });
 
   await expect(phone.getByText('84 KB')).toBeVisible();
   await captureScreen(phone, 'photos-grid');

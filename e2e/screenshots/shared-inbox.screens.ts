@@ -29,6 +29,11 @@ test('filters and assignment', async ({ openPhone }) => {
   await pressButton(phone, /^Assign$/);
   await expect(phone.getByText('Assign to me')).toBeVisible();
   await captureScreen(phone, 'inbox-assign');
+
+  await phone.reload();
+  await selectFilter(phone, 'Done');
+  await startSwipe(getInboxRow(phone, 'Marcus'));
+  await captureScreen(phone, 'inbox-swipe-reopen');
 });
 
 test('empty filters', async ({ openPhone }) => {
@@ -38,6 +43,7 @@ test('empty filters', async ({ openPhone }) => {
     ['Needs reply', 'Nobody is waiting', 'inbox-needs-reply-empty'],
     ['Mine', 'Nothing assigned to you', 'inbox-mine-empty'],
     ['Done', 'Nothing marked done', 'inbox-done-empty'],
+    ['Spam', 'No spam', 'inbox-spam-empty'],
   ] as const) {
     await selectFilter(phone, label);
     await expect(phone.getByText(title)).toBeVisible();

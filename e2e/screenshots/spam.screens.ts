@@ -1,4 +1,3 @@
-import { E2E_API_URL } from '../../scripts/lib/e2e-config';
 import { callApi, signInDemoMember } from '../support/api';
 import { createBusiness } from '../support/business';
 import { pressButton } from '../support/buttons';
@@ -6,7 +5,8 @@ import { getButton, uploadGreeting } from '../support/calls';
 import { createContact, getField } from '../support/contacts';
 import { test } from '../support/fixtures';
 import { getInboxRow, selectFilter } from '../support/inbox';
-import { captureScreen } from '../support/screenshots';
+import { captureLoadStates } from '../support/request-states';
+import { captureScreen, captureWithText } from '../support/screenshots';
 import { createReportedNumber, markSpam } from '../support/spam';
 import { createCustomerNumber, createTextingTeam, sendCustomerText } from '../support/texts';
 
@@ -67,20 +67,13 @@ test('inbox and conversation', async ({ openPhone }) => {
   await captureScreen(phone, 'spam-inbox');
   await getInboxRow(phone, /cruise/).click();
   await captureScreen(phone, 'spam-conversation');
+
+  await pressButton(phone, 'Unblock');
+  await captureWithText(phone, 'Yes, unblock', 'spam-unblock');
 });
 
 test('loading and error', async ({ openPhone }) => {
   const { token } = await createBusiness();
-  const phone = await openPhone({ token, path: '/settings' });
-  let releaseResponse = () => {};
-  const responseRelease = new Promise<void>((resolve) => (releaseResponse = resolve));
-  await phone.route(`${E2E_API_URL}/blocked-numbers`, async (route) => {
-    await responseRelease;
-    await route.fulfill({ status: 500 });
-  });
-  await pressButton(phone, 'Blocked numbers');
-  await captureScreen(phone, 'spam-list-loading');
-  releaseResponse();
-  await getButton(phone, 'Retry').waitFor();
-  await captureScreen(phone, 'spam-list-error');
+  const phone = await openPhone({ token, path: '/blocked-numbers' });
+  await captureLoadStates(phone, '/blocked-numbers', 'spam-list');
 });

@@ -82,6 +82,10 @@ export async function listReceivedTexts({ from, to }: Route): Promise<ThreadText
   return texts.filter((text) => text.direction === 'received');
 }
 
+export async function listReceivedBodies(route: Route): Promise<string[]> {
+  return (await listReceivedTexts(route)).map(({ body }) => body);
+}
+
 /** Sets the outcome of every later text to `phoneNumber`, from any business. */
 export function setDeliveryOutcome(phoneNumber: string, outcome: DeliveryOutcome): Promise<void> {
   return callApi('PUT', '/dev/texts/outcome', { body: { sender: phoneNumber, outcome } });

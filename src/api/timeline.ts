@@ -10,9 +10,11 @@ export type TimelinePageParams = NonNullable<
   paths['/conversations/{conversationId}/timeline']['get']['parameters']['query']
 >;
 
+export const TIMELINES_QUERY_KEY = ['timeline'];
+
 /** Each timeline's key is this prefix followed by its anchor entry's id, or by "latest". */
 export function getTimelineQueryKey(conversationId: string): string[] {
-  return ['timeline', conversationId];
+  return [...TIMELINES_QUERY_KEY, conversationId];
 }
 
 export function getTimelinePage(

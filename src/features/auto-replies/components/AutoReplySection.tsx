@@ -19,7 +19,7 @@ interface AutoReplySectionProps {
 }
 
 export function AutoReplySection({ control, kind }: AutoReplySectionProps) {
-  const { title, occasion, fieldLabel, icon, buildSuggestion } = KIND_DESCRIPTIONS[kind];
+  const { title, triggerDescription, fieldLabel, icon, buildSuggestion } = KIND_DESCRIPTIONS[kind];
   const suggestion = buildSuggestion(useBusiness().name);
   const body = useController({ control, name: `${kind}.body` });
   const isEnabled = useController({
@@ -37,7 +37,7 @@ export function AutoReplySection({ control, kind }: AutoReplySectionProps) {
     <ListGroup>
       <SwitchRow
         title={title}
-        subtitle={occasion}
+        subtitle={triggerDescription}
         leading={<IconTile icon={icon} />}
         value={isEnabled.field.value}
         onValueChange={toggleReply}

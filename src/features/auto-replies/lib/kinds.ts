@@ -5,7 +5,7 @@ export type AutoReplyKind = keyof AutoRepliesInput;
 
 interface KindDescription {
   title: string;
-  occasion: string;
+  triggerDescription: string;
   fieldLabel: string;
   icon: IconName;
   /** Uses straight apostrophes: a curly one cuts a segment from 160 characters to 70. */
@@ -17,7 +17,7 @@ export const AUTO_REPLY_KINDS: AutoReplyKind[] = ['missedCall', 'away'];
 export const KIND_DESCRIPTIONS: Record<AutoReplyKind, KindDescription> = {
   missedCall: {
     title: 'Missed call',
-    occasion: 'Nobody answers, or the caller leaves a voicemail',
+    triggerDescription: 'Nobody answers, or the caller leaves a voicemail',
     fieldLabel: 'Missed call reply',
     icon: 'phone-missed-outline',
     buildSuggestion: (businessName) =>
@@ -25,7 +25,7 @@ export const KIND_DESCRIPTIONS: Record<AutoReplyKind, KindDescription> = {
   },
   away: {
     title: 'Away',
-    occasion: 'A text arrives while everyone with this number is offline',
+    triggerDescription: 'A text arrives while everyone with this number is offline',
     fieldLabel: 'Away reply',
     icon: 'weather-night',
     buildSuggestion: (businessName) =>

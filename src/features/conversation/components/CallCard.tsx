@@ -9,7 +9,6 @@ import type { Schemas } from '@/src/api/types';
 import { useCurrentMember } from '@/src/shared/hooks/useSession';
 import { formatTime } from '@/src/shared/lib/date-time';
 import { formatDuration } from '@/src/shared/lib/duration';
-import { getFirstName } from '@/src/shared/lib/names';
 import { AudioPlayer } from '@/src/shared/ui/AudioPlayer';
 import type { IconName } from '@/src/shared/ui/Icon';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -17,7 +16,7 @@ import { Text } from '@/src/shared/ui/Text';
 import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, radius, sizes, spacing, type Tone } from '@/src/theme';
 
-import { describeActor } from '../lib/message-status';
+import { describeActorBriefly } from '../lib/actor-name';
 import { InlineAction } from './InlineAction';
 
 type TimelineCall = Schemas['TimelineCall'];
@@ -49,8 +48,8 @@ export function CallCard({ entry, call, onCallBack }: CallCardProps): ReactEleme
   const { title, icon, tone } = describeCall(call);
   const { voicemail } = call;
   const isIncoming = call.direction === 'in';
-  const facts = [
-    entry.actorName && getFirstName(describeActor(entry, memberId)),
+  const captionParts = [
+    entry.actorName && describeActorBriefly(entry, memberId),
     formatTime(entry.occurredAt),
     call.isAnswered && formatDuration(call.durationSec),
   ];
@@ -63,7 +62,7 @@ export function CallCard({ entry, call, onCallBack }: CallCardProps): ReactEleme
           <View style={styles.texts}>
             <Text weight="bold">{title}</Text>
             <Text variant="caption" color="textSecondary">
-              {facts.filter(Boolean).join(' · ')}
+              {captionParts.filter(Boolean).join(' · ')}
             </Text>
           </View>
         </Touchable>

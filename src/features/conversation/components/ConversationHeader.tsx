@@ -4,15 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '@/src/api/conversations';
-import { AssignSheet } from '@/src/features/inbox/components/AssignSheet';
 import { useDoneActions } from '@/src/features/inbox/hooks/useDoneActions';
 import { useRowLabels } from '@/src/features/inbox/hooks/useRowLabels';
 import { SpamConversationBanner } from '@/src/features/spam/components/SpamConversationBanner';
 import { useSpamActions } from '@/src/features/spam/hooks/useSpamActions';
 import { RemotePartyAvatar } from '@/src/shared/components/RemotePartyAvatar';
-import { ActionSheet } from '@/src/shared/feedback/ActionSheet';
-import { useConfirm } from '@/src/shared/feedback/DialogProvider';
-import { useCopyPhoneNumber } from '@/src/shared/hooks/useCopyPhoneNumber';
+import type { SheetAction } from '@/src/shared/feedback/ActionSheet';
 import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { ScreenBanners } from '@/src/shared/layout/ScreenBanners';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
@@ -23,9 +20,23 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { createStyleHook, maxFontScale, sizes, spacing } from '@/src/theme';
 
 import type { ConversationActions } from '../hooks/useConversationActions';
-import { useHasTeammates } from '../hooks/useHasTeammates';
+import { ConversationMenu } from './ConversationMenu';
 
 const AVATAR_SIZE = 40;
+
+function buildContactAction({ contact, remote }: Conversation): SheetAction {
+  return contact
+    ? {
+        label: 'View contact',
+        icon: 'account-outline',
+        onPress: () => router.push(`/contacts/${contact.id}`),
+      }
+    : {
+        label: 'Add to contacts',
+        icon: 'account-plus-outline',
+        onPress: () => router.push({ pathname: '/contacts/new', params: { phone: remote } }),
+      };
+}
 
 interface ConversationHeaderProps {
   conversation: Conversation;
@@ -45,44 +56,25 @@ export function ConversationHeader({
 }: ConversationHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const confirm = useConfirm();
-  const copyPhoneNumber = useCopyPhoneNumber();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false);
   const { markDone, reopen } = useDoneActions();
-  const { markSpam, unblockRemotes } = useSpamActions();
-  const hasTeammates = useHasTeammates();
+  const { unblockRemotes } = useSpamActions();
   // On a narrow screen, the name needs the avatar's space.
   const hasAvatar = !useIsNarrowScreen();
-  const { contact, remote, isDone, isSpam, assigneeId } = conversation;
+  const { remote, isDone, isSpam, assigneeId } = conversation;
   const assigneeName = useRowLabels().getMemberName(assigneeId);
   const isInInbox = conversation.lastActivityAt !== null;
-  const { name, detail, phoneNumber } = describeRemoteParty(conversation);
-  const contactLabel = contact ? 'View contact' : 'Add to contacts';
-
-  function openContact(): void {
-    if (contact) router.push(`/contacts/${contact.id}`);
-    else router.push({ pathname: '/contacts/new', params: { phone: remote } });
-  }
-
-  async function confirmOptOut(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Stop texting this customer?',
-      message: `Nobody on your team can text ${name} again until they text START. You can still call them.`,
-      confirmLabel: 'Opt out',
-      destructive: true,
-    });
-    if (isConfirmed) actions.optOut();
-  }
+  const { name, phoneNumber } = describeRemoteParty(conversation);
+  const contactAction = buildContactAction(conversation);
 
   return (
     <>
       <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
         <IconButton icon="arrow-left" label="Back" onPress={navigateBack} />
         <Touchable
-          accessibilityHint={contactLabel}
+          accessibilityHint={contactAction.label}
           disabled={!phoneNumber}
-          onPress={openContact}
+          onPress={contactAction.onPress}
           style={styles.identity}
         >
           {hasAvatar && <RemotePartyAvatar source={conversation} size={AVATAR_SIZE} />}
@@ -133,52 +125,14 @@ export function ConversationHeader({
       {isSpam && (
         <SpamConversationBanner onUnblock={() => unblockRemotes({ name, remotes: [remote] })} />
       )}
-      <ActionSheet
+      <ConversationMenu
+        conversation={conversation}
+        isLineInService={isLineInService}
+        contactAction={contactAction}
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={name}
-        subtitle={detail ?? undefined}
-        actions={[
-          {
-            label: 'Assign',
-            icon: 'account-check-outline',
-            isHidden: !hasTeammates || !isInInbox,
-            opensSheet: true,
-            onPress: () => setIsAssignSheetOpen(true),
-          },
-          {
-            label: contactLabel,
-            icon: contact ? 'account-outline' : 'account-plus-outline',
-            isHidden: !phoneNumber,
-            onPress: openContact,
-          },
-          { label: 'Copy number', icon: 'content-copy', onPress: () => copyPhoneNumber(remote) },
-          {
-            label: 'Mark as unread',
-            icon: 'message-badge-outline',
-            isHidden: !isInInbox,
-            onPress: onMarkUnread,
-          },
-          {
-            label: 'Opt out of texts',
-            icon: 'message-off-outline',
-            isDestructive: true,
-            isHidden: !isLineInService || conversation.isOptedOut || !conversation.canReply,
-            onPress: confirmOptOut,
-          },
-          {
-            label: 'Mark spam',
-            icon: 'cancel',
-            isDestructive: true,
-            isHidden: isSpam,
-            onPress: () => markSpam({ name, remotes: [remote] }),
-          },
-        ]}
-      />
-      <AssignSheet
-        conversation={conversation}
-        visible={isAssignSheetOpen}
-        onClose={() => setIsAssignSheetOpen(false)}
+        onMarkUnread={onMarkUnread}
+        onOptOut={actions.optOut}
       />
     </>
   );

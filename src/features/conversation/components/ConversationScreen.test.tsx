@@ -145,14 +145,23 @@ describe('read state', () => {
   const unreadConversation = buildConversation({ ...unreadState, version: 5 });
   afterEach(() => act(() => focusManager.setFocused(undefined)));
 
-  test('opening marks it read and keeps the divider', async () => {
-    await renderConversation({
+  function renderUnreadConversation() {
+    return renderConversation({
       conversation: unreadState,
       entries: [question],
       responses: { [READ_ROUTE]: buildConversation({ version: 2, inboundCount: 3 }) },
     });
+  }
+
+  test('opening marks it read', async () => {
+    await renderUnreadConversation();
 
     expect(fakeServer.getRequests(READ_ROUTE)).toMatchObject([{ body: { inboundCount: 3 } }]);
+  });
+
+  test('the divider stays after it is marked read', async () => {
+    await renderUnreadConversation();
+
     expect(screen.getByText('New messages')).toBeOnTheScreen();
   });
 

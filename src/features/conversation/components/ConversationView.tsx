@@ -13,9 +13,9 @@ import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { spacing } from '@/src/theme';
 
 import { useConversationActions } from '../hooks/useConversationActions';
-import { useDeleteNote } from '../hooks/useDeleteNote';
-import { useFailedTextActions } from '../hooks/useFailedTextActions';
+import { useDeleteEntry } from '../hooks/useDeleteEntry';
 import { useInitialFirstUnreadAt, useReadState } from '../hooks/useReadState';
+import { useRetryText } from '../hooks/useRetryText';
 import type { TimelineQuery } from '../hooks/useTimeline';
 import { useTimelineEntries } from '../hooks/useTimelineEntries';
 import type { TextLink } from '../lib/links';
@@ -61,8 +61,9 @@ export function ConversationView({
   const isLoaded = timelineQuery.data !== undefined;
   const markUnread = useReadState(conversation, isLoaded);
   const conversationActions = useConversationActions(id, numberId);
-  const { retryText, deleteText } = useFailedTextActions(id);
-  const deleteNote = useDeleteNote(id);
+  const retryText = useRetryText(id);
+  const deleteText = useDeleteEntry(id, 'text');
+  const deleteNote = useDeleteEntry(id, 'note');
 
   const { name, phoneNumber } = describeRemoteParty(conversation);
   const lineLabel = line?.label ?? 'Business line';
@@ -127,7 +128,7 @@ export function ConversationView({
           anchorEntryId={anchorEntryId}
           inboundCount={conversation.inboundCount}
           actions={actions}
-          footer={<ScheduledTexts conversation={conversation} />}
+          footer={<ScheduledTexts conversation={conversation} canText={canText} />}
           onJumpToLatest={showLatest}
         />
       ) : (

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Message, TimelineEntry } from '@/src/api/timeline';
-import { MessageAttachments } from '@/src/features/photos';
+import { MessageAttachments } from '@/src/features/photos/components/MessageAttachments';
 import { playTapHaptic } from '@/src/shared/lib/haptics';
 import { Text } from '@/src/shared/ui/Text';
-import { createStyleHook, opacity, radius, spacing } from '@/src/theme';
+import { createStyleHook, opacity, spacing } from '@/src/theme';
 
+import { BUBBLE_STYLE, JOINED_CORNER_RADIUS } from '../lib/bubble-style';
 import { describeMessageState } from '../lib/message-status';
 import { useOutboxItem } from '../lib/outbox-store';
 import type { TimelineActions } from '../lib/timeline-actions';
 import { LinkedText } from './LinkedText';
 import { FailureCaption, MessageCaption, OptOutPrompt } from './MessageCaption';
 
-const JOINED_CORNER_RADIUS = 6;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Message details' }];
 
 interface MessageBubbleProps {
@@ -92,13 +92,7 @@ const useStyles = createStyleHook((colors) => ({
   row: { alignItems: 'flex-start', paddingBottom: spacing.xs },
   outboundRow: { alignItems: 'flex-end' },
   groupEnd: { paddingBottom: spacing.sm },
-  bubble: {
-    maxWidth: '82%',
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-    borderWidth: 1,
-    borderRadius: radius.card,
-  },
+  bubble: BUBBLE_STYLE,
   inbound: {
     borderBottomStartRadius: JOINED_CORNER_RADIUS,
     borderColor: colors.border,

@@ -8,7 +8,8 @@ import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
-import { describeActorBriefly, describeMessageState } from '../lib/message-status';
+import { describeActorBriefly } from '../lib/actor-name';
+import { describeMessageState } from '../lib/message-status';
 import { InlineAction } from './InlineAction';
 
 interface MessageCaptionProps {

@@ -9,7 +9,8 @@ import { formatDayAndTime } from '@/src/shared/lib/date-time';
 import { FactRow } from '@/src/shared/ui/FactRow';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 
-import { describeActor, describeMessageState } from '../lib/message-status';
+import { describeActor } from '../lib/actor-name';
+import { describeMessageState } from '../lib/message-status';
 import { listLinkActions, type TimelineActions } from '../lib/timeline-actions';
 
 interface MessageSheetProps {

@@ -10,8 +10,8 @@ import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { createStyleHook, opacity, radius, spacing } from '@/src/theme';
 
+import { describeActorBriefly } from '../lib/actor-name';
 import { splitMentions } from '../lib/mentions';
-import { describeActorBriefly } from '../lib/message-status';
 import { retryOutboxItem, useOutboxItem } from '../lib/outbox-store';
 import type { TimelineActions } from '../lib/timeline-actions';
 import { LinkedText } from './LinkedText';

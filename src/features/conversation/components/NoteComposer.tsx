@@ -20,7 +20,7 @@ import { MentionSuggestions } from './MentionSuggestions';
 import { SendButton } from './SendButton';
 
 function isSendable(draft: string): boolean {
-  return draft.trim() !== '' && measureText(draft).remainingLength >= 0;
+  return draft.trim() !== '' && !measureText(draft).isTooLong;
 }
 
 interface NoteComposerProps {
@@ -48,7 +48,7 @@ export function NoteComposer({
   const textBeforeCursor = draft.slice(0, cursorIndex);
   const suggestedMembers = suggestMembers(textBeforeCursor, teammates);
   const textLength = measureText(draft);
-  const isTooLong = textLength.remainingLength < 0;
+  const { isTooLong } = textLength;
 
   function replaceTextBeforeCursor(text: string): void {
     setNoteDraft(conversation.id, text + draft.slice(cursorIndex));

@@ -7,7 +7,7 @@ import { useNow } from '@/src/shared/hooks/useNow';
 import { useCurrentMember, useIsOwner } from '@/src/shared/hooks/useSession';
 import { formatDayAndTime } from '@/src/shared/lib/date-time';
 
-import { describeActor } from '../lib/message-status';
+import { describeActor } from '../lib/actor-name';
 import { useOutboxItem } from '../lib/outbox-store';
 import { listLinkActions, type TimelineActions } from '../lib/timeline-actions';
 

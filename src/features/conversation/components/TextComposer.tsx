@@ -2,7 +2,9 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Conversation } from '@/src/api/conversations';
-import { DraftPhotos, MAX_PHOTO_COUNT, PhotoButton, type LocalPhoto } from '@/src/features/photos';
+import { DraftPhotos } from '@/src/features/photos/components/DraftPhotos';
+import { PhotoButton } from '@/src/features/photos/components/PhotoButton';
+import { MAX_PHOTO_COUNT, type LocalPhoto } from '@/src/features/photos/lib/local-photo';
 import { SavedReplyButton } from '@/src/features/saved-replies/components/SavedReplyButton';
 import { SavedReplySuggestions } from '@/src/features/saved-replies/components/SavedReplySuggestions';
 import { ScheduleButton } from '@/src/features/scheduled-texts/components/ScheduleButton';
@@ -27,7 +29,7 @@ import { ComposerToolbar } from './ComposerToolbar';
 import { SendButton } from './SendButton';
 
 function isSendable(draft: Draft): boolean {
-  return !isDraftEmpty(draft) && measureText(draft.text).remainingLength >= 0;
+  return !isDraftEmpty(draft) && !measureText(draft.text).isTooLong;
 }
 
 interface TextComposerProps {
@@ -110,7 +112,7 @@ export function TextComposer({
       <ComposerToolbar
         modeSwitch={modeSwitch}
         lengthDescription={describeTextLength(textLength)}
-        isTooLong={textLength.remainingLength < 0}
+        isTooLong={textLength.isTooLong}
       />
       <DraftPhotos
         photos={draft.photos}

@@ -19,13 +19,20 @@ const listSentBodies = () => fakeServer.getRequests(SEND_ROUTE).map(({ body }) =
 const renderSender = (response = acceptText) =>
   renderConversation({ responses: { [SEND_ROUTE]: response } });
 
-test('Send shows the bubble before the server answers, and empties the composer', async () => {
+test('Send shows the bubble before the server answers', async () => {
   await renderSender(() => new Promise(() => {}));
 
   await sendText(' On our way ');
 
   expect(screen.getByText('On our way')).toBeOnTheScreen();
   expect(screen.getByText(/^You · .* · Sending…$/)).toBeOnTheScreen();
+});
+
+test('Send empties the composer before the server answers', async () => {
+  await renderSender(() => new Promise(() => {}));
+
+  await sendText('On our way');
+
   expect(screen.getByLabelText('Text message')).toHaveDisplayValue('');
 });
 
@@ -103,10 +110,17 @@ test('a socket event confirms a text whose response was lost', async () => {
   expect(screen.queryByText('Not sent: no connection')).toBeNull();
 });
 
-test('a refused text shows the reason and can be deleted', async () => {
+test('a refused text shows the reason', async () => {
   await renderSender(buildErrorResponse(409, 'This sender can’t receive texts.'));
+
   await sendText('On our way');
+
   expect(screen.getByText('Not sent. This sender can’t receive texts.')).toBeOnTheScreen();
+});
+
+test('a text that never reached the server can be deleted', async () => {
+  await renderSender(buildNetworkFailure);
+  await sendText('On our way');
 
   await pressButton('Delete');
   await pressButton('Delete text');
@@ -119,10 +133,15 @@ describe('a text that failed on the server', () => {
   const entries = [buildOutboundEntry('Hello', { id: 'failed', message })];
   const messagePath = `${CONVERSATION_PATH}/messages/failed`;
 
+  test('shows the reason', async () => {
+    await renderConversation({ entries });
+
+    expect(screen.getByText('Not delivered: this number is a landline')).toBeOnTheScreen();
+  });
+
   test('is replaced on Retry', async () => {
     const responses = { [`POST ${messagePath}/retry`]: buildOutboundEntry('Hello') };
     await renderConversation({ entries, responses });
-    expect(screen.getByText('Not delivered: this number is a landline')).toBeOnTheScreen();
 
     await pressButton('Retry');
 

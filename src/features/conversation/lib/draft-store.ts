@@ -1,5 +1,5 @@
 import { createUserStore } from '@/src/data/user-storage';
-import type { LocalPhoto } from '@/src/features/photos';
+import type { LocalPhoto } from '@/src/features/photos/lib/local-photo';
 
 export interface Draft {
   text: string;

@@ -2,7 +2,7 @@ import type { TimelineEntry } from '@/src/api/timeline';
 import { getFirstName } from '@/src/shared/lib/names';
 import type { IconName } from '@/src/shared/ui/Icon';
 
-import { describeActorBriefly } from './message-status';
+import { describeActorBriefly } from './actor-name';
 
 export type EventKind = Exclude<TimelineEntry['kind'], 'message' | 'call' | 'note'>;
 

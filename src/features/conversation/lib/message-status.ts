@@ -1,5 +1,4 @@
-import type { Message, TimelineEntry } from '@/src/api/timeline';
-import { getFirstName } from '@/src/shared/lib/names';
+import type { Message } from '@/src/api/timeline';
 
 const FAILURE_DESCRIPTIONS: Record<NonNullable<Message['failureReason']>, string> = {
   landline: 'Not delivered: this number is a landline',
@@ -19,25 +18,6 @@ const STATE_DESCRIPTIONS: Record<Message['state'], string> = {
   received: 'Received',
 };
 
-const AUTOMATIC_SENDERS: Partial<Record<Message['origin'], string>> = {
-  consent_reply: 'Auto-reply',
-  auto_reply: 'Auto-reply',
-  receptionist: 'Receptionist',
-};
-
 export function describeMessageState({ state, failureReason }: Message): string {
   return failureReason ? FAILURE_DESCRIPTIONS[failureReason] : STATE_DESCRIPTIONS[state];
-}
-
-/** Names the teammate behind `entry`, in full: "You" for `memberId` itself. */
-export function describeActor(entry: TimelineEntry, memberId: string): string {
-  const automaticSender = entry.message && AUTOMATIC_SENDERS[entry.message.origin];
-  if (automaticSender) return automaticSender;
-  return entry.actorId === memberId ? 'You' : (entry.actorName ?? 'Former teammate');
-}
-
-/** Like `describeActor`, with a teammate's first name only. */
-export function describeActorBriefly(entry: TimelineEntry, memberId: string): string {
-  const actor = describeActor(entry, memberId);
-  return entry.actorName ? getFirstName(actor) : actor;
 }

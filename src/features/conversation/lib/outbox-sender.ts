@@ -2,7 +2,7 @@ import { notifyManager, type QueryClient } from '@tanstack/react-query';
 
 import { getErrorCode, getErrorMessage, isNoConnectionError } from '@/src/api/errors';
 import { addNote, sendMessage, type TimelineEntry } from '@/src/api/timeline';
-import { uploadPhoto } from '@/src/features/photos';
+import { uploadPhoto } from '@/src/features/photos/lib/local-photo';
 import type { Services } from '@/src/services';
 
 import {

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { TeamNote } from '@/src/api/timeline';
 import { createUserStore } from '@/src/data/user-storage';
-import { deletePhotos, type LocalPhoto } from '@/src/features/photos';
+import { deletePhotos, type LocalPhoto } from '@/src/features/photos/lib/local-photo';
 import type { Services } from '@/src/services';
 
 import type { Draft } from './draft-store';

@@ -1,15 +1,14 @@
 import type { SheetAction } from '@/src/shared/feedback/ActionSheet';
 
-import type { FailedTextActions } from '../hooks/useFailedTextActions';
 import { splitIntoSpans, type TextLink } from './links';
 
 /** What a timeline row can do. An optional action is absent when it is unavailable. */
 export interface TimelineActions {
   openDetails: (entryId: string) => void;
   openLink: (link: TextLink) => void;
-  deleteText: FailedTextActions['deleteText'];
+  deleteText: (entryId: string) => Promise<void>;
   deleteNote: (entryId: string) => Promise<void>;
-  retryText?: FailedTextActions['retryText'];
+  retryText?: (entryId: string) => void;
   callBack?: () => void;
   optOut?: () => void;
 }

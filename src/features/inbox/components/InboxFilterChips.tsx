@@ -1,5 +1,4 @@
-import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
 
 import type { InboxFilter } from '@/src/api/conversations';
 import { formatBadgeCount } from '@/src/shared/ui/Badge';
@@ -16,17 +15,8 @@ interface InboxFilterChipsProps {
 }
 
 export function InboxFilterChips({ value, counts, onChange }: InboxFilterChipsProps): ReactElement {
-  const rowRef = useRef<ScrollView>(null);
-
-  /** The chips overflow a phone's width, so the row scrolls to the end nearer the selection. */
-  function selectFilter(filter: InboxFilter): void {
-    if (FILTERS.indexOf(filter) > FILTERS.length / 2) rowRef.current?.scrollToEnd();
-    else rowRef.current?.scrollTo({ x: 0 });
-    onChange(filter);
-  }
-
   return (
-    <ChipRow ref={rowRef}>
+    <ChipRow>
       {FILTERS.map((filter) => {
         const { label } = INBOX_FILTERS[filter];
         const count = counts[filter];
@@ -35,7 +25,7 @@ export function InboxFilterChips({ value, counts, onChange }: InboxFilterChipsPr
             key={filter}
             label={count ? `${label} · ${formatBadgeCount(count)}` : label}
             selected={filter === value}
-            onPress={() => selectFilter(filter)}
+            onPress={() => onChange(filter)}
           />
         );
       })}

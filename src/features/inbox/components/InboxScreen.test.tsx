@@ -26,18 +26,25 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('a socket update changes the row and the tab badge without refetching the inbox', async () => {
+test('a socket update changes the row without refetching the inbox', async () => {
+  await renderInbox([dana]);
+
+  await emitSocketEvent('conversation.updated', { ...unreadDana, version: 2 });
+
+  expect(getDanaRow()).toHaveAccessibleName(/2 unread/);
+  expect(fakeServer.getRequests('GET /conversations')).toHaveLength(1);
+});
+
+test('a socket update refreshes the tab badge', async () => {
   await renderInbox([dana]);
   fakeServer.on('GET /conversations/summary', { unreadCount: 1 });
 
   await emitSocketEvent('conversation.updated', { ...unreadDana, version: 2 });
 
-  expect(getDanaRow()).toHaveAccessibleName(/2 unread/);
   expect(screen.getByRole('tab', { name: 'Messages, 1 new' })).toBeOnTheScreen();
-  expect(fakeServer.getRequests('GET /conversations')).toHaveLength(1);
 });
 
-test('a conversation that is read leaves Unread, and a late event does not restore it', async () => {
+test('a late event does not restore a read conversation to Unread', async () => {
   await renderInbox([unreadDana]);
   await pressButton('Unread', 'radio');
 
@@ -55,15 +62,22 @@ test('a conversation without activity stays out of the inbox', async () => {
   expect(screen.getByText('No open conversations')).toBeOnTheScreen();
 });
 
-test('the number filter limits requests and socket updates to that number', async () => {
-  await renderInbox([], { 'GET /numbers': [buildNumber(), repairsLine] });
-  await pressButton('All numbers');
-  await pressButton(/Repairs line/, 'radio');
+describe('the number filter', () => {
+  beforeEach(async () => {
+    await renderInbox([], { 'GET /numbers': [buildNumber(), repairsLine] });
+    await pressButton('All numbers');
+    await pressButton(/Repairs line/, 'radio');
+  });
 
-  await emitSocketEvent('conversation.updated', dana);
+  test('requests that number’s conversations', () => {
+    expect(fakeServer.getRequests('GET /conversations').at(-1).query.numberId).toBe(repairsLine.id);
+  });
 
-  expect(fakeServer.getRequests('GET /conversations').at(-1).query.numberId).toBe(repairsLine.id);
-  expect(screen.queryByText('Dana Whitfield')).toBeNull();
+  test('ignores a socket update of another number', async () => {
+    await emitSocketEvent('conversation.updated', dana);
+
+    expect(screen.getByText('No open conversations')).toBeOnTheScreen();
+  });
 });
 
 test('the next page is requested with the cursor', async () => {

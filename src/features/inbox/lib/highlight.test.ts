@@ -8,7 +8,10 @@ const listMatches = (text, query) =>
     .map((segment) => segment.text);
 
 const anyText = fc.string({ unit: 'binary' });
-const filler = fc.string({ unit: fc.constantFrom('x', 'ÿ', ' ', '\n', '🚰', 'ß'), size: 'large' });
+const nonMatchingText = fc.string({
+  unit: fc.constantFrom('x', 'ÿ', ' ', '\n', '🚰', 'ß'),
+  size: 'large',
+});
 const cafeSpelling = fc.mixedCase(fc.constantFrom('cafe', 'café', 'cafe\u0301', 'çafè'));
 
 test.each([
@@ -39,16 +42,22 @@ test('the segments always join to the original text', () => {
 
 test('a word is highlighted exactly, in any case and with any accents', () => {
   fc.assert(
-    fc.property(filler, cafeSpelling, filler, cafeSpelling, (prefix, word, suffix, query) => {
-      expect(listMatches(prefix + word + suffix, query)).toEqual([word]);
-    }),
+    fc.property(
+      nonMatchingText,
+      cafeSpelling,
+      nonMatchingText,
+      cafeSpelling,
+      (prefix, word, suffix, query) => {
+        expect(listMatches(prefix + word + suffix, query)).toEqual([word]);
+      },
+    ),
     { seed: 1 },
   );
 });
 
 test('a snippet has its first match near its start and splits no surrogate pair', () => {
   fc.assert(
-    fc.property(filler, filler, (prefix, suffix) => {
+    fc.property(nonMatchingText, nonMatchingText, (prefix, suffix) => {
       const snippet = buildSnippet(`${prefix}valve${suffix}`, 'valve');
 
       expect(snippet).toMatch(/^.{0,25}valve/u);

@@ -11,7 +11,10 @@ import { createFakePermission, createFakeServices } from '@/test/fake-services';
 import { emitSocketEvent } from '@/test/fake-socket';
 import { flushUpdates, pressButton, renderApp } from '@/test/render-app';
 
-import { DraftPhotos, MAX_PHOTO_COUNT, MessageAttachments, PhotoButton } from '..';
+import { MAX_PHOTO_COUNT } from '../lib/local-photo';
+import { DraftPhotos } from './DraftPhotos';
+import { MessageAttachments } from './MessageAttachments';
+import { PhotoButton } from './PhotoButton';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ImageSource } from 'expo-image';
 import { useState } from 'react';
 
+import { TIMELINES_QUERY_KEY } from '@/src/api/timeline';
 import { useIsConnected } from '@/src/stores/connection-store';
 
 interface ImageFailure {
@@ -20,7 +21,7 @@ export function useImageFailure(source: ImageSource): ImageFailure {
   function retryLoad(): void {
     setFailedAttemptKey(null);
     // The signed URL may have expired, and the timeline supplies a new one.
-    void queryClient.invalidateQueries({ queryKey: ['timeline'] });
+    void queryClient.invalidateQueries({ queryKey: TIMELINES_QUERY_KEY });
   }
 
   return {

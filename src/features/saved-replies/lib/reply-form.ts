@@ -7,7 +7,7 @@ import { findInvalidPlaceholder } from './placeholders';
 
 function getBodyError(body: string): string | null {
   const textLength = measureText(body);
-  if (textLength.remainingLength < 0) return describeTextLength(textLength);
+  if (textLength.isTooLong) return describeTextLength(textLength);
   const placeholder = findInvalidPlaceholder(body);
   return placeholder
     ? `We can’t fill in “${placeholder}”. Remove it, or replace it using a button below.`

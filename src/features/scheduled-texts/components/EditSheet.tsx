@@ -11,7 +11,7 @@ import { Button } from '@/src/shared/ui/Button';
 
 import { useIsSent } from '../hooks/useIsSent';
 import { useScheduleForm } from '../hooks/useScheduleForm';
-import { describeTimeZone } from '../lib/schedule-text';
+import { describeTimeZone } from '../lib/schedule-labels';
 import { ScheduleFields } from './ScheduleFields';
 
 interface EditSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
@@ -42,6 +42,7 @@ export function EditSheet({
       !isDirty ||
       (await confirm({
         title: 'Discard your changes?',
+        message: 'They haven’t been saved yet.',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         destructive: true,

@@ -7,7 +7,7 @@ import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { useBusiness } from '@/src/shared/hooks/useSession';
 
 import { useScheduleForm } from '../hooks/useScheduleForm';
-import { describeTimeZone } from '../lib/schedule-text';
+import { describeTimeZone } from '../lib/schedule-labels';
 import { ScheduleFields } from './ScheduleFields';
 
 interface ScheduleSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {

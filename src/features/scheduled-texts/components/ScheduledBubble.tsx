@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Conversation } from '@/src/api/conversations';
 import type { ScheduledText } from '@/src/api/scheduled-texts';
 import { InlineAction } from '@/src/features/conversation/components/InlineAction';
+import { BUBBLE_STYLE, JOINED_CORNER_RADIUS } from '@/src/features/conversation/lib/bubble-style';
 import { useMemberNames } from '@/src/shared/hooks/useMemberNames';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useBusiness, useCurrentMember } from '@/src/shared/hooks/useSession';
@@ -11,15 +11,16 @@ import { getFirstName } from '@/src/shared/lib/names';
 import { Icon } from '@/src/shared/ui/Icon';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Text } from '@/src/shared/ui/Text';
-import { createStyleHook, radius, spacing } from '@/src/theme';
+import { createStyleHook, spacing } from '@/src/theme';
 
 import { useIsSent } from '../hooks/useIsSent';
-import { REVIEW_REASONS } from '../lib/schedule-text';
+import { REVIEW_REASONS } from '../lib/schedule-labels';
 import { formatSendTime } from '../lib/send-time';
 
 interface ScheduledBubbleProps {
-  conversation: Conversation;
+  conversationId: string;
   text: ScheduledText;
+  canText: boolean;
   onEdit: () => void;
   onOpenMenu: () => void;
   onSend: () => void;
@@ -27,8 +28,9 @@ interface ScheduledBubbleProps {
 }
 
 export function ScheduledBubble({
-  conversation,
+  conversationId,
   text,
+  canText,
   onEdit,
   onOpenMenu,
   onSend,
@@ -39,7 +41,7 @@ export function ScheduledBubble({
   const { timeZone } = useBusiness();
   const isOwnText = useCurrentMember().id === text.authorId;
   const author = useMemberNames().find(({ id }) => id === text.authorId);
-  if (useIsSent(conversation.id, text.id)) return null;
+  if (useIsSent(conversationId, text.id)) return null;
 
   const authorName = isOwnText ? 'You' : author && getFirstName(author.displayName);
   const time = formatSendTime(text.sendAt, now, timeZone);
@@ -64,7 +66,7 @@ export function ScheduledBubble({
           {caption}
         </Text>
         <View style={[styles.line, styles.actions, styles.wrap]}>
-          {!conversation.isOptedOut && (
+          {canText && (
             <>
               <InlineAction label="Send now" onPress={onSend} />
               <InlineAction label="Reschedule" onPress={onEdit} />
@@ -107,15 +109,11 @@ export function ScheduledBubble({
 const useStyles = createStyleHook((colors) => ({
   row: { alignItems: 'flex-end' },
   bubble: {
-    maxWidth: '82%',
+    ...BUBBLE_STYLE,
     gap: spacing.xxs,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-    borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.textSecondary,
-    borderRadius: radius.card,
-    borderBottomEndRadius: radius.small,
+    borderBottomEndRadius: JOINED_CORNER_RADIUS,
   },
   reviewBubble: { borderColor: colors.warning, backgroundColor: colors.surface },
   line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },

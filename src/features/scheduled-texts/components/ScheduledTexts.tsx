@@ -20,8 +20,14 @@ interface SheetState {
   isOpen: boolean;
 }
 
+interface ScheduledTextsProps {
+  conversation: Conversation;
+  /** False while the customer has opted out or the business number cannot send. */
+  canText: boolean;
+}
+
 /** The timeline's last rows. */
-export function ScheduledTexts({ conversation }: { conversation: Conversation }): ReactElement {
+export function ScheduledTexts({ conversation, canText }: ScheduledTextsProps): ReactElement {
   const { data: schedule, isLoadingError, refetch } = useScheduledTexts(conversation);
   const { sendText, deleteText } = useScheduledTextActions(conversation.id);
   const [sheet, setSheet] = useState<SheetState>();
@@ -45,8 +51,9 @@ export function ScheduledTexts({ conversation }: { conversation: Conversation })
       {schedule?.texts.map((text) => (
         <ScheduledBubble
           key={text.id}
-          conversation={conversation}
+          conversationId={conversation.id}
           text={text}
+          canText={canText}
           onEdit={() => openSheet('edit', text)}
           onOpenMenu={() => openSheet('menu', text)}
           onSend={() => sendText(text.id)}
@@ -68,7 +75,12 @@ export function ScheduledTexts({ conversation }: { conversation: Conversation })
           visible={sheet.isOpen}
           onClose={closeSheet}
           actions={[
-            { label: 'Send now', icon: 'send-outline', onPress: () => sendText(sheet.text.id) },
+            {
+              label: 'Send now',
+              icon: 'send-outline',
+              isHidden: !canText,
+              onPress: () => sendText(sheet.text.id),
+            },
             {
               label: 'Cancel and delete',
               icon: 'trash-can-outline',

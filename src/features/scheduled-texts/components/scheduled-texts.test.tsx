@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { motion } from '@/src/theme';
-import { buildEmployee, buildMember } from '@/test/factories';
+import { buildEmployee, buildMember, buildNumber } from '@/test/factories';
 import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { emitSocketEvent } from '@/test/fake-socket';
 import { flushUpdates, pressButton } from '@/test/render-app';
@@ -64,9 +64,14 @@ function listRequestBodies(route) {
 }
 
 describe('scheduling', () => {
-  test('a preset schedules the draft and clears it', async () => {
+  test('the sheet names the business’s time zone', async () => {
     await openScheduleSheet();
+
     expect(screen.getByText('Times are in Pacific Time (Los Angeles)')).toBeOnTheScreen();
+  });
+
+  test('the request has the draft and the chosen options', async () => {
+    await openScheduleSheet();
 
     await pressButton(/Tomorrow morning/, 'radio');
     await pressButton(/Send even if they write first/, 'switch');
@@ -75,6 +80,13 @@ describe('scheduling', () => {
     expect(listRequestBodies(`POST ${PATH}`)).toEqual([
       { id: expect.any(String), body: BODY, sendAt: TOMORROW_MORNING, sendsRegardless: true },
     ]);
+  });
+
+  test('the text moves from the composer to the timeline', async () => {
+    await openScheduleSheet();
+
+    await pressButton('Schedule');
+
     expect(screen.getByLabelText('Text message')).toHaveDisplayValue('');
     expect(screen.getByTestId('scheduled-text')).toHaveTextContent(/Sam arrives at 10/);
   });
@@ -230,12 +242,17 @@ describe('editing', () => {
 });
 
 describe('a text that needs review', () => {
-  test('gives its reason and can be sent now', async () => {
+  test('gives its reason', async () => {
+    await renderSchedule([{ state: 'needs_review', reviewReason: 'customer_wrote' }]);
+
+    expect(screen.getByText('They wrote before this went out.')).toBeOnTheScreen();
+  });
+
+  test('can be sent now', async () => {
     const sendRoute = `POST ${PATH}/text-1/send`;
     await renderSchedule([{ state: 'needs_review', reviewReason: 'customer_wrote' }], {
       responses: { [sendRoute]: buildSchedule([], 2) },
     });
-    expect(screen.getByText('They wrote before this went out.')).toBeOnTheScreen();
 
     await pressButton('Send now');
 
@@ -243,10 +260,11 @@ describe('a text that needs review', () => {
     expect(screen.queryByTestId('scheduled-text')).toBeNull();
   });
 
-  test('can only be deleted after an opt-out', async () => {
-    await renderSchedule([{ state: 'needs_review', reviewReason: 'opted_out' }], {
-      conversation: { isOptedOut: true },
-    });
+  test.each([
+    ['opted_out', { conversation: { isOptedOut: true } }],
+    ['number_inactive', { responses: { 'GET /numbers': [buildNumber({ state: 'suspended' })] } }],
+  ])('can only be deleted while %s still applies', async (reviewReason, options) => {
+    await renderSchedule([{ state: 'needs_review', reviewReason }], options);
 
     expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Send now|Reschedule/ })).toBeNull();

@@ -28,7 +28,7 @@ export function BlockNumberSheet({ visible, onClose }: BlockNumberSheetProps): R
       void queryClient.invalidateQueries({ queryKey: BLOCKED_NUMBERS_QUERY_KEY });
       form.reset();
       onClose();
-      showToast('Marked as spam');
+      showToast('Number blocked');
     },
     onError: (error) => {
       playErrorHaptic();
