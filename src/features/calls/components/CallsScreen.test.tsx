@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { endOfDay, startOfToday, startOfYesterday } from 'date-fns';
 
+import { FloatingButton } from '@/src/shared/ui/FloatingButton';
 import { buildCall, buildNumber } from '@/test/factories';
 import { buildErrorResponse, fakeServer } from '@/test/fake-server';
 import { emitSocketEvent } from '@/test/fake-socket';
@@ -102,11 +103,19 @@ test('the header narrows the log to one number', async () => {
   expect(fakeServer.getRequests('GET /calls').at(-1).query.numberId).toBe('number-repairs');
 });
 
-test('without a number it offers one, and the dialpad stays reachable', async () => {
+test('without a number it offers one, with no floating button over the offer', async () => {
   await renderCalls(buildPage([]), { 'GET /numbers': [] });
 
   expect(screen.getByText('Add your first business number')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Dialpad' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(FloatingButton)).toBeNull();
+});
+
+test('without a number the dialpad stays reachable', async () => {
+  await renderCalls(buildPage([]), { 'GET /numbers': [] });
+
+  await pressButton('Dialpad');
+
+  expect(screen).toHavePathname('/dialpad');
 });
 
 test('a failed load can be retried', async () => {

@@ -12,6 +12,7 @@ import { useDebouncedValue } from '@/src/shared/hooks/useDebouncedValue';
 import { useNumberFilter } from '@/src/shared/hooks/useNumberFilter';
 import { useRefreshControl } from '@/src/shared/hooks/useRefreshControl';
 import { Screen } from '@/src/shared/layout/Screen';
+import { Button } from '@/src/shared/ui/Button';
 import { FloatingButton } from '@/src/shared/ui/FloatingButton';
 import { sizes, spacing } from '@/src/theme';
 
@@ -22,6 +23,11 @@ import { CallLogControls } from './CallLogControls';
 import { EmptyCallLog } from './EmptyCallLog';
 
 const SEARCH_DEBOUNCE_MS = 250;
+const DIALPAD_ACTION = {
+  icon: 'dialpad',
+  label: 'Dialpad',
+  onPress: () => router.navigate('/dialpad'),
+} as const;
 
 export function CallsScreen(): ReactElement {
   const [selectedFilter, setSelectedFilter] = useState<CallFilter>('all');
@@ -43,6 +49,9 @@ export function CallsScreen(): ReactElement {
     <SnapshotNotice scope={`the newest ${logQuery.partialRowCount} calls`} />
   ) : null;
   const hasChecklist = filter === 'all' && !isSearching;
+  // A floating button would cover the actions that get a number. Emergency calls need no number.
+  const isDialpadInline = !hasCalls && !!numbersQuery.data && includedNumbers.length === 0;
+  const hasFloatingButton = !isSearching && !isDialpadInline;
   const refreshControl = useRefreshControl(() =>
     Promise.all([logQuery.refetch(), numbersQuery.refetch()]),
   );
@@ -66,15 +75,7 @@ export function CallsScreen(): ReactElement {
       header={header}
       // A change of `scroll` would remount the header, and the search field would lose its focus.
       scroll={false}
-      floatingButton={
-        !isSearching && (
-          <FloatingButton
-            icon="dialpad"
-            label="Dialpad"
-            onPress={() => router.navigate('/dialpad')}
-          />
-        )
-      }
+      floatingButton={hasFloatingButton && <FloatingButton {...DIALPAD_ACTION} />}
     >
       {hasCalls ? (
         <CallList
@@ -91,7 +92,7 @@ export function CallsScreen(): ReactElement {
         <ScrollView
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.state}
+          contentContainerStyle={[styles.state, hasFloatingButton && styles.buttonClearance]}
         >
           {hasChecklist && <ChecklistCard />}
           {notice}
@@ -102,6 +103,7 @@ export function CallsScreen(): ReactElement {
               </QueryContent>
             )}
           </QueryContent>
+          {isDialpadInline && <Button variant="text" {...DIALPAD_ACTION} />}
         </ScrollView>
       )}
     </Screen>
@@ -114,7 +116,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
-    paddingBottom: sizes.floatingButtonClearance,
+    paddingVertical: spacing.lg,
   },
+  buttonClearance: { paddingBottom: sizes.floatingButtonClearance },
 });
