@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 
@@ -17,10 +17,10 @@ import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
+import { useSubmitForm } from '@/src/shared/hooks/useSubmitForm';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
-import { applyServerErrors } from '@/src/shared/lib/server-errors';
 import { Button } from '@/src/shared/ui/Button';
 
 import { contactSchema, mapPhoneErrors, type ContactValues } from '../lib/contact-form';
@@ -52,6 +52,7 @@ export function ContactForm({
   onSaved,
   children,
 }: ContactFormProps): ReactElement {
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -65,38 +66,44 @@ export function ContactForm({
     form.formState.isDirty || Boolean(contact && addedPhone),
   );
 
-  function finishEditing(message: string): void {
-    void queryClient.invalidateQueries({ queryKey: CONTACTS_QUERY_KEY });
-    showToast(message);
+  function leaveForm(message: string, navigate: () => void): void {
     allowNavigation();
+    // During a request the user may have left, or a call may have covered the form.
+    if (navigation.isFocused()) navigate();
+    showToast(message);
   }
-  const saveMutation = useMutation({
-    mutationFn: (values: ContactValues) => {
-      const body = { ...values, phones: values.phones.map(({ number }) => number) };
-      return contact ? updateContact(contact.id, body) : createContact(body);
-    },
-    onSuccess: (savedContact) => {
-      queryClient.setQueryData(getContactQueryKey(savedContact.id), savedContact);
-      finishEditing('Contact saved');
-      onSaved(savedContact);
-    },
-    onError: (error) => applyServerErrors(form, mapPhoneErrors(error)),
-  });
+
+  function invalidateContacts(): void {
+    void queryClient.invalidateQueries({ queryKey: CONTACTS_QUERY_KEY });
+  }
+
+  async function saveContact(values: ContactValues): Promise<Contact> {
+    const body = { ...values, phones: values.phones.map(({ number }) => number) };
+    const request = contact ? updateContact(contact.id, body) : createContact(body);
+    const savedContact = await request.catch((error) => Promise.reject(mapPhoneErrors(error)));
+    queryClient.setQueryData(getContactQueryKey(savedContact.id), savedContact);
+    invalidateContacts();
+    return savedContact;
+  }
+
+  const { submitForm, isSaving } = useSubmitForm(form, saveContact, (savedContact) =>
+    leaveForm('Contact saved', () => onSaved(savedContact)),
+  );
   const deleteMutation = useMutation({
     mutationFn: deleteContact,
     onSuccess: () => {
-      finishEditing('Contact deleted');
-      router.dismissTo('/contacts');
+      invalidateContacts();
+      leaveForm('Contact deleted', () => router.dismissTo('/contacts'));
     },
     onError: showErrorToast,
   });
 
-  function submitForm(): void {
+  function submitWithoutBlankPhones(): void {
     const phones = form.getValues('phones');
     const blankIndexes = phones.flatMap(({ number }, index) => (number.trim() ? [] : [index]));
     // When every row is blank, the first remains to show the error.
     phoneArray.remove(blankIndexes.slice(blankIndexes.length === phones.length ? 1 : 0));
-    void form.handleSubmit((values) => saveMutation.mutate(values))();
+    submitForm();
   }
 
   async function confirmDeletion({ id, name }: Contact): Promise<void> {
@@ -117,8 +124,8 @@ export function ContactForm({
         <FormFooter
           control={form.control}
           label="Save contact"
-          loading={saveMutation.isPending}
-          onPress={submitForm}
+          loading={isSaving}
+          onPress={submitWithoutBlankPhones}
         />
       }
     >

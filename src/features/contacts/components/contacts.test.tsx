@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildNumber } from '@/test/factories';
+import { buildLeg, buildNumber } from '@/test/factories';
 import { buildErrorResponse, buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
 import { emitSocketEvent } from '@/test/fake-socket';
@@ -50,6 +50,25 @@ test('leaving an edited contact asks for confirmation', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test.each([
+  ['the user has left the form', () => pressButton('Back'), '/contacts/dana'],
+  ['a call has arrived', () => emitSocketEvent('leg.updated', buildLeg()), '/live-call'],
+])('a save that completes after %s does not navigate', async (_, interruptSave, expectedPath) => {
+  let resolveResponse;
+  const getPendingResponse = () => new Promise((resolve) => (resolveResponse = resolve));
+  await renderApp('/contacts/dana', {
+    responses: { ...responses, 'PUT /contacts/dana': getPendingResponse },
+  });
+  await pressButton('Edit contact');
+  await pressButton('Save contact');
+  await interruptSave();
+
+  resolveResponse(dana);
+  await flushUpdates();
+
+  expect(screen).toHavePathname(expectedPath);
 });
 
 test('a contact that a teammate deletes says so', async () => {

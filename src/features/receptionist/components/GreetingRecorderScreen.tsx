@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { getErrorMessage, isNoConnectionError } from '@/src/api/errors';
@@ -9,7 +9,6 @@ import { useServices } from '@/src/services';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
-import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
@@ -34,6 +33,7 @@ export function GreetingRecorderScreen() {
     script?: string;
     name?: string;
   }>();
+  const navigation = useNavigation();
   const { files } = useServices();
   const recorder = useGreetingRecorder();
   const { recording, isRecording } = recorder;
@@ -56,7 +56,8 @@ export function GreetingRecorderScreen() {
       onSuccess: (greeting) => {
         sendGreeting(resultId, greeting);
         allowNavigation();
-        navigateBack();
+        // `navigateBack` would close the screen of a call that arrived during the upload.
+        navigation.goBack();
       },
     });
   }

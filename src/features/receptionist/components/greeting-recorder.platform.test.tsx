@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 
+import { setAppState } from '@/test/app-state';
 import { buildLeg, buildMenu } from '@/test/factories';
 import { buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
@@ -102,8 +102,7 @@ test('recording is refused during a call', async () => {
 
 test('going to the background stops and keeps the recording', async () => {
   await recordSeconds(3);
-  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
-  await act(async () => handleAppState('background'));
+  await setAppState('background');
 
   expect(screen.getByText('0:00 / 0:03')).toBeOnTheScreen();
 });
@@ -147,6 +146,21 @@ test('a failed upload keeps the recording', async () => {
 
   expect(screen.getByText(/Your recording is still here/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Play recording' })).toBeOnTheScreen();
+});
+
+test('an upload that completes during a call closes the recorder, not the call', async () => {
+  let resolveResponse;
+  await recordSeconds(3);
+  await pressButton('Stop recording');
+  fakeServer.on('POST /greetings', () => new Promise((resolve) => (resolveResponse = resolve)));
+  await pressButton('Save greeting');
+  await emitSocketEvent('leg.updated', buildLeg());
+
+  resolveResponse(greeting);
+  await flushUpdates();
+  await pressButton('Minimize');
+
+  expect(screen).toHavePathname('/menus/new');
 });
 
 test('discarding resets the recorder', async () => {
