@@ -1,17 +1,31 @@
-import path from 'node:path';
+import type { Page } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
 import { callApi, signInDemoMember } from '../support/api';
 import { createBusiness } from '../support/business';
 import { answerCall, getButton, tapKeys } from '../support/calls';
 import { expect, test } from '../support/fixtures';
+import { saveMemo } from '../support/memos';
 import { buyNumber } from '../support/numbers';
 import { createMenu, createRingGroup } from '../support/receptionist';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWithText } from '../support/screenshots';
 import { hangUp, placeCall, pressKeys, waitForCall } from '../support/simulator';
 
 const LONG_NAME = 'Emergency repairs and after-hours bookings for the North Bay';
+const OUTCOME_DURATION_MS = 2500;
+const TOAST_DURATION_MS = 3000;
+const ERROR_TOAST_DURATION_MS = 6000;
 const CALL_LOG_URL = /\/calls\?/;
+
+/** Ignores every later timer of `delayMs`, so that a transient state stays for all four captures. */
+async function suppressTimers(phone: Page, delayMs: number): Promise<void> {
+  await phone.evaluate((suppressedDelayMs) => {
+    const { setTimeout } = window;
+    Object.assign(window, {
+      setTimeout: (handler: () => void, timerDelayMs: number) =>
+        timerDelayMs === suppressedDelayMs ? 0 : setTimeout(handler, timerDelayMs),
+    });
+  }, delayMs);
+}
 
 test('call log and detail', async ({ openPhone }) => {
   const phone = await openPhone(await signInDemoMember('owner'));
@@ -117,11 +131,27 @@ for (const [suffix, label, groupName] of [
 
     await phone.context().setOffline(false);
     await expect(phone.getByText('No connection')).toHaveCount(0);
+    await suppressTimers(phone, OUTCOME_DURATION_MS);
     await hangUp(call.id);
-    // The outcome closes by itself, too soon to capture every size and colour scheme.
-    await phone.getByText('Call ended').waitFor();
-    await phone.screenshot({
-      path: path.join(ROOT_DIRECTORY, `screenshots/call-ended${suffix}-light-390.png`),
-    });
+    await captureWithText(phone, 'Call ended', `call-ended${suffix}`);
   });
 }
+
+test('toasts during a call', async ({ openPhone }) => {
+  const owner = await createBusiness();
+  const number = await buyNumber(owner.token);
+  const phone = await openPhone(owner);
+  const call = await placeCall(number.e164);
+  await answerCall(phone);
+
+  await suppressTimers(phone, TOAST_DURATION_MS);
+  await saveMemo(phone, 'Memo', 'Prefers afternoons.');
+  await captureWithText(phone, 'Memo added', 'in-call-toast');
+
+  await suppressTimers(phone, ERROR_TOAST_DURATION_MS);
+  await phone.context().setOffline(true);
+  await getButton(phone, 'Record').click();
+  await expect(phone.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'in-call-error-toast');
+  await hangUp(call.id);
+});
