@@ -1,4 +1,4 @@
-import type { components } from '../src/api/schema';
+import type { Schemas } from '../src/api/types';
 import { callApi, getSignInCode, signInDemoMember, signUp } from './support/api';
 import { createBusiness } from './support/business';
 import { expect, test } from './support/fixtures';
@@ -6,14 +6,12 @@ import { buyNumber } from './support/numbers';
 import { placeOutboundCall } from './support/outbound-call';
 import { callDemoLine, reachDemoVoicemail } from './support/simulator-page';
 
-type Call = components['schemas']['Call'];
-
 // A voicemail under one second counts as a missed call.
 const SPEECH_DURATION_MS = 2_000;
 
 async function getDemoVoicemailSeconds(remote: string): Promise<number> {
   const { token } = await signInDemoMember('owner');
-  const { results } = await callApi<{ results: Call[] }>('GET', '/calls', { token });
+  const { results } = await callApi<Schemas['CallPage']>('GET', '/calls', { token });
   return results.find((call) => call.remote === remote)?.voicemail?.durationSec ?? 0;
 }
 

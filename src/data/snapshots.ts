@@ -4,6 +4,7 @@ import type { StoreApi, UseBoundStore } from 'zustand';
 
 import type { Contact } from '@/src/api/contacts';
 import { isNoConnectionError } from '@/src/api/errors';
+import type { Page } from '@/src/api/paged-cache';
 import type { Call } from '@/src/api/types';
 
 import { createUserStore } from './user-storage';
@@ -40,10 +41,7 @@ export const useCallSnapshot = createSnapshotStore<Call>('call-snapshot');
 export const useContactSnapshot = createSnapshotStore<Contact>('contact-snapshot');
 
 /** Keeps the first rows of `page` that fit in `maxRowCount` and `MAX_SNAPSHOT_LENGTH`. */
-export function buildSnapshot<Row>(
-  page: { results: Row[]; nextCursor: string | null },
-  maxRowCount = Infinity,
-): Snapshot<Row> {
+export function buildSnapshot<Row>(page: Page<Row>, maxRowCount = Infinity): Snapshot<Row> {
   const rows: Row[] = [];
   let length = 0;
   for (const row of page.results.slice(0, maxRowCount)) {

@@ -53,10 +53,14 @@ test('ignores a corrupt item', async () => {
   expect(useNoteStore.getState().text).toBe('');
 });
 
-test("deletes only the given user's items", async () => {
+test("deleting a user's items keeps those of another user", async () => {
   await deleteUserStorage('theo');
-  expect(await AsyncStorage.getAllKeys()).toContain('deskbell.user.maya.note');
 
+  expect(await AsyncStorage.getAllKeys()).toContain('deskbell.user.maya.note');
+});
+
+test("deletes the given user's items", async () => {
   await deleteUserStorage('maya');
+
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

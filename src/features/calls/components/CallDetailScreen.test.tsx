@@ -41,6 +41,7 @@ test.each([
   ['Maya started a transfer to Theo', { kind: 'started_transfer', names: ['Maya', 'Theo'] }],
   ['Transferred to Theo', { kind: 'transferred', names: ['Theo'] }],
   ['Returned to Maya', { kind: 'returned', names: ['Maya'] }],
+  ['Pressed 3 and was sent a text', { kind: 'sent_text', digits: '3', names: [] }],
   ['The caller hung up', { kind: 'hung_up', names: [] }],
 ])('shows the step "%s" with its offset', async (expectedText, step) => {
   await renderCallDetail({ steps: [{ digits: '', occurredAt: '2027-01-10T09:01:06Z', ...step }] });

@@ -7,7 +7,8 @@ import { getCall, getCallQueryKey, markVoicemailHeard, type CallDetail } from '@
 import { isNotFoundError } from '@/src/api/errors';
 import type { Call } from '@/src/api/types';
 import { getDetailOrSavedRow } from '@/src/data/snapshots';
-import { CallMemos } from '@/src/features/memos/components/CallMemos';
+import { MemoSection } from '@/src/features/memos/components/MemoSection';
+import { getCallSubject } from '@/src/features/memos/lib/memo-subject';
 import { BlockedCallBanner } from '@/src/features/spam/components/BlockedCallBanner';
 import { NoAccessScreen } from '@/src/shared/components/NoAccessScreen';
 import { getLoadFailure, QueryContent } from '@/src/shared/components/QueryContent';
@@ -67,7 +68,7 @@ export function CallDetailScreen(): ReactElement {
             <BlockedCallBanner call={row} />
             <CallActions call={row} />
             <CallActivity query={query} />
-            <CallMemos call={row} />
+            <MemoSection subject={getCallSubject(row)} />
             <CallFacts call={row} />
           </>
         )}

@@ -35,10 +35,17 @@ test('formats the number as it is typed and deleted', async () => {
   expect(getDialedNumber()).toHaveTextContent('(202) 555-01');
 });
 
-test('a long press clears the number on delete, and types a plus on 0', async () => {
+test('a long press on delete clears the number', async () => {
   await renderDialpad('202');
 
   fireEvent(screen.getByRole('button', { name: 'Delete digit' }), 'longPress');
+
+  expect(screen.getByText('Enter a number')).toBeOnTheScreen();
+});
+
+test('a long press on 0 types a plus', async () => {
+  await renderDialpad('');
+
   fireEvent(screen.getByRole('button', { name: '0' }), 'longPress');
 
   expect(getDialedNumber()).toHaveTextContent('+');

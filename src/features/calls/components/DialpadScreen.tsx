@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CallButton } from '@/src/features/live-call/components/CallButton';
-import { ControlRow, Keypad } from '@/src/features/live-call/components/Keypad';
+import { ControlRow } from '@/src/features/live-call/components/ControlRow';
+import { Keypad } from '@/src/features/live-call/components/Keypad';
 import { useCallMetrics } from '@/src/features/live-call/hooks/useCallMetrics';
 import { Screen } from '@/src/shared/layout/Screen';
 import { playTapHaptic } from '@/src/shared/lib/haptics';

@@ -72,8 +72,9 @@ export function useDialer(initialDigits: string): Dialer {
     if (!to) return showError(INVALID_PHONE_NUMBER_MESSAGE);
     if (!isConnected) return showError(NO_CONNECTION_MESSAGE);
     if (!numbers) return showError('Your business numbers haven’t loaded yet');
-    if (!selectedNumber && hasSuspendedNumber)
+    if (!selectedNumber && hasSuspendedNumber) {
       return showError('A suspended number can’t make calls');
+    }
     if (!selectedNumber) return showError('You need a business number to call from');
 
     placeCallMutation.mutate(
@@ -92,11 +93,10 @@ export function useDialer(initialDigits: string): Dialer {
     else showError(INVALID_PHONE_NUMBER_MESSAGE);
   }
 
-  const isPlacing = placeCallMutation.isPending;
   return {
     digits,
     errorMessage,
-    isPlacing,
+    isPlacing: placeCallMutation.isPending,
     setDigits,
     appendKey,
     pasteNumber,

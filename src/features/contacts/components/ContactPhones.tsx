@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
-import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
-import { buildNumberOptions } from '@/src/shared/lib/number-options';
 import { useOpenConversation } from '@/src/features/inbox/hooks/useOpenConversation';
 import { usePlaceCall } from '@/src/features/live-call/hooks/usePlaceCall';
 import { PickerSheet } from '@/src/shared/forms/PickerSheet';
+import { useCallingNumbers } from '@/src/shared/hooks/useCallingNumbers';
+import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
+import { buildNumberOptions } from '@/src/shared/lib/number-options';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { ListGroup } from '@/src/shared/ui/ListGroup';

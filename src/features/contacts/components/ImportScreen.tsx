@@ -45,12 +45,15 @@ export function ImportScreen(): ReactElement {
   if (contactImport.outcomes) return <ImportSummary outcomes={contactImport.outcomes} />;
   if (status === 'requestable' || status === 'blocked') {
     const isBlocked = status === 'blocked';
+    const instruction = isBlocked
+      ? 'Allow it in your phone’s settings.'
+      : 'Deskbell needs to read this phone’s contacts.';
     return (
       <Screen title={TITLE}>
         <EmptyState
           icon={isBlocked ? 'account-lock-outline' : 'contacts-outline'}
           title={isBlocked ? 'Contacts access is off' : 'Choose who to bring in'}
-          message={`${isBlocked ? 'Allow it in your phone’s settings.' : 'Deskbell needs to read this phone’s contacts.'} Only the ones you choose are shared with your team.`}
+          message={`${instruction} Only the ones you choose are shared with your team.`}
           action={{ label: isBlocked ? 'Open settings' : 'Continue', onPress: enablePermission }}
           secondaryAction={ADD_ACTION}
         />

@@ -7,8 +7,9 @@ import { Text } from '@/src/shared/ui/Text';
 import { useCallControls } from '../hooks/useCallControls';
 import { CallLayout } from './CallLayout';
 import { CallStatus } from './CallStatus';
+import { ControlRow, EmptyColumn } from './ControlRow';
 import { HangUpButton } from './HangUpButton';
-import { ControlRow, EmptyColumn, Keypad } from './Keypad';
+import { Keypad } from './Keypad';
 
 const MAX_VISIBLE_DIGIT_COUNT = 16;
 

@@ -12,8 +12,8 @@ import { describeBusinessNumber, describeMenuChoice } from '../lib/call-text';
 import { applyLegUpdate, closeLeg } from '../lib/live-call-store';
 import { CallButton } from './CallButton';
 import { CallDetailLine, CallLayout } from './CallLayout';
+import { ControlRow, EmptyColumn } from './ControlRow';
 import { IncomingTransferCard } from './IncomingTransferCard';
-import { ControlRow, EmptyColumn } from './Keypad';
 
 export function IncomingCall({ leg }: { leg: CallLeg }): ReactElement {
   const { call } = leg;

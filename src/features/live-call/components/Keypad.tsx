@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { playTapHaptic } from '@/src/shared/lib/haptics';
@@ -7,6 +7,7 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { callColors, createStyleHook, radius } from '@/src/theme';
 
 import { useCallMetrics } from '../hooks/useCallMetrics';
+import { ControlRow } from './ControlRow';
 
 const KEY_ROWS = ['123', '456', '789', '*0#'];
 const KEY_LETTERS: Record<string, string> = {
@@ -76,26 +77,8 @@ export function Keypad({ variant, onKeyPress, children }: KeypadProps): ReactEle
   );
 }
 
-/** Centres each child in a column of equal width. */
-export function ControlRow({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => (
-        <View style={styles.column}>{child}</View>
-      ))}
-    </View>
-  );
-}
-
-export function EmptyColumn(): null {
-  return null;
-}
-
 const useStyles = createStyleHook((colors) => ({
   keypad: { width: '100%' },
-  row: { alignSelf: 'center', width: '100%', maxWidth: 312, flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   key: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   dialpad: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   call: { backgroundColor: callColors.control },

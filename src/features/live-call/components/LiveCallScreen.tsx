@@ -47,6 +47,14 @@ export function LiveCallScreen(): ReactElement {
     return () => clearTimeout(timer);
   }, [shouldClose, isEndedByUser]);
 
+  function renderCall(): ReactElement | null {
+    if (!leg) return null;
+    if (blindTransfer) return <BlindTransfer leg={leg} transfer={blindTransfer} />;
+    if (hasEnded) return <EndedCall leg={leg} />;
+    if (leg.state === 'ringing') return <IncomingCall key={leg.id} leg={leg} />;
+    return <ConnectedCall key={leg.id} leg={leg} />;
+  }
+
   return (
     <LinearGradient
       testID="live-call"
@@ -73,19 +81,7 @@ export function LiveCallScreen(): ReactElement {
         </View>
       </View>
       <ConnectionBar />
-      {leg &&
-        hasEnded &&
-        (blindTransfer ? (
-          <BlindTransfer leg={leg} transfer={blindTransfer} />
-        ) : (
-          <EndedCall leg={leg} />
-        ))}
-      {currentLeg &&
-        (currentLeg.state === 'ringing' ? (
-          <IncomingCall key={currentLeg.id} leg={currentLeg} />
-        ) : (
-          <ConnectedCall key={currentLeg.id} leg={currentLeg} />
-        ))}
+      {renderCall()}
     </LinearGradient>
   );
 }

@@ -13,8 +13,8 @@ import { MuteButton, SpeakerButton } from './AudioButtons';
 import { CallButton } from './CallButton';
 import { CallLayout } from './CallLayout';
 import { CallStatus } from './CallStatus';
+import { ControlRow } from './ControlRow';
 import { HangUpButton } from './HangUpButton';
-import { ControlRow } from './Keypad';
 import { TransferCard } from './TransferCard';
 
 interface TransferProps {

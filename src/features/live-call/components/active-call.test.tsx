@@ -40,15 +40,16 @@ test('an outbound call shows "Calling…" until the customer answers', async () 
   expect(screen.getByText('4:12')).toBeOnTheScreen();
 });
 
-test('mute and speaker reach the voice client', async () => {
+test.each([
+  ['Mute', 'setMuted', true],
+  ['Speaker', 'setAudioRoute', 'speaker'],
+])('the %s switch calls %s(%p)', async (name, methodName, expectedArgument) => {
   const { services } = await renderActiveCall();
 
-  await pressButton('Mute', 'switch');
-  await pressButton('Speaker', 'switch');
+  await pressButton(name, 'switch');
 
-  expect(services.voiceClient.setMuted).toHaveBeenCalledWith(true);
-  expect(services.voiceClient.setAudioRoute).toHaveBeenCalledWith('speaker');
-  expect(screen.getByRole('switch', { name: 'Mute' })).toBeChecked();
+  expect(services.voiceClient[methodName]).toHaveBeenCalledWith(expectedArgument);
+  expect(screen.getByRole('switch', { name })).toBeChecked();
 });
 
 test('the keypad sends digits in order and shows them', async () => {

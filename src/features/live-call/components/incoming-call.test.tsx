@@ -147,11 +147,11 @@ test('a ringing call is restored at start', async () => {
 });
 
 test.each([
-  ['call.incoming', [buildLeg()], '/live-call'],
-  ['call.incoming', [], '/calls/call-1'],
-  ['call.missed', [], '/calls/call-1'],
-  ['call.voicemail', [], '/calls/call-1'],
-])('launching from a %s push with live legs %#', async (type, liveLegs, expectedPath) => {
+  ['call.incoming', '/live-call', [buildLeg()]],
+  ['call.incoming', '/calls/call-1', []],
+  ['call.missed', '/calls/call-1', []],
+  ['call.voicemail', '/calls/call-1', []],
+])('launching from a %s push opens %s', async (type, expectedPath, liveLegs) => {
   const services = createFakeServices();
   services.notifications.addTapListener.mockImplementationOnce((listener) => {
     listener({ type, callId: 'call-1' });

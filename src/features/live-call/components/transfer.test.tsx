@@ -124,7 +124,7 @@ describe('an announced transfer', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('Complete leaves a call up that has just come back', async () => {
+  test('Complete does not end a call whose transfer has just failed', async () => {
     await renderCall(buildTransferLeg('consulting'), {
       'POST /calls/call-1/transfer/complete': buildTransferLeg(null, { version: 2 }),
     });

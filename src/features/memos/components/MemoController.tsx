@@ -2,21 +2,20 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 
 import { MEMOS_QUERY_KEY } from '@/src/api/memos';
-import { useLiveCallStore } from '@/src/features/live-call/lib/live-call-store';
-import { useSession } from '@/src/shared/hooks/useSession';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
 import { useIsConnected } from '@/src/stores/connection-store';
 
-import { addPrompt, getDraft, useMemoDraftStore } from '../lib/draft-store';
+import { usePromptAfterCall } from '../hooks/usePromptAfterCall';
+import { useMemoDraftStore } from '../lib/draft-store';
 import { startQueueSender } from '../lib/queue-sender';
 import { ContactDraftWatcher } from './ContactDraftWatcher';
 
 /** Sends queued memo changes, watches drafts, and prompts for a memo after a call on this device. */
 export function MemoController(): ReactNode {
   const queryClient = useQueryClient();
-  const { deviceId } = useSession();
   const isConnected = useIsConnected();
   const drafts = useMemoDraftStore((state) => state.drafts);
+  usePromptAfterCall();
 
   // Restarting on reconnection skips the remaining retry delay.
   useEffect(() => startQueueSender(queryClient), [queryClient, isConnected]);
@@ -25,19 +24,6 @@ export function MemoController(): ReactNode {
   useSocketEvent('resource.changed', ({ resource }) => {
     if (resource === 'contacts') void queryClient.invalidateQueries({ queryKey: MEMOS_QUERY_KEY });
   });
-
-  useEffect(
-    () =>
-      useLiveCallStore.subscribe(({ legs }, previous) => {
-        for (const { id, state, call, deviceId: legDeviceId } of Object.values(legs)) {
-          const previousLeg = previous.legs[id];
-          if (state !== 'ended' || !previousLeg || previousLeg.state === 'ended') continue;
-          const wasAnswered = previousLeg.state === 'connected' && call.answeredAt !== null;
-          if ((wasAnswered && legDeviceId === deviceId) || getDraft(call.id)) addPrompt(call);
-        }
-      }),
-    [deviceId],
-  );
 
   return Object.entries(drafts).map(
     ([draftId, draft]) =>

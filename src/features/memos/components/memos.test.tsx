@@ -174,7 +174,7 @@ test('the prompt follows an answered call and times out', async () => {
   expect(screen.queryByText(PROMPT_TEXT)).toBeNull();
 });
 
-test('a draft survives another call ringing, and a missed call adds no prompt', async () => {
+test('a draft survives another call ringing', async () => {
   const leg = buildLeg();
   await renderContact();
   await pressButton('Add memo');
@@ -184,5 +184,15 @@ test('a draft survives another call ringing, and a missed call adds no prompt', 
   await endLeg(leg);
 
   expect(screen.getByDisplayValue('Bring a ladder.')).toBeOnTheScreen();
-  expect(screen.queryByText(PROMPT_TEXT, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a missed call adds no prompt', async () => {
+  const leg = buildLeg();
+  await renderApp('/calls');
+  await emitSocketEvent('leg.updated', leg);
+
+  await endLeg(leg);
+
+  expect(screen).toHavePathname('/calls');
+  expect(screen.queryByText(PROMPT_TEXT)).toBeNull();
 });

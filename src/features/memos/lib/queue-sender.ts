@@ -22,8 +22,8 @@ async function sendChange(change: MemoChange): Promise<Memo | null> {
   try {
     await deleteMemo(id, operationId);
   } catch (error) {
-    const isAlreadyDeleted = isNotFoundError(error);
-    if (!isAlreadyDeleted) throw error;
+    // A 404 means that the memo is already deleted.
+    if (!isNotFoundError(error)) throw error;
   }
   return null;
 }

@@ -32,6 +32,14 @@ test('the script lists the keys in keypad order', () => {
   );
 });
 
+test('the script offers the text of a texting key', () => {
+  const options = [{ key: '3', target: { type: 'text', id: null, body: '12 Dock Street' } }];
+
+  expect(buildGreetingScript({ ...createNewDraft(true, []), options }, context)).toContain(
+    'Press 3 and we’ll text you the details.',
+  );
+});
+
 test('the script of a menu without keys asks the caller to wait', () => {
   const draft = { ...createNewDraft(true, []), allowExtensionDial: false };
 

@@ -4,6 +4,7 @@ import type { Menu } from '@/src/api/menus';
 import type { RingGroup } from '@/src/api/ring-groups';
 import type { Member, Schemas } from '@/src/api/types';
 import { formatMemberStatus } from '@/src/shared/lib/member-status';
+import { formatQuantity } from '@/src/shared/lib/quantity';
 import type { IconName } from '@/src/shared/ui/Icon';
 
 export type Target = Schemas['Target'];
@@ -43,7 +44,7 @@ export function formatOnlineCount({ memberIds }: RingGroup, members: Member[]): 
 }
 
 function formatKeyCount({ options }: Menu): string {
-  return options.length === 1 ? '1 key' : `${options.length || 'No'} keys`;
+  return options.length > 0 ? formatQuantity(options.length, 'key') : 'No keys';
 }
 
 /** A row that `directory` lacks, because it is loading or deleted, is described by its type. */
