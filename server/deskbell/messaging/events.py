@@ -1,5 +1,7 @@
+"""Builds the socket events that report a change to a conversation."""
+
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from datetime import datetime
 from uuid import UUID
 
@@ -10,28 +12,29 @@ from deskbell.messaging.serializers import (
     ConversationSerializer,
     TimelineEntrySerializer,
 )
-from deskbell.realtime.publishing import get_member_room, publish_event
+from deskbell.realtime.publishing import SocketEvent, get_member_room
 
 
-def publish_entries(
+def build_entry_events(
     conversation: Conversation,
     *,
     changed_entries: Iterable[TimelineEntry],
     removed_ids: Iterable[UUID],
     member_ids: Iterable[UUID],
-) -> None:
+) -> Iterator[SocketEvent]:
     rooms = [get_member_room(member_id) for member_id in member_ids]
     for entry_id in removed_ids:
-        payload = {"id": entry_id, "conversation_id": conversation.id}
-        publish_event("timeline.removed", payload, rooms=rooms)
+        removal = {"id": entry_id, "conversation_id": conversation.id}
+        yield SocketEvent("timeline.removed", removal, rooms)
     for entry in changed_entries:
-        publish_event(
-            "timeline.updated", serialize_instance(TimelineEntrySerializer, entry), rooms=rooms
-        )
+        payload = serialize_instance(TimelineEntrySerializer, entry)
+        yield SocketEvent("timeline.updated", payload, rooms)
 
 
-def publish_conversation(conversation: Conversation, *, member_ids: Iterable[UUID]) -> None:
-    """Send the inbox row to each member, with their own unread state."""
+def build_inbox_events(
+    conversation: Conversation, *, member_ids: Iterable[UUID]
+) -> Iterator[SocketEvent]:
+    """Yield the inbox row for each member, with their own unread state."""
     unread_states = {
         state.member_id: (state.read_count, state.first_unread_at)
         for state in conversation.unread_states.all()
@@ -42,13 +45,11 @@ def publish_conversation(conversation: Conversation, *, member_ids: Iterable[UUI
         rooms_by_state[state].append(get_member_room(member_id))
     for (read_count, first_unread_at), rooms in rooms_by_state.items():
         conversation.read_count, conversation.first_unread_at = read_count, first_unread_at
-        publish_event(
-            "conversation.updated",
-            serialize_instance(ConversationSerializer, conversation),
-            rooms=rooms,
-        )
+        payload = serialize_instance(ConversationSerializer, conversation)
+        yield SocketEvent("conversation.updated", payload, rooms)
 
 
-def publish_schedule(conversation: Conversation, *, member_ids: Iterable[UUID]) -> None:
+def build_schedule_event(conversation: Conversation, *, member_ids: Iterable[UUID]) -> SocketEvent:
     payload = serialize_instance(ConversationScheduleSerializer, conversation)
-    publish_event("scheduled-texts.updated", payload, rooms=map(get_member_room, member_ids))
+    rooms = [get_member_room(member_id) for member_id in member_ids]
+    return SocketEvent("scheduled-texts.updated", payload, rooms)

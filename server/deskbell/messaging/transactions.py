@@ -14,11 +14,12 @@ from deskbell.core.phone_numbers import (
     normalize_phone_number,
 )
 from deskbell.messaging.consent import is_opted_out
-from deskbell.messaging.events import publish_conversation, publish_entries, publish_schedule
+from deskbell.messaging.events import build_entry_events, build_inbox_events, build_schedule_event
 from deskbell.messaging.models import Conversation, TimelineEntry
 from deskbell.messaging.summaries import refresh_schedule_summary, refresh_summary
 from deskbell.phone_numbers.models import PhoneNumber
 from deskbell.phone_numbers.selectors import list_member_ids_with_access
+from deskbell.realtime.publishing import SocketEvent, publish_events
 from deskbell.spam.blocking import enforce_block
 
 
@@ -71,16 +72,20 @@ def change_conversation(number: PhoneNumber, remote: str) -> Iterator[LockedConv
         if locked.changed_entries or locked.removed_entry_ids or locked.has_schedule_change:
             refresh_summary(conversation)
         conversation.save()
-        publish_entries(
-            conversation,
-            changed_entries=locked.changed_entries.values(),
-            removed_ids=locked.removed_entry_ids,
-            member_ids=locked.member_ids,
-        )
-        # After the entries, so that a client has a sent text before it drops the scheduled one.
-        if locked.has_schedule_change:
-            publish_schedule(conversation, member_ids=locked.member_ids)
-        publish_conversation(conversation, member_ids=locked.member_ids)
+        publish_events(_build_events(locked))
+
+
+def _build_events(locked: LockedConversation) -> Iterator[SocketEvent]:
+    yield from build_entry_events(
+        locked.conversation,
+        changed_entries=locked.changed_entries.values(),
+        removed_ids=locked.removed_entry_ids,
+        member_ids=locked.member_ids,
+    )
+    # After the entries, so that a client has a sent text before it drops the scheduled one.
+    if locked.has_schedule_change:
+        yield build_schedule_event(locked.conversation, member_ids=locked.member_ids)
+    yield from build_inbox_events(locked.conversation, member_ids=locked.member_ids)
 
 
 def _create_conversation(number: PhoneNumber, remote: str) -> Conversation:

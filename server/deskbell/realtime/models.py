@@ -4,7 +4,7 @@ from django.utils import timezone
 
 
 class PendingPublication(models.Model):
-    """A socket event that is not published yet. It is stored with the change that it reports."""
+    """The rooms of socket events that are not published yet, stored with the reported change."""
 
     rooms = ArrayField(models.TextField())
     created_at = models.DateTimeField(default=timezone.now)

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
 from functools import cache
 from threading import Thread
 from typing import Any
@@ -38,6 +39,15 @@ class Resource(models.TextChoices):
     SCHEDULE = "schedule"
 
 
+@dataclass(frozen=True)
+class SocketEvent:
+    """SocketEventsSerializer declares the `payload` of each `name`."""
+
+    name: str
+    payload: Mapping[str, Any]
+    rooms: list[str]
+
+
 def get_business_room(business_id: UUID) -> str:
     return f"business:{business_id}"
 
@@ -51,27 +61,33 @@ def get_device_room(device_id: UUID) -> str:
 
 
 def publish_event(name: str, payload: Mapping[str, Any], *, rooms: Iterable[str]) -> None:
-    """Emit `name` to `rooms` after the commit. SocketEventsSerializer declares each payload."""
-    # socket.io would broadcast to every business when given no room.
-    room_list = list(rooms)
-    if not room_list:
-        return
-    payload_json = CamelCaseJSONRenderer().render(payload)
-    publication = PendingPublication.objects.create(rooms=room_list)
+    publish_events([SocketEvent(name, payload, list(rooms))])
 
-    def send_event() -> None:
-        _send_message({"type": "emit", "name": name, "json": payload_json, "rooms": room_list})
+
+def publish_events(events: Iterable[SocketEvent]) -> None:
+    """Emit `events` in order after the commit. Together they take one insert and one delete."""
+    # socket.io would broadcast to every business when given no room.
+    addressed_events = [event for event in events if event.rooms]
+    if not addressed_events:
+        return
+    messages = [_build_message(event) for event in addressed_events]
+    rooms = {room for event in addressed_events for room in event.rooms}
+    publication = PendingPublication.objects.create(rooms=list(rooms))
+
+    def send_events() -> None:
+        for message in messages:
+            _send_message(message)
         publication.delete()
 
-    transaction.on_commit(send_event, robust=True)
+    transaction.on_commit(send_events, robust=True)
 
 
 def publish_resource_change(business_id: UUID, *resources: Resource) -> None:
     """Tell the whole team to refetch `resources`. The event carries no data."""
-    for resource in resources:
-        publish_event(
-            "resource.changed", {"resource": resource}, rooms=[get_business_room(business_id)]
-        )
+    rooms = [get_business_room(business_id)]
+    publish_events(
+        SocketEvent("resource.changed", {"resource": resource}, rooms) for resource in resources
+    )
 
 
 def publish_member_resource_change(member_id: UUID, resource: Resource) -> None:
@@ -82,6 +98,11 @@ def publish_member_resource_change(member_id: UUID, resource: Resource) -> None:
 def disconnect_device(device_id: UUID) -> None:
     message = {"type": "disconnect", "room": get_device_room(device_id)}
     transaction.on_commit(lambda: _send_message(message), robust=True)
+
+
+def _build_message(event: SocketEvent) -> dict[str, Any]:
+    payload_json = CamelCaseJSONRenderer().render(event.payload)
+    return {"type": "emit", "name": event.name, "json": payload_json, "rooms": event.rooms}
 
 
 def _send_message(message: dict[str, Any]) -> None:

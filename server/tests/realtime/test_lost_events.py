@@ -6,7 +6,7 @@ import pytest
 from django.db import connection
 from redis import RedisError
 
-from deskbell.realtime.publishing import get_member_room, publish_event
+from deskbell.realtime.publishing import SocketEvent, get_member_room, publish_event, publish_events
 from deskbell.realtime.tasks import sweep_publications
 from tests.support.socket_events import RecordingChannelLayer
 
@@ -30,6 +30,20 @@ def test_event_of_a_killed_process_makes_only_its_rooms_resync(
     run_sweep(worker)
 
     assert [get_socket_payloads(member, "resync") for member in [owner, employee]] == [[{}], []]
+
+
+def test_lost_batch_makes_the_rooms_of_all_its_events_resync(
+    worker, owner, employee, get_socket_payloads
+):
+    members = [owner, employee]
+    publish_events(
+        SocketEvent("member.updated", {}, [get_member_room(member.id)]) for member in members
+    )
+    connection.run_on_commit.clear()
+
+    run_sweep(worker)
+
+    assert [get_socket_payloads(member, "resync") for member in members] == [[{}], [{}]]
 
 
 def test_event_that_redis_refused_causes_one_resync(
