@@ -29,8 +29,7 @@ UNKNOWN_SENDER = "Unknown sender"
 
 @transaction.atomic
 def apply_pending_event(event_id: str) -> None:
-    pending_rows = list_due_events().filter(pk=event_id)
-    row = pending_rows.select_for_update(skip_locked=True).first()
+    row = list_due_events().filter(pk=event_id).select_for_update(skip_locked=True).first()
     if row is None:
         return
     match event := row.parse_event():
@@ -42,7 +41,8 @@ def apply_pending_event(event_id: str) -> None:
             _receive_message(event)
         case SmsStatus():
             _apply_status(event)
-    pending_rows.update(applied_at=timezone.now())
+    row.applied_at = timezone.now()
+    row.save(update_fields=["applied_at"])
 
 
 def _derive_message_id(event: SmsReceived) -> UUID:

@@ -16,10 +16,15 @@ def count_inbound_item(locked: LockedConversation, *, occurred_at: datetime) -> 
         states[member_id] = UnreadState(
             conversation=conversation, member_id=member_id, read_count=conversation.inbound_count
         )
-    for state in states.values():
-        state.first_unread_at = min(state.first_unread_at or occurred_at, occurred_at)
+    changed_states = [
+        state
+        for state in states.values()
+        if state.first_unread_at is None or occurred_at < state.first_unread_at
+    ]
+    for state in changed_states:
+        state.first_unread_at = occurred_at
     UnreadState.objects.bulk_create(
-        states.values(),
+        changed_states,
         update_conflicts=True,
         unique_fields=["member", "conversation"],
         update_fields=["first_unread_at"],

@@ -55,6 +55,10 @@ def enforce_block(business_id: UUID, remote: str) -> Block | None:
 
 
 def _query_block(businesses: QuerySet[Business], business_id: UUID, remote: str) -> Block | None:
+    # Most remote parties have neither row, and this query is much faster to build than the next.
+    rules = SpamRule.objects.filter(business_id=business_id, remote=remote).values("remote")
+    if not rules.union(SpamReport.objects.filter(remote=remote).values("remote"), all=True):
+        return None
     rows = businesses.filter(pk=business_id).values_list(
         select_block_reason(business_id, remote), select_report_count(remote)
     )

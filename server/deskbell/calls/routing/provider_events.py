@@ -78,7 +78,7 @@ def _apply_rows(leg_id: UUID, pending_rows: QuerySet[ProviderEvent]) -> None:
             else:
                 locked.occurred_at = max(event.occurred_at, locked.call.created_at)
                 _apply_event(locked, event)
-    pending_rows.filter(pk__in=rows).update(applied_at=now)
+    ProviderEvent.objects.filter(pk__in=rows).update(applied_at=now)
 
 
 def hang_up_orphaned_leg(leg_id: UUID) -> None:
