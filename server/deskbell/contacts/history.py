@@ -34,18 +34,21 @@ def get_history_page(member: Member, contact: Contact, cursor: Cursor | None) ->
 
     `contact` is a row of `list_contacts`.
     """
-    # Timelines hold calls too, but an employee may see a call without seeing its conversation.
-    calls = list_visible_calls(member).filter(remote__in=contact.e164_numbers)
-    call_page = get_call_page(calls, cursor=cursor)
-    for call in call_page.results:
-        call.contact = {"id": contact.id, "name": contact.name, "company": contact.company}
-
     conversations = list_visible_conversations(member).filter(remote__in=contact.e164_numbers)
     # One query per conversation reads its index in order. One for all would sort every text.
     text_pages = [
         _get_text_page(conversation_id, number_label, cursor)
         for conversation_id, number_label in conversations.values_list("id", "number__label")
     ]
+
+    # Timelines hold calls too, but an employee may see a call without seeing its conversation.
+    calls = list_visible_calls(member).filter(remote__in=contact.e164_numbers)
+    # A call that is older than a full page of texts belongs to a later page.
+    if end_times := [page.results[-1].occurred_at for page in text_pages if page.next_cursor]:
+        calls = calls.filter(created_at__gte=max(end_times))
+    call_page = get_call_page(calls, cursor=cursor)
+    for call in call_page.results:
+        call.contact = {"id": contact.id, "name": contact.name, "company": contact.company}
 
     items = [HistoryItem(call.id, call.created_at, call=call) for call in call_page.results]
     for page in text_pages:

@@ -73,7 +73,7 @@ def prefetch_contacts(rows: Sequence[RemotePartyMixin]) -> None:
 
 
 def find_contacts(business_id: UUID, remotes: Sequence[str]) -> dict[str, dict[str, object]]:
-    phones = ContactPhone.objects.filter(business_id=business_id, e164__in=remotes)
+    phones = ContactPhone.objects.filter(business_id=business_id, e164__in=remotes).order_by()
     return {
         e164: {"id": contact_id, "name": name, "company": company}
         for e164, contact_id, name, company in phones.values_list(

@@ -20,6 +20,14 @@ def list_contacts(business_id: UUID) -> QuerySet[Contact]:
     return CONTACTS_WITH_NUMBERS.filter(business_id=business_id)
 
 
+def list_matching_remotes(business_id: UUID, query: str) -> QuerySet[Contact, str]:
+    """Return the numbers of the contacts whose name or company has every word of `query`."""
+    contacts = Contact.objects.filter(
+        build_word_condition(query), business_id=business_id, phones__business_id=business_id
+    )
+    return contacts.values_list("phones__e164", flat=True)
+
+
 def search_contacts(business_id: UUID, query: str) -> QuerySet[Contact]:
     """Match every word of `query` in the name or company, or its digits in a number."""
     contacts = list_contacts(business_id)

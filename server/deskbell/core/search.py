@@ -28,11 +28,17 @@ def normalize_search_text(text: str) -> str:
 
 def build_word_condition(query: str) -> Q:
     """Return the condition that a row's `search_text` contains every word of `query`."""
+    words = normalize_search_text(query).split()
+    if is_indexable(query):
+        return Q(*map(_build_substring_condition, words))
+    # The planner estimates only LIKE from the column's statistics.
+    return Q(*(Q(search_text__contains=word) for word in words))
+
+
+def is_indexable(query: str) -> bool:
+    """Return whether an index on trigrams and NonAsciiCharacters can serve `query`."""
     text = normalize_search_text(query)
-    if text.isascii() and not any(map(_has_trigram, text.split())):
-        # No index applies, and the planner estimates only LIKE from the column's statistics.
-        return Q(*(Q(search_text__contains=word) for word in text.split()))
-    return Q(*map(_build_substring_condition, text.split()))
+    return not text.isascii() or any(map(_has_trigram, text.split()))
 
 
 def _has_trigram(word: str) -> bool:

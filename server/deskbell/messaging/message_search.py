@@ -14,7 +14,7 @@ from django.db.models.functions import TruncMonth
 from django.utils import timezone
 
 from deskbell.core.pagination import Cursor, Page, get_page
-from deskbell.core.search import build_word_condition
+from deskbell.core.search import build_word_condition, is_indexable
 from deskbell.messaging.models import Message, TimelineEntry
 
 # No longer than a month, so the span touches at most two months.
@@ -31,7 +31,11 @@ def get_match_page(*, number_ids: list[UUID], query: str, cursor: Cursor | None)
         .annotate(actor_id=actor_id)
     )
     end = cast(datetime, cursor.key) if cursor else _get_newest_time()
-    page = get_page(_filter_recent(matches, end), key_field="created_at", cursor=cursor)
+    if is_indexable(query):
+        recent_matches = _filter_recent_months(matches, end)
+    else:
+        recent_matches = matches.filter(created_at__gte=end - RECENT_SPAN)
+    page = get_page(recent_matches, key_field="created_at", cursor=cursor)
     if page.next_cursor:
         return page
     # No index has this key, which rules out a long scan in time order for few matches.
@@ -44,7 +48,7 @@ def _get_newest_time() -> datetime:
     return Message.objects.aggregate(newest=Max("created_at"))["newest"] or timezone.now()
 
 
-def _filter_recent(messages: QuerySet[Message], end: datetime) -> QuerySet[Message]:
+def _filter_recent_months(messages: QuerySet[Message], end: datetime) -> QuerySet[Message]:
     """Return the `messages` of the months that the RECENT_SPAN before `end` touches."""
     months = [TruncMonth(Value(instant)) for instant in [end - RECENT_SPAN, end]]
     return messages.alias(month=TruncMonth("created_at")).filter(month__in=months)

@@ -7,14 +7,10 @@ from uuid import UUID
 from django.db.models import Q
 
 from deskbell.businesses.models import Member
-from deskbell.contacts.models import Contact, prefetch_contacts
+from deskbell.contacts.models import prefetch_contacts
+from deskbell.contacts.selectors import list_matching_remotes
 from deskbell.core.pagination import Cursor, Page
-from deskbell.core.search import (
-    TRIGRAM_LENGTH,
-    build_word_condition,
-    extract_search_digits,
-    normalize_search_text,
-)
+from deskbell.core.search import TRIGRAM_LENGTH, extract_search_digits, normalize_search_text
 from deskbell.messaging.message_search import get_match_page
 from deskbell.messaging.models import IS_NOT_E164, Conversation, Message
 from deskbell.messaging.selectors import annotate_unread_state
@@ -58,10 +54,7 @@ def get_search_page(
 
 def _find_conversation_ids(business_id: UUID, number_ids: list[UUID], query: str) -> list[UUID]:
     """Return the inbox's newest conversations whose contact or remote party matches `query`."""
-    contacts = Contact.objects.filter(
-        build_word_condition(query), business_id=business_id, phones__business_id=business_id
-    )
-    has_contact = Q(remote__in=contacts.values("phones__e164"))
+    has_contact = Q(remote__in=list_matching_remotes(business_id, query))
     digits = extract_search_digits(query)
     has_remote = Q(remote__icontains=digits) if digits else IS_NOT_E164 & Q(remote__icontains=query)
     sort_keys = (

@@ -29,7 +29,7 @@ def test_finds_number_that_has_no_contact(dana_call, owner_client):
 
 
 def test_finds_call_when_remotes_are_too_many_to_inline(dana_call, owner_client, monkeypatch):
-    monkeypatch.setattr("deskbell.calls.search.MAX_INLINE_REMOTE_COUNT", 0)
+    monkeypatch.setattr("deskbell.calls.search.MAX_INLINE_CONTACT_COUNT", 0)
 
     assert list_call_ids(owner_client, query="dana") == [str(dana_call.id)]
 
