@@ -7,6 +7,7 @@ from django.conf import settings
 from django.core.cache import cache
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 from rest_framework.exceptions import Throttled, ValidationError
 
 from deskbell.businesses.events import publish_member
@@ -118,8 +119,10 @@ def _check_is_pending(member: Member) -> None:
 
 
 def _enqueue_invitation_mail(member: Member) -> None:
-    counter_key = f"invitation-mail-count:{member.business_id}"
-    cache.add(counter_key, 0, SECONDS_PER_HOUR)
+    # The key outlives its clock hour. If it expired between `add` and `incr`, `incr` would raise,
+    # or Redis would recreate it without an expiry.
+    counter_key = f"invitation-mail-count:{member.business_id}:{timezone.now():%Y-%m-%dT%H}"
+    cache.add(counter_key, 0, 2 * SECONDS_PER_HOUR)
     if cache.incr(counter_key) > settings.INVITATION_MAILS_PER_HOUR:
         raise Throttled(detail="You’ve sent a lot of invitations. Try again in an hour.")
     enqueue_on_commit(send_invitation_mail, str(member.id))

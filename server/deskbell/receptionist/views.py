@@ -42,7 +42,7 @@ class MenuListView(OwnerView):
     def post(self, request: Request) -> Response:
         menu = Menu(business_id=self.business_id)
         save_menu(menu=menu, **validate_input(MenuInputSerializer, request, request.data))
-        saved_menu = list_menus(self.business_id).get(pk=menu.pk)
+        saved_menu = get_object_or_404(list_menus(self.business_id), pk=menu.pk)
         return Response(MenuSerializer(saved_menu).data, status=status.HTTP_201_CREATED)
 
 
@@ -72,7 +72,7 @@ class RingGroupListView(OwnerView):
         group = RingGroup(business_id=self.business_id)
         body = validate_input(RingGroupInputSerializer, request, request.data)
         save_ring_group(group=group, **body)
-        saved_group = list_ring_groups(self.business_id).get(pk=group.pk)
+        saved_group = get_object_or_404(list_ring_groups(self.business_id), pk=group.pk)
         return Response(RingGroupSerializer(saved_group).data, status=status.HTTP_201_CREATED)
 
 

@@ -3,7 +3,7 @@ from django.db.models import Value
 from django.db.models.functions import Lower
 from rest_framework.exceptions import ValidationError
 
-from deskbell.businesses.locks import lock_business
+from deskbell.businesses.locks import check_rows_exist, lock_business
 from deskbell.core.errors import ConflictError
 from deskbell.realtime.publishing import Resource, publish_resource_change
 from deskbell.saved_replies.models import SavedReply
@@ -15,6 +15,7 @@ MAX_REPLY_COUNT = 100
 def save_reply(*, reply: SavedReply, title: str, body: str) -> None:
     """Insert or update `reply`."""
     business = lock_business(reply.business_id)
+    check_rows_exist(reply)
     other_replies = business.saved_replies.exclude(pk=reply.pk)
     if other_replies.count() >= MAX_REPLY_COUNT:
         raise ConflictError(
@@ -32,5 +33,6 @@ def save_reply(*, reply: SavedReply, title: str, body: str) -> None:
 
 @transaction.atomic
 def delete_reply(*, reply: SavedReply) -> None:
+    lock_business(reply.business_id)
     reply.delete()
     publish_resource_change(reply.business_id, Resource.SAVED_REPLIES)

@@ -1,12 +1,8 @@
 """Account deletion takes its row locks in the same order as the transactions that it meets."""
 
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
-from time import sleep
 from uuid import UUID
 
 import pytest
-from django.db import connection, transaction
 
 from deskbell.accounts.deletion import delete_account
 from deskbell.accounts.models import User
@@ -14,36 +10,13 @@ from deskbell.businesses.locks import lock_business
 from deskbell.businesses.models import Member
 from deskbell.businesses.removal import remove_member
 from tests.factories import MemberFactory
+from tests.support.concurrency import block_function
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-BLOCKED_QUERY = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 
-
-def is_blocking_another_connection():
-    with connection.cursor() as cursor:
-        cursor.execute(BLOCKED_QUERY)
-        return cursor.fetchone() is not None
-
-
-@contextmanager
 def block_deletion(user, acquire_lock):
-    """Run the body in a transaction whose `acquire_lock` is blocking the deletion of `user`."""
-
-    def delete_user():
-        try:
-            delete_account(user=user)
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(1) as executor:
-        with transaction.atomic():
-            acquire_lock()
-            deletion = executor.submit(delete_user)
-            while not (is_blocking_another_connection() or deletion.done()):
-                sleep(0.01)
-            yield
-        deletion.result()
+    return block_function(lambda: delete_account(user=user), acquire_lock=acquire_lock)
 
 
 @pytest.mark.usefixtures("owner", "employee_client")

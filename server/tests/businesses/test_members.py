@@ -1,7 +1,9 @@
+from datetime import timedelta
 from smtplib import SMTPServerDisconnected
 from unittest.mock import Mock
 
 import pytest
+from django.core.cache import cache
 
 from deskbell.businesses import tasks
 from tests.factories import MemberFactory, PhoneNumberFactory
@@ -49,6 +51,31 @@ def test_invitation_mails_are_limited(owner_client, invitation, settings):
     responses = [owner_client.post(f"/members/{invitation.id}/invitation") for _ in range(2)]
 
     assert [response.status_code for response in responses] == [204, 429]
+
+
+def test_invitation_mail_limit_ends_after_an_hour(owner_client, invitation, settings, clock):
+    settings.INVITATION_MAILS_PER_HOUR = 1
+    owner_client.post(f"/members/{invitation.id}/invitation")
+
+    clock.shift(timedelta(hours=1))
+
+    assert owner_client.post(f"/members/{invitation.id}/invitation").status_code == 204
+
+
+def test_invitation_is_resent_when_the_hour_ends_during_the_request(
+    owner_client, invitation, clock, monkeypatch
+):
+    increment_counter = cache.incr
+
+    def increment_counter_late(key):
+        clock.shift(timedelta(seconds=2))
+        return increment_counter(key)
+
+    owner_client.post(f"/members/{invitation.id}/invitation")
+    clock.shift(timedelta(hours=1, seconds=-1))
+    monkeypatch.setattr(cache, "incr", increment_counter_late)
+
+    assert owner_client.post(f"/members/{invitation.id}/invitation").status_code == 204
 
 
 def test_address_in_another_business_is_not_revealed(owner_client, other_business_owner):
@@ -119,12 +146,17 @@ def test_joined_member_has_no_invitation(owner_client, employee, method):
     assert getattr(owner_client, method)(f"/members/{employee.id}/invitation").status_code == 409
 
 
+def test_status_change_is_manual(employee_client):
+    member = employee_client.put("/session/status", {"status": "offline"}).json()
+
+    assert (member["status"], member["statusSource"]) == ("offline", "manual")
+
+
 def test_status_reaches_only_the_own_team(
     employee_client, owner, other_business_owner, get_socket_payloads
 ):
     member = employee_client.put("/session/status", {"status": "offline"}).json()
 
-    assert (member["status"], member["statusSource"]) == ("offline", "manual")
     assert get_socket_payloads(owner, "member.updated") == [member]
     assert get_socket_payloads(other_business_owner, "member.updated") == []
 
