@@ -10,7 +10,7 @@ from deskbell.billing.tasks import request_checks
 from dev.models import FakeStoreSubscription
 from dev.store import FakeBillingService
 from dev.store.actions import list_actions
-from tests.billing.actions import SubscribedNumber, run_sweep
+from tests.billing.actions import run_sweep
 from tests.support.properties import roll_back_example
 
 STEPS = st.lists(
@@ -51,12 +51,8 @@ def assert_matches_store(line):
 
 @settings(max_examples=25)
 @given(steps=STEPS)
-def test_number_follows_the_store_through_any_changes_and_runs(
-    worker, clock, owner_client, store, steps
-):
-    started_at = timezone.now()
+def test_number_follows_the_store_through_any_changes_and_runs(worker, line, store, steps):
     with roll_back_example(worker):
-        line = SubscribedNumber(worker, owner_client)
         for action_index, hours, run in steps:
             change_store(line, action_index)
             snapshot = take_snapshot(line)
@@ -75,4 +71,3 @@ def test_number_follows_the_store_through_any_changes_and_runs(
             request_checks(Subscription.objects.all())
             worker.run_jobs()
             assert take_snapshot(line) == snapshot
-    clock.move_to(started_at)

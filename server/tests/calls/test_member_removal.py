@@ -10,7 +10,6 @@ from deskbell.calls.models import Leg
 from deskbell.calls.services import answer_call
 from deskbell.calls.tasks import end_removed_member_legs
 from dev.models import SentPush
-from tests.calls.phones import MemberPhone
 from tests.support.concurrency import run_concurrently
 from tests.support.properties import roll_back_example
 
@@ -158,17 +157,22 @@ def test_answer_during_a_removal_ends_in_voicemail(
 ACTIONS = ["answer", "decline", "transfer", "announce", "cancel", "remove"]
 
 
+@pytest.fixture
+def group_caller(call_target, group, employee_phone):
+    """A caller of `group` who is talking to `employee`."""
+    caller = call_target(group)
+    employee_phone.answer_call(caller.get_call())
+    return caller
+
+
 @settings(max_examples=30)
 @given(steps=st.lists(st.tuples(st.sampled_from(ACTIONS), st.booleans()), max_size=6))
 def test_no_order_of_removals_leaves_the_caller_waiting(
-    worker, call_target, group, employee, teammate, complete_removal, steps
+    worker, group_caller, employee_phone, teammate_phone, complete_removal, steps
 ):
+    phones = [employee_phone, teammate_phone]
+    call = group_caller.get_call()
     with roll_back_example(worker):
-        phones = [MemberPhone(worker, employee), MemberPhone(worker, teammate)]
-        caller = call_target(group)
-        call = caller.get_call()
-        phones[0].answer_call(call)
-
         for action, is_teammate in [*steps, ("remove", False), ("remove", True)]:
             phone, other_member = phones[is_teammate], phones[not is_teammate].member
             if not Member.objects.filter(pk=phone.member.pk).exists():
@@ -176,7 +180,7 @@ def test_no_order_of_removals_leaves_the_caller_waiting(
             if action == "remove":
                 complete_removal(phone.member)
                 assert not phone.member.legs.exclude(state=Leg.State.ENDED).exists()
-            elif action == "answer" and phone.member in caller.list_ringing_members():
+            elif action == "answer" and phone.member in group_caller.list_ringing_members():
                 phone.answer_call(call)
             elif action == "decline":
                 phone.decline_call(call)
@@ -185,4 +189,4 @@ def test_no_order_of_removals_leaves_the_caller_waiting(
             elif action in {"transfer", "announce"}:
                 phone.transfer_call(call, other_member, is_announced=action == "announce")
 
-        assert caller.get_call().ended_at or caller.is_sent_to_voicemail()
+        assert group_caller.get_call().ended_at or group_caller.is_sent_to_voicemail()

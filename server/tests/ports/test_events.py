@@ -146,20 +146,26 @@ def test_unknown_completion_does_not_release_a_number_in_use(worker, business, p
     assert not NumberOrder.objects.exists()
 
 
-@pytest.mark.usefixtures("push_tokens")
+@pytest.fixture
+def stale_id(worker, owner_client, port_id, push_tokens):
+    """The id of a rejected submission of `port_id`, which a resubmission has replaced."""
+    stale_id = get_submission_id(port_id)
+    reject_port(worker, port_id)
+    resubmit_port(owner_client, port_id)
+    worker.run_jobs()
+    SentPush.objects.all().delete()
+    return stale_id
+
+
 @given(
     order=create_delivery_orders(5),
     final_state=st.sampled_from(["completed", "rejected"]),
     payment_index=st.integers(0, 8),
 )
 def test_any_order_of_events_and_payment_gives_one_result(
-    worker, owner_client, port_id, order, final_state, payment_index
+    worker, owner_client, port_id, stale_id, order, final_state, payment_index
 ):
     with roll_back_example(worker):
-        stale_id = get_submission_id(port_id)
-        reject_port(worker, port_id)
-        resubmit_port(owner_client, port_id)
-        SentPush.objects.all().delete()
         states = ["in_review", "approved", final_state]
         events = [
             *(

@@ -1,6 +1,7 @@
 from contextlib import contextmanager
 
 from django.db import transaction
+from django.utils import timezone
 from hypothesis import strategies as st
 
 from deskbell.telephony.ingestion import ingest_event
@@ -8,10 +9,16 @@ from deskbell.telephony.ingestion import ingest_event
 
 @contextmanager
 def roll_back_example(worker):
-    with transaction.atomic():
-        yield
-        worker.drop_tasks()
-        transaction.set_rollback(True)
+    """Restore the rows, the queued tasks and the clock, so that examples can share one setup."""
+    started_at, queued_tasks = timezone.now(), list(worker.queued_tasks)
+    try:
+        with transaction.atomic():
+            yield
+            worker.run_commit_callbacks()
+            transaction.set_rollback(True)
+    finally:
+        worker.queued_tasks = queued_tasks
+        worker.clock.move_to(started_at)
 
 
 def deliver_events(worker, events, order):
