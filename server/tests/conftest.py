@@ -11,6 +11,7 @@ from hypothesis import settings as hypothesis_settings
 from deskbell.businesses.models import Member
 from deskbell.telephony import retries
 from tests.factories import BusinessFactory, MemberFactory, PhoneNumberFactory
+from tests.messaging.phones import Customer, Messenger
 from tests.support.api import create_client
 from tests.support.worker import Worker
 
@@ -103,3 +104,13 @@ def employee_client(employee):
 @pytest.fixture
 def other_business_client(other_business_owner):
     return create_client(other_business_owner.user)
+
+
+@pytest.fixture
+def customer(worker, number):
+    return Customer(worker, number)
+
+
+@pytest.fixture
+def owner_messenger(worker, owner, number):
+    return Messenger(worker, owner, number)

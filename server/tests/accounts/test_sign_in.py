@@ -1,9 +1,8 @@
 import socket
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from django.core import mail
-from django.db import connection
 from hypothesis import given
 from hypothesis import strategies as st
 from rest_framework.test import APIClient
@@ -11,6 +10,7 @@ from rest_framework.test import APIClient
 from deskbell.accounts.fields import SignInCodeField
 from deskbell.accounts.models import SignInCode, User
 from tests.support.api import get_error
+from tests.support.concurrency import run_concurrently
 
 EMAIL = "dana@lakeside.example"
 
@@ -37,12 +37,12 @@ def stall_smtp(settings):
     """Return a function that points mail at a loopback socket that never answers."""
     with socket.create_server(("127.0.0.1", 0)) as server:
 
-        def stall():
+        def use_stalled_server():
             settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
             settings.EMAIL_HOST, settings.EMAIL_PORT = server.getsockname()
             settings.EMAIL_TIMEOUT = 0.05
 
-        yield stall
+        yield use_stalled_server
 
 
 def test_code_signs_up_a_new_user(worker):
@@ -78,7 +78,13 @@ def test_address_is_normalized(worker, text):
 
 @pytest.mark.parametrize("text", ["dana", "dana@", f"{EMAIL}\nBcc: x@y.example", "a" * 250 + EMAIL])
 def test_invalid_address_is_refused(worker, text):
-    assert request_code(text).json()["errors"][0]["detail"] == "Enter a valid email address"
+    assert get_error(request_code(text))["detail"] == "Enter a valid email address"
+
+
+def test_domain_with_no_idna_encoding_is_refused(worker):
+    response = request_code(f"maya@{'é' * 60}.example")
+
+    assert get_error(response)["detail"] == "Enter a valid email address"
 
 
 @given(
@@ -132,16 +138,11 @@ def test_code_is_void_after_five_wrong_attempts(worker, wrong_attempt_count, exp
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_wrong_attempts_are_all_counted():
-    def verify_in_thread(code):
-        try:
-            return get_error(verify_code(code))["code"]
-        finally:
-            connection.close()
+    send_wrong_code = partial(verify_code, get_wrong_code(receive_code()))
 
-    with ThreadPoolExecutor(8) as executor:
-        error_codes = list(executor.map(verify_in_thread, [get_wrong_code(receive_code())] * 8))
+    responses = run_concurrently(*[send_wrong_code] * 8)
 
-    assert error_codes.count("code_wrong") == 4
+    assert [get_error(response)["code"] for response in responses].count("code_wrong") == 4
     assert SignInCode.objects.get().wrong_attempt_count == 5
 
 

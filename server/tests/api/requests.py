@@ -15,14 +15,14 @@ class Role(Enum):
     """The user for whom a request succeeds, and those of the same business who are refused."""
 
     OWNER = ("owner", ("employee",))
-    AUTHOR = ("employee", ("talker", "unassigned"))
+    AUTHOR = ("employee", ("busy_employee", "unassigned"))
     ASSIGNED = ("employee", ("unassigned",))
-    ON_CALL = ("talker", ("employee", "unassigned"))
+    ON_CALL = ("busy_employee", ("employee", "unassigned"))
     MEMBER = ("unassigned", ())
     # Every member gets a list, which holds only the rows of their numbers.
     FILTERED = ("employee", ())
-    INVITEE = ("invitee", ("stranger", "owner"))
-    USER = ("stranger", ())
+    INVITEE = ("invitee", ("non_member", "owner"))
+    USER = ("non_member", ())
 
     def __init__(self, permitted_user, refused_users):
         self.permitted_user = permitted_user

@@ -22,8 +22,8 @@ SCHEDULED_TEXT = {"body": "See you soon", "sendAt": "2027-01-12T17:00:00Z", "sen
 class Tenant:
     """`ids` names the rows, and `clients` the signed-in users.
 
-    `employee` and `talker` are assigned to the number, and `unassigned` is not. A call rings for
-    `employee`, and `talker` is on another. `invitee` and `stranger` have no business.
+    `employee` and `busy_employee` are assigned to the number, and `unassigned` is not. A call rings
+    for `employee`, and `busy_employee` is on another. `invitee` and `non_member` have no business.
     """
 
     def __init__(self, worker, *, area_code):
@@ -46,7 +46,7 @@ class Tenant:
         self.ids[name] = response.json().get("id", row_id)
 
     def _add_team(self):
-        for name in ("owner", "employee", "talker", "unassigned"):
+        for name in ("owner", "employee", "busy_employee", "unassigned"):
             role = Member.Role.OWNER if name == "owner" else Member.Role.EMPLOYEE
             member = factories.MemberFactory(business=self.business, role=role)
             self.members[name], self.ids[name] = member, member.id
@@ -55,14 +55,14 @@ class Tenant:
         invitation = factories.MemberFactory(business=self.business, user=None, email=invitee.email)
         self.ids["invitation"] = invitation.id
         self.clients["invitee"] = create_client(invitee)
-        self.clients["stranger"] = create_client(factories.UserFactory())
+        self.clients["non_member"] = create_client(factories.UserFactory())
 
     def _add_receptionist(self):
         business = self.business
         self.number = factories.PhoneNumberFactory(
             business=business, e164=f"+1{self.area_code}5550132"
         )
-        self.number.assigned_members.add(self.members["employee"], self.members["talker"])
+        self.number.assigned_members.add(self.members["employee"], self.members["busy_employee"])
         self.ids |= {
             "number": self.number.id,
             "greeting": factories.GreetingFactory(business=business).id,
@@ -116,8 +116,8 @@ class Tenant:
         recording = Recording.objects.create(
             call=call, created_by=self.members["employee"], stopped_at=timezone.now(), **audio
         )
-        live_call = self._ring_member("talker", "+12025550144")
-        MemberPhone(self.worker, self.members["talker"]).answer_call(live_call)
+        live_call = self._ring_member("busy_employee", "+12025550144")
+        MemberPhone(self.worker, self.members["busy_employee"]).answer_call(live_call)
         self.ids |= {
             "call": call.id,
             "recording": recording.id,

@@ -67,6 +67,15 @@ def run_case(case, tenant, **options):
         )
 
 
+def list_emitted_messages(tenant):
+    return [
+        message
+        for case in CASES
+        for message in run_case(case, tenant).socket_messages
+        if message["type"] == "emit"
+    ]
+
+
 def get_restricted_ids(tenant):
     return {str(tenant.ids[name]) for name in RESTRICTED_NAMES}
 
@@ -159,19 +168,17 @@ def test_every_socket_event_reaches_only_the_members_who_may_see_it(tenant):
     restricted_rooms = permitted_rooms - {member_rooms["unassigned"]}
     rooms_by_event = {name: {team_room, *permitted_rooms} for name in TEAM_EVENTS}
 
-    messages = [
-        message
-        for case in CASES
-        for message in run_case(case, tenant).socket_messages
-        if message["type"] == "emit"
-    ]
+    messages = list_emitted_messages(tenant)
 
     assert [
         message
         for message in messages
         if not rooms_by_event.get(message["name"], restricted_rooms).issuperset(message["rooms"])
     ] == []
+
+
+def test_cases_emit_every_socket_event(tenant):
+    event_names = {message["name"] for message in list_emitted_messages(tenant)}
+
     # `resync` has no payload, and comes from the relay.
-    assert {message["name"] for message in messages} | {"resync"} == set(
-        SocketEventsSerializer().fields
-    )
+    assert event_names | {"resync"} == set(SocketEventsSerializer().fields)

@@ -12,7 +12,7 @@ from tests.support.properties import roll_back_example
 from tests.support.routes import UNKNOWN_ID, load_openapi_document
 
 UNSTORABLE_TEXTS = {"nul_character": "a\x00b", "lone_surrogate": "a\ud800"}
-ODD_VALUES = {
+EDGE_VALUES = {
     "null": None,
     "boolean": True,
     "long_text": "9" * 5000,
@@ -78,8 +78,8 @@ def test_unstorable_text_in_a_body_is_refused(tenant, value):
     ] == []
 
 
-@pytest.mark.parametrize("value", ODD_VALUES.values(), ids=ODD_VALUES)
-def test_odd_value_in_a_body_causes_no_server_error(tenant, value):
+@pytest.mark.parametrize("value", EDGE_VALUES.values(), ids=EDGE_VALUES)
+def test_edge_value_in_a_body_causes_no_server_error(tenant, value):
     assert [result for result in iterate_body_statuses(tenant, value) if result[2] >= 500] == []
 
 
@@ -87,7 +87,7 @@ def test_nul_character_in_a_query_is_refused(tenant):
     assert [result for result in iterate_query_statuses(tenant, "a%00b") if result[2] != 400] == []
 
 
-def test_odd_value_in_a_query_causes_no_server_error(tenant):
+def test_edge_value_in_a_query_causes_no_server_error(tenant):
     values = ["%ED%A0%80", "%FF", "9" * 5000, quote("%_\\'"), quote("ﷺ" * 200), "%CC%81"]
     values += map(encode_cursor, ["9999-12-31T23:59:59-23:59", "0001-01-01T00:00:00+23:59"])
 

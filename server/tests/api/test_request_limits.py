@@ -25,7 +25,7 @@ from tests.support.audio import create_wav
     ],
     ids=["deep_array", "deep_object", "long_array", "many_values", "long_integer", "not_utf_8"],
 )
-def test_unreasonable_json_names_its_cause(owner_client, content, expected_detail):
+def test_oversized_or_malformed_json_names_its_cause(owner_client, content, expected_detail):
     response = owner_client.generic("POST", "/contacts/import", content, "application/json")
 
     assert response.status_code == 400
@@ -59,7 +59,7 @@ def test_too_many_query_parameters_are_refused(owner_client):
     [{"a": ["1"] * 2000}, {"photo": [ContentFile(b"a", name="a")] * 200}, {"a": "1" * 3 * 2**20}],
     ids=["many_fields", "many_files", "large_field"],
 )
-def test_unreasonable_form_is_refused(owner_client, fields):
+def test_oversized_form_is_refused(owner_client, fields):
     response = owner_client.post("/attachments", fields, format="multipart")
 
     assert get_error(response)["detail"] == "The request has too many or too large fields."
@@ -76,7 +76,7 @@ def test_small_photo_that_declares_billions_of_pixels_is_refused(owner_client):
 
 
 @pytest.mark.parametrize("sample_rate", [0, 100, 10**6])
-def test_recording_that_declares_an_absurd_sample_rate_is_refused(owner_client, sample_rate):
+def test_recording_that_declares_an_unsupported_sample_rate_is_refused(owner_client, sample_rate):
     content = bytearray(create_wav(4))
     struct.pack_into("<I", content, 24, sample_rate)
     fields = {"name": "Evening", "audio": ContentFile(content, name="a.wav")}

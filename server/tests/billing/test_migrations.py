@@ -1,25 +1,19 @@
 from hashlib import sha256
 
 import pytest
-from django.db import connection
-from django.db.migrations.executor import MigrationExecutor
 
 from deskbell.billing.models import Payment, Subscription
 from tests.billing.actions import run_sweep
 from tests.phone_numbers.actions import buy_number, create_receipt, send_receipt
+from tests.support.migrations import apply_all_migrations, revert_to_migration
 
-RELEASED_MIGRATION = ("billing", "0002_initial")
 RECEIPT = create_receipt()
 
 
 @pytest.fixture(autouse=True)
 def migrate_released_rows(owner):
     """Store a paid slot under the released schema, then upgrade, in the test's transaction."""
-    with connection.cursor() as cursor:
-        # PostgreSQL cannot alter a table that has deferred constraint checks pending.
-        cursor.execute("SET CONSTRAINTS ALL IMMEDIATE")
-    executor = MigrationExecutor(connection)
-    apps = executor.migrate([RELEASED_MIGRATION]).apps
+    apps = revert_to_migration("billing", "0002_initial")
     fields = {"business_id": owner.business_id, "currency": "USD"}
     subscription = apps.get_model("billing", "Subscription").objects.create(
         slot=1, monthly_price=399, **fields
@@ -31,8 +25,7 @@ def migrate_released_rows(owner):
         provider_ref=sha256(RECEIPT.encode()).hexdigest(),
         **fields,
     )
-    executor = MigrationExecutor(connection)
-    executor.migrate(executor.loader.graph.leaf_nodes())
+    apply_all_migrations()
 
 
 def test_released_subscription_keeps_its_slot_and_renews_at_its_price(worker, owner_client):

@@ -1,11 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
-from django.db import connection
 
 from deskbell.businesses.models import Business, Member
 from tests.factories import UserFactory
 from tests.support.api import create_client, get_error
+from tests.support.concurrency import run_concurrently
 
 NEW_BUSINESS = {"ownerName": "Dana Fox", "name": "Fox Bikes", "timeZone": "America/Chicago"}
 
@@ -49,15 +49,10 @@ def test_invalid_business_is_refused(new_client, field, value, expected_detail):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_requests_create_one_business():
-    def create_in_thread(client):
-        try:
-            return client.post("/businesses", NEW_BUSINESS).status_code
-        finally:
-            connection.close()
-
     user = UserFactory()
-    with ThreadPoolExecutor(4) as executor:
-        statuses = list(executor.map(create_in_thread, [create_client(user) for _ in range(4)]))
+    requests = [partial(create_client(user).post, "/businesses", NEW_BUSINESS) for _ in range(4)]
+
+    statuses = [response.status_code for response in run_concurrently(*requests)]
 
     assert (statuses, Business.objects.count()) == ([201] * 4, 1)
 

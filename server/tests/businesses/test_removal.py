@@ -23,7 +23,7 @@ def routes(business, owner, employee, number):
     RingGroupFactory(business=business, name="Support", members=[owner, employee])
 
 
-def invite_again(owner_client, employee):
+def reinvite_member(owner_client, employee):
     body = {"displayName": "Theo", "email": employee.email, "extension": employee.extension}
     return owner_client.post("/members", body)
 
@@ -162,7 +162,7 @@ def test_removed_member_cannot_be_edited_or_mailed(worker, owner_client, employe
 def test_address_and_extension_can_be_invited_again(owner_client, employee):
     remove_member(member=employee)
 
-    invitation = invite_again(owner_client, employee).json()
+    invitation = reinvite_member(owner_client, employee).json()
 
     session = create_client(employee.user).post(f"/invitations/{invitation['id']}/accept").json()
     assert session["member"]["extension"] == employee.extension
@@ -170,7 +170,7 @@ def test_address_and_extension_can_be_invited_again(owner_client, employee):
 
 def test_old_token_stays_revoked_after_joining_again(owner_client, employee, employee_client):
     remove_member(member=employee)
-    invitation = invite_again(owner_client, employee).json()
+    invitation = reinvite_member(owner_client, employee).json()
 
     create_client(employee.user).post(f"/invitations/{invitation['id']}/accept")
 
@@ -179,7 +179,7 @@ def test_old_token_stays_revoked_after_joining_again(owner_client, employee, emp
 
 def test_same_extension_can_be_removed_twice(owner_client, employee):
     remove_member(member=employee)
-    invitation = invite_again(owner_client, employee).json()
+    invitation = reinvite_member(owner_client, employee).json()
 
     assert owner_client.delete(f"/members/{invitation['id']}").status_code == 204
 

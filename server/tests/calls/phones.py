@@ -48,6 +48,12 @@ class Caller:
             self.worker.advance_clock(0.25)
         raise AssertionError(f"leg_id={self.leg_id} was never recorded")
 
+    def leave_voicemail(self):
+        """Wait for the beep, speak for 5 s and hang up."""
+        self.wait_for_beep()
+        self.worker.advance_clock(5)
+        self.hang_up()
+
     def hang_up(self):
         outside.hang_up(self.leg_id)
         self.worker.run_jobs()

@@ -1,4 +1,4 @@
-"""Provider commands go out in order, and a slow provider holds up as little as possible."""
+"""Provider commands go out in order, and a slow provider blocks as little as possible."""
 
 from datetime import timedelta
 from uuid import uuid4

@@ -81,8 +81,9 @@ def test_owner_cannot_send_digits_into_an_employees_call(active_call, owner_clie
     assert get_error(response)["code"] == "call_ended"
 
 
-def test_owner_cannot_hang_up_an_employees_call(active_call, owner_client):
+def test_owner_cannot_hang_up_an_employees_call(worker, active_call, owner_client):
     owner_client.post(f"/calls/{active_call.id}/hang-up")
+    worker.run_jobs()
 
     assert Call.objects.get().state == "active"
 

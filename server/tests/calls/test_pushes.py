@@ -58,10 +58,7 @@ def test_member_who_lost_the_race_gets_no_missed_push(call_target, group, teamma
 
 def test_voicemail_is_pushed_in_place_of_the_missed_call(worker, call_target, owner):
     caller = call_target(None)
-    caller.wait_for_beep()
-    worker.advance_clock(5)
-
-    caller.hang_up()
+    caller.leave_voicemail()
     worker.advance_clock(60)
 
     assert list_push_types(owner) == ["call.voicemail"]

@@ -12,12 +12,12 @@ from tests.support.api import get_error
 
 @pytest.fixture
 def record_seconds(worker, caller, employee_phone):
-    def record(seconds):
+    def record_call(seconds):
         employee_phone.start_recording(caller.get_call())
         worker.advance_clock(seconds)
         employee_phone.stop_recording(caller.get_call())
 
-    return record
+    return record_call
 
 
 def list_durations(phone, caller):

@@ -65,7 +65,7 @@ def test_group_with_nobody_online_applies_its_no_answer_target(call_target, grou
     assert call_target(group).list_ringing_members() == [owner]
 
 
-def test_group_with_dead_phones_applies_its_no_answer_target_after_ring_sec(
+def test_unanswered_group_applies_its_no_answer_target_after_ring_sec(
     worker, call_target, group, owner
 ):
     group.target = owner

@@ -5,7 +5,7 @@ from deskbell.messaging.models import Message
 from dev.carrier import outside
 from dev.carrier.faults import set_fault
 from tests.factories import MenuOptionFactory
-from tests.messaging.phones import Customer, Messenger
+from tests.messaging.phones import Messenger
 
 BODY = "Book at harbor.example/book"
 
@@ -13,11 +13,6 @@ BODY = "Book at harbor.example/book"
 @pytest.fixture(autouse=True)
 def add_texting_key(menu):
     MenuOptionFactory(menu=menu, key="3", text_body=BODY)
-
-
-@pytest.fixture
-def customer(worker, number):
-    return Customer(worker, number)
 
 
 def test_key_texts_the_caller_once(call_target, menu, customer):

@@ -85,10 +85,7 @@ def test_unanswered_transfer_returns_after_30_seconds(
 
 def test_return_that_is_not_answered_takes_a_voicemail(worker, caller, blind_call):
     worker.advance_clock(60)
-    caller.wait_for_beep()
-    worker.advance_clock(5)
-
-    caller.hang_up()
+    caller.leave_voicemail()
 
     assert caller.get_call().voicemail.duration_sec == 5
 

@@ -79,13 +79,10 @@ def test_voicemail_step_replaces_the_callers_hang_up_step(voicemail_path, caller
     assert caller.list_step_kinds() == ["called", "sent_to_voicemail", "left_voicemail"]
 
 
-def test_voicemail_keeps_a_members_hang_up_step(worker, call_target, employee, employee_phone):
+def test_voicemail_keeps_a_members_hang_up_step(call_target, employee, employee_phone):
     caller = call_target(employee)
     employee_phone.claim_call(caller.get_call())
     employee_phone.hang_up_call(caller.get_call())
-    caller.wait_for_beep()
-    worker.advance_clock(5)
-
-    caller.hang_up()
+    caller.leave_voicemail()
 
     assert caller.list_step_kinds()[-3:] == ["hung_up", "sent_to_voicemail", "left_voicemail"]

@@ -7,7 +7,7 @@ from deskbell.businesses.removal import remove_member
 from deskbell.messaging.models import Message
 from deskbell.phone_numbers.models import PhoneNumber, PortRequest
 from tests.factories import MemberFactory, MenuFactory, PhoneNumberFactory, RingGroupFactory
-from tests.messaging.phones import Customer, Messenger
+from tests.messaging.phones import Customer
 from tests.support.properties import roll_back_example
 
 
@@ -43,14 +43,9 @@ def create_port(business, state, number=None):
 
 
 @pytest.fixture
-def messenger(worker, owner, number):
-    return Messenger(worker, owner, number)
-
-
-@pytest.fixture
-def completed_steps(business, number, employee, messenger):
+def completed_steps(business, number, employee, owner_messenger):
     route_number(number, MenuFactory(business=business))
-    messenger.send_text("Hello")
+    owner_messenger.send_text("Hello")
 
 
 def test_new_business_has_no_step_done(owner_client):
@@ -139,8 +134,8 @@ def test_customer_text_and_automatic_reply_do_not_count(worker, number, owner_cl
     assert not get_progress(owner_client)["hasSentText"]
 
 
-def test_failed_text_does_not_count(messenger, owner_client):
-    messenger.send_text("Hello")
+def test_failed_text_does_not_count(owner_messenger, owner_client):
+    owner_messenger.send_text("Hello")
     Message.objects.update(state=Message.State.FAILED)
 
     assert not get_progress(owner_client)["hasSentText"]
@@ -175,9 +170,9 @@ def test_unchanged_state_is_not_published(owner, owner_client, get_socket_payloa
 
 @pytest.mark.usefixtures("employee")
 def test_state_is_completed_once_evaluated_complete_and_else_the_last_request(
-    worker, business, number, messenger, owner_client
+    worker, business, number, owner_messenger, owner_client
 ):
-    messenger.send_text("Hello")
+    owner_messenger.send_text("Hello")
     menu = MenuFactory(business=business)
     numbers = PhoneNumber.objects.filter(pk=number.pk)
 

@@ -107,4 +107,4 @@ def test_sample_rate_that_changes_within_the_stream_raises_unreadable():
     )
 
     with pytest.raises(UnreadableAudioError):
-        transcode_audio(io.BytesIO(content), max_seconds=120)
+        transcode_bytes(content)

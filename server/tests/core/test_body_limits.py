@@ -12,7 +12,7 @@ JSON = "application/json"
 MULTIPART = "multipart/form-data; boundary=part"
 
 
-class EndlessBody:
+class InfiniteBody:
     chunk_count = 0
 
     async def __aiter__(self):
@@ -28,7 +28,7 @@ async def post_body(content, headers):
 
 
 async def test_declared_oversized_body_is_refused_unread():
-    body = EndlessBody()
+    body = InfiniteBody()
     headers = {"Content-Type": MULTIPART, "Content-Length": str(MAX_MULTIPART_BYTES + 1)}
 
     response = await post_body(body, headers)
@@ -39,7 +39,7 @@ async def test_declared_oversized_body_is_refused_unread():
 
 @pytest.mark.parametrize(("content_type", "expected_chunk_count"), [(JSON, 3), (MULTIPART, 31)])
 async def test_chunked_body_is_refused_at_the_limit(content_type, expected_chunk_count):
-    body = EndlessBody()
+    body = InfiniteBody()
 
     response = await post_body(body, {"Content-Type": content_type})
 

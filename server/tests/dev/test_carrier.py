@@ -13,9 +13,9 @@ from dev.carrier.faults import ALL_EVENTS, set_fault
 from dev.carrier.inventory import search_inventory
 from dev.carrier.provider import FakeTelephonyProvider
 from dev.models import CarrierNumber, CarrierPort, CarrierText
+from tests.calls.phones import CUSTOMER
 
 BUSINESS = "+14155550132"
-CUSTOMER = "+12025550143"
 
 provider = FakeTelephonyProvider()
 

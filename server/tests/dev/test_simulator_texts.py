@@ -11,10 +11,9 @@ from deskbell.telephony.provider import ProviderRefusedError
 from dev.carrier.faults import set_fault
 from dev.carrier.provider import FakeTelephonyProvider
 from dev.models import CarrierText
+from tests.calls.phones import CUSTOMER
 from tests.support.api import get_error
 from tests.support.concurrency import run_concurrently
-
-CUSTOMER = "+12025550143"
 
 client = APIClient()
 

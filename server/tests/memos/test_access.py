@@ -5,7 +5,7 @@ from tests.calls.phones import CUSTOMER
 from tests.factories import CallFactory
 from tests.memos.actions import create_memo, delete_memo, list_texts, post_memo, put_memo
 
-each_write = pytest.mark.parametrize("send_write", [put_memo, delete_memo])
+parametrize_writes = pytest.mark.parametrize("send_write", [put_memo, delete_memo])
 
 
 def test_employee_reads_the_owners_memo(contact, owner_client, employee_client):
@@ -23,7 +23,7 @@ def test_memo_keeps_the_name_of_a_removed_author(contact, owner_client, employee
     assert memo["authorName"] == "Theo Brandt"
 
 
-@each_write
+@parametrize_writes
 def test_employee_cannot_change_another_authors_memo(
     contact, owner_client, employee_client, send_write
 ):
@@ -32,7 +32,7 @@ def test_employee_cannot_change_another_authors_memo(
     assert send_write(employee_client, memo["id"]).status_code == 403
 
 
-@each_write
+@parametrize_writes
 @pytest.mark.parametrize("client_name", ["employee_client", "owner_client"])
 def test_author_and_owner_can_change_a_memo(
     request, contact, employee_client, send_write, client_name

@@ -8,6 +8,7 @@ from deskbell.memos.models import Memo
 from tests.calls.phones import CUSTOMER
 from tests.factories import CallFactory
 from tests.memos.actions import create_memo, delete_memo, list_texts, post_memo, put_memo
+from tests.support.api import get_error
 
 
 def test_call_memo_is_listed_on_the_call_and_its_contact(worker, number, contact, owner_client):
@@ -71,7 +72,7 @@ def test_length_counts_code_points(contact, owner_client):
 def test_invalid_text_is_rejected(contact, owner_client, text, expected_detail):
     response = post_memo(owner_client, text, contactId=contact.id)
 
-    assert response.json()["errors"][0]["detail"] == expected_detail
+    assert get_error(response)["detail"] == expected_detail
 
 
 @pytest.mark.parametrize("fields", [{}, {"contactId": uuid4(), "callId": uuid4()}])

@@ -1,6 +1,9 @@
 """The two sides of a conversation, driven as they are in real use."""
 
+from datetime import timedelta
 from uuid import uuid4
+
+from django.utils import timezone
 
 from deskbell.accounts.devices import set_push_token
 from deskbell.accounts.models import DeviceToken
@@ -11,6 +14,12 @@ from tests.support.api import create_client
 
 # Enough for every queued text of a test to leave at the default rate.
 SEND_SECONDS = 5
+
+
+def build_scheduled_text(**fields):
+    """Return the request body of a text that is due in an hour."""
+    send_at = timezone.now() + timedelta(hours=1)
+    return {"body": "Reminder", "sendAt": send_at, "sendsRegardless": False, **fields}
 
 
 class Customer:
@@ -57,6 +66,10 @@ class Messenger:
         response = self.queue_text(body, **fields)
         self.worker.advance_clock(SEND_SECONDS)
         return response
+
+    def schedule_text(self, **fields):
+        body = {"id": uuid4(), **build_scheduled_text(**fields)}
+        return self.post_request("/scheduled-texts", body)
 
     def get_conversation(self):
         return self.client.get(self.path).json()

@@ -36,21 +36,21 @@ def list_storage_names():
 
 @pytest.fixture
 def receive_file(worker, number):
-    def receive(file):
+    def deliver_file(file):
         send_customer_text(from_number=CUSTOMER, to_number=number.e164, body="", files=[file])
         worker.run_jobs()
 
-    return receive
+    return deliver_file
 
 
 @pytest.fixture
-def sweep_after(worker):
-    def sweep(delay):
+def run_sweep_after(worker):
+    def run_sweep(delay):
         worker.advance_clock(delay.total_seconds())
         sweep_messages()
         worker.run_jobs()
 
-    return sweep
+    return run_sweep
 
 
 def test_photos_are_sent_in_the_chosen_order(owner_messenger):
@@ -126,22 +126,24 @@ def test_inbound_non_image_is_a_named_file_that_is_never_html(
     assert response["X-Content-Type-Options"] == "nosniff"
 
 
-def test_failed_fetch_is_retried(receive_file, sweep_after, owner_messenger):
+def test_failed_fetch_is_retried(receive_file, run_sweep_after, owner_messenger):
     set_fault("fetch_media", "refuse_temporarily")
     receive_file(PHOTO_FILE)
     assert list_attachments(owner_messenger)[0]["state"] == "pending"
     set_fault("fetch_media", None)
 
-    sweep_after(FETCH_RETRY_DELAY)
+    run_sweep_after(FETCH_RETRY_DELAY)
 
     assert list_attachments(owner_messenger)[0]["state"] == "photo"
 
 
-def test_attachment_is_unavailable_after_the_timeout(receive_file, sweep_after, owner_messenger):
+def test_attachment_is_unavailable_after_the_timeout(
+    receive_file, run_sweep_after, owner_messenger
+):
     set_fault("fetch_media", "refuse_temporarily")
     receive_file(PHOTO_FILE)
 
-    sweep_after(FETCH_TIMEOUT)
+    run_sweep_after(FETCH_TIMEOUT)
 
     (attachment,) = list_attachments(owner_messenger)
     assert (attachment["state"], attachment["url"]) == ("unavailable", None)

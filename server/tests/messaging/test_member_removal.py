@@ -1,8 +1,6 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from django.utils import timezone
 
 from deskbell.businesses.removal import remove_member
 from deskbell.messaging.models import Conversation
@@ -16,9 +14,7 @@ def conversation(customer, owner, employee, owner_messenger, employee_messenger)
     customer.send_text("Is 3 pm OK?")
     conversation = Conversation.objects.get()
     assign_conversation(conversation=conversation, member=owner, assignee=employee)
-    send_at = timezone.now() + timedelta(hours=1)
-    body = {"id": uuid4(), "body": "Reminder", "sendAt": send_at, "sendsRegardless": True}
-    employee_messenger.post_request("/scheduled-texts", body)
+    employee_messenger.schedule_text(sendsRegardless=True)
     return conversation
 
 

@@ -55,14 +55,16 @@ def test_mention_makes_the_conversation_unread(owner_messenger, employee, employ
     assert len(employee_messenger.list_inbox(filter="unread")) == 1
 
 
-@pytest.mark.parametrize("outsider_name", ["employee", "other_business_owner"])
+@pytest.mark.parametrize("member_name", ["employee", "other_business_owner"])
 def test_mention_of_someone_without_access_is_not_pushed(
-    request, owner_messenger, employee_client, other_business_client, outsider_name
+    request, owner_messenger, employee_client, other_business_client, member_name
 ):
-    outsider = request.getfixturevalue(outsider_name)
-    DeviceToken.objects.filter(user=outsider.user).update(push_token="outsider-phone")
+    unauthorized_member = request.getfixturevalue(member_name)
+    DeviceToken.objects.filter(user=unauthorized_member.user).update(
+        push_token="unauthorized-phone"
+    )
 
-    add_note(owner_messenger, mentionedIds=[outsider.id])
+    add_note(owner_messenger, mentionedIds=[unauthorized_member.id])
 
     assert not SentPush.objects.exists()
 

@@ -6,22 +6,14 @@ from django.utils import timezone
 
 from deskbell.messaging.models import Message, ScheduledText
 from deskbell.messaging.tasks import release_scheduled_texts
+from tests.messaging.phones import build_scheduled_text
 from tests.support.api import get_error
 from tests.support.concurrency import run_concurrently
 
 HOUR_SECONDS = 3600
 
 
-def build_fields(**fields):
-    send_at = timezone.now() + timedelta(seconds=HOUR_SECONDS)
-    return {"body": "Reminder", "sendAt": send_at, "sendsRegardless": False, **fields}
-
-
-def schedule_text(messenger, **fields):
-    return messenger.post_request("/scheduled-texts", build_fields(**{"id": uuid4(), **fields}))
-
-
-def release_after(worker, seconds):
+def release_texts_after(worker, seconds):
     worker.advance_clock(seconds)
     release_scheduled_texts()
     worker.run_jobs()
@@ -34,18 +26,18 @@ def get_review_reason():
 @pytest.fixture
 def text_path(employee_messenger):
     """The path of a text that the employee scheduled for an hour from now."""
-    return f"/scheduled-texts/{schedule_text(employee_messenger).json()['texts'][0]['id']}"
+    return f"/scheduled-texts/{employee_messenger.schedule_text().json()['texts'][0]['id']}"
 
 
 def test_text_is_not_sent_early(worker, text_path, customer):
-    release_after(worker, HOUR_SECONDS - 1)
+    release_texts_after(worker, HOUR_SECONDS - 1)
 
     assert customer.list_received_bodies() == []
 
 
 def test_text_is_sent_once_when_due(worker, text_path, customer):
-    release_after(worker, HOUR_SECONDS)
-    release_after(worker, 2)
+    release_texts_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, 2)
 
     assert customer.list_received_bodies() == ["Reminder"]
 
@@ -60,7 +52,7 @@ def test_two_workers_claim_one_text(worker, text_path):
 
 
 def test_local_time_after_a_daylight_saving_change_is_kept(employee_messenger):
-    schedule_text(employee_messenger, sendAt="2027-03-15T08:00:00-07:00")
+    employee_messenger.schedule_text(sendAt="2027-03-15T08:00:00-07:00")
 
     assert ScheduledText.objects.get().send_at == datetime(2027, 3, 15, 15, tzinfo=UTC)
 
@@ -72,15 +64,15 @@ def test_conversation_with_only_a_scheduled_text_is_in_the_inbox(text_path, owne
 def test_repeated_request_schedules_one_text(employee_messenger):
     text_id = uuid4()
 
-    schedule_text(employee_messenger, id=text_id)
-    response = schedule_text(employee_messenger, id=text_id)
+    employee_messenger.schedule_text(id=text_id)
+    response = employee_messenger.schedule_text(id=text_id)
 
     assert len(response.json()["texts"]) == 1
 
 
 @pytest.mark.parametrize("days", [-1, 400])
 def test_time_must_be_within_the_next_year(employee_messenger, days):
-    response = schedule_text(employee_messenger, sendAt=timezone.now() + timedelta(days=days))
+    response = employee_messenger.schedule_text(sendAt=timezone.now() + timedelta(days=days))
 
     assert get_error(response)["attr"] == "sendAt"
 
@@ -88,7 +80,7 @@ def test_time_must_be_within_the_next_year(employee_messenger, days):
 def test_customer_who_writes_first_stops_the_text(worker, text_path, customer):
     customer.send_text("Can we move it?")
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert (get_review_reason(), customer.list_received_bodies()) == ("customer_wrote", [])
 
@@ -101,16 +93,16 @@ def test_author_is_told_why(text_path, customer, employee_messenger):
 
 
 def test_text_sent_regardless_ignores_the_customers_text(worker, customer, employee_messenger):
-    schedule_text(employee_messenger, sendsRegardless=True)
+    employee_messenger.schedule_text(sendsRegardless=True)
     customer.send_text("Can we move it?")
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert customer.list_received_bodies() == ["Reminder"]
 
 
 def test_opt_out_stops_even_a_text_sent_regardless(customer, employee_messenger):
-    schedule_text(employee_messenger, sendsRegardless=True)
+    employee_messenger.schedule_text(sendsRegardless=True)
 
     customer.send_text("STOP")
 
@@ -119,9 +111,9 @@ def test_opt_out_stops_even_a_text_sent_regardless(customer, employee_messenger)
 
 def test_consent_is_checked_when_due(worker, customer, employee_messenger):
     customer.send_text("STOP")
-    schedule_text(employee_messenger)
+    employee_messenger.schedule_text()
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert get_review_reason() == "opted_out"
 
@@ -130,7 +122,7 @@ def test_numbers_state_is_checked_when_due(worker, text_path, number):
     number.state = "suspended"
     number.save()
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert get_review_reason() == "number_inactive"
 
@@ -140,7 +132,7 @@ def test_team_is_told_when_the_author_has_lost_access(
 ):
     number.assigned_members.remove(employee)
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert get_review_reason() == "no_access"
     assert len(owner_messenger.list_pushes("scheduled-text.needs-review")) == 1
@@ -148,13 +140,13 @@ def test_team_is_told_when_the_author_has_lost_access(
 
 
 def test_text_up_to_an_hour_late_is_sent(worker, text_path, customer):
-    release_after(worker, 2 * HOUR_SECONDS)
+    release_texts_after(worker, 2 * HOUR_SECONDS)
 
     assert customer.list_received_bodies() == ["Reminder"]
 
 
 def test_text_over_an_hour_late_needs_review(worker, text_path):
-    release_after(worker, 2 * HOUR_SECONDS + 1)
+    release_texts_after(worker, 2 * HOUR_SECONDS + 1)
 
     assert get_review_reason() == "late"
 
@@ -162,8 +154,8 @@ def test_text_over_an_hour_late_needs_review(worker, text_path):
 def test_editing_a_held_text_schedules_it_again(worker, text_path, customer, owner_messenger):
     customer.send_text("Can we move it?")
 
-    owner_messenger.client.put(owner_messenger.path + text_path, build_fields(body="Moved"))
-    release_after(worker, HOUR_SECONDS)
+    owner_messenger.client.put(owner_messenger.path + text_path, build_scheduled_text(body="Moved"))
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert customer.list_received_bodies() == ["Moved"]
 
@@ -171,13 +163,13 @@ def test_editing_a_held_text_schedules_it_again(worker, text_path, customer, own
 def test_cancelled_text_is_not_sent(worker, text_path, customer, employee_messenger):
     employee_messenger.client.delete(employee_messenger.path + text_path)
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert customer.list_received_bodies() == []
 
 
 def test_cancelling_too_late_says_that_it_was_sent(worker, text_path, employee_messenger):
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     response = employee_messenger.client.delete(employee_messenger.path + text_path)
 
@@ -188,7 +180,7 @@ def test_send_now_sends_once(worker, text_path, customer, employee_messenger):
     employee_messenger.post_request(f"{text_path}/send")
     employee_messenger.post_request(f"{text_path}/send")
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert customer.list_received_bodies() == ["Reminder"]
 
@@ -196,9 +188,9 @@ def test_send_now_sends_once(worker, text_path, customer, employee_messenger):
 @pytest.mark.parametrize("path", ["/messages", "/notes"])
 def test_reused_id_cannot_block_the_release(worker, customer, employee_messenger, path):
     text_id = uuid4()
-    schedule_text(employee_messenger, id=text_id)
+    employee_messenger.schedule_text(id=text_id)
     employee_messenger.post_request(path, {"id": text_id, "body": "Hello"})
 
-    release_after(worker, HOUR_SECONDS)
+    release_texts_after(worker, HOUR_SECONDS)
 
     assert customer.list_received_bodies() == ["Reminder"]

@@ -28,13 +28,13 @@ def accept_messages(request):
     return httpx.Response(200, json={"data": tickets})
 
 
-def create_sender(respond=accept_messages):
+def create_sender(create_response=accept_messages):
     """Return a sender, and the list that collects its requests."""
     requests = []
 
     def handle_request(request):
         requests.append(request)
-        return respond(request)
+        return create_response(request)
 
     return ExpoPushSender(httpx.MockTransport(handle_request)), requests
 

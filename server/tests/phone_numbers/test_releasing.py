@@ -1,8 +1,6 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from django.utils import timezone
 
 from deskbell.messaging.models import AutoReply, ScheduledText
 from deskbell.phone_numbers.models import NumberOrder, PhoneNumber
@@ -49,12 +47,6 @@ def is_held_at_provider():
 def run_next_sweep(worker):
     worker.advance_clock(ORDER_LIFETIME.total_seconds())
     release_expired_orders()
-
-
-def schedule_text(messenger):
-    send_at = timezone.now() + timedelta(hours=1)
-    body = {"id": uuid4(), "body": "Reminder", "sendAt": send_at, "sendsRegardless": True}
-    return messenger.post_request("/scheduled-texts", body)
 
 
 def test_release_reaches_the_provider(release_number, number):
@@ -157,7 +149,7 @@ def test_queued_texts_are_cancelled(worker, release_number, number, messenger):
 
 
 def test_scheduled_texts_are_cancelled(release_number, messenger):
-    assert schedule_text(messenger).json()["texts"]
+    assert messenger.schedule_text(sendsRegardless=True).json()["texts"]
 
     release_number()
 
@@ -171,7 +163,7 @@ def test_released_number_cannot_text_or_call(release_number, number, messenger):
 
     responses = [
         messenger.queue_text("Hello"),
-        schedule_text(messenger),
+        messenger.schedule_text(sendsRegardless=True),
         messenger.client.post("/conversations", recipient),
         messenger.client.post("/calls", {"id": uuid4(), **recipient}),
     ]

@@ -38,7 +38,7 @@ def create_number(client):
 def resell_number(worker, owner, owner_client):
     """Return a function that uses a number, releases it, and has `buyer_client` buy it."""
 
-    def resell_to(buyer_client):
+    def transfer_number(buyer_client):
         old_number = create_number(owner_client)
         set_outcome(CUSTOMER, Outcome.NO_RECEIPT)
         Messenger(worker, owner, old_number).send_text("Old reply")
@@ -52,7 +52,7 @@ def resell_number(worker, owner, owner_client):
         send_key = Message.objects.get().send_key
         return Resale(old_number, create_number(buyer_client), held_at, unheld_at, send_key)
 
-    return resell_to
+    return transfer_number
 
 
 @pytest.fixture(params=["other_business_client", "owner_client"])

@@ -9,7 +9,6 @@ from dev.carrier import ports as carrier
 from tests.phone_numbers.actions import PORT_BODY
 
 PORTED_E164 = "+17075550188"
-CUSTOMER = "+12025550143"
 REASON = "The transfer PIN doesn’t match the account."
 
 

@@ -1,8 +1,6 @@
 import pytest
 from cryptography.fernet import Fernet
 from django.conf import settings
-from django.db import connection
-from django.db.migrations.executor import MigrationExecutor
 from django.utils import timezone
 
 from deskbell.phone_numbers.models import PortRequest
@@ -18,17 +16,13 @@ from tests.ports.actions import (
     list_timeline_states,
     resubmit_port,
 )
+from tests.support.migrations import apply_all_migrations, revert_to_migration
 from tests.support.properties import deliver_events
-
-PREVIOUS_MIGRATION = ("phone_numbers", "0002_number_released_at")
 
 
 def migrate_port(owner, **overrides):
     """Store a port with the released columns, upgrade, and return the port's id."""
-    with connection.cursor() as cursor:
-        # PostgreSQL cannot alter a table that has deferred constraint checks pending.
-        cursor.execute("SET CONSTRAINTS ALL IMMEDIATE")
-    apps = MigrationExecutor(connection).migrate([PREVIOUS_MIGRATION]).apps
+    apps = revert_to_migration("phone_numbers", "0002_number_released_at")
     fields = {
         "business_id": owner.business_id,
         "e164": PORTED_E164,
@@ -39,8 +33,7 @@ def migrate_port(owner, **overrides):
         "submitted_at": timezone.now(),
     }
     port = apps.get_model("phone_numbers", "PortRequest").objects.create(**fields | overrides)
-    executor = MigrationExecutor(connection)
-    executor.migrate(executor.loader.graph.leaf_nodes())
+    apply_all_migrations()
     return port.id
 
 

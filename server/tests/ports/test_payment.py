@@ -8,9 +8,9 @@ from dev.carrier import outside
 from dev.carrier.texts import send_customer_text
 from dev.models import CarrierNumber
 from tests.billing.actions import simulate_action
+from tests.calls.phones import CUSTOMER
 from tests.phone_numbers.actions import buy_number, get_offer, pay_for_slot, submit_port
 from tests.ports.actions import (
-    CUSTOMER,
     PORTED_E164,
     attach_payment,
     complete_port,

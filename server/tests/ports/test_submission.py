@@ -21,6 +21,7 @@ def test_pin_is_not_returned(owner_client):
     response = submit_port(owner_client)
 
     assert not [key for key in response.json() if "pin" in key.lower()]
+    assert PORT_BODY["pin"] not in response.json().values()
 
 
 def test_pin_is_stored_encrypted(owner_client):

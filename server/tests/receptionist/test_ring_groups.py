@@ -14,6 +14,12 @@ def test_created_group_is_listed(owner_client, employee, menu):
     assert owner_client.get("/ring-groups").json() == [{**body, "id": response.json()["id"]}]
 
 
+def test_pasted_name_is_stored_on_one_line(owner_client, owner):
+    response = owner_client.post("/ring-groups", build_group_body(owner, name="Front\n desk"))
+
+    assert response.json()["name"] == "Front desk"
+
+
 def test_update_replaces_the_members(owner_client, employee, group):
     body = build_group_body(employee, name="Repairs", ringSec=60)
 
@@ -26,6 +32,7 @@ def test_update_replaces_the_members(owner_client, employee, group):
     ("overrides", "expected_attr", "expected_detail"),
     [
         ({"name": ""}, "name", "Enter a name"),
+        ({"name": "\u200b \u2060"}, "name", "Enter a name"),
         ({"memberIds": []}, "memberIds", "Choose at least one person"),
         ({"ringSec": 9}, "ringSec", "Choose from 10 to 60 seconds"),
         ({"ringSec": 61}, "ringSec", "Choose from 10 to 60 seconds"),

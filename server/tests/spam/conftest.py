@@ -4,7 +4,6 @@ from deskbell.spam.tasks import sync_spam_reports
 from dev.carrier.spam import set_report_count
 from tests.calls.phones import CUSTOMER, Caller
 from tests.factories import PhoneNumberFactory
-from tests.messaging.phones import Customer, Messenger
 
 
 @pytest.fixture
@@ -44,13 +43,3 @@ def place_call(worker, number):
 @pytest.fixture
 def other_business_number(other_business_owner):
     return PhoneNumberFactory(business=other_business_owner.business, target=other_business_owner)
-
-
-@pytest.fixture
-def customer(worker, number):
-    return Customer(worker, number)
-
-
-@pytest.fixture
-def messenger(worker, owner, number):
-    return Messenger(worker, owner, number)

@@ -41,7 +41,7 @@ def test_mark_is_the_reason_even_for_a_reported_number(report_number, mark_spam,
 
 
 def test_blocked_call_causes_no_push_badge_reply_or_inbox_row(
-    mark_spam, place_call, messenger, customer, number
+    mark_spam, place_call, owner_messenger, customer, number
 ):
     number.auto_replies.create(kind=AutoReply.Kind.MISSED_CALL, is_enabled=True, body="Sorry")
     mark_spam(CUSTOMER)
@@ -50,8 +50,8 @@ def test_blocked_call_causes_no_push_badge_reply_or_inbox_row(
 
     assert customer.list_received_bodies() == []
     assert not SentPush.objects.exists()
-    assert messenger.client.get("/calls/summary").json()["unseenCount"] == 0
-    assert messenger.get_conversation()["lastActivityAt"] is None
+    assert owner_messenger.client.get("/calls/summary").json()["unseenCount"] == 0
+    assert owner_messenger.get_conversation()["lastActivityAt"] is None
 
 
 def test_blocking_off_lets_marked_and_reported_numbers_ring(

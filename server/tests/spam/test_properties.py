@@ -11,7 +11,7 @@ ACTION_NAMES = ["mark", "unblock", "report", "remove_reports", "switch_on", "swi
 @given(action_names=st.lists(st.sampled_from(ACTION_NAMES), max_size=6))
 def test_conversation_is_spam_exactly_when_a_call_is_blocked(
     worker,
-    messenger,
+    owner_messenger,
     mark_spam,
     unblock_number,
     report_number,
@@ -31,6 +31,6 @@ def test_conversation_is_spam_exactly_when_a_call_is_blocked(
         for name in action_names:
             actions[name]()
 
-        is_spam = messenger.get_conversation()["isSpam"]
+        is_spam = owner_messenger.get_conversation()["isSpam"]
 
         assert is_spam == (place_call().get_call().state == "blocked")

@@ -7,16 +7,10 @@ import pytest
 
 from deskbell.core.audio import transcode_audio
 from deskbell.core.media import sign_media_url
-from deskbell.telephony.models import ProviderEvent
 from deskbell.telephony.provider import LegEndedError, Prompt, ProviderRefusedError
+from tests.calls.phones import CUSTOMER
 from tests.factories import GreetingFactory
-
-BUSINESS = "+14155550132"
-CUSTOMER = "+12025550143"
-
-
-def list_events(event_type):
-    return [row.parse_event() for row in ProviderEvent.objects.filter(payload__type=event_type)]
+from tests.telephony.contract import BUSINESS, list_events
 
 
 def list_event_legs(event_type):

@@ -6,7 +6,8 @@ import pytest
 
 from deskbell.telephony.provider import ProviderRefusedError
 from dev.carrier.texts import TextFile
-from tests.telephony.test_provider_contract import BUSINESS, CUSTOMER, list_events
+from tests.calls.phones import CUSTOMER
+from tests.telephony.contract import BUSINESS, list_events
 
 
 def send_text(provider, message_id, **fields):

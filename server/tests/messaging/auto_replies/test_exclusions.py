@@ -9,9 +9,7 @@ from dev.carrier import outside
 from dev.carrier.texts import send_customer_text
 from tests.calls.phones import CUSTOMER, Caller
 from tests.factories import PhoneNumberFactory
-from tests.messaging.auto_replies.actions import (
-    count_auto_replies,
-)
+from tests.messaging.auto_replies.actions import count_auto_replies
 
 
 def test_platform_number_gets_no_reply(contact_business):

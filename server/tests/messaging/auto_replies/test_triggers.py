@@ -24,10 +24,7 @@ def test_missed_call_gets_the_missed_call_reply(worker, number, customer):
 
 def test_voicemail_gets_the_missed_call_reply(worker, number, customer):
     caller = Caller(worker, number)
-    caller.wait_for_beep()
-    worker.advance_clock(5)
-
-    caller.hang_up()
+    caller.leave_voicemail()
 
     assert customer.list_received_bodies() == [MISSED_CALL_BODY]
     assert caller.get_call().state == Call.State.VOICEMAIL
@@ -36,9 +33,7 @@ def test_voicemail_gets_the_missed_call_reply(worker, number, customer):
 def test_hearing_a_voicemail_sends_no_reply(worker, number):
     AutoReply.objects.update(is_enabled=False)
     caller = Caller(worker, number)
-    caller.wait_for_beep()
-    worker.advance_clock(5)
-    caller.hang_up()
+    caller.leave_voicemail()
     AutoReply.objects.update(is_enabled=True)
 
     mark_voicemail_heard(call_id=caller.get_call().id)

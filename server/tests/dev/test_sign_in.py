@@ -1,18 +1,28 @@
+import pytest
 from rest_framework.test import APIClient
 
 from tests.factories import MemberFactory
 
 
-def test_recorded_code_signs_in(worker, settings):
+@pytest.fixture
+def request_codes(worker, settings):
     settings.EMAIL_BACKEND = "dev.mail.CodeRecordingEmailBackend"
-    client = APIClient()
     for email in ("dana@lakeside.example", "sam@lakeside.example"):
-        client.post("/auth/code", {"email": email})
+        APIClient().post("/auth/code", {"email": email})
 
-    (entry,) = client.get("/dev/sign-in-codes", {"email": "Dana@lakeside.example"}).json()
 
-    assert client.post("/auth/verify", entry).status_code == 200
-    assert client.get("/dev/sign-in-codes").json()[1] == entry
+@pytest.mark.usefixtures("request_codes")
+def test_recorded_code_signs_in():
+    (entry,) = APIClient().get("/dev/sign-in-codes", {"email": "Dana@lakeside.example"}).json()
+
+    assert APIClient().post("/auth/verify", entry).status_code == 200
+
+
+@pytest.mark.usefixtures("request_codes")
+def test_recorded_codes_are_listed_newest_first():
+    emails = [entry["email"] for entry in APIClient().get("/dev/sign-in-codes").json()]
+
+    assert emails == ["sam@lakeside.example", "dana@lakeside.example"]
 
 
 def test_demo_login_signs_in(owner):
