@@ -63,7 +63,7 @@ test('a note written offline survives a reload and is saved on Retry', async ({ 
   expect(await listReceivedTexts(outbound)).toEqual([]);
 });
 
-test('a tap dismisses the Undo toast that covers the header', async ({ openPhone }) => {
+test('a tap dismisses the Undo toast without undoing', async ({ openPhone }) => {
   const { owner, path, inbound } = await createConversation();
   await sendCustomerText({ ...inbound, body: 'Thanks!' });
   const phone = await openPhone({ token: owner.token, path });

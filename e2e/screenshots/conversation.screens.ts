@@ -145,6 +145,7 @@ test('notes, assignment and the replying indicator', async ({ openPhone }) => {
   await getButton(phone, 'Mark done').click();
   await expect(getTimelineText(phone, /^You marked this done/)).toBeVisible();
   await captureScreen(phone, 'conversation-done');
+  await expect(getButton(phone, 'Undo')).toBeHidden();
 
   await phone.context().setOffline(true);
   await selectComposerMode(phone, 'Team note');

@@ -92,7 +92,8 @@ test('new message', async ({ openPhone }) => {
 
   await pressButton(phone, /^From/);
   await captureScreen(phone, 'new-message-from');
-  await pressButton(phone, 'Close');
+  await phone.getByRole('radio', { checked: true }).click();
+  await expect(phone.getByRole('dialog')).toBeHidden();
 
   await phone.getByLabel('To', { exact: true }).fill('555 01');
   await pressButton(phone, 'Write message');

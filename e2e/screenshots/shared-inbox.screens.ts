@@ -75,6 +75,7 @@ test('a note, a long assignee name and Undo', async ({ openPhone }) => {
   await expect(getInboxRow(phone, /Note.*Done$/)).toBeVisible();
   await swipeRow(getInboxRow(phone, 'Any news?'));
   await captureScreen(phone, 'inbox-undo');
+  await expect(phone.getByText('Marked done')).toBeHidden();
 
   await openRowActions(getInboxRow(phone, 'Note'));
   await pressButton(phone, /^Assign$/);

@@ -49,12 +49,16 @@ test('blocked numbers and a contact', async ({ openPhone }) => {
   const contact = await createContact(token, { name: LONG_NAME, phones });
   await markSpam(token, phones.slice(0, 1));
   await sendCustomerText({ from: await createReportedNumber(48), to: number.e164, body: 'Hi' });
+  await phone.getByText('Reported as spam 48 times').waitFor();
   await callApi('PATCH', '/business', { token, body: { spamBlocking: false } });
   await phone.getByText('Spam blocking is off').waitFor();
   await captureScreen(phone, 'spam-list');
   const contactPhone = await openPhone({ token, path: `/contacts/${contact.id}` });
   await getButton(contactPhone, 'Unblock').waitFor();
   await captureScreen(contactPhone, 'spam-contact');
+
+  await pressButton(contactPhone, 'Mark all numbers as spam');
+  await captureWithText(contactPhone, 'Mark as spam?', 'spam-mark');
 });
 
 test('inbox and conversation', async ({ openPhone }) => {

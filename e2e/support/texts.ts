@@ -35,9 +35,8 @@ export interface TextingTeam {
 }
 
 /** Creates a business with one number and two members. */
-export async function createTextingTeam(
-  areaCode = BUSINESS_AREA_CODES[randomInt(BUSINESS_AREA_CODES.length)],
-): Promise<TextingTeam> {
+export async function createTextingTeam(): Promise<TextingTeam> {
+  const areaCode = BUSINESS_AREA_CODES[randomInt(BUSINESS_AREA_CODES.length)];
   const owner = await createBusiness();
   const number = await buyNumber(owner.token, areaCode);
   return { owner, number, employee: await addEmployee(owner) };

@@ -56,7 +56,7 @@ export function OptOutPrompt({ onOptOut }: { onOptOut: () => void }): ReactEleme
     <View style={styles.line}>
       <Icon name="hand-back-left-outline" size={16} color="warning" />
       <Text variant="caption" color="warning" style={styles.description}>
-        Are they asking not to be texted?
+        Asking not to be texted?
       </Text>
       <InlineAction label="Opt them out" onPress={onOptOut} />
     </View>

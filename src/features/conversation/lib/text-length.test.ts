@@ -26,7 +26,7 @@ test.each([
   [0, null],
   [160, null],
   [161, '2 texts · 1,439 left'],
-  [1601, 'Too long to send. Remove 1 character.'],
+  [1601, 'Too long by 1 character'],
 ])('%i characters are described as %j', (count, expected) => {
   expect(describeTextLength(measureText(buildLetters(count)))).toBe(expected);
 });

@@ -28,8 +28,7 @@ export function describeTextLength({
   remainingLength,
   isTooLong,
 }: TextLength): string | null {
-  if (isTooLong)
-    return `Too long to send. Remove ${formatQuantity(-remainingLength, 'character')}.`;
+  if (isTooLong) return `Too long by ${formatQuantity(-remainingLength, 'character')}`;
   if (segmentCount <= 1) return null;
   return `${segmentCount} texts · ${remainingLength.toLocaleString('en-US')} left`;
 }

@@ -4,12 +4,12 @@ import type { InboxFilter } from '@/src/api/conversations';
 import { NoNumbersState } from '@/src/features/numbers/components/NoNumbersState';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
-import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
 import type { NumberFilter } from '@/src/shared/hooks/useNumberFilter';
 
 import { useInbox } from '../hooks/useInbox';
 import { INBOX_FILTERS } from '../lib/filters';
 import { ConversationList } from './ConversationList';
+import { InboxSkeleton } from './InboxSkeleton';
 import { ListPlaceholder } from './ListPlaceholder';
 
 interface InboxContentProps {
@@ -20,7 +20,6 @@ interface InboxContentProps {
 export function InboxContent({ filter, numberFilter }: InboxContentProps): ReactElement {
   const { numbersQuery, selectedNumber } = numberFilter;
   const inboxQuery = useInbox({ filter, numberId: selectedNumber?.id });
-  const skeleton = <ListSkeleton avatar rowCount={6} />;
 
   // Every loaded row can leave a filter while older pages still hold some.
   if (inboxQuery.data?.length || inboxQuery.hasNextPage) {
@@ -34,9 +33,9 @@ export function InboxContent({ filter, numberFilter }: InboxContentProps): React
   }
   return (
     <ListPlaceholder onRefresh={() => Promise.all([inboxQuery.refetch(), numbersQuery.refetch()])}>
-      <QueryContent query={inboxQuery} skeleton={skeleton}>
+      <QueryContent query={inboxQuery} skeleton={<InboxSkeleton />}>
         {() => (
-          <QueryContent query={numbersQuery} skeleton={skeleton}>
+          <QueryContent query={numbersQuery} skeleton={<InboxSkeleton />}>
             {(numbers) =>
               numbers.length > 0 ? (
                 <EmptyState {...INBOX_FILTERS[filter].emptyState} />

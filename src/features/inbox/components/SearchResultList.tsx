@@ -6,7 +6,6 @@ import type { Conversation, MessageHit, SearchParams } from '@/src/api/conversat
 import { InfiniteList } from '@/src/shared/components/InfiniteList';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
-import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
 import { describeRemoteParty } from '@/src/shared/lib/remote-party';
 import { SectionLabel } from '@/src/shared/ui/Section';
 import { spacing } from '@/src/theme';
@@ -16,6 +15,7 @@ import { useRowLabels, type RowLabels } from '../hooks/useRowLabels';
 import { buildSnippet } from '../lib/highlight';
 import { formatAuthorPrefix } from '../lib/preview';
 import { HighlightedText } from './HighlightedText';
+import { InboxSkeleton } from './InboxSkeleton';
 import { ListPlaceholder } from './ListPlaceholder';
 import { RowFrame } from './RowFrame';
 
@@ -91,7 +91,7 @@ export function SearchResultList({ params }: { params: SearchParams }): ReactEle
   if (!results || items.length === 0) {
     return (
       <ListPlaceholder onRefresh={searchQuery.refetch}>
-        <QueryContent query={searchQuery} skeleton={<ListSkeleton avatar rowCount={4} />}>
+        <QueryContent query={searchQuery} skeleton={<InboxSkeleton />}>
           {({ query }) => (
             <EmptyState
               icon="magnify"

@@ -14,8 +14,7 @@ export const INBOX_FILTERS: Record<InboxFilter, FilterDefinition> = {
       icon: 'message-text-outline',
       badgeIcon: 'square-edit-outline',
       title: 'No open conversations',
-      message:
-        'Texts from your customers show up here, shared with your team. Tap the pencil to send one.',
+      message: 'Customers’ texts show up here for your whole team. Tap the pencil to send one.',
     },
   },
   unread: {
@@ -49,8 +48,7 @@ export const INBOX_FILTERS: Record<InboxFilter, FilterDefinition> = {
     emptyState: {
       icon: 'check-circle-outline',
       title: 'Nothing marked done',
-      message:
-        'Swipe a conversation left when it’s handled. It reopens if the customer texts or you miss their call.',
+      message: 'Swipe a conversation left when it’s handled. A new text or missed call reopens it.',
     },
   },
   spam: {

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { useCallSettings } from '@/src/features/settings/hooks/useCallSettings';
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { SectionedList } from '@/src/shared/components/SectionedList';
 import { Banner } from '@/src/shared/feedback/Banner';
@@ -10,6 +9,7 @@ import { Screen } from '@/src/shared/layout/Screen';
 import { FloatingButton } from '@/src/shared/ui/FloatingButton';
 
 import { useBlockedNumbers } from '../hooks/useBlockedNumbers';
+import { useBlockingOffNotice } from '../hooks/useBlockingOffNotice';
 import { useSpamActions } from '../hooks/useSpamActions';
 import { BlockedNumberRow } from './BlockedNumberRow';
 import { BlockNumberSheet } from './BlockNumberSheet';
@@ -17,7 +17,7 @@ import { BlockNumberSheet } from './BlockNumberSheet';
 export function BlockedNumbersScreen(): ReactElement {
   const query = useBlockedNumbers();
   const { unblockRemotes } = useSpamActions();
-  const isBlockingOff = useCallSettings().data?.spamBlocking === false;
+  const blockingOffNotice = useBlockingOffNotice();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const numbers = query.data ?? [];
   const hasNumbers = numbers.length > 0;
@@ -31,11 +31,11 @@ export function BlockedNumbersScreen(): ReactElement {
         onRefresh={query.refetch}
         floatingButton={hasNumbers && <FloatingButton icon="plus" {...addAction} />}
       >
-        {isBlockingOff && (
+        {blockingOffNotice && (
           <Banner
             variant={hasNumbers ? 'bar' : 'card'}
             title="Spam blocking is off"
-            message="Every call and text comes through until the owner turns it on in Settings."
+            message={blockingOffNotice}
           />
         )}
         {hasNumbers ? (

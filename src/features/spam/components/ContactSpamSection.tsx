@@ -29,7 +29,7 @@ export function ContactSpamSection({ contact }: { contact: Contact }): ReactElem
       )}
       {blockedPhones.length < phones.length && (
         <Button
-          label="Mark spam"
+          label={blockedPhones.length > 0 ? 'Mark all numbers as spam' : 'Mark spam'}
           icon="cancel"
           variant="text"
           size="small"

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCallSettings } from '@/test/factories';
+import { buildCallSettings, buildEmployee, buildMember, buildSession } from '@/test/factories';
 import { buildNetworkFailure, fakeServer } from '@/test/fake-server';
 import { emitSocketEvent } from '@/test/fake-socket';
 import { pressButton, renderApp } from '@/test/render-app';
@@ -56,12 +56,19 @@ test('an unblocked number leaves the list', async () => {
   expect(screen.getByText('No blocked numbers')).toBeOnTheScreen();
 });
 
-test('the list warns while blocking is off', async () => {
-  await renderList([reportedNumber], {
-    'GET /business': buildCallSettings({ spamBlocking: false }),
+test.each([
+  ['the owner', buildMember(), /until you turn it on/],
+  ['an employee', buildEmployee(), /until the owner turns it on/],
+])('while blocking is off, the list tells %s who can turn it on', async (_, member, expected) => {
+  await renderApp('/blocked-numbers', {
+    session: buildSession({ member }),
+    responses: {
+      'GET /blocked-numbers': buildPage([reportedNumber]),
+      'GET /business': buildCallSettings({ spamBlocking: false }),
+    },
   });
 
-  expect(screen.getByText('Spam blocking is off')).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test.each([

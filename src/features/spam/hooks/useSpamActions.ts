@@ -1,13 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { BLOCKED_NUMBERS_QUERY_KEY, blockNumbers, unblockNumbers } from '@/src/api/blocked-numbers';
-import { useCallSettings } from '@/src/features/settings/hooks/useCallSettings';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 
+import { useBlockingOffNotice } from './useBlockingOffNotice';
+
 interface SpamTarget {
-  /** The name that the confirmation shows. */
+  /** Starts the confirmation's message, where a phone number does not wrap. */
   name: string;
   remotes: string[];
 }
@@ -17,17 +18,12 @@ export interface SpamActions {
   unblockRemotes: (target: SpamTarget) => Promise<void>;
 }
 
-const MARK_MESSAGE =
-  'Their calls won’t ring anyone on your team, and their texts go to Spam. You can unblock them at any time.';
-const MARK_MESSAGE_WITH_BLOCKING_OFF =
-  'Spam blocking is off, so their calls and texts still come through until the owner turns it on in Settings.';
-
 export function useSpamActions(): SpamActions {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
-  const isBlockingOff = useCallSettings().data?.spamBlocking === false;
+  const blockingOffNotice = useBlockingOffNotice();
   const { mutate } = useMutation({
     mutationFn: ({ remotes, isBlocked }: { remotes: string[]; isBlocked: boolean }) =>
       isBlocked ? blockNumbers(remotes) : unblockNumbers(remotes),
@@ -40,8 +36,10 @@ export function useSpamActions(): SpamActions {
 
   async function markSpam({ name, remotes }: SpamTarget): Promise<void> {
     const isConfirmed = await confirm({
-      title: `Mark ${name} as spam?`,
-      message: isBlockingOff ? MARK_MESSAGE_WITH_BLOCKING_OFF : MARK_MESSAGE,
+      title: 'Mark as spam?',
+      message: blockingOffNotice
+        ? `${name} joins your blocked list, but spam blocking is off. ${blockingOffNotice}`
+        : `${name} won’t ring anyone on your team, and their texts go to Spam. You can unblock them at any time.`,
       confirmLabel: 'Yes, mark spam',
       destructive: true,
     });
@@ -50,8 +48,8 @@ export function useSpamActions(): SpamActions {
 
   async function unblockRemotes({ name, remotes }: SpamTarget): Promise<void> {
     const isConfirmed = await confirm({
-      title: `Unblock ${name}?`,
-      message: 'Their calls will ring your team, and their texts go to your inbox.',
+      title: 'Unblock them?',
+      message: `${name} can ring your team again, and their texts go to your inbox.`,
       confirmLabel: 'Yes, unblock',
     });
     if (isConfirmed) mutate({ remotes, isBlocked: false });
