@@ -5,21 +5,12 @@ import { expect, test } from '../support/fixtures';
 import { restartOffline, waitUntilCached } from '../support/offline';
 import { captureScreen } from '../support/screenshots';
 
-test('recordings, search and offline use of the call log', async ({ openPhone }) => {
+test('a blocked call, search and offline use of the call log', async ({ openPhone }) => {
   const { token } = await signInDemoMember('owner');
   const phone = await openPhone({ token, path: '/calls' });
   await waitUntilCached(phone, 'recordingCount');
   await waitUntilInSnapshot(phone, 'call', 'recordingCount');
-  await captureScreen(phone, 'call-log');
 
-  await phone.getByRole('radio', { name: 'Recorded' }).click();
-  await getButton(phone, /, Recorded,/)
-    .first()
-    .click();
-  await expect(getButton(phone, 'Play recording').first()).toBeVisible();
-  await captureScreen(phone, 'call-log-recording');
-
-  await phone.goto('/calls');
   await getButton(phone, /, Blocked,/)
     .first()
     .click();

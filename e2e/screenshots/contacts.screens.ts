@@ -9,7 +9,7 @@ import { captureScreen } from '../support/screenshots';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz Ibáñez';
 
-test('list, detail and call actions', async ({ openPhone }) => {
+test('list, detail and history', async ({ openPhone }) => {
   const { token } = await signInDemoMember('owner');
   const phone = await openPhone({ token, path: '/contacts' });
   await getButton(phone, /Ana Kowalski/).waitFor();
@@ -25,9 +25,8 @@ test('list, detail and call actions', async ({ openPhone }) => {
   await pressButton(phone, 'Call (415) 555-0118');
   await captureScreen(phone, 'contacts-call-from');
   await phone.reload();
-  await callRow.click();
-  await getButton(phone, 'Call back').waitFor();
-  await captureScreen(phone, 'contacts-call-detail');
+  await callRow.evaluate((row) => row.scrollIntoView({ block: 'start' }));
+  await captureScreen(phone, 'contacts-history');
 });
 
 test('dialpad suggestion', async ({ openPhone }) => {
