@@ -37,6 +37,7 @@ export function CallFromPicker(): ReactElement | null {
         icon="plus"
         label="Add a number"
         onPress={() => router.push('/numbers')}
+        style={styles.addButton}
       />
     ) : (
       <Text variant="detail" color="textSecondary" align="center">
@@ -92,5 +93,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  addButton: { alignSelf: 'center' },
   texts: { flexShrink: 1 },
 }));

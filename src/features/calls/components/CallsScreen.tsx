@@ -49,8 +49,10 @@ export function CallsScreen(): ReactElement {
     <SnapshotNotice scope={`the newest ${logQuery.partialRowCount} calls`} />
   ) : null;
   const hasChecklist = filter === 'all' && !isSearching;
-  // A floating button would cover the actions that get a number. Emergency calls need no number.
-  const isDialpadInline = !hasCalls && !!numbersQuery.data && includedNumbers.length === 0;
+  const isAwaitingNumber =
+    !!numbersQuery.data && includedNumbers.every(({ state }) => state === 'porting');
+  // A floating button would cover the empty state's actions. Emergency calls need no number.
+  const isDialpadInline = isAwaitingNumber && !hasCalls && !isSearching;
   const hasFloatingButton = !isSearching && !isDialpadInline;
   const refreshControl = useRefreshControl(() =>
     Promise.all([logQuery.refetch(), numbersQuery.refetch()]),

@@ -22,14 +22,12 @@ import { CallFromPicker } from './CallFromPicker';
 import { ContactSuggestion } from './ContactSuggestion';
 
 const MIN_SUGGESTION_DIGIT_COUNT = 3;
-const NUMBER_VARIANTS: TextVariant[] = ['timer', 'display'];
 /** The width of a digit as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
 
 function selectNumberVariant(characterCount: number, availableWidth: number): TextVariant {
-  const fitsWidth = (variant: TextVariant): boolean =>
-    characterCount * typography[variant].fontSize * DIGIT_WIDTH_RATIO <= availableWidth;
-  return NUMBER_VARIANTS.find(fitsWidth) ?? 'title';
+  const width = characterCount * typography.display.fontSize * DIGIT_WIDTH_RATIO;
+  return width <= availableWidth ? 'display' : 'title';
 }
 
 export function DialpadScreen(): ReactElement {

@@ -154,6 +154,7 @@ export function ContactForm({
       {contact && !addedPhone && (
         <Button
           label="Delete contact"
+          icon="trash-can-outline"
           variant="destructiveTonal"
           loading={deleteMutation.isPending}
           onPress={() => confirmDeletion(contact)}

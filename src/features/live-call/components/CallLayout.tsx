@@ -34,6 +34,7 @@ export function CallLayout({
   const { avatarSize, controlGap, blockGap } = useCallMetrics();
   const isCondensed = useWindowDimensions().height < MIN_DENSE_AVATAR_HEIGHT && isDense;
   const { name } = describeRemoteParty(call);
+  const maxNameLineCount = isCondensed ? 2 : 3;
 
   return (
     <>
@@ -52,7 +53,7 @@ export function CallLayout({
           variant={isCondensed || isLongName(name) ? 'title' : 'display'}
           color="onBrand"
           align="center"
-          numberOfLines={avatar === 'hidden' ? 1 : 2}
+          numberOfLines={avatar === 'hidden' ? 1 : maxNameLineCount}
         >
           {name}
         </Text>

@@ -78,7 +78,7 @@ export function BlindTransfer({ leg, transfer }: TransferProps): ReactElement {
     </ControlRow>
   );
   return (
-    <CallLayout call={call} controls={controls}>
+    <CallLayout call={call} isDense controls={controls}>
       <CallStatus leg={leg} />
       <TransferCard
         icon="phone-forward"

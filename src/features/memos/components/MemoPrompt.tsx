@@ -40,7 +40,7 @@ function PromptBar({ call }: { call: Call }): ReactElement {
       <Icon name="note-edit-outline" size={20} color="primary" />
       <Text variant="detail" numberOfLines={2} style={styles.message}>
         {hasDraft
-          ? `Your memo about ${describeRemoteParty(call).name} isn’t saved yet.`
+          ? `Unsaved memo about ${describeRemoteParty(call).name}`
           : 'Add a memo about that call?'}
       </Text>
       <Button

@@ -7,6 +7,7 @@ import { getErrorMessage, isNoConnectionError } from '@/src/api/errors';
 import { createGreeting } from '@/src/api/greetings';
 import { useServices } from '@/src/services';
 import { Banner } from '@/src/shared/feedback/Banner';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
@@ -34,6 +35,7 @@ export function GreetingRecorderScreen() {
     name?: string;
   }>();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { files } = useServices();
   const recorder = useGreetingRecorder();
   const { recording, isRecording } = recorder;
@@ -75,7 +77,7 @@ export function GreetingRecorderScreen() {
             <Text role="heading" variant="sectionLabel" color="textSecondary">
               Suggested script
             </Text>
-            <Text variant="lead">{script}</Text>
+            <Text variant={isNarrowScreen ? 'message' : 'lead'}>{script}</Text>
           </ScrollView>
         </Card>
       )}

@@ -9,7 +9,6 @@ import { FloatingButton } from '@/src/shared/ui/FloatingButton';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListGroup } from '@/src/shared/ui/ListGroup';
 import { ListRow } from '@/src/shared/ui/ListRow';
-import { sizes } from '@/src/theme';
 
 import { useRingGroups } from '../hooks/useRingGroups';
 import { useTargetDescription } from '../hooks/useTargetDescription';
@@ -60,7 +59,7 @@ function RingGroupRow({ group }: { group: RingGroup }) {
     <ListRow
       title={group.name}
       subtitle={`${formatOnlineCount(group, members)} · ${group.ringSec} s, then ${noAnswerTarget.title}`}
-      leading={<IconTile icon="account-multiple-outline" size={sizes.avatar} />}
+      leading={<IconTile icon="account-multiple-outline" />}
       chevron
       onPress={() => router.push({ pathname: '/ring-groups/[id]', params: { id: group.id } })}
     />
