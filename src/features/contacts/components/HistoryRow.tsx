@@ -35,7 +35,7 @@ function buildTextProps(text: Schemas['HistoryText'], entryId: string): ListRowP
   const sender = text.memberName ? getFirstName(text.memberName) : 'Sent';
   const origin = text.direction === 'in' ? 'Received' : sender;
   return {
-    title: describeContent(text.body, text.attachmentCount),
+    title: describeContent(text.body, text.attachmentCount, text.direction),
     subtitle: `${text.numberLabel} · ${isFailed ? 'Not delivered' : origin}`,
     leading: (
       <IconTile

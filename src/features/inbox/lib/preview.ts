@@ -22,15 +22,23 @@ export function formatAuthorPrefix(authorName: string | undefined): string {
   return authorName ? `${authorName}: ` : '';
 }
 
-export function describeContent(text: string, photoCount: number): string {
+/** Members send only photos, while an inbound attachment can be any file. */
+export function describeContent(
+  text: string,
+  attachmentCount: number,
+  direction: 'in' | 'out',
+): string {
   if (text.trim()) return text.trim().replace(/\s+/g, ' ');
-  if (photoCount === 0) return 'Empty message';
-  return photoCount === 1 ? 'Photo' : `${photoCount} photos`;
+  if (attachmentCount === 0) return 'Empty message';
+  const noun = direction === 'in' ? 'Attachment' : 'Photo';
+  return attachmentCount === 1 ? noun : `${attachmentCount} ${noun.toLowerCase()}s`;
 }
 
 function describeActivity(preview: Schemas['Preview'], authorName: string | undefined): RowPreview {
+  const direction = preview.authorId ? 'out' : 'in';
   const text =
-    formatAuthorPrefix(authorName) + describeContent(preview.text, preview.attachmentCount);
+    formatAuthorPrefix(authorName) +
+    describeContent(preview.text, preview.attachmentCount, direction);
   switch (preview.kind) {
     case 'missed_call':
       return { text: 'Missed call', icon: 'phone-missed-outline' };
@@ -39,7 +47,7 @@ function describeActivity(preview: Schemas['Preview'], authorName: string | unde
     case 'note':
       return { text: `Note · ${text}`, icon: 'lock-outline' };
     case 'text':
-      return { text, icon: preview.attachmentCount > 0 ? 'image-outline' : undefined };
+      return { text, icon: preview.attachmentCount > 0 ? 'paperclip' : undefined };
   }
 }
 
@@ -53,7 +61,7 @@ export function describePreview(
   if (hasTextToReview) {
     return { text: 'Scheduled text needs review', icon: 'clock-alert-outline', marker: 'review' };
   }
-  if (draft) return { text: describeContent(draft.text, draft.photoCount), marker: 'draft' };
+  if (draft) return { text: describeContent(draft.text, draft.photoCount, 'out'), marker: 'draft' };
   if (nextScheduledAt && !(preview && unreadCount > 0)) {
     const sendTime = labels
       .formatSendTime(nextScheduledAt)
