@@ -31,18 +31,19 @@ interface ToastProps extends ToastOptions {
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isAtTop } = useToastPosition();
+  const position = useToastPosition();
+  const offsets = {
+    top: { top: insets.top + spacing.sm },
+    aboveControls: { bottom: insets.bottom + BOTTOM_CLEARANCE },
+    bottom: { bottom: insets.bottom + spacing.lg },
+  };
   const isError = tone === 'error';
   const color = isError ? 'onError' : 'onInverseSurface';
   return (
     <KeyboardStickyView
-      enabled={!isAtTop}
+      enabled={position !== 'top'}
       offset={{ opened: insets.bottom }}
-      style={[
-        styles.frame,
-        isAtTop ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_CLEARANCE },
-        !action && styles.passThrough,
-      ]}
+      style={[styles.frame, offsets[position], !action && styles.passThrough]}
     >
       <Animated.View
         entering={FadeIn.duration(motion.normal)}

@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastsAtBottom } from '@/src/shared/feedback/toast-position';
 import { useRefreshControl } from '@/src/shared/hooks/useRefreshControl';
 import { createStyleHook, sizes, spacing } from '@/src/theme';
 
@@ -48,8 +49,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   // A tab bar covers the bottom safe area itself.
-  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // A body that does not scroll may hold bottom controls of its own, such as a composer.
+  useToastsAtBottom(scroll && !footer && !floatingButton && !hasTabBar);
 
   const headerElement = header ?? <StackHeader {...headerProps} />;
   const footerElement = footer && (
