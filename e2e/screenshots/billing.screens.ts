@@ -48,7 +48,7 @@ test('billing: offline, and an unpaid slot without a number', async ({ openPhone
   await captureWithText(phone, 'Open the store', 'billing-unpaid-slot');
 
   await restartOffline(phone, '/billing');
-  await captureWithText(phone, 'No connection', 'billing-offline');
+  await captureWithText(phone, 'Check your connection', 'billing-offline');
 });
 
 test('billing: cancelled, unused and invoices', async ({ openPhone, openSimulator }) => {

@@ -15,6 +15,7 @@ test('settings of the owner', async ({ openPhone }) => {
   await pressButton(phone, /Appearance/);
   await captureScreen(phone, 'settings-appearance');
   await pressButton(phone, 'Close');
+  await phone.getByRole('dialog').waitFor({ state: 'detached' });
 
   await phone.getByText(/^Deskbell \d/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings-end');

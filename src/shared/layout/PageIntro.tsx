@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme';
 
@@ -12,9 +13,10 @@ export function PageIntro({
   title: string;
   children: ReactNode;
 }): ReactElement {
+  const titleVariant = useIsNarrowScreen() ? 'title' : 'display';
   return (
     <View style={styles.intro}>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={titleVariant}>
         {title}
       </Text>
       <Text color="textSecondary">{children}</Text>

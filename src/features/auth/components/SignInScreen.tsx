@@ -9,7 +9,7 @@ import { object } from 'yup';
 import { sendCode } from '@/src/api/auth';
 import { ApiError } from '@/src/api/errors';
 import { useServices } from '@/src/services';
-import { Banner } from '@/src/shared/feedback/Banner';
+import { FieldError } from '@/src/shared/forms/Field';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { PageIntro } from '@/src/shared/layout/PageIntro';
 import { Screen } from '@/src/shared/layout/Screen';
@@ -41,7 +41,6 @@ export function SignInScreen(): ReactElement {
     onError: (error) => applyServerErrors(form, error),
   });
   const submitForm = form.handleSubmit(({ email }) => send.isPending || send.mutate(email));
-  const formError = form.formState.errors.root?.message;
   const isMailUnavailable = send.error instanceof ApiError && send.error.status === 503;
 
   return (
@@ -74,7 +73,7 @@ export function SignInScreen(): ReactElement {
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-      {!!formError && <Banner tone="error" message={formError} />}
+      <FieldError message={form.formState.errors.root?.message} />
       <Button
         label={isMailUnavailable ? 'Resend' : 'Send code'}
         loading={send.isPending}

@@ -54,13 +54,22 @@ test('the card shows beside the no-number state', async () => {
   expect(screen.getByText('Add your first business number')).toBeOnTheScreen();
 });
 
-test('the card shows above the call log, and not above a filtered one', async () => {
-  await renderCalls({ responses: { 'GET /calls': { results: [buildCall()], nextCursor: null } } });
-  expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
+describe('with calls in the log', () => {
+  const responses = { 'GET /calls': { results: [buildCall()], nextCursor: null } };
 
-  await pressButton('Missed', 'radio');
+  test('the card shows above the whole log', async () => {
+    await renderCalls({ responses });
 
-  expect(screen.queryByText(CARD_TITLE)).toBeNull();
+    expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a filter hides the card', async () => {
+    await renderCalls({ responses });
+
+    await pressButton('Missed', 'radio');
+
+    expect(screen.queryByText(CARD_TITLE)).toBeNull();
+  });
 });
 
 test.each([

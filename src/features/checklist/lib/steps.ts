@@ -29,7 +29,7 @@ function getNumberState({ hasNumber, unfinishedPort: port }: ChecklistProgress):
   const number = formatPhoneNumber(port.e164);
   const destination = { pathname: '/ports/[id]', params: { id: port.id } } as const;
   if (port.state === 'rejected') {
-    const description = `We couldn’t move ${number}. See why and resubmit.`;
+    const description = `${number} wasn’t moved. See why and resubmit.`;
     return { status: 'todo', description, destination };
   }
   if (port.state === 'completed') {

@@ -21,7 +21,7 @@ export function AssignedMembersField({
       {(members) => (
         <MemberChecklist
           label="Assigned to"
-          hint="They can call from this number and see its calls. The owner always can."
+          hint="They can call and text from this number, and see its history. The owner always can."
           members={members}
           selectedIds={field.value}
           error={fieldState.error?.message}

@@ -9,6 +9,7 @@ import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useSession, useSetSession } from '@/src/shared/hooks/useSession';
 import { PageIntro } from '@/src/shared/layout/PageIntro';
 import { Screen } from '@/src/shared/layout/Screen';
+import { isLongName } from '@/src/shared/lib/names';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -87,7 +88,7 @@ export function InvitationScreen({
       <Card variant="brand" style={styles.card}>
         <IconTile icon="storefront-outline" tone="accent" size={48} />
         <View style={styles.names}>
-          <Text variant="title" color="onBrand">
+          <Text variant={isLongName(invitation.businessName) ? 'heading' : 'title'} color="onBrand">
             {invitation.businessName}
           </Text>
           <Text color="onBrandSecondary">

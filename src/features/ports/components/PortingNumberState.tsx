@@ -13,7 +13,7 @@ export function PortingNumberState(): ReactElement {
     <EmptyState
       icon="phone-sync-outline"
       title="Your number is on its way"
-      message="You can call and text from it once it has moved to Deskbell and is paid for."
+      message="You can call and text from it once it has moved and is paid for."
       action={isOwner ? VIEW_NUMBERS_ACTION : undefined}
     />
   );

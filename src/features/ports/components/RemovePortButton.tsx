@@ -36,6 +36,7 @@ export function RemovePortButton({ port }: { port: Port }): ReactElement {
   return (
     <Button
       variant="destructiveTonal"
+      icon="trash-can-outline"
       label="Remove request"
       loading={deletion.isPending}
       onPress={confirmRemoval}

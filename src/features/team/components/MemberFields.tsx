@@ -71,7 +71,7 @@ function NumberChoices({ control, numbers }: MemberFieldsProps): ReactElement {
   return (
     <Checklist
       label="Numbers"
-      hint="They can call from these numbers and see their calls."
+      hint="They can call and text from these numbers, and see their history."
       options={options}
       selectedIds={field.value}
       error={fieldState.error?.message}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Member, PhoneNumber } from '@/src/api/types';
+import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
 import { useNow } from '@/src/shared/hooks/useNow';
 import { useBusiness } from '@/src/shared/hooks/useSession';
 import { Avatar } from '@/src/shared/ui/Avatar';
@@ -27,6 +28,8 @@ export function MemberRow({
 }): ReactElement {
   const { timeZone } = useBusiness();
   const now = useNow();
+  // On a narrow screen the chevron would push the owner's badge below the name.
+  const hasChevron = !useIsNarrowScreen();
   return (
     <ListRow
       leading={<Avatar name={member.displayName} id={member.id} presence={member.status} />}
@@ -34,7 +37,7 @@ export function MemberRow({
       titleAccessory={member.role === 'owner' && <Badge label="Owner" tone="primary" />}
       subtitle={describeMember(member, numbers, now, timeZone)}
       value={member.extension}
-      chevron
+      chevron={hasChevron}
       onPress={() => openMember(member)}
     />
   );

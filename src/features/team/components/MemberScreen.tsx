@@ -108,6 +108,7 @@ function MemberForm({ member, numbers }: { member: Member; numbers: PhoneNumber[
           <Button
             label={isPending ? 'Cancel invitation' : 'Remove from team'}
             variant="destructiveTonal"
+            icon="account-remove-outline"
             onPress={() => setIsRemovalOpen(true)}
           />
           <RemovalSheet
