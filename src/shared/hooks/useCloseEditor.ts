@@ -1,8 +1,7 @@
-import { useNavigation } from 'expo-router';
-
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 
+import { useRunWhenFocused } from './useRunWhenFocused';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /**
@@ -10,14 +9,13 @@ import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
  * goes back without asking.
  */
 export function useCloseEditor(isDirty: boolean): (message: string) => void {
-  const navigation = useNavigation();
+  const runWhenFocused = useRunWhenFocused();
   const showToast = useToast();
   const { allowNavigation } = useUnsavedChangesGuard(isDirty);
 
   return (message) => {
     allowNavigation();
-    // During a request the user may have left, or a call may have covered the editor.
-    if (navigation.isFocused()) navigateBack();
+    runWhenFocused(navigateBack);
     showToast(message);
   };
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { QueryContent } from '@/src/shared/components/QueryContent';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { Screen } from '@/src/shared/layout/Screen';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { Button } from '@/src/shared/ui/Button';
@@ -16,6 +17,7 @@ export function ChecklistScreen(): ReactElement {
   const [wasOpenOnMount] = useState(isOpen);
   const query = useChecklist();
   const dismissal = useChecklistDismissal();
+  const runWhenFocused = useRunWhenFocused();
 
   if (!wasOpenOnMount) return <Redirect href="/calls" />;
   return (
@@ -32,7 +34,7 @@ export function ChecklistScreen(): ReactElement {
           label="Hide this checklist"
           variant="text"
           loading={dismissal.isPending}
-          onPress={() => dismissal.mutate(true, { onSuccess: navigateBack })}
+          onPress={() => dismissal.mutate(true, { onSuccess: () => runWhenFocused(navigateBack) })}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 
@@ -17,6 +17,7 @@ import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
 import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { useSubmitForm } from '@/src/shared/hooks/useSubmitForm';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
@@ -52,7 +53,7 @@ export function ContactForm({
   onSaved,
   children,
 }: ContactFormProps): ReactElement {
-  const navigation = useNavigation();
+  const runWhenFocused = useRunWhenFocused();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -68,8 +69,7 @@ export function ContactForm({
 
   function leaveForm(message: string, navigate: () => void): void {
     allowNavigation();
-    // During a request the user may have left, or a call may have covered the form.
-    if (navigation.isFocused()) navigate();
+    runWhenFocused(navigate);
     showToast(message);
   }
 

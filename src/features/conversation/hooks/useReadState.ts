@@ -10,6 +10,7 @@ import {
 import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
 import { useIsAppActive } from '@/src/shared/hooks/useIsAppActive';
 import { useIsScreenFocused } from '@/src/shared/hooks/useIsScreenFocused';
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { useIsConnected } from '@/src/stores/connection-store';
 
@@ -18,6 +19,7 @@ export function useReadState(conversation: Conversation, isTimelineLoaded: boole
   const { id, inboundCount, unreadCount } = conversation;
   const queryClient = useQueryClient();
   const showErrorToast = useErrorToast();
+  const runWhenFocused = useRunWhenFocused();
   const isFocused = useIsScreenFocused();
   const isAppActive = useIsAppActive();
   const isConnected = useIsConnected();
@@ -48,7 +50,7 @@ export function useReadState(conversation: Conversation, isTimelineLoaded: boole
 
   return () => {
     setIsKeptUnread(true);
-    markUnread(undefined, { onSuccess: navigateBack });
+    markUnread(undefined, { onSuccess: () => runWhenFocused(navigateBack) });
   };
 }
 

@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Linking } from 'react-native';
 import { object } from 'yup';
 
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import {
   formatPhoneNumber,
@@ -33,13 +34,14 @@ export function useNewMessageForm(numberId: string, initialRecipient: string): N
     reValidateMode: 'onSubmit',
   });
   const { mutate, isPending } = useGetOrCreateConversation();
+  const runWhenFocused = useRunWhenFocused();
 
   /** Replaces this screen with the conversation, so that Back skips it. */
   function openConversation(to: string): void {
     mutate(
       { numberId, to },
       {
-        onSuccess: ({ id }) => router.replace(`/conversations/${id}`),
+        onSuccess: ({ id }) => runWhenFocused(() => router.replace(`/conversations/${id}`)),
         onError: (error) => applyServerErrors(form, error),
       },
     );

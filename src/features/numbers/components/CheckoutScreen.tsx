@@ -6,6 +6,7 @@ import { QueryContent } from '@/src/shared/components/QueryContent';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { ListSkeleton } from '@/src/shared/feedback/Skeleton';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { Screen } from '@/src/shared/layout/Screen';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { formatPhoneNumber, normalizePhoneNumber } from '@/src/shared/lib/phone-number';
@@ -49,13 +50,14 @@ function Checkout({ e164, locality }: { e164: string; locality?: string }): Reac
   const offer = offerQuery.data;
   const purchase = usePurchaseNumber(e164);
   const resetToNumbers = useResetToNumbers();
+  const runWhenFocused = useRunWhenFocused();
   const showToast = useToast();
   const failure = getFailure(purchase.error, offer);
 
   function startPurchase(): void {
     purchase.mutate(undefined, {
       onSuccess: () => {
-        resetToNumbers();
+        runWhenFocused(resetToNumbers);
         showToast(`${formatPhoneNumber(e164)} is ready for calls`);
       },
       onError: playErrorHaptic,

@@ -5,6 +5,7 @@ import { useForm, type Path } from 'react-hook-form';
 import type { Port } from '@/src/api/ports';
 import { FormFooter } from '@/src/shared/forms/FormFooter';
 import { FormTextField } from '@/src/shared/forms/FormTextField';
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
@@ -39,12 +40,13 @@ export function PortForm({ title, port, banner, onSubmitted }: PortFormProps): R
   });
   const { allowNavigation } = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useSubmitPort(port?.id);
+  const runWhenFocused = useRunWhenFocused();
 
   function submitValues(values: PortValues): void {
     submission.mutate(values, {
       onSuccess: (submittedPort) => {
         allowNavigation();
-        onSubmitted(submittedPort);
+        runWhenFocused(() => onSubmitted(submittedPort));
       },
       onError: (error) => applyServerErrors(form, error),
     });

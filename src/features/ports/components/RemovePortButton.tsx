@@ -5,6 +5,7 @@ import type { Port } from '@/src/api/ports';
 import { useConfirm } from '@/src/shared/feedback/DialogProvider';
 import { useToast } from '@/src/shared/feedback/ToastProvider';
 import { useErrorToast } from '@/src/shared/hooks/useErrorToast';
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { formatPhoneNumber } from '@/src/shared/lib/phone-number';
 import { Button } from '@/src/shared/ui/Button';
 
@@ -15,6 +16,7 @@ export function RemovePortButton({ port }: { port: Port }): ReactElement {
   const confirm = useConfirm();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
+  const runWhenFocused = useRunWhenFocused();
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
@@ -26,7 +28,7 @@ export function RemovePortButton({ port }: { port: Port }): ReactElement {
     if (!isConfirmed) return;
     deletion.mutate(undefined, {
       onSuccess: () => {
-        router.dismissTo('/numbers');
+        runWhenFocused(() => router.dismissTo('/numbers'));
         showToast('Request removed');
       },
       onError: showErrorToast,

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { getErrorMessage, isNoConnectionError } from '@/src/api/errors';
@@ -8,8 +8,10 @@ import { createGreeting } from '@/src/api/greetings';
 import { useServices } from '@/src/services';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { useIsNarrowScreen } from '@/src/shared/hooks/useIsNarrowScreen';
+import { useRunWhenFocused } from '@/src/shared/hooks/useRunWhenFocused';
 import { useUnsavedChangesGuard } from '@/src/shared/hooks/useUnsavedChangesGuard';
 import { Screen } from '@/src/shared/layout/Screen';
+import { navigateBack } from '@/src/shared/layout/StackHeader';
 import { playErrorHaptic } from '@/src/shared/lib/haptics';
 import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
@@ -34,7 +36,7 @@ export function GreetingRecorderScreen() {
     script?: string;
     name?: string;
   }>();
-  const navigation = useNavigation();
+  const runWhenFocused = useRunWhenFocused();
   const isNarrowScreen = useIsNarrowScreen();
   const { files } = useServices();
   const recorder = useGreetingRecorder();
@@ -58,8 +60,7 @@ export function GreetingRecorderScreen() {
       onSuccess: (greeting) => {
         sendGreeting(resultId, greeting);
         allowNavigation();
-        // `navigateBack` would close the screen of a call that arrived during the upload.
-        navigation.goBack();
+        runWhenFocused(navigateBack);
       },
     });
   }

@@ -160,6 +160,22 @@ test('a late response to an invitation leaves the screen above it open', async (
   expect(screen).toHavePathname('/profile');
 });
 
+test('an invitation that was sent while covered closes once it is uncovered', async () => {
+  const response = createDeferred();
+  await renderTeam('/team', { 'POST /members': () => response.promise });
+  act(() => router.push('/members/invite'));
+  await flushUpdates();
+  await sendInvitation();
+  act(() => router.push('/profile'));
+  response.resolve(invitation);
+  await flushUpdates();
+
+  act(() => router.back());
+  await flushUpdates();
+
+  expect(screen).toHavePathname('/team');
+});
+
 test('an unknown member is explained', async () => {
   await renderTeam('/members/unknown');
 
