@@ -57,7 +57,7 @@ def path_values(worker, number, owner, owner_client, employee):
         ("/calls/{call}", 6),
         ("/calls/{call}/memos", 4),
         ("/contacts", 2),
-        ("/contacts/{contact}/history", 7),
+        ("/contacts/{contact}/history", 6),
         ("/contacts/{contact}/memos", 3),
     ],
 )

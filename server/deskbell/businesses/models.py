@@ -1,3 +1,6 @@
+from functools import cached_property
+from uuid import UUID
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -105,6 +108,12 @@ class Member(BaseModel):
     @property
     def is_removed(self) -> bool:
         return self.removed_at is not None
+
+    @cached_property
+    def assigned_number_ids(self) -> list[UUID]:
+        """Literal ids, unlike a subquery, let the planner choose an index by their selectivity."""
+        assignments = Member.assigned_numbers.through.objects.filter(member_id=self.id)
+        return list(assignments.values_list("phonenumber_id", flat=True))
 
     @property
     def invite_state(self) -> InviteState:

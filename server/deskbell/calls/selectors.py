@@ -6,7 +6,7 @@ from django.db.models import Q, QuerySet, prefetch_related_objects
 from deskbell.businesses.models import Member
 from deskbell.calls.models import Call, Leg
 from deskbell.core.pagination import PAGE_SIZE, Cursor, Page, get_page
-from deskbell.phone_numbers.selectors import list_assigned_number_ids, list_member_ids_with_access
+from deskbell.phone_numbers.selectors import list_member_ids_with_access
 
 MAX_UNSEEN_COUNT = 100
 # The columns that CallSerializer and CallDetailSerializer read.
@@ -39,8 +39,8 @@ def list_visible_calls(member: Member) -> QuerySet[Call]:
     calls = Call.objects.filter(business_id=member.business_id)
     if member.is_owner:
         return calls
-    number_ids = list_assigned_number_ids(member)
-    return calls.filter(Q(number_id__in=number_ids) | Q(participant_ids__contains=[member.id]))
+    is_on_assigned_number = Q(number_id__in=member.assigned_number_ids)
+    return calls.filter(is_on_assigned_number | Q(participant_ids__contains=[member.id]))
 
 
 def list_viewer_ids(call: Call) -> set[UUID]:

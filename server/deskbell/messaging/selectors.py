@@ -7,7 +7,6 @@ from deskbell.businesses.models import Member
 from deskbell.contacts.models import prefetch_contacts
 from deskbell.core.pagination import Cursor, Page, get_page
 from deskbell.messaging.models import IS_OPEN, NEEDS_REPLY, Conversation
-from deskbell.phone_numbers.selectors import list_assigned_number_ids
 
 MAX_BADGE_COUNT = 100
 
@@ -25,7 +24,7 @@ def list_visible_conversations(member: Member) -> QuerySet[Conversation]:
     conversations = Conversation.objects.filter(business_id=member.business_id)
     if member.is_owner:
         return conversations
-    return conversations.filter(number_id__in=list_assigned_number_ids(member))
+    return conversations.filter(number_id__in=member.assigned_number_ids)
 
 
 def annotate_unread_state(

@@ -77,9 +77,3 @@ def list_member_ids_with_access(number: PhoneNumber) -> set[UUID]:
         user__isnull=False,
     )
     return set(members.values_list("id", flat=True))
-
-
-def list_assigned_number_ids(member: Member) -> list[UUID]:
-    """Literal ids, unlike a subquery, let the planner choose an index by their selectivity."""
-    assignments = PhoneNumber.assigned_members.through.objects.filter(member_id=member.id)
-    return list(assignments.values_list("phonenumber_id", flat=True))
