@@ -16,7 +16,7 @@ export function maintainConnection(socket: EventSocket, queryClient: QueryClient
   }
 
   socket.on('connect', () => {
-    useConnectionStore.setState({ isSocketFailing: false });
+    useConnectionStore.setState({ isSocketFailing: false, hasSocketConnected: true });
     void restartQuery(queryClient);
   });
 
@@ -54,6 +54,6 @@ export function maintainConnection(socket: EventSocket, queryClient: QueryClient
     unsubscribeNetwork();
     clearTimeout(retryTimer);
     socket.off().disconnect();
-    useConnectionStore.setState({ isSocketFailing: false });
+    useConnectionStore.setState({ isSocketFailing: false, hasSocketConnected: false });
   };
 }

@@ -42,6 +42,14 @@ test.each([
   expect(fakeServer.getRequests('GET /session')).toHaveLength(expectedCount);
 });
 
+test.each(['calls', 'contacts'])('a launch requests the snapshot of %s once', async (name) => {
+  await renderApp('/contacts');
+
+  await emitSocketEvent('connect');
+
+  expect(fakeServer.getRequests(`GET /${name}/snapshot`)).toHaveLength(1);
+});
+
 test('resource.changed restarts a first request that is still in flight', async () => {
   function NumbersProbe() {
     useNumbers();

@@ -22,8 +22,8 @@ async function advanceTimers() {
   await flushUpdates();
 }
 
-function renderWithSnapshots(path, nextCursor = null) {
-  return renderApp(path, {
+async function renderWithSnapshots(path, nextCursor = null) {
+  await renderApp(path, {
     responses: {
       'GET /numbers': [buildNumber()],
       'GET /calls': ({ query }) => buildPage(query.query ? [olderCall] : [newestCall]),
@@ -31,6 +31,7 @@ function renderWithSnapshots(path, nextCursor = null) {
       'GET /contacts/snapshot': buildPage([{ ...dana, phones: [olderCall.remote], section: 'D' }]),
     },
   });
+  await emitSocketEvent('connect');
 }
 
 async function searchCalls(text) {

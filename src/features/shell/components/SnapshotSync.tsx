@@ -13,6 +13,7 @@ import {
 import { applyCallToLog, type CallLog } from '@/src/features/calls/lib/call-log';
 import { useDebouncedValue } from '@/src/shared/hooks/useDebouncedValue';
 import { useSocketEvent } from '@/src/shared/hooks/useSocketEvent';
+import { useConnectionStore } from '@/src/stores/connection-store';
 
 const CALL_SNAPSHOT_QUERY_KEY = ['snapshots', 'calls'];
 const CONTACT_SNAPSHOT_QUERY_KEY = ['snapshots', 'contacts'];
@@ -29,12 +30,13 @@ function useRevision(resources: string[]): number {
   return useDebouncedValue(changeCount, DEBOUNCE_MS);
 }
 
-function useCallSnapshotSync(): void {
+function useCallSnapshotSync(isEnabled: boolean): void {
   const queryClient = useQueryClient();
   // Rows carry contact names and number labels.
   const revision = useRevision(['contacts', 'numbers']);
   const { data: log } = useQuery({
     ...QUERY_OPTIONS,
+    enabled: isEnabled,
     queryKey: [...CALL_SNAPSHOT_QUERY_KEY, revision],
     queryFn: async (): Promise<CallLog> => ({
       pages: [await getCallSnapshot()],
@@ -52,10 +54,11 @@ function useCallSnapshotSync(): void {
   }, [page]);
 }
 
-function useContactSnapshotSync(): void {
+function useContactSnapshotSync(isEnabled: boolean): void {
   const revision = useRevision(['contacts']);
   const { data: page } = useQuery({
     ...QUERY_OPTIONS,
+    enabled: isEnabled,
     queryKey: [...CONTACT_SNAPSHOT_QUERY_KEY, revision],
     queryFn: getContactSnapshot,
   });
@@ -66,7 +69,9 @@ function useContactSnapshotSync(): void {
 
 /** Keeps the offline snapshots of the call log and the contacts current, with one request each. */
 export function SnapshotSync(): null {
-  useCallSnapshotSync();
-  useContactSnapshotSync();
+  // Connecting restarts every query, so an earlier start would repeat these large requests.
+  const hasSocketConnected = useConnectionStore((state) => state.hasSocketConnected);
+  useCallSnapshotSync(hasSocketConnected);
+  useContactSnapshotSync(hasSocketConnected);
   return null;
 }
