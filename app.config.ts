@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: 'Deskbell',
   slug: 'deskbell',
   scheme: 'deskbell',
-  version: '0.2.0',
+  version: '0.2.1',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

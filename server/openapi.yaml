@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Deskbell API
-  version: 0.2.0
+  version: 0.2.1
 paths:
   /account:
     delete:

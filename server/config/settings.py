@@ -194,7 +194,7 @@ DRF_STANDARDIZED_ERRORS = {
 }
 SPECTACULAR_SETTINGS = {
     "TITLE": "Deskbell API",
-    "VERSION": "0.2.0",
+    "VERSION": "0.2.1",
     "SERVE_URLCONF": "config.urls",
     "SCHEMA_PATH_PREFIX": "/",
     "CAMELIZE_NAMES": True,
