@@ -57,6 +57,7 @@ export function TimelineList({
   ref,
 }: TimelineListProps): ReactElement {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const hasScrolledToLatest = useRef(false);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [seenInboundCount, setSeenInboundCount] = useState(inboundCount);
   const [initialScrollIndex] = useState(() => {
@@ -78,6 +79,7 @@ export function TimelineList({
   function trackScrollPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    hasScrolledToLatest.current = distanceToEnd < 1 && !hasNewerEntries;
     setIsScrolledUp(distanceToEnd > layoutMeasurement.height * FOLLOW_THRESHOLD);
   }
 
@@ -85,6 +87,13 @@ export function TimelineList({
   function keepEndVisible(): void {
     if (isAtLatest && initialScrollIndex === undefined) {
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }
+
+  /** After a fast scroll to the end, the last rows can measure taller than their estimates. */
+  function followContentSize(): void {
+    if (hasScrolledToLatest.current && initialScrollIndex === undefined) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: true });
     }
   }
 
@@ -108,6 +117,7 @@ export function TimelineList({
         onStartReachedThreshold={1}
         onEndReached={hasNewerEntries ? loadNewerEntries : undefined}
         onScroll={trackScrollPosition}
+        onContentSizeChange={followContentSize}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
